@@ -1,0 +1,123 @@
+import { z } from 'zod';
+
+import { accentNames } from '../colours';
+import { zoneNamed } from '../rules/calendar';
+import { isCountry } from '../rules/phones';
+import type { Endpoints } from './endpoint';
+import * as field from './fields';
+import * as shape from './shapes';
+
+export const studio = z.object({
+  id: shape.id,
+  owner_id: shape.id,
+  owner_email: z.string(),
+  has_password: z.boolean(),
+  name: z.string(),
+  about: z.string(),
+  accent: z.enum(accentNames),
+  timezone: z.string(),
+  currency: z.string(),
+  country: z.string(),
+  onboarded: z.boolean(),
+  public_slug: z.string(),
+  public_enabled: z.boolean(),
+  public_url: z.string(),
+  credit_balance: z.number(),
+});
+export type Studio = z.output<typeof studio>;
+
+export const studioChanges = z
+  .object({
+    name: field.requiredLine(80),
+    about: field.blankable(field.line(200)),
+    accent: field.choice(accentNames),
+    timezone: field
+      .line(64)
+      .overwrite((name) => zoneNamed(name) ?? name)
+      .refine((name) => zoneNamed(name) !== null, 'Choose a time zone such as Europe/London.'),
+    currency: field
+      .line(20)
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, 'Choose a currency such as GBP.'),
+    country: field
+      .line(20)
+      .toUpperCase()
+      .refine((code): boolean => isCountry(code), 'Choose a country such as GB.'),
+    onboarded: field.flag,
+    public_slug: field
+      .line(48)
+      .toLowerCase()
+      .overwrite((slug) => slug.replaceAll(' ', '-'))
+      .regex(/^[a-z0-9][a-z0-9-]+[a-z0-9]$/, 'Use 3 to 48 letters (a to z), digits and hyphens.'),
+    public_enabled: field.flag,
+  })
+  .partial();
+export type StudioChanges = z.output<typeof studioChanges>;
+
+export const CODE_LENGTH = 6;
+
+export const credentials = z
+  .object({
+    email: field.email,
+    code: field
+      .line(40)
+      .overwrite((code) => code.replace(/[\s-]/g, ''))
+      .optional(),
+    password: z.string().max(200, 'Use at most 200 characters.').optional(),
+  })
+  .refine((given) => given.code !== undefined || given.password !== undefined, {
+    path: ['code'],
+    error: 'Enter the emailed code or your password.',
+  });
+export type Credentials = z.output<typeof credentials>;
+
+export const newPassword = z.object({
+  password: z
+    .string({ error: 'Enter a password.' })
+    .min(8, 'Use at least 8 characters.')
+    .max(200, 'Use at most 200 characters.'),
+});
+
+export const accountApi = {
+  requestCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Email a sign-in code',
+    body: z.object({ email: field.email }),
+    reply: field.nothing,
+  },
+  verify: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Sign in with a code or password',
+    body: credentials,
+    reply: z.object({ token: z.string(), studio }),
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/signout',
+    summary: 'End this token',
+    reply: field.nothing,
+  },
+  setPassword: {
+    method: 'PUT',
+    path: '/auth/password',
+    summary: 'Set the password',
+    body: newPassword,
+    reply: field.nothing,
+  },
+  getStudio: { method: 'GET', path: '/studio', summary: 'Read the studio', reply: studio },
+  updateStudio: {
+    method: 'PATCH',
+    path: '/studio',
+    summary: 'Change the studio',
+    body: studioChanges,
+    reply: studio,
+  },
+  deleteStudio: {
+    method: 'DELETE',
+    path: '/studio',
+    summary: 'Delete the account and all its data',
+    reply: field.nothing,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { bookingTypes } from '../rules/coverage';
+import type { Endpoints } from './endpoint';
+import * as field from './fields';
+import * as shape from './shapes';
+
+export const bookingStatuses = ['booked', 'cancelled'] as const;
+
+/** The two ways to take a place in a single session. */
+export const singleTypes = ['drop_in', 'pack'] as const;
+
+export const booking = z.object({
+  id: shape.id,
+  client_id: shape.id,
+  term_id: shape.id,
+  class_id: shape.id,
+  session_id: shape.id.nullable(),
+  type: z.enum(bookingTypes),
+  status: z.enum(bookingStatuses),
+  starts_on: shape.day.nullable(),
+  paid: z.boolean(),
+  owed: shape.money,
+  /** The class's name, with the term or the date. */
+  label: z.string(),
+  created_at: shape.instant,
+  cancelled_at: shape.instant.nullable(),
+});
+export type Booking = z.output<typeof booking>;
+
+/** Without `amount`, the class's price applies, pro rata from `starts_on`. */
+export const placeOptions = z.object({
+  amount: field.typedMoney.nullish(),
+  override_capacity: field.flag.optional(),
+});
+export type PlaceOptions = z.output<typeof placeOptions>;
+
+const newBooking = placeOptions.extend({
+  id: field.id.optional(),
+  client_id: field.id,
+  type: field.choice(bookingTypes),
+  class_id: field.id.nullish(),
+  session_id: field.id.nullish(),
+  starts_on: field.day.nullish(),
+});
+export type NewBooking = z.output<typeof newBooking>;
+
+const enrolment = placeOptions.extend({
+  client_ids: field.clientIds,
+  starts_on: field.day.nullish(),
+});
+export type Enrolment = z.output<typeof enrolment>;
+
+const bookingMove = z.object({ session_id: field.id, override_capacity: field.flag.optional() });
+export type BookingMove = z.output<typeof bookingMove>;
+
+const bookingQuery = field.pageQuery.extend({
+  client_id: field.id.optional(),
+  term_id: field.id.optional(),
+  class_id: field.id.optional(),
+  session_id: field.id.optional(),
+  type: field.choice(bookingTypes).optional(),
+  status: field.choice(bookingStatuses).optional(),
+  paid: field.queryFlag.optional(),
+});
+export type BookingQuery = z.output<typeof bookingQuery>;
+
+export const bookingApi = {
+  list: {
+    method: 'GET',
+    path: '/bookings',
+    summary: 'List bookings, oldest first',
+    query: bookingQuery,
+    reply: shape.pageOf(booking),
+  },
+  create: {
+    method: 'POST',
+    path: '/bookings',
+    summary: 'Book a term place, a drop-in or a pack place',
+    body: newBooking,
+    reply: booking,
+    creates: true,
+  },
+  get: { method: 'GET', path: '/bookings/:id', summary: 'Read a booking', reply: booking },
+  cancel: {
+    method: 'POST',
+    path: '/bookings/:id/cancel',
+    summary: 'Cancel a booking',
+    reply: booking,
+  },
+  move: {
+    method: 'POST',
+    path: '/bookings/:id/move',
+    summary: 'Carry a drop-in and its payment to another session',
+    body: bookingMove,
+    reply: booking,
+  },
+  enrol: {
+    method: 'POST',
+    path: '/classes/:id/enrol',
+    summary: 'Enrol many clients in a class, skipping those already in it',
+    body: enrolment,
+    reply: shape.listOf(booking),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+
+import type { Endpoints } from './endpoint';
+import * as field from './fields';
+import * as shape from './shapes';
+
+export const classTemplate = z.object({
+  id: shape.id,
+  term_id: shape.id,
+  name: z.string(),
+  weekday: z.number(),
+  start_time: shape.wallTime,
+  duration_min: z.number(),
+  capacity: z.number(),
+  drop_in_price: shape.money,
+  term_price: shape.money,
+  location: z.string(),
+  /** Its sessions have been generated, so edits now reach them. */
+  generated: z.boolean(),
+  ended: z.boolean(),
+  /** Live term bookings. */
+  enrolled_count: z.number(),
+});
+export type ClassTemplate = z.output<typeof classTemplate>;
+
+export const locationField = field.blankable(field.line(200));
+
+export const classFields = z.object({
+  name: field.requiredLine(80),
+  weekday: field.wholeNumber(0, 6),
+  start_time: field.wallTime,
+  duration_min: field.wholeNumber(15, 240),
+  capacity: field.wholeNumber(1, 200),
+  drop_in_price: field.typedMoney,
+  term_price: field.typedMoney,
+  location: locationField.optional(),
+});
+
+export const newClass = classFields.extend({ id: field.id.optional(), term_id: field.id });
+export type NewClass = z.output<typeof newClass>;
+
+export const classChanges = classFields.partial();
+export type ClassChanges = z.output<typeof classChanges>;
+
+const classQuery = field.pageQuery.extend({ term_id: field.id.optional() });
+export type ClassQuery = z.output<typeof classQuery>;
+
+export const classApi = {
+  list: {
+    method: 'GET',
+    path: '/classes',
+    summary: 'List classes, Monday first',
+    query: classQuery,
+    reply: shape.pageOf(classTemplate),
+  },
+  create: {
+    method: 'POST',
+    path: '/classes',
+    summary: 'Add a weekly class to a term',
+    body: newClass,
+    reply: classTemplate,
+    creates: true,
+  },
+  get: { method: 'GET', path: '/classes/:id', summary: 'Read a class', reply: classTemplate },
+  update: {
+    method: 'PATCH',
+    path: '/classes/:id',
+    summary: 'Change a class and its sessions to come',
+    body: classChanges,
+    reply: classTemplate,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/classes/:id',
+    summary: 'Delete a class that has no history',
+    reply: field.nothing,
+  },
+  end: {
+    method: 'POST',
+    path: '/classes/:id/end',
+    summary: 'End a class and cancel its sessions to come',
+    reply: classTemplate,
+  },
+} as const satisfies Endpoints;

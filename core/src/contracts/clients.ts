@@ -1,0 +1,116 @@
+import { z } from 'zod';
+
+import type { Endpoints } from './endpoint';
+import * as field from './fields';
+import * as shape from './shapes';
+
+export const channels = ['sms', 'email', 'whatsapp'] as const;
+export type Channel = (typeof channels)[number];
+
+export const clientSources = ['manual', 'contacts', 'scan', 'self'] as const;
+
+export const client = z.object({
+  id: shape.id,
+  studio_id: shape.id,
+  first_name: z.string(),
+  last_name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  whatsapp_opt_in: z.boolean(),
+  sms_opt_in: z.boolean(),
+  email_opt_in: z.boolean(),
+  tags: z.array(z.string()),
+  notes: z.string(),
+  source: z.enum(clientSources),
+  /** Given on a public form; it waits for the instructor's approval. */
+  pending_phone: z.string().nullable(),
+  pending_email: z.string().nullable(),
+  deleted_at: shape.instant.nullable(),
+});
+export type Client = z.output<typeof client>;
+
+export const tagField = field.requiredLine(40);
+
+export const consentFields = z
+  .object({ sms_opt_in: field.flag, email_opt_in: field.flag, whatsapp_opt_in: field.flag })
+  .partial();
+export type ConsentChanges = z.output<typeof consentFields>;
+
+export const contactFields = z.object({
+  first_name: field.requiredLine(80),
+  last_name: field.blankable(field.line(80)).optional(),
+  phone: field.line(60).nullable().optional(),
+  email: field.optionalEmail.optional(),
+});
+
+export const clientFields = contactFields.extend({
+  ...consentFields.shape,
+  tags: z
+    .array(tagField, { error: 'Give a list of tags.' })
+    .max(30, 'Use at most 30 tags.')
+    .optional(),
+  notes: field.blankable(field.paragraph(5000)).optional(),
+});
+
+export const newClient = clientFields.extend({
+  id: field.id.optional(),
+  source: field.choice(clientSources).optional(),
+});
+export type NewClient = z.output<typeof newClient>;
+
+export const clientChanges = clientFields.partial();
+export type ClientChanges = z.output<typeof clientChanges>;
+
+const clientQuery = field.pageQuery.extend({
+  q: field.line(200).optional(),
+  term_id: field.id.optional(),
+  class_id: field.id.optional(),
+  tag: field.line(40).optional(),
+});
+export type ClientQuery = z.output<typeof clientQuery>;
+
+export const clientApi = {
+  list: {
+    method: 'GET',
+    path: '/clients',
+    summary: 'Search and list clients by name',
+    query: clientQuery,
+    reply: shape.pageOf(client),
+  },
+  create: {
+    method: 'POST',
+    path: '/clients',
+    summary: 'Add a client',
+    body: newClient,
+    reply: client,
+    creates: true,
+  },
+  get: { method: 'GET', path: '/clients/:id', summary: 'Read a client', reply: client },
+  update: {
+    method: 'PATCH',
+    path: '/clients/:id',
+    summary: 'Change a client',
+    body: clientChanges,
+    reply: client,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/clients/:id',
+    summary: 'Delete a client and cancel their bookings',
+    reply: field.nothing,
+  },
+  recordConsent: {
+    method: 'POST',
+    path: '/clients/consent',
+    summary: 'Record consent for many clients',
+    body: consentFields.extend({ client_ids: field.clientIds }),
+    reply: field.nothing,
+  },
+  settlePending: {
+    method: 'POST',
+    path: '/clients/:id/pending-contact',
+    summary: 'Approve or discard contact details given on a public form',
+    body: z.object({ approve: field.flag }),
+    reply: client,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,59 @@
+import type { Day, Instant } from './calendar';
+
+export const bookingTypes = ['term', 'drop_in', 'pack'] as const;
+export type BookingType = (typeof bookingTypes)[number];
+
+export interface CoveringBooking {
+  client_id: string;
+  type: BookingType;
+  status: 'booked' | 'cancelled';
+  class_id: string;
+  session_id: string | null;
+  starts_on: Day | null;
+  cancelled_at: Instant | null;
+}
+
+export interface CoveredSession {
+  id: string;
+  class_id: string;
+  date: Day;
+  starts_at: Instant;
+}
+
+/** A cancelled term booking keeps the sessions that had started, so past registers stand. */
+export function covers(booking: CoveringBooking, session: CoveredSession): boolean {
+  if (booking.type !== 'term') {
+    return booking.status === 'booked' && booking.session_id === session.id;
+  }
+  return (
+    booking.class_id === session.class_id &&
+    (booking.starts_on === null || booking.starts_on <= session.date) &&
+    (booking.cancelled_at === null || session.starts_at <= booking.cancelled_at)
+  );
+}
+
+/** Each booked client's booking for the session. Where two overlap, the term booking stands. */
+export function bookingsByClient<Booking extends CoveringBooking>(
+  bookings: readonly Booking[],
+  session: CoveredSession,
+): Map<string, Booking> {
+  const rank = (booking: Booking): number =>
+    (booking.type === 'term' ? 2 : 0) + (booking.status === 'booked' ? 1 : 0);
+  const byClient = new Map<string, Booking>();
+  for (const booking of bookings) {
+    if (!covers(booking, session)) continue;
+    const rival = byClient.get(booking.client_id);
+    if (!rival || rank(booking) > rank(rival)) byClient.set(booking.client_id, booking);
+  }
+  return byClient;
+}
+
+export function spacesLeft(session: { capacity: number; booked_count: number }): number {
+  return Math.max(0, session.capacity - session.booked_count);
+}
+
+/** The share of the term price, in minor units, for the sessions from `startsOn`. */
+export function proRataPrice(termPrice: number, days: readonly Day[], startsOn: Day): number {
+  if (days.length === 0) return termPrice;
+  return Math.round((termPrice * days.filter((day) => day >= startsOn).length) / days.length);
+}

@@ -1,0 +1,38 @@
+import { addDays, type Day, daysBetween, daysFromMonday, mondayOf } from './calendar';
+
+export const MAX_TERM_DAYS = 366;
+
+export const termStatuses = ['draft', 'active', 'closed'] as const;
+export type TermStatus = (typeof termStatuses)[number];
+
+export interface TermDates {
+  start_date: Day;
+  end_date: Day;
+  exclusion_dates: readonly Day[];
+}
+
+export function isTeachingDay(term: TermDates, day: Day): boolean {
+  return day >= term.start_date && day <= term.end_date && !term.exclusion_dates.includes(day);
+}
+
+/** The days on which a weekly class meets. */
+export function occurrences(term: TermDates, weekday: number): Day[] {
+  const days: Day[] = [];
+  const first = addDays(mondayOf(term.start_date), daysFromMonday(weekday));
+  for (let day = first; day <= term.end_date; day = addDays(day, 7)) {
+    if (isTeachingDay(term, day)) days.push(day);
+  }
+  return days;
+}
+
+/** What is wrong with a term's last day, if anything. */
+export function termEndProblem(start: Day, end: Day): string | null {
+  if (end < start) return 'The term cannot end before it starts.';
+  if (daysBetween(start, end) >= MAX_TERM_DAYS) return `A term is at most ${MAX_TERM_DAYS} days.`;
+  return null;
+}
+
+/** An active term closes by itself after its last day. */
+export function termStatusOn(term: { status: TermStatus; end_date: Day }, today: Day): TermStatus {
+  return term.status === 'active' && term.end_date < today ? 'closed' : term.status;
+}

@@ -1,0 +1,24 @@
+import {
+  type CountryCode,
+  getCountries,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
+
+export const PHONE_PROBLEM =
+  'Check the phone number. For another country, start with + and its code.';
+
+export function isCountry(code: string): code is CountryCode {
+  return isSupportedCountry(code);
+}
+
+export function countryCodes(): string[] {
+  return getCountries();
+}
+
+/** E.164, or null. "Possible" is enough: number plans change faster than their tables. */
+export function normalisePhone(typed: string, country: string): string | null {
+  const text = typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
+  const phone = parsePhoneNumberFromString(text, isCountry(country) ? country : undefined);
+  return phone?.isPossible() ? phone.number : null;
+}
