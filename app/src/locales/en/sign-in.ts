@@ -1,0 +1,18 @@
+export const signIn = {
+  appName: 'Fitness Studio Admin',
+  promise: 'Classes, clients and the register, even with no signal.',
+  email: 'Email',
+  sendCode: 'Email me a code',
+  newHere: 'New here? The code creates your studio, with {{credits}} free credits.',
+  usePassword: 'Use a password',
+  useCode: 'Use an emailed code',
+  password: 'Password',
+  submit: 'Sign in',
+  ended: 'You were signed out. Sign in again to carry on; nothing on this phone is lost.',
+  codeTitle: 'Check your email',
+  codeSent: 'Enter the {{digits}}-digit code sent to {{email}}.',
+  code: 'Sign-in code',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Change email',
+} as const;
