@@ -1,0 +1,124 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TESTS = [
+  '**/*.{test,spec}.{ts,tsx}',
+  '**/__mocks__/**',
+  '**/testing/**',
+  'e2e/**',
+  'app/jest*',
+];
+
+const noApp = {
+  regex: '^@studio/app|^(\\.\\./)+app/',
+  message: 'Only the app uses its own code. Share through @studio/core.',
+};
+const noServer = {
+  regex: '^@studio/server|^(\\.\\./)+server/',
+  message: 'Only the server uses its own code. Share through @studio/core.',
+};
+const noNode = { regex: '^node:', message: 'This code also runs on phones.' };
+const noWorkflows = {
+  regex: '/workflows(/|$)',
+  message: 'Workflows sit above features: only routes and tools call them.',
+};
+const noAlert = {
+  regex: '^react-native$',
+  importNames: ['Alert'],
+  message: 'Alert does nothing in the web build. Use the shared dialogs.',
+};
+const noTransport = {
+  group: ['axios', '@react-native-async-storage/*'],
+  message: 'Screens and components reach data through src/data.',
+};
+const noDevice = {
+  group: [
+    'expo-*',
+    '@notifee/*',
+    '@sentry/*',
+    '@react-native-community/netinfo',
+    '!expo-blur',
+    '!expo-linear-gradient',
+    '!expo-status-bar',
+  ],
+  message: 'Screens and components reach the device through src/services.',
+};
+
+/**
+ * @param {object[]} patterns
+ * @returns {import('eslint').Linter.RulesRecord}
+ */
+function forbidImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+export default defineConfig(
+  globalIgnores(['dist', 'data', '.cache', 'test-results', 'app/{dist,ios,android,.expo}']),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  js.configs.recommended,
+  {
+    files: ['app/**'],
+    extends: [expo],
+    rules: {
+      // These parse every imported package to prove what the compiler already has.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    ignores: ['**/*.js'],
+    extends: [tseslint.configs.strictTypeChecked],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-undef': 'off',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      '@typescript-eslint/restrict-template-expressions': [
+        'error',
+        { allowNumber: true, allowAny: false, allowNullish: false, allowBoolean: false },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: TESTS,
+    rules: {
+      // Tests read raw JSON replies, and asymmetric matchers are typed `any`.
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+    },
+  },
+
+  { files: ['core/**'], rules: forbidImports(noApp, noServer, noNode) },
+  { files: ['server/**'], rules: forbidImports(noApp) },
+  {
+    files: ['server/src/{features,db,gateways}/**'],
+    ignores: ['**/*{routes,tools}.{ts,tsx}', '**/{routes,tools}/**', ...TESTS],
+    rules: forbidImports(noApp, noWorkflows),
+  },
+  { files: ['app/**'], rules: forbidImports(noServer, noAlert) },
+  {
+    files: ['app/src/{screens,components}/**'],
+    ignores: TESTS,
+    rules: forbidImports(noServer, noAlert, noTransport, noDevice),
+  },
+);
