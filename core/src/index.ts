@@ -10,6 +10,8 @@ export * as field from './contracts/fields';
 export type { PageQuery, TypedMoney } from './contracts/fields';
 export * from './contracts/packs';
 export * from './contracts/payments';
+export * from './contracts/receipts';
+export * from './contracts/scan';
 export * from './contracts/sessions';
 export * as shape from './contracts/shapes';
 export type { ErrorDetail, Page } from './contracts/shapes';
