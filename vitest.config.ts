@@ -2,7 +2,9 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server,scripts,bench}/**/*.test.{ts,tsx}'],
+    include: ['**/*.test.{ts,tsx}'],
+    exclude: ['app/**', '**/node_modules/**'],
+    globalSetup: 'scripts/vitest-setup.ts',
     // These only catch hangs, so they leave room for a slow or busy machine.
     testTimeout: 120_000,
     hookTimeout: 120_000,

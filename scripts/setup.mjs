@@ -1,0 +1,25 @@
+// Usage: node scripts/setup.mjs [server] [web] [chromium]
+// Installs the packages, then runs the named steps. Whatever is already done is skipped.
+// This runs on a fresh clone, so it and its steps import nothing but Node at the top level.
+import { ensureChromium } from './setup/chromium.mjs';
+import { installPackages } from './setup/packages.mjs';
+import { buildServer } from './setup/server.mjs';
+import { buildWebApp } from './setup/web-app.mjs';
+
+const STEPS = new Map([
+  ['server', buildServer],
+  ['web', buildWebApp],
+  ['chromium', ensureChromium],
+]);
+
+try {
+  await installPackages();
+  for (const name of process.argv.slice(2)) {
+    const step = STEPS.get(name);
+    if (!step) throw new Error(`"${name}" is not one of: ${[...STEPS.keys()].join(', ')}.`);
+    await step();
+  }
+} catch (error) {
+  console.error(`Set-up failed. ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,49 @@
+import { existsSync, readFileSync } from 'node:fs';
+
+import { doOnce } from './lock.mjs';
+import { inProject, run } from './shell.mjs';
+
+/** @typedef {Record<string, { version?: string, optional?: boolean }>} LockedPackages */
+
+/**
+ * @param {string} lockfile
+ * @returns {LockedPackages}
+ */
+function packagesIn(lockfile) {
+  if (!existsSync(inProject(lockfile))) return {};
+  /** @type {unknown} */
+  const lock = JSON.parse(readFileSync(inProject(lockfile), 'utf8'));
+  return /** @type {{ packages: LockedPackages }} */ (lock).packages;
+}
+
+/**
+ * npm writes its record of node_modules last, so a broken-off install does not count.
+ *
+ * @returns {boolean}
+ */
+function isInstalled() {
+  const installed = packagesIn('node_modules/.package-lock.json');
+  return Object.entries(packagesIn('package-lock.json'))
+    .filter(([path]) => path.includes('node_modules/'))
+    .every(([path, wanted]) => {
+      const found = installed[path];
+      return found ? found.version === wanted.version : wanted.optional;
+    });
+}
+
+/** @returns {Promise<void>} */
+export function installPackages() {
+  return doOnce('packages', isInstalled, () => {
+    console.error('Installing packages. This takes a few minutes…');
+    // The flags undo settings inherited from NODE_ENV or from the npm command that led here.
+    run('npm', [
+      'ci',
+      '--include=dev',
+      '--include=optional',
+      '--no-global',
+      '--no-dry-run',
+      '--no-audit',
+      '--no-fund',
+    ]);
+  });
+}

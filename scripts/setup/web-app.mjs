@@ -1,0 +1,53 @@
+import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { inProject, run } from './shell.mjs';
+import { buildIfChanged } from './stamp.mjs';
+
+const COMPRESSIBLE = /\.(js|css|ttf)$/;
+
+/**
+ * @param {string} file
+ * @returns {Promise<void>}
+ */
+async function writeCompressedCopies(file) {
+  const plain = readFileSync(file);
+  const [brotli, gzipped] = await Promise.all([
+    // Higher qualities take many times as long, on every build.
+    promisify(brotliCompress)(plain, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(gzip)(plain, { level: 9 }),
+  ]);
+  writeFileSync(`${file}.br`, brotli);
+  writeFileSync(`${file}.gz`, gzipped);
+}
+
+/**
+ * Exports beside the app and moves the result in whole, so a running server never serves a part.
+ *
+ * @returns {Promise<void>}
+ */
+async function exportWebApp() {
+  const draft = inProject('app/dist/web');
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', draft], {
+    cwd: inProject('app'),
+    env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  await Promise.all(
+    readdirSync(draft, { recursive: true, encoding: 'utf8' })
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map((file) => writeCompressedCopies(join(draft, file))),
+  );
+  rmSync(inProject('dist/web'), { recursive: true, force: true });
+  renameSync(draft, inProject('dist/web'));
+}
+
+/** @returns {Promise<void>} */
+export function buildWebApp() {
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return buildIfChanged(
+    { name: 'web', inputs: ['app'], output: 'dist/web', settings },
+    exportWebApp,
+  );
+}

@@ -1,0 +1,1 @@
+export { buildBrowserAssets as setup } from './setup/server.mjs';
