@@ -10,6 +10,8 @@ import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { CaretDoubleLeftIcon } from 'phosphor-react-native/src/icons/CaretDoubleLeft';
+import { CaretDoubleRightIcon } from 'phosphor-react-native/src/icons/CaretDoubleRight';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
@@ -132,6 +134,8 @@ export const glyphs = {
   history: ClockCounterClockwiseIcon,
   image: ImageIcon,
   info: InfoIcon,
+  jumpBack: CaretDoubleLeftIcon,
+  jumpOn: CaretDoubleRightIcon,
   key: KeyIcon,
   link: LinkSimpleIcon,
   location: MapPinIcon,

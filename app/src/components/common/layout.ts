@@ -8,6 +8,8 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1, flexBasis: 140 },
   stack: { gap: space.md },
   centre: { alignItems: 'center', justifyContent: 'center' },
   target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { space } from '../../theme';
+import { layout } from './layout';
+import type { Option } from './option';
+import { Txt } from './Txt';
+
+interface Props<Item> {
+  options: readonly Item[];
+  renderOption: (option: Item) => ReactElement;
+}
+
+/** Draws only the rows near the screen, so thousands of options stay smooth. */
+export function OptionList<Item extends Option<unknown>>({
+  options,
+  renderOption,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FlatList
+      data={options}
+      keyExtractor={({ value }) => String(value)}
+      renderItem={({ item }) => renderOption(item)}
+      ListEmptyComponent={
+        <Txt tone="muted" centred style={styles.empty}>
+          {t('common.noMatches')}
+        </Txt>
+      }
+      initialNumToRender={14}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      style={layout.fill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ empty: { padding: space.xxl } });
