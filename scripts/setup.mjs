@@ -1,6 +1,8 @@
-// Usage: node scripts/setup.mjs [server] [web] [chromium]
+// Usage: node scripts/setup.mjs [--if-packing] [server] [web] [chromium]
 // Installs the packages, then runs the named steps. Whatever is already done is skipped.
 // This runs on a fresh clone, so it and its steps import nothing but Node at the top level.
+import { parseArgs } from 'node:util';
+
 import { ensureChromium } from './setup/chromium.mjs';
 import { installPackages } from './setup/packages.mjs';
 import { buildServer } from './setup/server.mjs';
@@ -12,9 +14,18 @@ const STEPS = new Map([
   ['chromium', ensureChromium],
 ]);
 
+const { values, positionals } = parseArgs({
+  options: { 'if-packing': { type: 'boolean' } },
+  allowPositionals: true,
+});
+
+// npm runs `prepare` after each install in the checkout, and when it packs the checkout or a git
+// clone. Only packing sets this variable.
+if (values['if-packing'] && !process.env.npm_package_resolved) process.exit();
+
 try {
   await installPackages();
-  for (const name of process.argv.slice(2)) {
+  for (const name of positionals) {
     const step = STEPS.get(name);
     if (!step) throw new Error(`"${name}" is not one of: ${[...STEPS.keys()].join(', ')}.`);
     await step();

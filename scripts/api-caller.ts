@@ -1,0 +1,41 @@
+import type { Endpoint, Reply, Sent } from '@studio/core';
+
+type Input<E extends Endpoint> = unknown extends Sent<E> ? [] : [Sent<E>];
+
+/** Calls one of core's endpoints over HTTP, and throws on a refusal. */
+export type Api = <E extends Endpoint>(endpoint: E, ...input: Input<E>) => Promise<Reply<E>>;
+
+interface Parts {
+  id?: string;
+  slug?: string;
+  query?: Record<string, string | number | undefined>;
+  body?: unknown;
+}
+
+export async function sendJson(
+  method: Endpoint['method'],
+  url: string | URL,
+  { body = {}, token }: { body?: unknown; token?: string } = {},
+): Promise<unknown> {
+  const response = await fetch(url, {
+    method,
+    headers: {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    },
+    body: method === 'GET' ? undefined : JSON.stringify(body),
+  });
+  if (response.ok) return response.json();
+  throw new Error(`${method} ${String(url)} gave ${response.status}: ${await response.text()}`);
+}
+
+export function apiCaller(serverUrl: string, token?: string): Api {
+  return async <E extends Endpoint>(endpoint: E, ...input: Input<E>) => {
+    const { id, slug, query = {}, body } = (input[0] ?? {}) as Parts;
+    const url = new URL(endpoint.path.replace(/:(id|slug)/, id ?? slug ?? ''), serverUrl);
+    for (const [name, value] of Object.entries(query)) {
+      if (value !== undefined) url.searchParams.set(name, String(value));
+    }
+    return (await sendJson(endpoint.method, url, { body, token })) as Reply<E>;
+  };
+}
