@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['**/*.test.{ts,tsx}'],
     exclude: ['app/**', '**/node_modules/**'],
     globalSetup: 'scripts/vitest-setup.ts',
+    setupFiles: 'scripts/vitest-seed.ts',
     // These only catch hangs, so they leave room for a slow or busy machine.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -30,15 +30,40 @@ export function formatMoney(decimal: string, currency: string, locale?: string):
   return new Intl.NumberFormat(locale, { style: 'currency', currency }).format(Number(decimal));
 }
 
-const UNIT = String.raw`(?:[a-z]{0,3}\p{Sc}|[a-z]{3}|kr\.?|zł|kč|ft|fr\.?|rs\.?|rm|rp|r|円|元)`;
+const UNIT = String.raw`[a-z]{0,3}\p{Sc}|\p{L}{1,3}[./]?`;
 const PRICED = new RegExp(String.raw`^(${UNIT})?([\d.,]+)(?:[-–])?(${UNIT})?$`, 'iu');
 const GROUPED = /^[1-9]\d{0,2}(?:([.,])\d{2,3})*?([.,])\d{3}$/;
+/** A gap that sets off no thousands: `8 50` could be 8.50 or 850. */
+const STRAY_GAP = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
+
+/** What people write at home, where it is neither the code nor the international symbol. */
+const HOME_UNITS: Record<string, string> = {
+  CHF: 'fr',
+  CNY: '元',
+  INR: 'rs',
+  JPY: '円',
+  KES: 'ksh',
+  PEN: 's',
+};
 
 function belongsTo(unit: string, currency: string): boolean {
-  const sign = /\p{Sc}/u.exec(unit)?.[0];
-  if (sign === undefined) return !/^[a-z]{3}$/i.test(unit) || unit.toUpperCase() === currency;
   const style = { style: 'currency', currency, currencyDisplay: 'narrowSymbol' } as const;
-  return new Intl.NumberFormat('en', style).format(0).normalize('NFKC').includes(sign);
+  const symbol = new Intl.NumberFormat('en', style)
+    .format(0)
+    .normalize('NFKC')
+    .replace(/[\d\s.]/g, '');
+  const sign = /\p{Sc}/u.exec(unit)?.[0];
+  if (sign !== undefined) return symbol.includes(sign);
+  const letters = unit.replace(/[./]$/, '').toLowerCase();
+  return [currency, symbol, HOME_UNITS[currency]].some((name) => name?.toLowerCase() === letters);
+}
+
+/** Arabic and Persian keypads type their own digits and marks. */
+function inLatinDigits(text: string): string {
+  return text
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('٫', '.')
+    .replaceAll('٬', ' ');
 }
 
 /** Splits `1,234.50`, `1.234,50` or `8,5` into whole and fractional digits. */
@@ -59,16 +84,15 @@ function splitFigure(figure: string, digits: number): [string, string] | 'ambigu
 /** Reads an amount as people type it: `8.5`, `8,50`, `£8.50`, `1 200,00 €`. */
 export function readMoney(typed: string | number, currency: string): MoneyReading {
   const digits = currencyDigits(currency);
-  const text = String(typed)
-    .normalize('NFKC')
-    .replace(/[\s\p{Cf}'’]/gu, '');
+  const spaced = inLatinDigits(String(typed).normalize('NFKC')).replace(/\p{Cf}/gu, '');
+  const text = spaced.replace(/[\s'’]/g, '');
   const unreadable = {
     problem: `Enter an amount such as ${digits > 0 ? toDecimal(8.5 * 10 ** digits, currency) : '800'}.`,
   };
   if (/^\D*[-−]/.test(text)) return { problem: 'The amount cannot be negative.' };
 
   const [, before, figure, after] = PRICED.exec(text) ?? [];
-  if (figure === undefined || !/\d/.test(figure)) return unreadable;
+  if (figure === undefined || !/\d/.test(figure) || STRAY_GAP.test(spaced)) return unreadable;
   if ([before, after].some((unit) => unit !== undefined && !belongsTo(unit, currency))) {
     return { problem: `Enter the amount in ${currency}.` };
   }

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { dayWithin } from '../testing/arbitraries';
+import {
+  bookingsByClient,
+  type CoveredSession,
+  type CoveringBooking,
+  covers,
+  proRataPrice,
+  spacesLeft,
+} from './coverage';
+
+const session: CoveredSession = {
+  id: 'week-2',
+  class_id: 'pilates',
+  date: '2027-02-08',
+  starts_at: '2027-02-08T18:00:00.000Z',
+};
+
+const termPlace: CoveringBooking = {
+  client_id: 'amy',
+  type: 'term',
+  status: 'booked',
+  class_id: 'pilates',
+  session_id: null,
+  starts_on: null,
+  cancelled_at: null,
+};
+const dropIn: CoveringBooking = { ...termPlace, type: 'drop_in', session_id: session.id };
+
+function cancelled(booking: CoveringBooking, time: string): CoveringBooking {
+  return { ...booking, status: 'cancelled', cancelled_at: `${session.date}T${time}:00.000Z` };
+}
+
+test.each<[string, CoveringBooking, boolean]>([
+  ['a term place', termPlace, true],
+  ['a term place in another class', { ...termPlace, class_id: 'barre' }, false],
+  ['a term place starting that day', { ...termPlace, starts_on: '2027-02-08' }, true],
+  ['a term place starting the next day', { ...termPlace, starts_on: '2027-02-09' }, false],
+  ['a term place cancelled before the start', cancelled(termPlace, '17:59'), false],
+  ['a term place cancelled once it had started', cancelled(termPlace, '18:00'), true],
+  ['a drop-in', dropIn, true],
+  ['a drop-in for another week', { ...dropIn, session_id: 'week-3' }, false],
+  ['a drop-in cancelled afterwards', cancelled(dropIn, '20:00'), false],
+  ['a pack place', { ...dropIn, type: 'pack' }, true],
+])('whether the session is covered by %s', (_, booking, expected) => {
+  expect(covers(booking, session)).toBe(expected);
+});
+
+test('overlapping bookings count once, under the live term place, in any order', () => {
+  const bookings = [
+    termPlace,
+    dropIn,
+    cancelled(termPlace, '20:00'),
+    { ...dropIn, client_id: 'ben' },
+  ];
+  fc.assert(
+    fc.property(fc.shuffledSubarray(bookings, { minLength: bookings.length }), (shuffled) => {
+      const byClient = bookingsByClient(shuffled, session);
+      expect(byClient.size).toBe(2);
+      expect(byClient.get('amy')).toBe(termPlace);
+    }),
+  );
+});
+
+test('an overbooked session has no spaces, not fewer than none', () => {
+  expect(spacesLeft({ capacity: 10, booked_count: 7 })).toBe(3);
+  expect(spacesLeft({ capacity: 10, booked_count: 12 })).toBe(0);
+});
+
+test('a joiner pays for the sessions left, to the nearest penny', () => {
+  const days = ['2027-02-01', '2027-02-08', '2027-02-15'];
+  expect(proRataPrice(1000, days, '2027-02-01')).toBe(1000);
+  expect(proRataPrice(1000, days, '2027-02-08')).toBe(667);
+  expect(proRataPrice(1000, days, '2027-02-16')).toBe(0);
+  expect(proRataPrice(1000, [], '2027-02-08')).toBe(1000);
+});
+
+test('joining later never costs more', () => {
+  const day = dayWithin('2027-01-01', 90);
+  fc.assert(
+    fc.property(fc.nat(100_000), fc.array(day), day, day, (price, days, one, other) => {
+      const early = proRataPrice(price, days, one < other ? one : other);
+      const late = proRataPrice(price, days, one < other ? other : one);
+      expect(early).toBeLessThanOrEqual(price);
+      expect(late).toBeLessThanOrEqual(early);
+      expect(Number.isInteger(late)).toBe(true);
+    }),
+  );
+});

@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { normalisePhone } from './phones';
+
+const NUMBER = '+447700900123';
+
+test.each([
+  '07700 900123',
+  '(07700) 900-123',
+  '07700–900–123',
+  '+44 (0)7700 900123',
+  '0044 7700 900123',
+  '447700900123',
+  'tel:07700900123',
+  '\u202a+44\u00a07700\u00a0900123\u202c',
+  '＋４４７７００９００１２３',
+  '٠٧٧٠٠٩٠٠١٢٣',
+])('%j is the same British number', (typed) => {
+  expect(normalisePhone(typed, 'GB')).toBe(NUMBER);
+});
+
+test("the studio's country applies only to numbers without their own", () => {
+  expect(normalisePhone('(202) 555-0143', 'US')).toBe('+12025550143');
+  expect(normalisePhone('06 6982 1234', 'IT')).toBe('+390669821234');
+  expect(normalisePhone(NUMBER, 'US')).toBe(NUMBER);
+  expect(normalisePhone('07700 900123', 'ZZ')).toBeNull();
+});
+
+test.each(['', 'ask her mum', '900123', '077009001234', '07700900123 / 07700900124'])(
+  '%j is no number',
+  (typed) => {
+    expect(normalisePhone(typed, 'GB')).toBeNull();
+  },
+);
+
+test('spacing and invisible marks between the digits change nothing', () => {
+  const gap = fc.constantFrom('', '', ' ', '-', '.', '\u00a0', '\u200b', '\u200e');
+  fc.assert(
+    fc.property(fc.array(gap, { minLength: 11, maxLength: 11 }), (gaps) => {
+      const typed = gaps.map((between, at) => '07700900123'.charAt(at) + between).join('');
+      expect(normalisePhone(typed, 'GB')).toBe(NUMBER);
+    }),
+  );
+});
