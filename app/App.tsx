@@ -1,8 +1,62 @@
 import './src/locales';
 
-import type { ReactElement } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-export function App(): ReactElement {
-  return <GestureHandlerRootView />;
+import { CrashBoundary, OverlayHost } from './src/components/common';
+import { queryClient } from './src/data/cache';
+import { watchConnection } from './src/data/connection';
+import { restoreSession, useAccountId, useSessionStore } from './src/data/session';
+import { StudioRefresh } from './src/data/studio';
+import { NavigationRoot, RootRoutes } from './src/navigation/RootRoutes';
+import { holdSplash, releaseSplash } from './src/services/splash';
+import { LookProvider, useBundledFonts } from './src/theme';
+
+holdSplash();
+
+/** Whatever runs, or floats over the screens, for as long as someone is signed in. */
+const signedInHosts: Record<string, ComponentType> = {
+  StudioRefresh,
+};
+
+export function App(): ReactElement | null {
+  const fontsReady = useBundledFonts();
+  const restored = useSessionStore((session) => session.restored);
+  const accent = useSessionStore((session) => session.studio?.accent);
+  const signedIn = useAccountId() !== null;
+  const ready = fontsReady && restored;
+
+  useEffect(() => {
+    void restoreSession();
+    return watchConnection();
+  }, []);
+
+  useEffect(() => {
+    if (ready) releaseSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <NavigationRoot>
+              <LookProvider accentName={accent}>
+                <CrashBoundary onError={console.error}>
+                  <RootRoutes />
+                  {signedIn &&
+                    Object.entries(signedInHosts).map(([name, Host]) => <Host key={name} />)}
+                </CrashBoundary>
+                <OverlayHost />
+              </LookProvider>
+            </NavigationRoot>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,2 +1,3 @@
 export { common } from './common';
 export { signIn } from './sign-in';
+export { shell } from './shell';

@@ -1,0 +1,74 @@
+import { type Client, filterBySearch, fullName } from '@studio/core';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { useClients } from '../../data/clients';
+import { IconRow, layout, SearchField, Sheet, Txt } from '../common';
+import { QueryView } from './QueryView';
+
+interface Props {
+  title: string;
+  onPick: (client: Client) => void;
+  onClose: () => void;
+  /** Offers to add someone who is not listed, passing on what was typed. */
+  onAddNew?: (typed: string) => void;
+  /** Changes who is offered, such as to leave out those already booked. */
+  adjust?: (clients: Client[]) => Client[];
+  /** A row's second line. By default the phone number or email. */
+  detailOf?: (client: Client) => string | undefined;
+}
+
+/** A sheet that searches the clients on the phone. It shows for as long as it is mounted. */
+export function ClientPicker({
+  title,
+  onPick,
+  onClose,
+  onAddNew,
+  adjust,
+  detailOf,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const clients = useClients();
+  const typed = search.trim();
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <SearchField label={t('shell.clientPicker.search')} value={search} onChangeText={setSearch} />
+      {onAddNew && (
+        <IconRow
+          glyph="addClient"
+          label={
+            typed === ''
+              ? t('shell.clientPicker.addNew')
+              : t('shell.clientPicker.addNamed', { name: typed })
+          }
+          onPress={() => onAddNew(typed)}
+        />
+      )}
+      <QueryView read={clients} quiet>
+        {(all) => (
+          <FlatList
+            style={layout.fill}
+            keyboardShouldPersistTaps="handled"
+            data={filterBySearch(adjust?.(all) ?? all, search)}
+            keyExtractor={(client) => client.id}
+            renderItem={({ item }) => (
+              <IconRow
+                label={fullName(item)}
+                detail={detailOf?.(item) ?? item.phone ?? item.email ?? undefined}
+                onPress={() => onPick(item)}
+              />
+            )}
+            ListEmptyComponent={
+              <Txt tone="secondary" centred>
+                {t(typed === '' ? 'shell.clientPicker.none' : 'shell.clientPicker.noMatch')}
+              </Txt>
+            }
+          />
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { ClientPicker } from './ClientPicker';
+export { OnlineButton } from './OnlineButton';
+export { LastUpdated, QueryView } from './QueryView';

@@ -1,0 +1,2 @@
+export { ApiError } from './api-error';
+export { call, callAll, onCallFailed } from './call';

@@ -1,0 +1,13 @@
+export { queryClient, refreshReads } from './query-client';
+export {
+  allOf,
+  amendReadAll,
+  type PagedRead,
+  peekRead,
+  type Read,
+  seedRead,
+  usePagedRead,
+  useRead,
+  useReadAll,
+} from './reads';
+export { useWrite, type Write } from './use-write';

@@ -1,0 +1,19 @@
+import {
+  attendanceApi,
+  classApi,
+  clientApi,
+  type Endpoint,
+  packApi,
+  sessionApi,
+  termApi,
+} from '@studio/core';
+
+/** The reads that are saved on the phone. The studio itself is saved with the session. */
+export const keptOffline: Endpoint[] = [
+  termApi.list,
+  classApi.list,
+  sessionApi.list,
+  attendanceApi.register,
+  clientApi.list,
+  packApi.list,
+];

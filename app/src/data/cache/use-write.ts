@@ -1,0 +1,95 @@
+import type { Endpoint, Reply, Sent } from '@studio/core';
+import cloneDeep from 'lodash/cloneDeep';
+import isEqual from 'lodash/isEqual';
+import { useCallback, useRef, useState } from 'react';
+
+import { newId } from '../../services/ids';
+import { ApiError, call } from '../api';
+import { refreshReads } from './query-client';
+import { type FormTarget, recover } from './write-recovery';
+
+export interface WriteOptions {
+  /** Gets the server's messages about its fields, and is told when it has been saved. */
+  form?: FormTarget;
+}
+
+export interface Write<E extends Endpoint> {
+  /** Resolves to the reply, or to undefined once the instructor has been told why not. */
+  run: (sent: Sent<E>, multipart?: FormData) => Promise<Reply<E> | undefined>;
+  busy: boolean;
+}
+
+/** A write that has not succeeded yet. Asking for the same thing again reuses its key. */
+interface Attempt<E extends Endpoint> {
+  asked: Sent<E>;
+  idempotencyKey: string;
+  multipart: FormData | undefined;
+  overrideCapacity: boolean;
+  running: boolean;
+}
+
+function requestOf<E extends Endpoint>({ asked, overrideCapacity }: Attempt<E>): Sent<E> {
+  const parts = asked as { body?: object };
+  return overrideCapacity
+    ? ({ ...parts, body: { ...parts.body, override_capacity: true } } as Sent<E>)
+    : asked;
+}
+
+async function sendUntilSettled<E extends Endpoint>(
+  endpoint: E,
+  attempt: Attempt<E>,
+  form: FormTarget | undefined,
+): Promise<Reply<E> | undefined> {
+  for (;;) {
+    try {
+      return await call(endpoint, requestOf(attempt), attempt);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const step = await recover(error, endpoint, form);
+      if (step === 'stop') return undefined;
+      if (step === 'override') attempt.overrideCapacity = true;
+    }
+  }
+}
+
+/** Sends a change to the server and deals with every way that can fail. */
+export function useWrite<E extends Endpoint>(endpoint: E, { form }: WriteOptions = {}): Write<E> {
+  const unfinished = useRef(new Set<Attempt<E>>());
+  const [runningCount, setRunningCount] = useState(0);
+
+  const run = useCallback<Write<E>['run']>(
+    async (sent, multipart) => {
+      const attempt = [...unfinished.current].find(
+        (earlier) => isEqual(earlier.asked, sent) && earlier.multipart === multipart,
+      ) ?? {
+        asked: cloneDeep(sent),
+        idempotencyKey: newId(),
+        multipart,
+        overrideCapacity: false,
+        running: false,
+      };
+      // A double tap.
+      if (attempt.running) return undefined;
+
+      attempt.running = true;
+      unfinished.current.add(attempt);
+      setRunningCount((count) => count + 1);
+      try {
+        const reply = await sendUntilSettled(endpoint, attempt, form);
+        if (reply !== undefined) {
+          unfinished.current.delete(attempt);
+          form?.markSaved();
+        }
+        return reply;
+      } finally {
+        attempt.running = false;
+        setRunningCount((count) => count - 1);
+        // Also after a failure: the write may have landed, or been refused over outdated data.
+        void refreshReads();
+      }
+    },
+    [endpoint, form],
+  );
+
+  return { run, busy: runningCount > 0 };
+}

@@ -1,0 +1,31 @@
+import { accountApi } from '@studio/core';
+import { useEffect } from 'react';
+
+import { seedRead, useRead, useWrite, type Write } from './cache';
+import type { WriteOptions } from './cache/use-write';
+import { rememberStudio } from './session/store';
+
+/** Keeps `useStudio()`, and so the credit balance, in step with the server. */
+export function StudioRefresh(): null {
+  const { data } = useRead(accountApi.getStudio, {});
+  useEffect(() => {
+    if (data !== undefined) rememberStudio(data);
+  }, [data]);
+  return null;
+}
+
+/** Like `useWrite`, and `useStudio()` has the change by the time `run` resolves. */
+export function useUpdateStudio(options?: WriteOptions): Write<typeof accountApi.updateStudio> {
+  const { run, busy } = useWrite(accountApi.updateStudio, options);
+  return {
+    busy,
+    run: async (sent) => {
+      const studio = await run(sent);
+      if (studio !== undefined) {
+        seedRead(accountApi.getStudio, {}, studio);
+        rememberStudio(studio);
+      }
+      return studio;
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParams = Record<'Today' | 'Schedule' | 'Clients' | 'Messages', undefined>;
+
+type Audience =
+  | { type: 'class' | 'session' | 'term'; id: string }
+  | { type: 'tag'; tag: string }
+  | { type: 'manual'; client_ids: string[] };
+
+interface Routes {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  Register: { sessionId: string };
+  NeedsAttention: undefined;
+
+  Term: { termId: string };
+  TermEditor: { termId?: string } | undefined;
+  NextTerm: { termId: string };
+  Class: { classId: string };
+  ClassEditor: { termId?: string; classId?: string } | undefined;
+  Enrol: { classId: string };
+  AttendanceGrid: { classId: string };
+  SessionEditor: { sessionId: string };
+
+  Client: { clientId: string };
+  ClientEditor: { clientId?: string } | undefined;
+  ImportContacts: undefined;
+  ScanForm: undefined;
+
+  Forms: undefined;
+  FormEditor: { formId?: string } | undefined;
+  FormShare: { formId: string };
+  SignupRequests: undefined;
+  PublicSchedule: undefined;
+
+  Compose: { audience?: Audience; body?: string } | undefined;
+  Batch: { batchId: string };
+
+  Revenue: undefined;
+  Billing: undefined;
+  Connections: undefined;
+  Settings: undefined;
+  StudioDetails: undefined;
+  Password: undefined;
+}
+
+/** React Navigation needs a mapped type here; an interface has no index signature. */
+export type StackParams = Pick<Routes, keyof Routes>;
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

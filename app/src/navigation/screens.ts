@@ -1,0 +1,18 @@
+// Every screen and tab, exported under its route name.
+
+// Getting started
+export { SignInScreen as SignIn } from '../screens/SignIn/SignInScreen';
+
+// Today and the register
+
+// Schedule
+
+// Clients
+
+// Forms and the public schedule
+
+// Messages
+
+// Money
+
+// Settings

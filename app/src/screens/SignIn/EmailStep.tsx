@@ -1,0 +1,93 @@
+import { accountApi, field, SIGNUP_CREDITS } from '@studio/core';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ActionButton, GlyphButton, Notice, Txt } from '../../components/common';
+import { FormText, useZodForm } from '../../components/form';
+import { useWrite } from '../../data/cache';
+import { startSession, useSessionStore } from '../../data/session';
+import { Greeting } from './Greeting';
+
+const signInFields = z.object({ email: field.email, password: z.string() });
+
+interface Props {
+  email: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ email: initialEmail, onCodeSent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const expired = useSessionStore((session) => session.expired);
+  const [byPassword, setByPassword] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const form = useZodForm(signInFields, { email: initialEmail, password: '' });
+  const requestCode = useWrite(accountApi.requestCode, { form });
+  const verify = useWrite(accountApi.verify, { form });
+
+  const submit = form.submit(async ({ email, password }) => {
+    if (!byPassword) {
+      if (await requestCode.run({ body: { email } })) onCodeSent(email);
+    } else if (password === '') {
+      form.showProblems({ password: t('signIn.noPassword') });
+    } else {
+      const session = await verify.run({ body: { email, password } });
+      if (session) await startSession(session);
+    }
+  });
+
+  return (
+    <>
+      <Greeting title={t('signIn.appName')} message={t('signIn.promise')} />
+      {expired && <Notice message={t('signIn.ended')} />}
+      <FormText
+        form={form}
+        name="email"
+        label={t('signIn.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType={byPassword ? 'next' : 'send'}
+        onSubmitEditing={byPassword ? () => form.setFocus('password') : submit}
+      />
+      {byPassword && (
+        <FormText
+          form={form}
+          name="password"
+          label={t('signIn.password')}
+          secureTextEntry={!revealed}
+          autoComplete="current-password"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+          trailing={
+            <GlyphButton
+              glyph={revealed ? 'hide' : 'show'}
+              tone="muted"
+              label={t(revealed ? 'signIn.hidePassword' : 'signIn.showPassword')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          }
+        />
+      )}
+      <ActionButton
+        kind="main"
+        label={t(byPassword ? 'signIn.submit' : 'signIn.sendCode')}
+        busy={requestCode.busy || verify.busy}
+        onPress={submit}
+      />
+      <ActionButton
+        kind="quiet"
+        label={t(byPassword ? 'signIn.useCode' : 'signIn.usePassword')}
+        onPress={() => setByPassword(!byPassword)}
+      />
+      {!expired && !byPassword && (
+        <Txt variant="detail" tone="muted" centred>
+          {t('signIn.newHere', { credits: SIGNUP_CREDITS })}
+        </Txt>
+      )}
+    </>
+  );
+}
