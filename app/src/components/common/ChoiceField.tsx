@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActionButton } from './ActionButton';
 import type { FieldProps } from './FieldFrame';
 import { useMatches } from './option';
 import type { Option } from './option';
 import { OptionList } from './OptionList';
 import { PickerBox } from './PickerBox';
-import { IconRow } from './rows';
 import { Sheet } from './Sheet';
 import { SearchField } from './TextField';
 import { CheckRow } from './toggles';
@@ -70,7 +70,9 @@ export function ChoiceSheet<Value>({
     <Sheet tall title={title} onClose={onClose}>
       <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
       {onAdd && typed !== '' && !matches.some(({ label }) => fold(label) === fold(typed)) && (
-        <IconRow
+        <ActionButton
+          kind="outlined"
+          compact
           glyph="add"
           label={t('common.addNamed', { name: typed })}
           onPress={() => {

@@ -15,7 +15,7 @@ export interface GlyphAction extends Action {
 export function GlyphButton({ glyph, tone = 'accent', ...action }: GlyphAction): ReactElement {
   return (
     <Touch {...action} style={layout.centre}>
-      <Glyph name={glyph} tone={tone} size={24} />
+      <Glyph name={glyph} tone={tone} size={24} weight={glyph === 'more' ? 'bold' : 'regular'} />
     </Touch>
   );
 }

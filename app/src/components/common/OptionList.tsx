@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -5,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { layout } from './layout';
 import type { Option } from './option';
+import { EndRoom, listKeyboard } from './scrolling';
 import { Txt } from './Txt';
 
 interface Props<Item> {
@@ -18,6 +20,7 @@ export function OptionList<Item extends Option<unknown>>({
   renderOption,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
+  const paddingBottom = useContext(EndRoom);
   return (
     <FlatList
       data={options}
@@ -31,7 +34,8 @@ export function OptionList<Item extends Option<unknown>>({
       initialNumToRender={14}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      {...listKeyboard}
+      contentContainerStyle={{ paddingBottom }}
       style={layout.fill}
     />
   );

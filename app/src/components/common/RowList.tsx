@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { space, useArrival } from '../../theme';
-import { useScrolling } from './scrolling';
+import { listKeyboard, useScrolling } from './scrolling';
 import type { Refresh } from './scrolling';
 
 /** Only the first screenful fades in; rows reached by scrolling are simply there. */
@@ -47,7 +47,7 @@ export function RowList<Item>({
       onEndReached={onEndReached}
       initialNumToRender={FIRST_SCREENFUL}
       windowSize={11}
-      automaticallyAdjustKeyboardInsets
+      {...listKeyboard}
     />
   );
 }

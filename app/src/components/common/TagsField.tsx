@@ -48,7 +48,10 @@ export function TagsField({
     setTyped('');
   };
   const type = (text: string): void => {
-    if (text.includes(',')) return settle(text.split(','));
+    if (text.includes(',')) {
+      settle(text.split(','));
+      return;
+    }
     const tags = withTags([text]);
     onChange(tags);
     setDraft(tags[settled.length] ?? null);

@@ -24,9 +24,19 @@ export function Txt({
     <Text
       maxFontSizeMultiplier={alreadyLarge ? CHROME_FONT_SCALE : undefined}
       {...text}
-      style={[typeScale[variant], { color: ink[tone] }, centred && styles.centred, style]}
+      style={[
+        styles.text,
+        typeScale[variant],
+        { color: ink[tone] },
+        centred && styles.centred,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Lets a long word, such as an email address, wrap inside a row in the browser.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+});

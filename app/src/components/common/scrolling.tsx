@@ -1,6 +1,6 @@
 import { createContext, useContext, useState } from 'react';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 
 import { space, useLook } from '../../theme';
@@ -8,6 +8,14 @@ import { layout } from './layout';
 
 /** The room a screen's scrolling body leaves at its end, for whatever floats there. */
 export const EndRoom = createContext<number>(space.lg);
+
+/** iOS makes room for the keyboard under a list; on Android, dragging the list puts it away. */
+export const listKeyboard = Platform.select<
+  Pick<ScrollViewProps, 'automaticallyAdjustKeyboardInsets' | 'keyboardDismissMode'>
+>({
+  ios: { automaticallyAdjustKeyboardInsets: true },
+  android: { keyboardDismissMode: 'on-drag' },
+});
 
 export type Refresh = () => Promise<unknown>;
 

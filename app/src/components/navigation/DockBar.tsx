@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.banner,
     borderWidth: 1,
     overflow: 'hidden',
+    boxShadow: '0 4px 20px rgba(0, 0, 0, 0.16)',
   },
   // Keeps the labels readable over any content, and where the platform draws no blur.
   veil: { opacity: 0.88 },

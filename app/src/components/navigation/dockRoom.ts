@@ -1,11 +1,11 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '../../theme';
 
 export function useOnTab(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
+  return useContext(TabBarLayoutContext) !== undefined;
 }
 
 /** How far above the bottom of the screen the dock floats. */

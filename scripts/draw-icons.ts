@@ -1,10 +1,10 @@
-// Redraws app/assets from the brand mark: npx tsx app/scripts/draw-icons.mts
+// Redraws app/assets from the brand mark: npx tsx scripts/draw-icons.ts
 import { fileURLToPath } from 'node:url';
 
 import { accents, ON_ACCENT } from '@studio/core';
 import sharp from 'sharp';
 
-import { brandArt } from '../src/components/common/brandArt';
+import { brandArt } from '../app/src/components/common/brandArt';
 
 const pictures = [
   { file: 'icon.png', pixels: 1024, corner: 0, scale: 1 },
@@ -33,5 +33,5 @@ for (const { file, pixels, corner, scale } of pictures) {
   const picture = sharp(Buffer.from(svg));
   // The App Store refuses an icon with an alpha channel.
   if (corner === 0) picture.removeAlpha();
-  await picture.toFile(fileURLToPath(new URL(`../assets/${file}`, import.meta.url)));
+  await picture.toFile(fileURLToPath(new URL(`../app/assets/${file}`, import.meta.url)));
 }
