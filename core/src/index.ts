@@ -8,6 +8,7 @@ export * from './contracts/clients';
 export * from './contracts/endpoint';
 export * as field from './contracts/fields';
 export type { PageQuery, TypedMoney } from './contracts/fields';
+export * from './contracts/forms';
 export * from './contracts/packs';
 export * from './contracts/payments';
 export * from './contracts/receipts';

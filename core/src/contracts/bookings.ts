@@ -21,8 +21,9 @@ export const booking = z.object({
   starts_on: shape.day.nullable(),
   paid: z.boolean(),
   owed: shape.money,
-  /** The class's name, with the term or the date. */
-  label: z.string(),
+  class_name: z.string(),
+  term_name: z.string(),
+  session_date: shape.day.nullable(),
   created_at: shape.instant,
   cancelled_at: shape.instant.nullable(),
 });

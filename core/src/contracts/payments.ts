@@ -14,7 +14,10 @@ export const purchase = z.object({
   type: z.enum(bookingTypes),
   /** The booking or pack that was bought. */
   ref_id: shape.id,
-  label: z.string(),
+  /** The class's or the pack's. */
+  name: z.string(),
+  term_name: z.string().nullable(),
+  session_date: shape.day.nullable(),
   amount: shape.money,
   method: z.enum(paymentMethods).nullable(),
   paid_at: shape.instant.nullable(),

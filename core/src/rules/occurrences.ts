@@ -25,6 +25,16 @@ export function occurrences(term: TermDates, weekday: number): Day[] {
   return days;
 }
 
+/** The days a class will really meet: its sessions once it has any, else its plan. */
+export function meetingDays(
+  term: TermDates,
+  weekday: number,
+  sessions: readonly { date: Day; status: string }[],
+): Day[] {
+  if (sessions.length === 0) return occurrences(term, weekday);
+  return sessions.filter(({ status }) => status !== 'cancelled').map(({ date }) => date);
+}
+
 /** What is wrong with a term's last day, if anything. */
 export function termEndProblem(start: Day, end: Day): string | null {
   if (end < start) return 'The term cannot end before it starts.';

@@ -1,0 +1,116 @@
+import { z } from 'zod';
+
+import type { Endpoints } from './endpoint';
+import * as field from './fields';
+import * as shape from './shapes';
+
+export const questionTypes = ['text', 'number', 'yes_no', 'date', 'signature_name'] as const;
+export type QuestionType = (typeof questionTypes)[number];
+
+export const formKinds = ['intake', 'signup'] as const;
+
+export const MAX_QUESTIONS = 50;
+
+const question = z.object({
+  key: z.string(),
+  label: z.string(),
+  type: z.enum(questionTypes),
+  required: z.boolean(),
+});
+export type Question = z.output<typeof question>;
+
+export const form = z.object({
+  id: shape.id,
+  studio_id: shape.id,
+  title: z.string(),
+  kind: z.enum(formKinds),
+  fields: z.array(question),
+  slug: z.string(),
+  url: z.string(),
+});
+export type Form = z.output<typeof form>;
+
+const answers = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
+export type Answers = z.output<typeof answers>;
+
+/** Carries the title and questions as they were, so it outlives edits to the form. */
+export const formResponse = z.object({
+  id: shape.id,
+  form_id: shape.id,
+  client_id: shape.id,
+  title: z.string(),
+  fields: z.array(question),
+  answers,
+  submitted_at: shape.instant,
+});
+export type FormResponse = z.output<typeof formResponse>;
+
+export const questionFields = z.object({
+  key: field
+    .line(60)
+    .regex(/^[a-z0-9][\w-]*$/i, 'Use letters, digits, hyphens and underscores in a key.')
+    .refine((key) => !(key in Object.prototype), 'Choose another key.'),
+  label: field.requiredLine(300),
+  type: field.choice(questionTypes),
+  required: field.flag.default(false),
+});
+
+export const formFields = z.object({
+  title: field.requiredLine(120),
+  kind: field.choice(formKinds),
+  fields: z
+    .array(questionFields, { error: 'Give a list of questions.' })
+    .max(MAX_QUESTIONS, `A form has at most ${MAX_QUESTIONS} questions.`)
+    .refine(
+      (questions) => new Set(questions.map(({ key }) => key)).size === questions.length,
+      'Give each question its own key.',
+    ),
+});
+
+const newForm = formFields.extend({ id: field.id.optional() });
+export type NewForm = z.output<typeof newForm>;
+
+const formChanges = formFields.partial();
+export type FormChanges = z.output<typeof formChanges>;
+
+const responseQuery = field.pageQuery.extend({ client_id: field.id.optional() });
+export type FormResponseQuery = z.output<typeof responseQuery>;
+
+export const formApi = {
+  list: {
+    method: 'GET',
+    path: '/forms',
+    summary: 'List forms, oldest first',
+    query: field.pageQuery,
+    reply: shape.pageOf(form),
+  },
+  create: {
+    method: 'POST',
+    path: '/forms',
+    summary: 'Create a form',
+    body: newForm,
+    reply: form,
+    creates: true,
+  },
+  get: { method: 'GET', path: '/forms/:id', summary: 'Read a form', reply: form },
+  update: {
+    method: 'PATCH',
+    path: '/forms/:id',
+    summary: 'Change a form',
+    body: formChanges,
+    reply: form,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/forms/:id',
+    summary: 'Delete a form and keep its answers',
+    reply: field.nothing,
+  },
+  listResponses: {
+    method: 'GET',
+    path: '/form-responses',
+    summary: 'List answers, newest first',
+    query: responseQuery,
+    reply: shape.pageOf(formResponse),
+  },
+} as const satisfies Endpoints;
