@@ -1,0 +1,15 @@
+import { engineFrom, openStore } from '../db/store';
+import { gatewaysFrom } from '../gateways/gateways';
+import { logToConsole } from '../log';
+import type { Clock, Environment } from '../services';
+import { readSettings } from '../settings';
+
+const systemClock: Clock = () => new Date().toISOString();
+
+/** The real database, clock and gateways, as the process's settings describe them. */
+export async function openEnvironment(): Promise<Environment> {
+  const settings = readSettings(process.env);
+  const gateways = gatewaysFrom(settings);
+  const store = await openStore(engineFrom(settings, logToConsole), systemClock);
+  return { settings, store, gateways, clock: systemClock, log: logToConsole, rateLimits: true };
+}

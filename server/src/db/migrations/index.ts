@@ -1,0 +1,14 @@
+import { accounts } from './001-accounts';
+import { schedule } from './002-schedule';
+import { clients } from './003-clients';
+import { bookings } from './004-bookings';
+import { credits } from './005-credits';
+
+/** SQL that both engines take, run in order of name. A released script never changes. */
+export const migrations: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-schedule': schedule,
+  '003-clients': clients,
+  '004-bookings': bookings,
+  '005-credits': credits,
+};

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { PostgresDialect, PostgresQueryCompiler, type PrimitiveValueListNode, sql } from 'kysely';
+import pg from 'pg';
+
+import type { Log } from '../log';
+import { asJsonIfNested, type Engine } from './engine';
+import { listen } from './postgres-listener';
+
+const CHANNEL = 'studio_changed';
+const CONNECT_TIMEOUT_MS = 5000;
+
+class Compiler extends PostgresQueryCompiler {
+  protected override addParameter(value: unknown): void {
+    super.addParameter(asJsonIfNested(value));
+  }
+
+  /** `in ()` is a syntax error here; `in (null)` matches nothing, as SQLite does. */
+  protected override visitPrimitiveValueList(node: PrimitiveValueListNode): void {
+    super.visitPrimitiveValueList(node.values.length > 0 ? node : { ...node, values: [null] });
+  }
+}
+
+class Dialect extends PostgresDialect {
+  override createQueryCompiler(): Compiler {
+    return new Compiler();
+  }
+}
+
+export function postgresEngine(connectionString: string, log: Log): Engine {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const pool = new pg.Pool({ ...config, types });
+  const lost = (error: Error): void => {
+    log('database connection lost', error);
+  };
+  // Without both listeners, a database restart would end the process.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', lost));
+
+  const processId = randomUUID();
+  return {
+    name: 'postgres',
+    dialect: new Dialect({ pool }),
+    async announce(transaction, studioId) {
+      await sql`select pg_notify(${CHANNEL}, ${`${processId} ${studioId}`})`.execute(transaction);
+    },
+    follow: (feed) =>
+      listen(config, CHANNEL, {
+        onLive: (live) => {
+          feed.setLive(live);
+        },
+        onMessage: (payload) => {
+          const [sender, studioId] = payload.split(' ');
+          if (sender !== processId && studioId) feed.emit('changed', studioId);
+        },
+      }),
+  };
+}

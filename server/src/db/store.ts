@@ -1,0 +1,91 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { type Day, dayIn, type Instant } from '@studio/core';
+import { Kysely } from 'kysely';
+
+import type { Log } from '../log';
+import { unauthorized } from '../refusal';
+import type { Clock } from '../services';
+import type { Settings } from '../settings';
+import { ChangeFeed } from './change-feed';
+import { decodeRows } from './decode-rows';
+import type { Engine } from './engine';
+import { migrate } from './migrate';
+import { postgresEngine } from './postgres';
+import { sqliteEngine } from './sqlite';
+import { studioFilter } from './studio-filter';
+import type { Db, Tables } from './tables';
+import type { StudioRow } from './tables/accounts';
+
+/** What an operation works with: one studio at one moment. */
+export interface Scope {
+  /** Sees and writes only this studio's rows. */
+  db: Db;
+  /** The same connection with no filter, for the few tables that span studios. */
+  shared: Db;
+  studio: StudioRow;
+  now: Instant;
+  today: Day;
+}
+
+export class Store {
+  constructor(
+    /** Unfiltered, and never for use inside `write`: SQLite has one connection. */
+    readonly shared: Db,
+    readonly changes: ChangeFeed,
+    private readonly engine: Engine,
+    private readonly clock: Clock,
+    readonly close: () => Promise<void>,
+  ) {}
+
+  /** For reading. Pass a transaction only to fill a studio that it has just inserted. */
+  scope(studio: StudioRow, shared: Db = this.shared): Scope {
+    const now = this.clock();
+    const db = shared.withPlugin(studioFilter(studio.id));
+    return { db, shared, studio, now, today: dayIn(now, studio.timezone) };
+  }
+
+  /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */
+  async write<Result>(studioId: string, work: (scope: Scope) => Promise<Result>): Promise<Result> {
+    const result = await this.shared.transaction().execute(async (transaction) => {
+      const studio = await transaction
+        .updateTable('studios')
+        .set((eb) => ({ revision: eb('revision', '+', 1) }))
+        .where('id', '=', studioId)
+        .returningAll()
+        .executeTakeFirstOrThrow(() => unauthorized('This account has been deleted.'));
+      const done = await work(this.scope(studio, transaction));
+      await this.engine.announce?.(transaction, studioId);
+      return done;
+    });
+    this.changes.emit('changed', studioId);
+    return result;
+  }
+}
+
+export function databaseFile(settings: Settings): string {
+  return join(settings.DATA_DIR, 'studio.db');
+}
+
+export function engineFrom(settings: Settings, log: Log): Engine {
+  if (settings.DATABASE_URL !== undefined) return postgresEngine(settings.DATABASE_URL, log);
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  return sqliteEngine(databaseFile(settings));
+}
+
+export async function openStore(engine: Engine, clock: Clock): Promise<Store> {
+  const db = new Kysely<Tables>({ dialect: engine.dialect, plugins: [decodeRows] });
+  try {
+    await migrate(db, engine.name);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  const changes = new ChangeFeed();
+  const unfollow = await engine.follow?.(changes);
+  return new Store(db, changes, engine, clock, async () => {
+    await unfollow?.();
+    await db.destroy();
+  });
+}

@@ -1,0 +1,110 @@
+import {
+  AliasNode,
+  AndNode,
+  BinaryOperationNode,
+  ColumnNode,
+  type DeleteQueryNode,
+  IdentifierNode,
+  type InsertQueryNode,
+  type JoinNode,
+  type KyselyPlugin,
+  OnNode,
+  type OperationNode,
+  OperationNodeTransformer,
+  OperatorNode,
+  ParensNode,
+  PrimitiveValueListNode,
+  ReferenceNode,
+  type SelectQueryNode,
+  TableNode,
+  type UpdateQueryNode,
+  ValueListNode,
+  ValueNode,
+  ValuesNode,
+  WhereNode,
+} from 'kysely';
+
+class StudioTransformer extends OperationNodeTransformer {
+  constructor(private readonly studioId: string) {
+    super();
+  }
+
+  protected override transformSelectQuery(node: SelectQueryNode): SelectQueryNode {
+    return this.filtered(super.transformSelectQuery(node), node.from?.froms ?? []);
+  }
+
+  protected override transformUpdateQuery(node: UpdateQueryNode): UpdateQueryNode {
+    const tables = [...(node.table ? [node.table] : []), ...(node.from?.froms ?? [])];
+    return this.filtered(super.transformUpdateQuery(node), tables);
+  }
+
+  protected override transformDeleteQuery(node: DeleteQueryNode): DeleteQueryNode {
+    return this.filtered(super.transformDeleteQuery(node), node.from.froms);
+  }
+
+  protected override transformJoin(node: JoinNode): JoinNode {
+    const join = super.transformJoin(node);
+    const on = this.narrowed(join.on?.on, [node.table]);
+    return on ? { ...join, on: OnNode.create(on) } : join;
+  }
+
+  protected override transformInsertQuery(node: InsertQueryNode): InsertQueryNode {
+    const { columns = [], values, ...insert } = super.transformInsertQuery(node);
+    if (!values || !ValuesNode.is(values) || columns.some((c) => c.column.name === 'studio_id')) {
+      throw new Error("Insert plain values with no studio_id through a studio's handle.");
+    }
+    const rows = values.values.map((row) =>
+      PrimitiveValueListNode.is(row)
+        ? PrimitiveValueListNode.create([...row.values, this.studioId])
+        : ValueListNode.create([...row.values, ValueNode.create(this.studioId)]),
+    );
+    return {
+      ...insert,
+      columns: [...columns, ColumnNode.create('studio_id')],
+      values: ValuesNode.create(rows),
+    };
+  }
+
+  /** A reference holds no query, and copying each one would double the cost of this pass. */
+  protected override transformReference(node: ReferenceNode): ReferenceNode {
+    return node;
+  }
+
+  private filtered<Query extends { where?: WhereNode }>(
+    query: Query,
+    sources: readonly OperationNode[],
+  ): Query {
+    const where = this.narrowed(query.where?.where, sources);
+    return where ? { ...query, where: WhereNode.create(where) } : query;
+  }
+
+  private narrowed(
+    condition: OperationNode | undefined,
+    sources: readonly OperationNode[],
+  ): OperationNode | undefined {
+    for (const source of sources) {
+      const table = AliasNode.is(source) ? source.node : source;
+      if (!TableNode.is(table)) continue;
+      const name = table.table.identifier.name;
+      const alias =
+        AliasNode.is(source) && IdentifierNode.is(source.alias) ? source.alias.name : name;
+      const column = ColumnNode.create(name === 'studios' ? 'id' : 'studio_id');
+      const ours = BinaryOperationNode.create(
+        ReferenceNode.create(column, TableNode.create(alias)),
+        OperatorNode.create('='),
+        ValueNode.create(this.studioId),
+      );
+      condition = condition ? AndNode.create(ours, ParensNode.create(condition)) : ours;
+    }
+    return condition;
+  }
+}
+
+/** Confines every table in every query, joins and subqueries included, to one studio. */
+export function studioFilter(studioId: string): KyselyPlugin {
+  const transformer = new StudioTransformer(studioId);
+  return {
+    transformQuery: ({ node }) => transformer.transformNode(node),
+    transformResult: ({ result }) => Promise.resolve(result),
+  };
+}

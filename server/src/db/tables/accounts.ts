@@ -1,0 +1,38 @@
+import type { AccentName, Instant } from '@studio/core';
+import type { Generated, Selectable } from 'kysely';
+
+import type { OfStudio } from './columns';
+
+export interface AccountTables {
+  studios: {
+    id: string;
+    owner_id: string;
+    owner_email: string;
+    password_hash: string | null;
+    name: string;
+    about: string;
+    accent: AccentName;
+    timezone: string;
+    currency: string;
+    country: string;
+    onboarded: boolean;
+    public_slug: string;
+    public_enabled: boolean;
+    credit_balance: number;
+    revision: number;
+    created_at: Instant;
+  };
+  /** Every slug ever used. It outlives its studio, so it never passes to another. */
+  public_slugs: { slug: string; studio_id: Generated<string | null> };
+  sign_in_tokens: OfStudio & { token_hash: string; last_used_at: Instant };
+  sign_in_codes: { email: string; code_hash: string; tries: number; expires_at: Instant };
+  sign_in_attempts: { id: string; email: string; kind: 'code' | 'password'; made_at: Instant };
+  idempotency_keys: OfStudio & {
+    key: string;
+    fingerprint: string;
+    reply: string;
+    created_at: Instant;
+  };
+}
+
+export type StudioRow = Selectable<AccountTables['studios']>;

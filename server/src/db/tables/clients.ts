@@ -1,0 +1,34 @@
+import type { Answers, Client, Form, Instant, Question } from '@studio/core';
+import type { Selectable } from 'kysely';
+
+import type { Entity, OfStudio } from './columns';
+
+export interface ClientTables {
+  clients: OfStudio &
+    Omit<Client, 'studio_id'> & {
+      /** The folded full name. */
+      sort_name: string;
+      search_text: string;
+      /** The folded tags, each between line breaks. */
+      tag_text: string;
+      created_at: Instant;
+    };
+  forms: Entity & {
+    title: string;
+    kind: Form['kind'];
+    fields: Question[];
+    slug: string;
+    created_at: Instant;
+  };
+  form_responses: Entity & {
+    form_id: string;
+    client_id: string;
+    title: string;
+    fields: Question[];
+    answers: Answers;
+    submitted_at: Instant;
+  };
+}
+
+export type ClientRow = Selectable<ClientTables['clients']>;
+export type FormRow = Selectable<ClientTables['forms']>;

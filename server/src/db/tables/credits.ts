@@ -1,0 +1,31 @@
+import type { Instant } from '@studio/core';
+
+import type { Entity, OfStudio } from './columns';
+
+export type LedgerReason = 'signup' | 'purchase' | 'term_charge' | 'refund';
+export type CreditCause = 'signup' | 'purchase' | 'grant' | 'activation' | 'booking' | 'removal';
+
+export interface CreditTables {
+  credit_ledger: Entity & {
+    /** Counts up from 1 within a studio. */
+    seq: number;
+    delta: number;
+    reason: LedgerReason;
+    term_id: string | null;
+    client_id: string | null;
+    store_txn_id: string | null;
+    balance_after: number;
+    created_at: Instant;
+  };
+  /** One row for each run of ledger rows written together, so that Billing never sums the ledger. */
+  credit_actions: OfStudio & {
+    first_seq: number;
+    last_seq: number;
+    cause: CreditCause;
+    term_id: string | null;
+    delta: number;
+    balance_after: number;
+    created_at: Instant;
+  };
+  credit_term_totals: OfStudio & { term_id: string; charged: number; refunded: number };
+}

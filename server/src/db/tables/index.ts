@@ -1,0 +1,39 @@
+import type { Kysely, Selectable } from 'kysely';
+
+import type { AccountTables } from './accounts';
+import type { BookingTables } from './bookings';
+import type { ClientTables } from './clients';
+import type { CreditTables } from './credits';
+import type { ScheduleTables } from './schedule';
+
+export interface Tables
+  extends AccountTables, BookingTables, ClientTables, CreditTables, ScheduleTables {}
+
+export type Db = Kysely<Tables>;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+type ColumnsHolding<Value> = {
+  [Table in keyof Tables]: {
+    [Column in keyof Row<Table>]: NonNullable<Row<Table>[Column]> extends Value ? Column : never;
+  }[keyof Row<Table>];
+}[keyof Tables];
+
+/** Results are decoded by column name. The type makes a missing entry a compile error. */
+export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
+  Record<ColumnsHolding<object>, 'json'> = {
+  answers: 'json',
+  email_opt_in: 'flag',
+  ended: 'flag',
+  exclusion_dates: 'json',
+  fields: 'json',
+  generated: 'flag',
+  lost_session: 'flag',
+  onboarded: 'flag',
+  present: 'flag',
+  public_enabled: 'flag',
+  relocated: 'flag',
+  sms_opt_in: 'flag',
+  tags: 'json',
+  whatsapp_opt_in: 'flag',
+};

@@ -1,0 +1,55 @@
+import type { Day, Instant, TermStatus, WallTime } from '@studio/core';
+import type { Selectable } from 'kysely';
+
+import type { Entity } from './columns';
+
+export interface ScheduleTables {
+  terms: Entity & {
+    name: string;
+    start_date: Day;
+    end_date: Day;
+    exclusion_dates: Day[];
+    status: TermStatus;
+  };
+  classes: Entity & {
+    term_id: string;
+    name: string;
+    weekday: number;
+    start_time: WallTime;
+    duration_min: number;
+    capacity: number;
+    drop_in_price: number;
+    term_price: number;
+    location: string;
+    generated: boolean;
+    ended: boolean;
+  };
+  /** Holds its own copy of the class's details, so that edits leave past sessions as they were. */
+  sessions: Entity & {
+    class_id: string;
+    term_id: string;
+    /** The Monday of the week it was generated for, wherever it has moved since. */
+    week: Day;
+    date: Day;
+    start_time: WallTime;
+    starts_at: Instant;
+    duration_min: number;
+    name: string;
+    location: string;
+    capacity: number;
+    drop_in_price: number;
+    booked_count: number;
+    /** Only a session cancelled by the term's dates comes back. */
+    cancelled_by: 'instructor' | 'term_dates' | null;
+    /** Where it started before it was moved by hand. */
+    moved_from: Instant | null;
+    relocated: boolean;
+    /** Rises with each change that a calendar would show. */
+    sequence: number;
+    updated_at: Instant;
+  };
+}
+
+export type TermRow = Selectable<ScheduleTables['terms']>;
+export type ClassRow = Selectable<ScheduleTables['classes']>;
+export type SessionRow = Selectable<ScheduleTables['sessions']>;

@@ -1,0 +1,45 @@
+import type { Studio } from '@studio/core';
+
+import { requireRoom } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { Db } from '../../db/tables';
+import type { StudioRow } from '../../db/tables/accounts';
+import { invalid } from '../../refusal';
+
+const MAX_SLUGS = 50;
+
+export function scheduleUrl(publicUrl: string, studio: StudioRow): string {
+  return `${publicUrl}/public/${studio.public_slug}`;
+}
+
+export function studioView(studio: StudioRow, publicUrl: string): Studio {
+  const { password_hash, ...details } = studio;
+  return {
+    ...details,
+    has_password: password_hash !== null,
+    public_url: scheduleUrl(publicUrl, studio),
+  };
+}
+
+export function studioOwnedBy(db: Db, email: string): Promise<StudioRow | undefined> {
+  return db.selectFrom('studios').selectAll().where('owner_email', '=', email).executeTakeFirst();
+}
+
+/** A slug stays with the studio that first used it, because it may be printed on posters. */
+export async function claimSlug(scope: Scope, slug: string): Promise<void> {
+  await scope.db
+    .insertInto('public_slugs')
+    .values({ slug })
+    .onConflict((clash) => clash.column('slug').doNothing())
+    .execute();
+  await scope.db
+    .selectFrom('public_slugs')
+    .select('slug')
+    .where('slug', '=', slug)
+    .executeTakeFirstOrThrow(() => invalid({ public_slug: 'That link is taken. Try another.' }));
+  await requireRoom(scope.db.selectFrom('public_slugs'), {
+    limit: MAX_SLUGS,
+    of: 'links for a studio',
+    adding: 0,
+  });
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Attendance, AttendanceQuery, AttendanceRecord, NewMark, Page } from '@studio/core';
+
+import { matching, requireReferences } from '../../db/filters';
+import { pageOf } from '../../db/pages';
+import { requireRow, rowById } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { AttendanceRow } from '../../db/tables/bookings';
+import type { SessionRow } from '../../db/tables/schedule';
+import { conflict } from '../../refusal';
+import { bookSession, coveringBooking } from '../bookings/book';
+import { findBooking } from '../bookings/bookings';
+import { returnPackSession, takePackSession } from '../bookings/packs';
+import type { Place } from '../bookings/places';
+import { findSession, requireRunning } from '../schedule/sessions';
+import { getTerm } from '../schedule/terms';
+
+/** The booking a mark goes on, made here if the mark brings a walk-in. */
+async function bookingFor(
+  scope: Scope,
+  session: SessionRow,
+  mark: NewMark,
+  standing?: AttendanceRow,
+): Promise<Place> {
+  const covering = await coveringBooking(scope, session, mark.client_id);
+  const paysInstead = mark.book_as === 'drop_in' && covering?.type === 'pack' && !standing?.pack_id;
+  if (covering && !paysInstead) return covering;
+
+  if (mark.book_as) {
+    if (mark.booking_id && (await rowById(scope, 'bookings', mark.booking_id))) {
+      throw conflict(
+        'id_in_use',
+        'That booking was made before and no longer covers this session.',
+      );
+    }
+    const walkIn = { id: mark.booking_id, type: mark.book_as, attending: mark.present === true };
+    return bookSession(scope, session, { ...mark, ...walkIn, replaces: covering });
+  }
+  // A mark outlives its booking's cancellation, and can still be corrected or cleared.
+  if (standing && (standing.present !== null || mark.present === null)) {
+    return findBooking(scope, standing.booking_id);
+  }
+  await requireRow(scope, 'clients', mark.client_id, 'client');
+  throw conflict(
+    'not_booked',
+    'This client is not booked for that session. Add them as a drop-in.',
+  );
+}
+
+export async function markAttendance(scope: Scope, mark: NewMark): Promise<Attendance> {
+  const { session_id, client_id, present } = mark;
+  const session = await findSession(scope, session_id);
+  requireRunning(session);
+  const term = await getTerm(scope, session.term_id);
+  if (term.status === 'draft') {
+    throw conflict('term_not_active', `Activate ${term.name} before taking its registers.`);
+  }
+
+  const standing = await scope.db
+    .selectFrom('attendance')
+    .selectAll()
+    .where((eb) => eb.and({ session_id, client_id }))
+    .executeTakeFirst();
+  const marked_at =
+    mark.marked_at !== undefined && mark.marked_at < scope.now ? mark.marked_at : scope.now;
+  if (standing && standing.marked_at > marked_at) return standing;
+
+  let { booking_id, pack_id } = standing ?? { booking_id: '', pack_id: null };
+  if (!(standing?.present === true && present === true)) {
+    const booking = await bookingFor(scope, session, mark, standing);
+    if (pack_id !== null) await returnPackSession(scope, pack_id);
+    booking_id = booking.id;
+    pack_id =
+      present && booking.type === 'pack'
+        ? await takePackSession(scope, client_id, session.date)
+        : null;
+  }
+
+  const value = { present, marked_at, booking_id, pack_id };
+  const row = { id: standing?.id ?? randomUUID(), session_id, client_id, ...value };
+  await scope.db
+    .insertInto('attendance')
+    .values(row)
+    .onConflict((clash) =>
+      clash.columns(['studio_id', 'session_id', 'client_id']).doUpdateSet(value),
+    )
+    .execute();
+  return row;
+}
+
+export async function listAttendance(
+  scope: Scope,
+  query: AttendanceQuery,
+): Promise<Page<AttendanceRecord>> {
+  await requireReferences(scope, query);
+  const { session_id, client_id, class_id } = query;
+  const marks = scope.db
+    .selectFrom('attendance')
+    .innerJoin('sessions', 'sessions.id', 'attendance.session_id')
+    .selectAll('attendance')
+    .select(['sessions.name', 'sessions.date', 'sessions.starts_at'])
+    .where('present', 'is not', null);
+  const order = { by: ['sessions.starts_at', 'attendance.id'], descending: true };
+  return pageOf(matching(marks, { session_id, client_id, class_id }), query, order, (mark) => mark);
+}

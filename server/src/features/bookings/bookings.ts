@@ -1,0 +1,93 @@
+import type { Booking, BookingQuery, Page } from '@studio/core';
+import type { Expression, SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
+
+import { matching, requireReferences } from '../../db/filters';
+import { pageOf } from '../../db/pages';
+import { requireRow } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
+import type { BookingRow } from '../../db/tables/bookings';
+import type { SessionRow } from '../../db/tables/schedule';
+import { notFound } from '../../refusal';
+import { debtView } from '../payments/amounts';
+import { owedOn } from '../payments/purchases';
+
+export type DescribedBooking = BookingRow &
+  Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & { owed: number | null };
+
+export function describedBookings(
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'bookings', DescribedBooking> {
+  return scope.db
+    .selectFrom('bookings')
+    .selectAll('bookings')
+    .select((eb) => [
+      eb
+        .selectFrom('classes')
+        .select('name')
+        .whereRef('classes.id', '=', 'bookings.class_id')
+        .$asScalar()
+        .$notNull()
+        .as('class_name'),
+      eb
+        .selectFrom('terms')
+        .select('name')
+        .whereRef('terms.id', '=', 'bookings.term_id')
+        .$asScalar()
+        .$notNull()
+        .as('term_name'),
+      eb
+        .selectFrom('sessions')
+        .select('date')
+        .whereRef('sessions.id', '=', 'bookings.session_id')
+        .as('session_date'),
+      owedOn('bookings.id').as('owed'),
+    ]);
+}
+
+export function bookingView(scope: Scope, booking: DescribedBooking): Booking {
+  return { ...booking, ...debtView(scope, booking.owed) };
+}
+
+export function findBooking(scope: Scope, id: string): Promise<BookingRow> {
+  return requireRow(scope, 'bookings', id, 'booking');
+}
+
+export async function getBooking(scope: Scope, id: string): Promise<Booking> {
+  const query = describedBookings(scope).where('id', '=', id);
+  return bookingView(scope, await query.executeTakeFirstOrThrow(() => notFound('booking')));
+}
+
+export async function getBookings(scope: Scope, ids: readonly string[]): Promise<Booking[]> {
+  const bookings = await describedBookings(scope).where('id', 'in', ids).execute();
+  return bookings.map((booking) => bookingView(scope, booking));
+}
+
+export async function listBookings(scope: Scope, query: BookingQuery): Promise<Page<Booking>> {
+  await requireReferences(scope, query);
+  const { client_id, term_id, class_id, session_id, type, status, paid } = query;
+  const bookings = matching(describedBookings(scope), {
+    client_id,
+    term_id,
+    class_id,
+    session_id,
+    type,
+    status,
+  }).$if(paid !== undefined, (rows) =>
+    rows.where(owedOn('bookings.id'), paid ? 'is' : 'is not', null),
+  );
+  return pageOf(bookings, query, { by: ['created_at', 'id'] }, (row) => bookingView(scope, row));
+}
+
+/** The bookings that could cover a session: its own and its class's term bookings. */
+export function mayCover(session: SessionRow): Expression<boolean> {
+  return sql`bookings.class_id = ${session.class_id} and (bookings.session_id is null or bookings.session_id = ${session.id})`;
+}
+
+export function bookingsWhere(
+  scope: Scope,
+  filter: Partial<Record<'class_id' | 'session_id' | 'term_id' | 'client_id' | 'status', string>>,
+): Promise<BookingRow[]> {
+  return matching(scope.db.selectFrom('bookings').selectAll(), filter).execute();
+}

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Client,
+  type ClientChanges,
+  type ConsentChanges,
+  fold,
+  fullName,
+  type NewClient,
+  normalisePhone,
+  PHONE_PROBLEM,
+  searchText,
+} from '@studio/core';
+import { isEmpty, pick, uniqBy } from 'lodash-es';
+
+import { insertRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { ClientRow } from '../../db/tables/clients';
+import { invalid, notFound } from '../../refusal';
+
+const MAX_CLIENTS = 50_000;
+
+type Findable = Pick<Client, 'first_name' | 'last_name' | 'phone' | 'email' | 'tags'>;
+
+/** The columns that sorting, search and the tag filter read. */
+function lookupColumns(
+  client: Findable,
+): Pick<ClientRow, 'sort_name' | 'search_text' | 'tag_text'> {
+  return {
+    sort_name: fold(fullName(client)),
+    search_text: searchText(client),
+    tag_text: ['', ...client.tags.map(fold), ''].join('\n'),
+  };
+}
+
+/** E.164 by the studio's country. Blank reads as null. */
+export function phoneNumber(scope: Scope, typed: string | null | undefined): string | null {
+  if (!typed) return null;
+  const phone = normalisePhone(typed, scope.studio.country);
+  if (phone === null) throw invalid({ phone: PHONE_PROBLEM });
+  return phone;
+}
+
+/** A client who has not been deleted. */
+export async function findClient(scope: Scope, id: string): Promise<ClientRow> {
+  const client = await requireRow(scope, 'clients', id, 'client');
+  if (client.deleted_at !== null) throw notFound('client');
+  return client;
+}
+
+export async function requireClients(scope: Scope, ids: readonly string[]): Promise<void> {
+  const found = await scope.db
+    .selectFrom('clients')
+    .select('deleted_at')
+    .where('id', 'in', ids)
+    .execute();
+  if (found.filter(({ deleted_at }) => deleted_at === null).length < ids.length)
+    throw notFound('client');
+}
+
+export async function addClients(scope: Scope, inputs: readonly NewClient[]): Promise<Client[]> {
+  const clients = inputs.map((input) => ({
+    id: input.id ?? randomUUID(),
+    first_name: input.first_name,
+    last_name: input.last_name ?? '',
+    phone: phoneNumber(scope, input.phone),
+    email: input.email ?? null,
+    sms_opt_in: input.sms_opt_in ?? false,
+    email_opt_in: input.email_opt_in ?? false,
+    whatsapp_opt_in: input.whatsapp_opt_in ?? false,
+    tags: uniqBy(input.tags, fold),
+    notes: input.notes ?? '',
+    source: input.source ?? 'manual',
+    pending_phone: null,
+    pending_email: null,
+    created_at: scope.now,
+    deleted_at: null,
+  }));
+  const current = scope.db.selectFrom('clients').where('deleted_at', 'is', null);
+  await requireRoom(current, { limit: MAX_CLIENTS, of: 'clients', adding: clients.length });
+  await insertRows(
+    scope,
+    'clients',
+    clients.map((client) => ({ ...client, ...lookupColumns(client) })),
+  );
+  return clients.map((client) => ({ ...client, studio_id: scope.studio.id }));
+}
+
+export async function createClient(scope: Scope, input: NewClient): Promise<Client> {
+  const id = input.id ?? randomUUID();
+  if (
+    !(await isRepeat(scope, 'clients', input.id, pick(input, 'first_name', 'last_name', 'email')))
+  ) {
+    await addClients(scope, [{ ...input, id }]);
+  }
+  return findClient(scope, id);
+}
+
+/** Writes values that are already clean. Every change to a client goes through here. */
+export function storeClient(
+  scope: Scope,
+  client: ClientRow,
+  changes: Partial<Client>,
+): Promise<ClientRow> {
+  return scope.db
+    .updateTable('clients')
+    .set({ ...changes, ...lookupColumns({ ...client, ...changes }) })
+    .where('id', '=', client.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateClient(
+  scope: Scope,
+  id: string,
+  changes: ClientChanges,
+): Promise<Client> {
+  const client = await findClient(scope, id);
+  return storeClient(scope, client, {
+    ...changes,
+    phone: changes.phone === undefined ? client.phone : phoneNumber(scope, changes.phone),
+    tags: uniqBy(changes.tags ?? client.tags, fold),
+  });
+}
+
+export async function recordConsent(
+  scope: Scope,
+  ids: readonly string[],
+  consent: ConsentChanges,
+): Promise<void> {
+  await requireClients(scope, ids);
+  if (!isEmpty(consent))
+    await scope.db.updateTable('clients').set(consent).where('id', 'in', ids).execute();
+}
+
+export async function settlePendingContact(
+  scope: Scope,
+  id: string,
+  approve: boolean,
+): Promise<Client> {
+  const client = await findClient(scope, id);
+  const approved = {
+    phone: client.pending_phone ?? client.phone,
+    email: client.pending_email ?? client.email,
+  };
+  return storeClient(scope, client, {
+    ...(approve && approved),
+    pending_phone: null,
+    pending_email: null,
+  });
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Form, FormChanges, NewForm, Page, PageQuery } from '@studio/core';
+
+import { pageOf } from '../../db/pages';
+import { hasRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { FormRow } from '../../db/tables/clients';
+import { conflict } from '../../refusal';
+import { newSlug } from '../../secrets';
+
+const MAX_FORMS = 100;
+
+export function formView(form: FormRow, publicUrl: string): Form {
+  return { ...form, url: `${publicUrl}/f/${form.slug}` };
+}
+
+export function findForm(scope: Scope, id: string): Promise<FormRow> {
+  return requireRow(scope, 'forms', id, 'form');
+}
+
+export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
+  return scope.db
+    .selectFrom('forms')
+    .selectAll()
+    .where('kind', '=', kind)
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function listForms(scope: Scope, query: PageQuery, publicUrl: string): Promise<Page<Form>> {
+  const forms = scope.db.selectFrom('forms').selectAll();
+  return pageOf(forms, query, { by: ['created_at', 'id'] }, (form) => formView(form, publicUrl));
+}
+
+export async function createForm(scope: Scope, input: NewForm): Promise<FormRow> {
+  const id = input.id ?? randomUUID();
+  if (!(await isRepeat(scope, 'forms', input.id, input))) {
+    await requireRoom(scope.db.selectFrom('forms'), { limit: MAX_FORMS, of: 'forms' });
+    await scope.db
+      .insertInto('forms')
+      .values({ ...input, id, slug: newSlug(), created_at: scope.now })
+      .execute();
+  }
+  return findForm(scope, id);
+}
+
+async function requireSignupForm(scope: Scope): Promise<void> {
+  if (await hasRows(scope.db.selectFrom('forms').where('kind', '=', 'signup'))) return;
+  throw conflict(
+    'last_signup_form',
+    'The public schedule needs a sign-up form. Make another one first.',
+  );
+}
+
+export async function updateForm(scope: Scope, id: string, changes: FormChanges): Promise<FormRow> {
+  await scope.db
+    .updateTable('forms')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute();
+  await requireSignupForm(scope);
+  return findForm(scope, id);
+}
+
+export async function deleteForm(scope: Scope, id: string): Promise<void> {
+  await findForm(scope, id);
+  await scope.db.deleteFrom('forms').where('id', '=', id).execute();
+  await requireSignupForm(scope);
+}

@@ -1,0 +1,34 @@
+import { currencyDigits } from '@studio/core';
+import { type RawBuilder, sql } from 'kysely';
+
+import { hasRows } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import { conflict } from '../../refusal';
+
+/** Prices keep the figure that was typed, rounded where the new currency has fewer digits. */
+export async function changeCurrency(scope: Scope, currency: string): Promise<void> {
+  if (await hasRows(scope.db.selectFrom('purchases').where('paid_at', 'is not', null))) {
+    throw conflict('has_history', 'The currency cannot change once a payment has been recorded.');
+  }
+  const from = 10 ** currencyDigits(scope.studio.currency);
+  const to = 10 ** currencyDigits(currency);
+  if (from === to) return;
+  const rescaled = (column: string): RawBuilder<number> =>
+    sql`(${sql.ref(column)} * ${sql.lit(to)} + ${sql.lit(Math.floor(from / 2))}) / ${sql.lit(from)}`;
+
+  const dropIn = { drop_in_price: rescaled('drop_in_price') };
+  await scope.db
+    .updateTable('classes')
+    .set({ ...dropIn, term_price: rescaled('term_price') })
+    .execute();
+  await scope.db.updateTable('sessions').set(dropIn).execute();
+  await scope.db
+    .updateTable('packs')
+    .set({ price: rescaled('price') })
+    .execute();
+  await scope.db.deleteFrom('purchases').where(rescaled('amount'), '=', 0).execute();
+  await scope.db
+    .updateTable('purchases')
+    .set({ amount: rescaled('amount') })
+    .execute();
+}

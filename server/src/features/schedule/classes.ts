@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type ClassChanges,
+  type ClassQuery,
+  type ClassTemplate,
+  type NewClass,
+  type Page,
+} from '@studio/core';
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import { matching, requireReferences } from '../../db/filters';
+import { pageOf } from '../../db/pages';
+import { isRepeat, requireRoom, requireRow } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
+import type { ClassRow } from '../../db/tables/schedule';
+import { notFound } from '../../refusal';
+import { decimal, minorUnits } from '../payments/amounts';
+import { getTerm, requireOpen } from './terms';
+
+const MAX_CLASSES_PER_TERM = 200;
+
+type CountedClass = ClassRow & { enrolled_count: number; slot: string };
+
+function countedClasses(scope: Scope): SelectQueryBuilder<Tables, 'classes', CountedClass> {
+  return scope.db
+    .selectFrom('classes')
+    .selectAll()
+    .select((eb) => [
+      eb
+        .selectFrom('bookings')
+        .select((bookings) => bookings.fn.countAll<number>().as('count'))
+        .whereRef('bookings.class_id', '=', 'classes.id')
+        .where('bookings.session_id', 'is', null)
+        .where('bookings.status', '=', 'booked')
+        .$asScalar()
+        .$notNull()
+        .as('enrolled_count'),
+      sql<string>`cast((weekday + 6) % 7 as text) || start_time`.as('slot'),
+    ]);
+}
+
+function classView(scope: Scope, row: CountedClass): ClassTemplate {
+  return {
+    ...row,
+    drop_in_price: decimal(scope, row.drop_in_price),
+    term_price: decimal(scope, row.term_price),
+  };
+}
+
+export function findClass(scope: Scope, id: string): Promise<ClassRow> {
+  return requireRow(scope, 'classes', id, 'class');
+}
+
+export function classesOfTerm(scope: Scope, termId: string): Promise<ClassRow[]> {
+  return scope.db.selectFrom('classes').selectAll().where('term_id', '=', termId).execute();
+}
+
+export async function getClass(scope: Scope, id: string): Promise<ClassTemplate> {
+  const query = countedClasses(scope).where('id', '=', id);
+  return classView(scope, await query.executeTakeFirstOrThrow(() => notFound('class')));
+}
+
+export async function listClasses(scope: Scope, query: ClassQuery): Promise<Page<ClassTemplate>> {
+  await requireReferences(scope, query);
+  const classes = matching(countedClasses(scope), { term_id: query.term_id });
+  const bySlot = scope.db.selectFrom(classes.as('listed')).selectAll();
+  return pageOf(bySlot, query, { by: ['slot', 'id'] }, (row) => classView(scope, row));
+}
+
+export async function createClass(scope: Scope, input: NewClass): Promise<ClassTemplate> {
+  const term = await getTerm(scope, input.term_id);
+  const details = {
+    ...input,
+    id: input.id ?? randomUUID(),
+    location: input.location ?? '',
+    drop_in_price: minorUnits(scope, 'drop_in_price', input.drop_in_price),
+    term_price: minorUnits(scope, 'term_price', input.term_price),
+  };
+  if (!(await isRepeat(scope, 'classes', input.id, details))) {
+    requireOpen(term);
+    const siblings = scope.db.selectFrom('classes').where('term_id', '=', term.id);
+    await requireRoom(siblings, { limit: MAX_CLASSES_PER_TERM, of: 'classes in a term' });
+    await scope.db
+      .insertInto('classes')
+      .values({ ...details, generated: false, ended: false })
+      .execute();
+  }
+  return getClass(scope, details.id);
+}
+
+export function storeClass(
+  scope: Scope,
+  id: string,
+  changes: Partial<ClassRow>,
+): Promise<ClassRow> {
+  return scope.db
+    .updateTable('classes')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('class'));
+}
+
+/** Saves the class alone; the caller brings its sessions in line. */
+export function saveClass(scope: Scope, id: string, changes: ClassChanges): Promise<ClassRow> {
+  const price = (name: 'drop_in_price' | 'term_price'): number | undefined =>
+    changes[name] === undefined ? undefined : minorUnits(scope, name, changes[name]);
+  return storeClass(scope, id, {
+    ...changes,
+    drop_in_price: price('drop_in_price'),
+    term_price: price('term_price'),
+  });
+}

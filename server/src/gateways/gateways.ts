@@ -1,0 +1,18 @@
+import type { Channel } from '@studio/core';
+
+import type { Settings } from '../settings';
+import type { MessageGateway } from './messaging/gateway';
+import { smtpGateway } from './messaging/smtp';
+
+export interface Gateways {
+  /** A channel with no gateway is missing here. */
+  messaging: Partial<Record<Channel, MessageGateway>>;
+}
+
+export function gatewaysFrom(settings: Settings): Gateways {
+  const { SMTP_URL, MAIL_FROM, PUBLIC_URL } = settings;
+  const from = MAIL_FROM ?? `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
+  return {
+    messaging: { email: SMTP_URL === undefined ? undefined : smtpGateway(SMTP_URL, from) },
+  };
+}

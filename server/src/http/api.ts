@@ -1,0 +1,134 @@
+import { type Endpoint, field, type Parsed, type Reply, shape } from '@studio/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
+
+import type { Scope } from '../db/store';
+import { studioForToken } from '../features/accounts/tokens';
+import type { Services } from '../services';
+import { oncePerKey } from './idempotency';
+import { type Guard, rateGuard } from './limits';
+
+const SIGNED_IN_RATE = { max: 12_000, minutes: 1 };
+
+export interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Handler<E extends Endpoint> = (
+  scope: Scope,
+  input: Parsed<E>,
+  exchange: Exchange,
+) => Promise<Reply<E>>;
+
+interface Options {
+  bodyLimit?: number;
+  /** A rate limit of the route's own. */
+  guard?: Guard;
+  /** The reply holds a secret, or the studio is gone: keep nothing under an Idempotency-Key. */
+  unrecorded?: boolean;
+}
+
+/** Each feature's routes file exports one of these. */
+export type Routes = (api: Api, services: Services) => void | Promise<void>;
+
+export function bearerToken(request: FastifyRequest): string {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+function inputOf<E extends Endpoint>({ params, query, body }: FastifyRequest): Parsed<E> {
+  return { ...(params as object), query, body } as Parsed<E>;
+}
+
+/** Serves contracts: validation, the sign-in guard, the transaction and idempotency. */
+export class Api {
+  /** Every endpoint behind the sign-in guard. */
+  readonly guarded: Endpoint[] = [];
+  private readonly signedInRate: Guard;
+
+  constructor(
+    readonly app: FastifyInstance,
+    private readonly services: Services,
+  ) {
+    this.signedInRate = rateGuard(app, services, SIGNED_IN_RATE);
+    app.decorateRequest('scope', null);
+  }
+
+  /** A GET reads; anything else runs in the studio's transaction, once per Idempotency-Key. */
+  serve<E extends Endpoint>(endpoint: E, handler: Handler<E>, options: Options = {}): void {
+    const inTransaction: Handler<E> = ({ studio }, input, exchange) =>
+      this.services.store.write(studio.id, async (scope) => {
+        if (options.unrecorded) return handler(scope, input, exchange);
+        const work = async (): Promise<unknown> =>
+          endpoint.reply.parse(await handler(scope, input, exchange));
+        return (await oncePerKey(scope, exchange.request, work)) as Reply<E>;
+      });
+    this.serveUnlocked(endpoint, endpoint.method === 'GET' ? handler : inTransaction, options);
+  }
+
+  /** A write with nothing to tell: it answers `{}`. */
+  serveAction<E extends Endpoint & { reply: typeof field.nothing }>(
+    endpoint: E,
+    action: (...given: Parameters<Handler<E>>) => Promise<unknown>,
+    options?: Options,
+  ): void {
+    const handler: Handler<E> = async (...given) => {
+      await action(...given);
+      return {} as Reply<E>;
+    };
+    this.serve(endpoint, handler, options);
+  }
+
+  /** Signed in, with no transaction: for reads, and slow work that must not hold the lock. */
+  serveUnlocked<E extends Endpoint>(endpoint: E, handler: Handler<E>, options: Options = {}): void {
+    const signIn: Guard = async (request) => {
+      request.setDecorator('scope', await studioForToken(this.services, bearerToken(request)));
+    };
+    this.guarded.push(endpoint);
+    this.route(
+      endpoint,
+      {
+        bodyLimit: options.bodyLimit,
+        onRequest: [this.signedInRate, signIn, options.guard ?? []].flat(),
+      },
+      (input, exchange) => handler(exchange.request.getDecorator<Scope>('scope'), input, exchange),
+    );
+  }
+
+  /** Open to anyone, so it must bring a rate limit. */
+  serveOpen<E extends Endpoint>(
+    endpoint: E,
+    guard: Guard,
+    handler: (input: Parsed<E>, exchange: Exchange) => Promise<Reply<E>>,
+  ): void {
+    this.route(endpoint, { onRequest: guard, schema: { security: [] } }, handler);
+  }
+
+  private route<E extends Endpoint>(
+    endpoint: E,
+    options: RouteShorthandOptions,
+    handler: (input: Parsed<E>, exchange: Exchange) => Promise<Reply<E>>,
+  ): void {
+    const { method, path, summary, query, body, creates } = endpoint;
+    const status = creates ? 201 : 200;
+    this.app.route({
+      ...options,
+      method,
+      url: path,
+      schema: {
+        ...options.schema,
+        summary,
+        ...(path.includes(':id') && { params: z.looseObject({ id: field.id }) }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { [status]: endpoint.reply, '4xx': shape.errorReply },
+      },
+      preValidation: (request, _reply, done) => {
+        request.body ??= {};
+        done();
+      },
+      handler: (request, reply) =>
+        handler(inputOf<E>(request), { request, reply: reply.code(status) }),
+    });
+  }
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+const address = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const webAddress = address(/^https?$/, 'https://example.com');
+
+const whole = (min: number, max: number): z.ZodCoercedNumber => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
+};
+
+const environment = z.object({
+  PORT: whole(0, 65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user@host/database')
+    .optional(),
+  PUBLIC_URL: webAddress
+    .refine((url) => /^\w+:\/\/[^/?#]+\/?$/.test(url), 'must have no path')
+    .overwrite((url) => url.replace(/\/$/, ''))
+    .optional(),
+  TRUST_PROXY: z.string().optional(),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  MAIL_FROM: z.email('must be an email address').optional(),
+  LOCAL_BILLING: z.stringbool({ error: 'must be on or off' }).optional(),
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  PLAY_PACKAGE_NAME: z.string().optional(),
+  PLAY_LICENCE_KEY: z.base64('must be base64').optional(),
+  SMS_WEBHOOK_URL: webAddress.optional(),
+  WHATSAPP_WEBHOOK_URL: webAddress.optional(),
+  WEBHOOK_SECRET: z.string().optional(),
+  DAILY_MESSAGE_LIMIT: whole(0, 1_000_000).default(1000),
+  VISION_URL: webAddress.optional(),
+  VISION_MODEL: z.string().optional(),
+  VISION_KEY: z.string().optional(),
+});
+
+export type Settings = z.output<typeof environment>;
+
+/** Each setting on the left is of no use without the one on the right. */
+const COMPANIONS: [keyof Settings, keyof Settings][] = [
+  ['PLAY_PACKAGE_NAME', 'PLAY_LICENCE_KEY'],
+  ['PLAY_LICENCE_KEY', 'PLAY_PACKAGE_NAME'],
+  ['SMS_WEBHOOK_URL', 'WEBHOOK_SECRET'],
+  ['WHATSAPP_WEBHOOK_URL', 'WEBHOOK_SECRET'],
+  ['VISION_URL', 'VISION_MODEL'],
+];
+
+/** Throws naming each wrong setting, and never its value, which may hold a password. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.entries(env)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const read = environment.safeParse(Object.fromEntries(given));
+  if (!read.success) {
+    const problems = read.error.issues.map(({ path, message }) => `${path.join()} ${message}.`);
+    throw new Error(problems.join('\n'));
+  }
+  for (const [setting, companion] of COMPANIONS) {
+    if (read.data[setting] !== undefined && read.data[companion] === undefined) {
+      throw new Error(`${setting} also needs ${companion}.`);
+    }
+  }
+  return read.data;
+}

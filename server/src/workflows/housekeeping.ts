@@ -1,0 +1,26 @@
+import type { Instant } from '@studio/core';
+
+import type { Store } from '../db/store';
+import { forgetOldAttempts } from '../features/accounts/attempts';
+import { forgetIdleTokens } from '../features/accounts/tokens';
+import { forgetOldKeys } from '../http/idempotency';
+import type { Services } from '../services';
+import { blankDeletedClients } from './blanking';
+import { closeFinishedTerms } from './terms';
+
+const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
+  closeFinishedTerms,
+  blankDeletedClients,
+  ({ shared }, now) => forgetOldKeys(shared, now),
+  ({ shared }, now) => forgetOldAttempts(shared, now),
+  ({ shared }, now) => forgetIdleTokens(shared, now),
+];
+
+/** Does whatever time has made due. Each chore is safe to repeat, in any number of processes. */
+export async function keepHouse({ store, clock, log }: Services): Promise<void> {
+  for (const chore of CHORES) {
+    await chore(store, clock()).catch((error: unknown) => {
+      log('housekeeping failed', error);
+    });
+  }
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
+
+import type { Scope } from '../db/store';
+import type { StudioRow } from '../db/tables/accounts';
+import { claimSlug, studioOwnedBy } from '../features/accounts/studio';
+import { appendToLedger } from '../features/credits/ledger';
+import { createForm } from '../features/forms/forms';
+import { changeCurrency } from '../features/payments/currency';
+import { moveToZone } from '../features/schedule/sessions';
+import { unauthorized } from '../refusal';
+import { newSlug } from '../secrets';
+import type { Services } from '../services';
+
+/** The wizard replaces these with the phone's own. */
+const FIRST_DETAILS = {
+  name: 'My studio',
+  about: '',
+  accent: 'violet',
+  timezone: 'Europe/London',
+  currency: 'GBP',
+  country: 'GB',
+} as const;
+
+/** The owner's studio, made with its free credits and sign-up form if this is their first visit. */
+export function openStudio(
+  { store, clock }: Pick<Services, 'store' | 'clock'>,
+  email: string,
+): Promise<StudioRow> {
+  return store.shared.transaction().execute(async (transaction) => {
+    const created = await transaction
+      .insertInto('studios')
+      .values({
+        ...FIRST_DETAILS,
+        id: randomUUID(),
+        owner_id: randomUUID(),
+        owner_email: email,
+        password_hash: null,
+        onboarded: false,
+        public_slug: `studio-${newSlug()}`,
+        public_enabled: false,
+        credit_balance: 0,
+        revision: 0,
+        created_at: clock(),
+      })
+      .onConflict((clash) => clash.column('owner_email').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (created) {
+      const scope = store.scope(created, transaction);
+      await claimSlug(scope, created.public_slug);
+      await appendToLedger(scope, 'signup', [{ delta: SIGNUP_CREDITS }]);
+      await createForm(scope, { title: 'Sign up', kind: 'signup', fields: [] });
+    }
+    const studio = await studioOwnedBy(transaction, email);
+    if (!studio) throw unauthorized('This account has been deleted.');
+    return studio;
+  });
+}
+
+export async function updateStudio(scope: Scope, changes: StudioChanges): Promise<StudioRow> {
+  const { studio } = scope;
+  const { timezone, currency, public_slug } = { ...studio, ...changes };
+  if (timezone !== studio.timezone) await moveToZone(scope, timezone);
+  if (currency !== studio.currency) await changeCurrency(scope, currency);
+  if (public_slug !== studio.public_slug) await claimSlug(scope, public_slug);
+  return scope.db
+    .updateTable('studios')
+    .set({ ...changes, timezone })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Every table of the studio's cascades from this row. */
+export async function deleteAccount(scope: Scope): Promise<void> {
+  await scope.db.deleteFrom('studios').execute();
+}
