@@ -1,0 +1,4 @@
+export * from '../../../e2e/support/arrange';
+export * from '../../../scripts/api-caller';
+export * from './database';
+export * from './test-server';
