@@ -4,6 +4,7 @@ import { bookingRoutes } from './features/bookings/routes';
 import { clientRoutes } from './features/clients/routes';
 import { formRoutes } from './features/forms/routes';
 import { paymentRoutes } from './features/payments/routes';
+import { scanRoutes } from './features/scan/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import type { Routes } from './http/api';
 
@@ -15,4 +16,5 @@ export const apiRoutes: Routes[] = [
   attendanceRoutes,
   paymentRoutes,
   formRoutes,
+  scanRoutes,
 ];

@@ -1,12 +1,15 @@
 import type { Channel } from '@studio/core';
 
 import type { Settings } from '../settings';
+import { formReaderFrom } from './form-reader/choose';
+import type { FormReader } from './form-reader/reader';
 import type { MessageGateway } from './messaging/gateway';
 import { smtpGateway } from './messaging/smtp';
 
 export interface Gateways {
   /** A channel with no gateway is missing here. */
   messaging: Partial<Record<Channel, MessageGateway>>;
+  formReader: FormReader;
 }
 
 export function gatewaysFrom(settings: Settings): Gateways {
@@ -14,5 +17,6 @@ export function gatewaysFrom(settings: Settings): Gateways {
   const from = MAIL_FROM ?? `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
   return {
     messaging: { email: SMTP_URL === undefined ? undefined : smtpGateway(SMTP_URL, from) },
+    formReader: formReaderFrom(settings),
   };
 }

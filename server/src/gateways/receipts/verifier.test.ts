@@ -109,7 +109,7 @@ describe('App Store', () => {
 
   it("trusts only the pinned root, which is Apple's by default", async () => {
     const receipt = await apple.receipt(STUDIO);
-    const { bundleId, rootFingerprint = '' } = apple.config;
+    const { bundleId, rootFingerprint } = apple.config;
     const asOpensslPrints = rootFingerprint.toUpperCase().replace(/..(?!$)/g, '$&:');
     expect(await outcome(receipt, { appStore: { bundleId } })).toBe('untrusted');
     expect(
