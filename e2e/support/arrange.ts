@@ -94,11 +94,13 @@ export async function addClassToday(
   { enrolled = 3, ...fields }: ClassFields & { enrolled?: number } = {},
 ): Promise<ClassToday> {
   const term = await addActiveTerm(api);
-  const { template, sessions } = await addClass(api, term, fields);
+  const { template } = await addClass(api, term, fields);
   const clients = await addClients(api, enrolled);
   const client_ids = clients.map((client) => client.id);
   await api(bookingApi.enrol, { id: template.id, body: { client_ids } });
+  const { items: sessions } = await api(sessionApi.list, { query: { class_id: template.id } });
   const session = sessions.find(({ date }) => date === TODAY);
   if (!session) throw new Error('The class does not meet today.');
-  return { term, template, sessions, session, clients };
+  const enrolledClass = await api(classApi.get, { id: template.id });
+  return { term, template: enrolledClass, sessions, session, clients };
 }

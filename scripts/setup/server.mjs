@@ -5,7 +5,7 @@ import { basename, join } from 'node:path';
 import { inProject } from './shell.mjs';
 import { buildIfChanged, sourceFiles } from './stamp.mjs';
 
-const INPUTS = ['server', 'tsconfig.json'];
+const INPUTS = ['server', 'package.json', 'tsconfig.json'];
 const BROWSER_SOURCE = /\.browser\.ts$|\.css$/;
 
 /**

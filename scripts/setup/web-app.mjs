@@ -15,8 +15,8 @@ const COMPRESSIBLE = /\.(js|css|ttf)$/;
 async function writeCompressedCopies(file) {
   const plain = readFileSync(file);
   const [brotli, gzipped] = await Promise.all([
-    // Higher qualities take many times as long, on every build.
-    promisify(brotliCompress)(plain, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    // The top quality takes twice as long again to save under 2%.
+    promisify(brotliCompress)(plain, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
     promisify(gzip)(plain, { level: 9 }),
   ]);
   writeFileSync(`${file}.br`, brotli);
