@@ -16,8 +16,10 @@ export * from './contracts/scan';
 export * from './contracts/sessions';
 export * as shape from './contracts/shapes';
 export type { ErrorDetail, Page } from './contracts/shapes';
+export * from './contracts/signups';
 export * from './contracts/terms';
 
+export * from './rules/answers';
 export * from './rules/calendar';
 export * from './rules/charges';
 export * from './rules/coverage';
@@ -26,3 +28,4 @@ export * from './rules/occurrences';
 export * from './rules/packs';
 export * from './rules/phones';
 export * from './rules/search';
+export * from './rules/written-dates';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { client, consentFields, contactFields, newClient } from './clients';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
@@ -76,6 +77,30 @@ export type FormChanges = z.output<typeof formChanges>;
 const responseQuery = field.pageQuery.extend({ client_id: field.id.optional() });
 export type FormResponseQuery = z.output<typeof responseQuery>;
 
+/** As typed, by question key. `answersTo` reads them, once the form's questions are known. */
+const typedAnswers = z.record(z.string(), z.unknown(), {
+  error: 'Give the answers as an object, by question key.',
+});
+
+const answeredForm = { form_id: field.id, answers: typedAnswers };
+
+const newResponse = z.object({ ...answeredForm, client_id: field.id });
+export type NewResponse = z.output<typeof newResponse>;
+
+export const submission = contactFields.extend({
+  ...consentFields.shape,
+  answers: typedAnswers.nullish(),
+  session_id: field.id.nullish(),
+  class_id: field.id.nullish(),
+  /** From a personal link. */
+  token: field.line(100).nullish(),
+  /** Names one filling-in, which tells two people of one name apart from a double submit. */
+  visit: field.line(100).nullish(),
+});
+export type Submission = z.output<typeof submission>;
+
+export const PERSONAL_LINK_DAYS = 30;
+
 export const formApi = {
   list: {
     method: 'GET',
@@ -112,5 +137,37 @@ export const formApi = {
     summary: 'List answers, newest first',
     query: responseQuery,
     reply: shape.pageOf(formResponse),
+  },
+  saveResponse: {
+    method: 'POST',
+    path: '/form-responses',
+    summary: "Save a client's answers, as from paper. Required questions may be blank",
+    body: newResponse,
+    reply: formResponse,
+    creates: true,
+  },
+  addClientWithAnswers: {
+    method: 'POST',
+    path: '/clients/with-answers',
+    summary: 'Add a client and their answers together. Required questions may be blank',
+    body: newClient.extend(answeredForm),
+    reply: client,
+    creates: true,
+  },
+  personalLink: {
+    method: 'POST',
+    path: '/forms/:id/personal-link',
+    summary:
+      "Make a link that fills in the form as one client, and may change that client's details",
+    body: z.object({ client_id: field.id }),
+    reply: z.object({ url: z.string(), expires_at: shape.instant }),
+    creates: true,
+  },
+  submit: {
+    method: 'POST',
+    path: '/forms/:slug/submit',
+    summary: 'Fill in a form, with no account. The reply is the same for new and known people',
+    body: submission,
+    reply: field.nothing,
   },
 } as const satisfies Endpoints;

@@ -1,11 +1,12 @@
-import type { Answers, Client, Form, Instant, Question } from '@studio/core';
-import type { Selectable } from 'kysely';
+import type { Answers, Channel, Client, Form, Instant, Question } from '@studio/core';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Entity, OfStudio } from './columns';
 
 export interface ClientTables {
   clients: OfStudio &
-    Omit<Client, 'studio_id'> & {
+    Omit<Client, 'studio_id'> &
+    Record<`had_${Channel}_opt_in`, Generated<boolean>> & {
       /** The folded full name. */
       sort_name: string;
       search_text: string;

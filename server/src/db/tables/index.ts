@@ -5,9 +5,10 @@ import type { BookingTables } from './bookings';
 import type { ClientTables } from './clients';
 import type { CreditTables } from './credits';
 import type { ScheduleTables } from './schedule';
+import type { SignupTables } from './signups';
 
 export interface Tables
-  extends AccountTables, BookingTables, ClientTables, CreditTables, ScheduleTables {}
+  extends AccountTables, BookingTables, ClientTables, CreditTables, ScheduleTables, SignupTables {}
 
 export type Db = Kysely<Tables>;
 
@@ -28,6 +29,9 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   exclusion_dates: 'json',
   fields: 'json',
   generated: 'flag',
+  had_email_opt_in: 'flag',
+  had_sms_opt_in: 'flag',
+  had_whatsapp_opt_in: 'flag',
   lost_session: 'flag',
   onboarded: 'flag',
   present: 'flag',
@@ -35,5 +39,6 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   relocated: 'flag',
   sms_opt_in: 'flag',
   tags: 'json',
+  was_full: 'flag',
   whatsapp_opt_in: 'flag',
 };

@@ -17,6 +17,7 @@ import { insertRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { ClientRow } from '../../db/tables/clients';
 import { invalid, notFound } from '../../refusal';
+import { rememberConsent } from './consent-history';
 
 const MAX_CLIENTS = 50_000;
 
@@ -104,7 +105,7 @@ export function storeClient(
 ): Promise<ClientRow> {
   return scope.db
     .updateTable('clients')
-    .set({ ...changes, ...lookupColumns({ ...client, ...changes }) })
+    .set({ ...changes, ...rememberConsent, ...lookupColumns({ ...client, ...changes }) })
     .where('id', '=', client.id)
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -130,7 +131,11 @@ export async function recordConsent(
 ): Promise<void> {
   await requireClients(scope, ids);
   if (!isEmpty(consent))
-    await scope.db.updateTable('clients').set(consent).where('id', 'in', ids).execute();
+    await scope.db
+      .updateTable('clients')
+      .set({ ...consent, ...rememberConsent })
+      .where('id', 'in', ids)
+      .execute();
 }
 
 export async function settlePendingContact(

@@ -1,8 +1,22 @@
-import type { FormResponse, FormResponseQuery, Page } from '@studio/core';
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Answers,
+  answersTo,
+  type FormResponse,
+  type FormResponseQuery,
+  type NewResponse,
+  type Page,
+} from '@studio/core';
+import type { z } from 'zod';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/pages';
 import type { Scope } from '../../db/store';
+import type { FormRow } from '../../db/tables/clients';
+import { invalid } from '../../refusal';
+import { findClient } from '../clients/clients';
+import { findForm } from './forms';
 
 export async function listResponses(
   scope: Scope,
@@ -13,4 +27,45 @@ export async function listResponses(
     client_id: query.client_id,
   });
   return pageOf(responses, query, { by: ['submitted_at', 'id'], descending: true }, (row) => row);
+}
+
+/** The first problem with each field, named as `email` or `answers.injuries`. */
+export function problemsIn(
+  error: z.ZodError | undefined,
+  ...within: string[]
+): Record<string, string> {
+  const problems: Record<string, string> = {};
+  for (const { path, message } of error?.issues ?? []) {
+    problems[[...within, ...path].join('.') || 'body'] ??= message;
+  }
+  return problems;
+}
+
+export function storeResponse(
+  scope: Scope,
+  form: FormRow,
+  clientId: string,
+  answers: Answers,
+): Promise<FormResponse> {
+  return scope.db
+    .insertInto('form_responses')
+    .values({
+      id: randomUUID(),
+      form_id: form.id,
+      client_id: clientId,
+      title: form.title,
+      fields: form.fields,
+      answers,
+      submitted_at: scope.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function savePaperAnswers(scope: Scope, input: NewResponse): Promise<FormResponse> {
+  const form = await findForm(scope, input.form_id);
+  await findClient(scope, input.client_id);
+  const read = answersTo(form.fields, { onPaper: true }).safeParse(input.answers);
+  if (!read.success) throw invalid(problemsIn(read.error, 'answers'));
+  return storeResponse(scope, form, input.client_id, read.data);
 }

@@ -1,8 +1,11 @@
 import { formApi } from '@studio/core';
 
+import { rowById } from '../../db/rows';
 import type { Routes } from '../../http/api';
+import { createClient } from '../clients/clients';
 import { createForm, deleteForm, findForm, formView, listForms, updateForm } from './forms';
-import { listResponses } from './responses';
+import { issuePersonalLink } from './personal-links';
+import { listResponses, savePaperAnswers } from './responses';
 
 export const formRoutes: Routes = (api, { publicUrl }) => {
   api.serve(formApi.list, (scope, { query }) => listForms(scope, query, publicUrl()));
@@ -15,4 +18,20 @@ export const formRoutes: Routes = (api, { publicUrl }) => {
   );
   api.serveAction(formApi.remove, (scope, { id }) => deleteForm(scope, id));
   api.serve(formApi.listResponses, (scope, { query }) => listResponses(scope, query));
+  api.serve(formApi.saveResponse, (scope, { body }) => savePaperAnswers(scope, body));
+  api.serve(
+    formApi.addClientWithAnswers,
+    async (scope, { body: { form_id, answers, ...details } }) => {
+      const isRepeat = details.id !== undefined && (await rowById(scope, 'clients', details.id));
+      const client = await createClient(scope, details);
+      if (!isRepeat) await savePaperAnswers(scope, { form_id, answers, client_id: client.id });
+      return client;
+    },
+  );
+  api.serve(
+    formApi.personalLink,
+    async (scope, { id, body }) =>
+      issuePersonalLink(scope, await findForm(scope, id), body.client_id, publicUrl()),
+    { unrecorded: true },
+  );
 };
