@@ -11,6 +11,7 @@ export type { PageQuery, TypedMoney } from './contracts/fields';
 export * from './contracts/forms';
 export * from './contracts/packs';
 export * from './contracts/payments';
+export * from './contracts/public';
 export * from './contracts/receipts';
 export * from './contracts/scan';
 export * from './contracts/sessions';

@@ -7,6 +7,7 @@ import { paymentRoutes } from './features/payments/routes';
 import { scanRoutes } from './features/scan/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import type { Routes } from './http/api';
+import { fontRoutes, type PageRoutes } from './pages/routes';
 
 export const apiRoutes: Routes[] = [
   accountRoutes,
@@ -17,4 +18,9 @@ export const apiRoutes: Routes[] = [
   paymentRoutes,
   formRoutes,
   scanRoutes,
+];
+
+export const pageRoutes: PageRoutes[] = [
+  // The pages and feeds that people open without signing in.
+  fontRoutes,
 ];

@@ -17,7 +17,8 @@ import { Api } from './http/api';
 import { answerErrors } from './http/errors';
 import { originOf } from './http/public-url';
 import { serveWebApp } from './http/web-app';
-import { apiRoutes } from './routes';
+import { answerErrorsWithPages } from './pages/send';
+import { apiRoutes, pageRoutes } from './routes';
 import type { Environment, Services } from './services';
 import { keepHouse } from './workflows/housekeeping';
 
@@ -109,6 +110,12 @@ export async function startServer(
   await app.register(async (context) => {
     guarded = await serveApi(context, services);
   });
+  for (const routes of pageRoutes) {
+    await app.register(async (context) => {
+      answerErrorsWithPages(context, log);
+      await routes(context, services);
+    });
+  }
   repeatHousekeeping(app, services);
 
   await app.listen({ port: settings.PORT, host: settings.HOST });

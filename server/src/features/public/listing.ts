@@ -1,0 +1,185 @@
+import {
+  addDays,
+  type Day,
+  type Instant,
+  type PublicSchedule,
+  type PublicSession,
+  SCHEDULE_DAYS,
+  spacesLeft,
+  type WallTime,
+  weekdayOf,
+} from '@studio/core';
+import { keyBy, min, pick, uniq } from 'lodash-es';
+
+import type { Scope } from '../../db/store';
+import { oldestForm } from '../forms/forms';
+import { decimal } from '../payments/amounts';
+
+export interface ListedSession extends PublicSession {
+  date: Day;
+  start_time: WallTime;
+  /** When it was to start before it was moved. */
+  moved_from: Instant | null;
+  /** It is not in the class's usual place. */
+  relocated: boolean;
+}
+
+/** A class of an active term that still has sessions to run. */
+export interface ListedClass {
+  id: string;
+  name: string;
+  weekday: number;
+  start_time: WallTime;
+  location: string;
+  term_price: string;
+  term: { name: string; start_date: Day; end_date: Day };
+  sessions_left: number;
+  /** A term place needs room in every session yet to start. */
+  full: boolean;
+}
+
+/** All that the public may know about a studio. Each field is named here, and none is a client's. */
+export interface Listing {
+  studio: PublicSchedule['studio'] & { country: string; public_slug: string };
+  signup_form_slug: string;
+  today: Day;
+  last_day: Day;
+  /** By time. */
+  sessions: ListedSession[];
+  classes: ListedClass[];
+  /** Listed days on which a class would run but for its term's exclusion dates. */
+  break_days: Day[];
+  /** The first day with a session after the listed ones. */
+  next_start: Day | null;
+}
+
+type Timetabled = Omit<ListedClass, 'term_price' | 'term' | 'sessions_left' | 'full'> &
+  Omit<ListedClass['term'], 'name'> & {
+    term_name: string;
+    term_price: number;
+    exclusion_dates: Day[];
+    sessions_left: number;
+    least_room: number | null;
+    later_start: Day | null;
+  };
+
+/** Each active class with a session yet to start, cancelled or not. */
+function timetable({ db, now, today }: Scope, lastDay: Day): Promise<Timetabled[]> {
+  return db
+    .selectFrom('sessions as s')
+    .innerJoin('classes as c', 'c.id', 's.class_id')
+    .innerJoin('terms as t', 't.id', 's.term_id')
+    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
+    .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
+    .select(({ eb, fn }) => {
+      const runs = eb('s.cancelled_by', 'is', null);
+      const room = eb('s.capacity', '-', eb.ref('s.booked_count'));
+      return [
+        fn.countAll<number>().filterWhere(runs).as('sessions_left'),
+        fn.min<number | null>(room).filterWhere(runs).as('least_room'),
+        fn
+          .min<Day | null>('s.date')
+          .filterWhere(runs.and('s.date', '>', lastDay))
+          .as('later_start'),
+      ];
+    })
+    .where('t.status', '=', 'active')
+    .where('s.date', '>=', today)
+    .where('s.starts_at', '>', now)
+    .groupBy(['c.studio_id', 'c.id', 't.studio_id', 't.id'])
+    .orderBy('c.id')
+    .execute();
+}
+
+async function sessionsOf(scope: Scope, classes: Timetabled[], to: Day): Promise<ListedSession[]> {
+  const classById: Partial<Record<string, Timetabled>> = keyBy(classes, 'id');
+  const rows = await scope.db
+    .selectFrom('sessions')
+    .select(['id', 'class_id', 'name', 'date', 'start_time', 'starts_at', 'duration_min'])
+    .select(['location', 'capacity', 'booked_count', 'drop_in_price'])
+    .select(['cancelled_by', 'moved_from', 'relocated'])
+    .where('date', '>=', scope.today)
+    .where('date', '<=', to)
+    .where('starts_at', '>', scope.now)
+    .orderBy('date')
+    .orderBy('start_time')
+    .orderBy('id')
+    .execute();
+  return rows.flatMap((row) => {
+    const template = classById[row.class_id];
+    if (!template) return [];
+    return {
+      id: row.id,
+      class_id: row.class_id,
+      name: row.name,
+      starts_at: row.starts_at,
+      duration_min: row.duration_min,
+      location: row.location,
+      status: row.cancelled_by === null ? 'scheduled' : 'cancelled',
+      spaces_left: spacesLeft(row),
+      drop_in_price: decimal(scope, row.drop_in_price),
+      term_price: decimal(scope, template.term_price),
+      date: row.date,
+      start_time: row.start_time,
+      moved_from: row.moved_from,
+      relocated: row.relocated && row.location !== template.location,
+    };
+  });
+}
+
+function listedClass(scope: Scope, row: Timetabled): ListedClass {
+  const { id, name, weekday, start_time, location, sessions_left } = row;
+  return {
+    id,
+    name,
+    weekday,
+    start_time,
+    location,
+    term_price: decimal(scope, row.term_price),
+    term: { name: row.term_name, start_date: row.start_date, end_date: row.end_date },
+    sessions_left,
+    full: (row.least_room ?? 0) <= 0,
+  };
+}
+
+function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
+  const days = classes.flatMap(({ exclusion_dates, weekday, start_date, end_date }) =>
+    exclusion_dates.filter(
+      (day) =>
+        day >= from &&
+        day <= to &&
+        day >= start_date &&
+        day <= end_date &&
+        weekdayOf(day) === weekday,
+    ),
+  );
+  return uniq(days).sort();
+}
+
+/** Null while the schedule is switched off. */
+export async function publicListing(scope: Scope): Promise<Listing | null> {
+  const { studio, today } = scope;
+  const form = studio.public_enabled ? await oldestForm(scope, 'signup') : undefined;
+  if (!form) return null;
+  const last_day = addDays(today, SCHEDULE_DAYS - 1);
+  const classes = await timetable(scope, last_day);
+  return {
+    studio: pick(
+      studio,
+      'name',
+      'about',
+      'accent',
+      'timezone',
+      'currency',
+      'country',
+      'public_slug',
+    ),
+    signup_form_slug: form.slug,
+    today,
+    last_day,
+    sessions: await sessionsOf(scope, classes, last_day),
+    classes: classes.filter((row) => row.sessions_left > 0).map((row) => listedClass(scope, row)),
+    break_days: breakDays(classes, today, last_day),
+    next_start: min(classes.map((row) => row.later_start)) ?? null,
+  };
+}

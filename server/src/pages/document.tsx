@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+
+import { type AccentName, accents, palettes } from '@studio/core';
+import { memoize } from 'lodash-es';
+import type { ComponentChildren } from 'preact';
+import { renderToString } from 'preact-render-to-string';
+
+import { assetPath, browserAsset, fonts } from './assets';
+import { themeCss } from './theme';
+
+export interface PageOptions {
+  title: string;
+  accent?: AccentName;
+  /** A built stylesheet to add to the shared one, such as `schedule.css`. */
+  style?: string;
+  /** A built script, such as `schedule.js`. It runs once the body is there. */
+  script?: string;
+  /** Lets other sites show the page in a frame. */
+  frameable?: boolean;
+  /** Lets search engines list the page. */
+  indexed?: boolean;
+  head?: ComponentChildren;
+}
+
+export interface RenderedPage {
+  body: string;
+  headers: Record<string, string>;
+}
+
+interface Inlined {
+  text: string;
+  /** How a content security policy names it. */
+  source: string;
+}
+
+function inlined(text: string): Inlined {
+  return { text, source: `'sha256-${createHash('sha256').update(text).digest('base64')}'` };
+}
+
+const styleWith = memoize((own: string | undefined) =>
+  inlined(themeCss + browserAsset('pages.css') + (own === undefined ? '' : browserAsset(own))),
+);
+
+const scriptNamed = memoize((file: string) => inlined(browserAsset(file)));
+
+function policy(style: Inlined, script: Inlined | null, frameable: boolean): string {
+  return [
+    "default-src 'none'",
+    `style-src ${style.source}`,
+    ...(script ? [`script-src ${script.source}`, "connect-src 'self'"] : []),
+    "font-src 'self'",
+    "img-src 'self' data:",
+    "base-uri 'none'",
+    "form-action 'self'",
+    ...(frameable ? [] : ["frame-ancestors 'none'"]),
+  ].join('; ');
+}
+
+function tabIcon(accent: AccentName): string {
+  const fill = encodeURIComponent(accents[accent].fill);
+  return `data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Crect width='16' height='16' rx='5' fill='${fill}'/%3E%3Cpath d='M4.5 8.5 7 11l4.5-5.5' fill='none' stroke='white' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'/%3E%3C/svg%3E`;
+}
+
+/** A whole page in one response. Its policy allows only its own style and script: no `style=`. */
+export function renderPage(options: PageOptions, content: ComponentChildren): RenderedPage {
+  const { title, accent = 'violet', frameable = false, indexed = false, head } = options;
+  const style = styleWith(options.style);
+  const script = options.script === undefined ? null : scriptNamed(options.script);
+  const html = renderToString(
+    <html lang="en" data-accent={accent}>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width,initial-scale=1" />
+        <title>{title}</title>
+        {!indexed && <meta name="robots" content="noindex" />}
+        {head}
+        {Object.entries(palettes).map(([scheme, { background }]) => (
+          <meta
+            name="theme-color"
+            media={`(prefers-color-scheme:${scheme})`}
+            content={background}
+          />
+        ))}
+        <link rel="icon" href={tabIcon(accent)} />
+        {fonts.map(({ file }) => (
+          <link rel="preload" as="font" href={assetPath(file)} crossorigin="anonymous" />
+        ))}
+        <style dangerouslySetInnerHTML={{ __html: style.text }} />
+      </head>
+      <body>
+        {content}
+        {script && <script dangerouslySetInnerHTML={{ __html: script.text }} />}
+      </body>
+    </html>,
+  );
+  return {
+    body: `<!doctype html>${html}`,
+    headers: {
+      'content-type': 'text/html; charset=utf-8',
+      'content-security-policy': policy(style, script, frameable),
+      'x-content-type-options': 'nosniff',
+      // Some addresses hold a personal token.
+      'referrer-policy': 'same-origin',
+    },
+  };
+}
