@@ -73,6 +73,13 @@ export async function addClass(
   return { template, sessions: items.filter((session) => session.class_id === template.id) };
 }
 
+export function addClient(
+  api: Api,
+  fields: Partial<Sent<typeof clientApi.create>['body']> = {},
+): Promise<Client> {
+  return api(clientApi.create, { body: { first_name: 'Zara', ...fields } });
+}
+
 /** Amy Adams, Ben Brook, Cara Clark and so on; the first 90 names differ. */
 export async function addClients(api: Api, count: number): Promise<Client[]> {
   const clients: Client[] = [];

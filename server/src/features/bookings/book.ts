@@ -131,6 +131,11 @@ export async function moveDropIn(scope: Scope, id: string, move: BookingMove): P
   }
   const movedId = randomUUID();
   await scope.db
+    .updateTable('bookings')
+    .set({ lost_session: false })
+    .where('id', '=', id)
+    .execute();
+  await scope.db
     .updateTable('purchases')
     .set({ ref_id: movedId, term_id: session.term_id })
     .where('ref_id', '=', id)

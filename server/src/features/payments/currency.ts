@@ -3,10 +3,13 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import { conflict } from '../../refusal';
+import { conflict, invalid } from '../../refusal';
 
 /** Prices keep the figure that was typed, rounded where the new currency has fewer digits. */
 export async function changeCurrency(scope: Scope, currency: string): Promise<void> {
+  if (!Intl.supportedValuesOf('currency').includes(currency)) {
+    throw invalid({ currency: `${currency} is not a currency code.` });
+  }
   if (await hasRows(scope.db.selectFrom('purchases').where('paid_at', 'is not', null))) {
     throw conflict('has_history', 'The currency cannot change once a payment has been recorded.');
   }
