@@ -11,7 +11,7 @@ export function Greeting({ title, message }: { title: string; message: string })
       <Txt role="heading" variant="title" centred style={styles.title}>
         {title}
       </Txt>
-      <Txt tone="secondary" centred>
+      <Txt tone="secondary" centred style={styles.message}>
         {message}
       </Txt>
     </View>
@@ -21,4 +21,5 @@ export function Greeting({ title, message }: { title: string; message: string })
 const styles = StyleSheet.create({
   greeting: { alignItems: 'center', gap: space.xs, marginBottom: space.xl },
   title: { marginTop: space.lg },
+  message: { maxWidth: 280 },
 });
