@@ -2,6 +2,7 @@ import { accountRoutes } from './features/accounts/routes';
 import { attendanceRoutes } from './features/attendance/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { clientRoutes } from './features/clients/routes';
+import { creditRoutes } from './features/credits/routes';
 import { formRoutes } from './features/forms/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { scanRoutes } from './features/scan/routes';
@@ -16,6 +17,7 @@ export const apiRoutes: Routes[] = [
   bookingRoutes,
   attendanceRoutes,
   paymentRoutes,
+  creditRoutes,
   formRoutes,
   scanRoutes,
 ];

@@ -33,3 +33,18 @@ export function planCharges(standings: readonly Standing[], now: Instant): Charg
   }
   return plan;
 }
+
+/** The credits that booking these clients into an active term would use. */
+export function costOfAdding(
+  standings: readonly Standing[],
+  clientIds: readonly string[],
+  now: Instant,
+): number {
+  const chargedAt = new Map(standings.map((each) => [each.client_id, each.charged_at]));
+  const added = [...new Set(clientIds)].map((client_id) => ({
+    client_id,
+    counts: true,
+    charged_at: chargedAt.get(client_id) ?? null,
+  }));
+  return planCharges(added, now).charge.length;
+}

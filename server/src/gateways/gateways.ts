@@ -5,11 +5,14 @@ import { formReaderFrom } from './form-reader/choose';
 import type { FormReader } from './form-reader/reader';
 import type { MessageGateway } from './messaging/gateway';
 import { smtpGateway } from './messaging/smtp';
+import { receiptConfigFrom } from './receipts/config';
+import { createReceiptVerifier, type ReceiptVerifier } from './receipts/verifier';
 
 export interface Gateways {
   /** A channel with no gateway is missing here. */
   messaging: Partial<Record<Channel, MessageGateway>>;
   formReader: FormReader;
+  receipts: ReceiptVerifier;
 }
 
 export function gatewaysFrom(settings: Settings): Gateways {
@@ -18,5 +21,6 @@ export function gatewaysFrom(settings: Settings): Gateways {
   return {
     messaging: { email: SMTP_URL === undefined ? undefined : smtpGateway(SMTP_URL, from) },
     formReader: formReaderFrom(settings),
+    receipts: createReceiptVerifier(receiptConfigFrom(settings)),
   };
 }

@@ -3,6 +3,7 @@ import { schedule } from './002-schedule';
 import { clients } from './003-clients';
 import { bookings } from './004-bookings';
 import { credits } from './005-credits';
+import { storeTransactions } from './006-store-transactions';
 import { signups } from './007-signups';
 
 /** SQL that both engines take, run in order of name. A released script never changes. */
@@ -12,5 +13,6 @@ export const migrations: Record<string, string> = {
   '003-clients': clients,
   '004-bookings': bookings,
   '005-credits': credits,
+  '006-store-transactions': storeTransactions,
   '007-signups': signups,
 };

@@ -1,9 +1,9 @@
-import type { Instant } from '@studio/core';
+import type { CreditAction, Instant, LedgerRow, ReceiptStore } from '@studio/core';
 
 import type { Entity, OfStudio } from './columns';
 
-export type LedgerReason = 'signup' | 'purchase' | 'term_charge' | 'refund';
-export type CreditCause = 'signup' | 'purchase' | 'grant' | 'activation' | 'booking' | 'removal';
+export type LedgerReason = LedgerRow['reason'];
+export type CreditCause = CreditAction['cause'];
 
 export interface CreditTables {
   credit_ledger: Entity & {
@@ -28,4 +28,12 @@ export interface CreditTables {
     created_at: Instant;
   };
   credit_term_totals: OfStudio & { term_id: string; charged: number; refunded: number };
+  /** Spans studios: every store transaction that has ever been credited. */
+  store_transactions: {
+    store: ReceiptStore;
+    transaction_id: string;
+    credited_to: string;
+    credits: number;
+    created_at: Instant;
+  };
 }

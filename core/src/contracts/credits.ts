@@ -1,0 +1,199 @@
+import { z } from 'zod';
+
+import { termStatuses } from '../rules/occurrences';
+import { client } from './clients';
+import type { Endpoints } from './endpoint';
+import * as field from './fields';
+import { receipt } from './receipts';
+import * as shape from './shapes';
+import { termChanges } from './terms';
+
+const ledgerRow = z.object({
+  id: shape.id,
+  studio_id: shape.id,
+  delta: z.number(),
+  reason: z.enum(['signup', 'purchase', 'term_charge', 'refund']),
+  term_id: shape.id.nullable(),
+  client_id: shape.id.nullable(),
+  store_txn_id: z.string().nullable(),
+  balance_after: z.number(),
+  created_at: shape.instant,
+});
+export type LedgerRow = z.output<typeof ledgerRow>;
+
+/** The ledger rows that were written together. */
+const creditAction = z.object({
+  /** The position of its first row in the ledger, which identifies it. */
+  seq: z.number(),
+  cause: z.enum(['signup', 'purchase', 'grant', 'activation', 'booking', 'removal']),
+  delta: z.number(),
+  balance_after: z.number(),
+  term_id: shape.id.nullable(),
+  term_name: z.string().nullable(),
+  client_count: z.number(),
+  /** Given when there is exactly one client. Empty once their name has been blanked. */
+  client_name: z.string().nullable(),
+  created_at: shape.instant,
+});
+export type CreditAction = z.output<typeof creditAction>;
+
+const actionClient = z.object({
+  client_id: shape.id,
+  name: z.string(),
+  deleted: z.boolean(),
+  refunded_at: shape.instant.nullable(),
+  /** Removing the client up to this moment refunds the charge. Null once nothing can. */
+  refundable_until: shape.instant.nullable(),
+});
+export type ActionClient = z.output<typeof actionClient>;
+
+const termStatement = z.object({
+  term_id: shape.id,
+  name: z.string(),
+  start_date: shape.day,
+  end_date: shape.day,
+  status: z.enum(termStatuses),
+  charged: z.number(),
+  refunded: z.number(),
+  net: z.number(),
+});
+export type TermStatement = z.output<typeof termStatement>;
+
+const upcomingCharge = z.object({
+  term_id: shape.id,
+  name: z.string(),
+  start_date: shape.day,
+  end_date: shape.day,
+  needed: z.number(),
+});
+export type UpcomingCharge = z.output<typeof upcomingCharge>;
+
+const billing = z.object({
+  credit_balance: z.number(),
+  upcoming: z.array(upcomingCharge),
+  /** The stores whose receipts this server takes. */
+  stores: z.array(z.enum(['local', 'app_store', 'play'])),
+});
+export type Billing = z.output<typeof billing>;
+
+const termCharge = z.object({ needed: z.number(), balance: z.number(), clients: z.array(client) });
+export type TermCharge = z.output<typeof termCharge>;
+
+const standing = z.object({
+  client_id: shape.id,
+  counts: z.boolean(),
+  charged_at: shape.instant.nullable(),
+});
+
+const creditPack = z.object({
+  id: z.string(),
+  credits: z.number(),
+  price: shape.money,
+  currency: z.string(),
+});
+
+const removal = z.union(
+  [
+    z.strictObject({ booking_id: field.id }),
+    z.strictObject({ client_id: field.id }),
+    z.strictObject({ session_id: field.id }),
+    z.strictObject({ date: field.day }),
+    z.strictObject({ class_id: field.id, action: field.choice(['delete', 'end']) }),
+    z.strictObject({ term_id: field.id, changes: termChanges.optional() }),
+  ],
+  {
+    error:
+      'Give one of booking_id, client_id, session_id, date, term_id, or class_id with an action (delete or end).',
+  },
+);
+/** Cancels a booking, session or day; deletes a client; deletes or ends a class; closes or changes a term. */
+export type Removal = z.output<typeof removal>;
+
+/** Each figure counts a client once for each active term in which they lose a booking. */
+const refundQuote = z.object({
+  refunded: z.number(),
+  /** They keep another booking in the term. */
+  still_booked: z.number(),
+  /** They leave the term after the time for a refund. */
+  too_late: z.number(),
+  balance_after: z.number(),
+});
+export type RefundQuote = z.output<typeof refundQuote>;
+
+const redemption = z.object({ credited: z.number(), credit_balance: z.number() });
+export type Redemption = z.output<typeof redemption>;
+
+const actionQuery = field.pageQuery.extend({
+  seq: z.coerce.number<number>({ error: 'Give the seq of an action.' }).pipe(z.int32()),
+});
+export type ActionQuery = z.output<typeof actionQuery>;
+
+export const creditApi = {
+  termCharge: {
+    method: 'GET',
+    path: '/terms/:id/charge',
+    summary: 'See what activating a term would cost, and for whom',
+    reply: termCharge,
+  },
+  standings: {
+    method: 'GET',
+    path: '/terms/:id/standings',
+    summary: 'List who counts in a term and who has been charged for it',
+    reply: shape.listOf(standing),
+  },
+  refundQuote: {
+    method: 'POST',
+    path: '/billing/refund-quote',
+    summary: 'See what a removal would refund, without making it',
+    body: removal,
+    reply: refundQuote,
+  },
+  billing: {
+    method: 'GET',
+    path: '/billing',
+    summary: 'Read the balance and the charge to come for each draft term',
+    reply: billing,
+  },
+  ledger: {
+    method: 'GET',
+    path: '/billing/ledger',
+    summary: 'List the ledger, newest first',
+    query: field.pageQuery,
+    reply: shape.pageOf(ledgerRow),
+  },
+  actions: {
+    method: 'GET',
+    path: '/billing/actions',
+    summary: 'List the ledger grouped by action, newest first',
+    query: field.pageQuery,
+    reply: shape.pageOf(creditAction),
+  },
+  actionClients: {
+    method: 'GET',
+    path: '/billing/action-clients',
+    summary: 'List the clients whom one action charged or refunded, by name',
+    query: actionQuery,
+    reply: shape.pageOf(actionClient),
+  },
+  statements: {
+    method: 'GET',
+    path: '/billing/statements',
+    summary: 'List the credits charged and refunded in each term, latest first',
+    query: field.pageQuery,
+    reply: shape.pageOf(termStatement),
+  },
+  packs: {
+    method: 'GET',
+    path: '/billing/packs',
+    summary: 'List the packs of credits, at their list prices',
+    query: field.pageQuery,
+    reply: shape.pageOf(creditPack),
+  },
+  redeem: {
+    method: 'POST',
+    path: '/billing/receipts',
+    summary: 'Verify a store receipt and add its credits, once',
+    body: receipt,
+    reply: redemption,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,65 @@
+import { field } from '@studio/core';
+import { type Command, InvalidArgumentError } from 'commander';
+import { z } from 'zod';
+
+import type { Store } from '../db/store';
+import { studioOwnedBy } from '../features/accounts/studio';
+import { appendToLedger } from '../features/credits/ledger';
+import { auditStudio } from '../workflows/credit-audit';
+import { openEnvironment } from './environment';
+
+const MAX_GRANT = 100_000;
+
+const creditCount = z
+  .string()
+  .regex(/^\d+$/, `Give a whole number from 1 to ${MAX_GRANT}.`)
+  .transform(Number)
+  .pipe(field.wholeNumber(1, MAX_GRANT));
+
+function readAs<Value>(schema: z.ZodType<Value>): (typed: string) => Value {
+  return (typed) => {
+    const read = schema.safeParse(typed);
+    if (!read.success) throw new InvalidArgumentError(read.error.issues[0]?.message ?? '');
+    return read.data;
+  };
+}
+
+async function withStore(work: (store: Store) => Promise<void>): Promise<void> {
+  const { store } = await openEnvironment();
+  await work(store).finally(store.close);
+}
+
+async function grant(store: Store, email: string, credits: number): Promise<void> {
+  const studio = await studioOwnedBy(store.shared, email);
+  if (!studio) throw new Error(`No studio belongs to ${email}.`);
+  const balance = await store.write(studio.id, async (scope) => {
+    await appendToLedger(scope, 'grant', [{ delta: credits }]);
+    return scope.studio.credit_balance;
+  });
+  console.log(`Granted ${credits} to ${email}. The balance is now ${balance}.`);
+}
+
+async function audit(store: Store): Promise<void> {
+  const studios = await store.shared.selectFrom('studios').select(['id', 'owner_email']).execute();
+  let mismatches = 0;
+  for (const { id, owner_email } of studios) {
+    const found = await auditStudio(store, id);
+    for (const mismatch of found) console.error(`${owner_email}: ${mismatch}`);
+    mismatches += found.length;
+  }
+  console.log(`Studios audited: ${studios.length}. Mismatches: ${mismatches}.`);
+  if (mismatches > 0) process.exitCode = 1;
+}
+
+export function addCreditCommands(program: Command): void {
+  program
+    .command('grant')
+    .description('add credits to a studio')
+    .argument('<email>', "the owner's email address", readAs(field.email))
+    .argument('<credits>', `how many, from 1 to ${MAX_GRANT}`, readAs(creditCount))
+    .action((email: string, credits: number) => withStore((store) => grant(store, email, credits)));
+  program
+    .command('audit')
+    .description("check every studio's credits against its ledger and bookings")
+    .action(() => withStore(audit));
+}

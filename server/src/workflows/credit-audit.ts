@@ -1,0 +1,25 @@
+import { planCharges } from '@studio/core';
+
+import { rehearse } from '../db/rehearse';
+import type { Scope, Store } from '../db/store';
+import { ledgerMismatches } from '../features/credits/audit';
+import { activeTermIds, termStandings } from './credit-quotes';
+
+async function unsettledCharges(scope: Scope): Promise<string[]> {
+  const found: string[] = [];
+  for (const termId of await activeTermIds(scope)) {
+    const { charge, refund } = planCharges(await termStandings(scope, termId), scope.now);
+    for (const id of charge)
+      found.push(`Client ${id} counts in term ${termId} but is not charged.`);
+    for (const id of refund) found.push(`Client ${id} left term ${termId} but is not refunded.`);
+  }
+  return found;
+}
+
+/** Says what is wrong with a studio's credits. It holds the lock, so the server may be running. */
+export function auditStudio(store: Store, studioId: string): Promise<string[]> {
+  return rehearse(store, studioId, async (scope) => [
+    ...(await ledgerMismatches(scope)),
+    ...(await unsettledCharges(scope)),
+  ]);
+}
