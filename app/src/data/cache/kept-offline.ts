@@ -2,6 +2,7 @@ import {
   attendanceApi,
   classApi,
   clientApi,
+  creditApi,
   type Endpoint,
   packApi,
   sessionApi,
@@ -16,4 +17,5 @@ export const keptOffline: Endpoint[] = [
   attendanceApi.register,
   clientApi.list,
   packApi.list,
+  creditApi.standings,
 ];

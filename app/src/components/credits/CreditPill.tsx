@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStudio } from '../../data/session';
+import { useNavigation } from '../../navigation/use-navigation';
+import { formatCredits } from '../../utils/credits';
+import { Pill } from '../common';
+
+/** The balance, which opens Billing. */
+export function CreditPill(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { credit_balance } = useStudio();
+  const credits = formatCredits(credit_balance);
+  return (
+    <Pill
+      glyph="credits"
+      tone={credit_balance === 0 ? 'warning' : 'accent'}
+      label={credits}
+      spokenLabel={t('credits.openBilling', { credits })}
+      onPress={() => navigation.navigate('Billing')}
+    />
+  );
+}

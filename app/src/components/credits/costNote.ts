@@ -1,0 +1,11 @@
+import i18next from 'i18next';
+
+import { formatCredits } from '../../utils/credits';
+
+/** "Uses 3 credits, 17 left", or what is missing. */
+export function costNote(needed: number, balance: number): string {
+  const credits = formatCredits(needed);
+  return needed > balance
+    ? i18next.t('credits.cost.short', { credits, balance })
+    : i18next.t('credits.cost.uses', { credits, left: balance - needed });
+}

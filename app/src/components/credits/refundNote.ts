@@ -1,0 +1,27 @@
+import type { RefundQuote, Removal } from '@studio/core';
+import i18next from 'i18next';
+
+import { ApiError } from '../../data/api';
+import { isOnline } from '../../data/connection';
+import { quoteRefund } from '../../data/credits';
+
+function describe({ refunded, still_booked, too_late, balance_after }: RefundQuote): string {
+  const sentences = [
+    refunded > 0 &&
+      i18next.t('credits.refund.refunded', { count: refunded, balance: balance_after }),
+    still_booked > 0 && i18next.t('credits.refund.stillBooked', { count: still_booked }),
+    too_late > 0 && i18next.t('credits.refund.tooLate', { count: too_late }),
+  ];
+  return sentences.filter(Boolean).join(' ') || i18next.t('credits.refund.none');
+}
+
+/** Says whether credits come back, for a confirmation. With no quote to be had, it gives the rule. */
+export async function refundNote(removal: Removal): Promise<string> {
+  try {
+    if (isOnline()) return describe(await quoteRefund(removal));
+  } catch (error) {
+    // The removal itself meets the same failure, and explains it.
+    if (!(error instanceof ApiError)) throw error;
+  }
+  return i18next.t('credits.refund.unknown');
+}

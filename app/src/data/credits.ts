@@ -1,0 +1,45 @@
+import {
+  type Billing,
+  creditApi,
+  type RefundQuote,
+  type Removal,
+  type Standing,
+  type TermCharge,
+} from '@studio/core';
+import noop from 'lodash/noop';
+
+import { call } from './api';
+import { queryClient, type Read, useRead } from './cache';
+import { keyFor } from './cache/query-client';
+
+export function useBilling(): Read<Billing> {
+  return useRead(creditApi.billing, {});
+}
+
+export function useTermCharge(termId: string): Read<TermCharge> {
+  return useRead(creditApi.termCharge, { id: termId });
+}
+
+/** Who has been charged for a term. Kept on the phone. Idle without an id. */
+export function useStandings(termId: string | undefined): Read<Standing[]> {
+  return useRead(
+    creditApi.standings,
+    { id: termId ?? '' },
+    { enabled: termId !== undefined, select: ({ items }) => items },
+  );
+}
+
+/** Saves a term's standings ahead of need, so that a walk-in can be quoted with no connection. */
+export async function prefetchStandings(termId: string): Promise<void> {
+  const sent = { id: termId };
+  await queryClient
+    .query({
+      queryKey: keyFor(creditApi.standings, 'one', sent),
+      queryFn: () => call(creditApi.standings, sent),
+    })
+    .catch(noop);
+}
+
+export function quoteRefund(removal: Removal): Promise<RefundQuote> {
+  return call(creditApi.refundQuote, { body: removal });
+}
