@@ -4,7 +4,7 @@
 import { parseArgs } from 'node:util';
 
 import { ensureChromium } from './setup/chromium.mjs';
-import { installPackages } from './setup/packages.mjs';
+import { installPackages, refuseLinkedGitInstall } from './setup/packages.mjs';
 import { buildServer } from './setup/server.mjs';
 import { buildWebApp } from './setup/web-app.mjs';
 
@@ -24,6 +24,7 @@ const { values, positionals } = parseArgs({
 if (values['if-packing'] && !process.env.npm_package_resolved) process.exit();
 
 try {
+  refuseLinkedGitInstall();
   await installPackages();
   for (const name of positionals) {
     const step = STEPS.get(name);

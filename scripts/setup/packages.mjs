@@ -42,3 +42,19 @@ export function installPackages() {
     });
   });
 }
+
+/**
+ * `npm install -g GIT_URL` links to a clone that it then deletes, and reports success.
+ *
+ * @returns {void}
+ */
+export function refuseLinkedGitInstall() {
+  const {
+    _PACOTE_NO_PREPARE_: inGitClone,
+    npm_config_global,
+    npm_config_install_links,
+  } = process.env;
+  if (inGitClone && npm_config_global === 'true' && npm_config_install_links !== 'true') {
+    throw new Error('To install globally from git, run `npm install -g --install-links GIT_URL`.');
+  }
+}
