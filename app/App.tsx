@@ -7,8 +7,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, OverlayHost } from './src/components/common';
+import { ShortfallHost } from './src/components/credits/BuyCreditsSheet';
 import { queryClient } from './src/data/cache';
 import { watchConnection } from './src/data/connection';
+import { ReceiptResender } from './src/data/purchases/ReceiptResender';
 import { restoreSession, useAccountId, useSessionStore } from './src/data/session';
 import { StudioRefresh } from './src/data/studio';
 import { NavigationRoot, RootRoutes } from './src/navigation/RootRoutes';
@@ -20,6 +22,8 @@ holdSplash();
 /** Whatever runs, or floats over the screens, for as long as someone is signed in. */
 const signedInHosts: Record<string, ComponentType> = {
   StudioRefresh,
+  ShortfallHost,
+  ReceiptResender,
 };
 
 export function App(): ReactElement | null {

@@ -1,19 +1,37 @@
 import {
+  type ActionClient,
   type Billing,
+  type CreditAction,
   creditApi,
   type RefundQuote,
   type Removal,
   type Standing,
   type TermCharge,
+  type TermStatement,
 } from '@studio/core';
 import noop from 'lodash/noop';
 
 import { call } from './api';
-import { queryClient, type Read, useRead } from './cache';
+import { type PagedRead, queryClient, type Read, usePagedRead, useRead } from './cache';
 import { keyFor } from './cache/query-client';
+
+const PAGE_SIZE = 50;
 
 export function useBilling(): Read<Billing> {
   return useRead(creditApi.billing, {});
+}
+
+/** The ledger, grouped by action, newest first. */
+export function useCreditActions(): PagedRead<CreditAction> {
+  return usePagedRead(creditApi.actions, { query: { limit: PAGE_SIZE } });
+}
+
+export function useActionClients(seq: number): PagedRead<ActionClient> {
+  return usePagedRead(creditApi.actionClients, { query: { seq, limit: PAGE_SIZE } });
+}
+
+export function useStatements(): PagedRead<TermStatement> {
+  return usePagedRead(creditApi.statements, { query: { limit: PAGE_SIZE } });
 }
 
 export function useTermCharge(termId: string): Read<TermCharge> {

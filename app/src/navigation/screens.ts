@@ -14,5 +14,6 @@ export { SignInScreen as SignIn } from '../screens/SignIn/SignInScreen';
 // Messages
 
 // Money
+export { BillingScreen as Billing } from '../screens/Billing/BillingScreen';
 
 // Settings

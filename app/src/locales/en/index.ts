@@ -2,3 +2,4 @@ export { common } from './common';
 export { signIn } from './sign-in';
 export { shell } from './shell';
 export { credits } from './credits';
+export { billing } from './billing';

@@ -1,0 +1,35 @@
+import type { CreditAction } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StripeRow } from '../../components/common';
+import { useStudio } from '../../data/session';
+import { useLook } from '../../theme';
+import { formatChange } from '../../utils/credits';
+import { dotted, formatDateIn } from '../../utils/format';
+import { actionTitle } from './wording';
+
+interface Props {
+  action: CreditAction;
+  onOpen: (action: CreditAction) => void;
+}
+
+export function ActionRow({ action, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { timezone } = useStudio();
+  const { ink } = useLook();
+  const { delta, balance_after, client_count, created_at } = action;
+  return (
+    <StripeRow
+      title={actionTitle(action)}
+      detail={dotted(
+        formatDateIn(created_at, timezone),
+        t('billing.runningBalance', { balance: balance_after }),
+      )}
+      stripe={delta > 0 ? ink.good : ink.accent}
+      value={formatChange(delta)}
+      valueTone={delta > 0 ? 'good' : 'text'}
+      onPress={client_count > 0 ? () => onOpen(action) : undefined}
+    />
+  );
+}

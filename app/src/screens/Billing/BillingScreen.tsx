@@ -1,0 +1,98 @@
+import type { Billing, CreditAction, TermStatement } from '@studio/core';
+import sumBy from 'lodash/sumBy';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  GroupHeading,
+  NothingYet,
+  RowList,
+  Screen,
+  Segments,
+  SummaryBanner,
+} from '../../components/common';
+import { QueryView } from '../../components/data';
+import { refreshReads } from '../../data/cache';
+import { useBilling, useCreditActions, useStatements } from '../../data/credits';
+import { ActionRow } from './ActionRow';
+import { ActionSheet } from './ActionSheet';
+import { ChargingRules } from './ChargingRules';
+import { ShopSection } from './ShopSection';
+import { StatementRow } from './StatementRow';
+import { UpcomingCharges } from './UpcomingCharges';
+
+const VIEWS = ['ledger', 'terms', 'rules'] as const;
+
+export function BillingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const billing = useBilling();
+  const lists = { ledger: useCreditActions(), terms: useStatements() };
+  const [view, setView] = useState<(typeof VIEWS)[number]>('ledger');
+  const [opened, setOpened] = useState<CreditAction | null>(null);
+  const list = view === 'rules' ? undefined : lists[view];
+
+  const withoutRows = list ? (
+    <QueryView<unknown> quiet read={list}>
+      {() => (
+        <NothingYet
+          glyph="receipt"
+          title={t('billing.statement.noneTitle')}
+          message={t('billing.statement.none')}
+        />
+      )}
+    </QueryView>
+  ) : (
+    <ChargingRules />
+  );
+
+  return (
+    <Screen title={t('billing.title')} help={t('billing.help')} scroll={false}>
+      <QueryView read={billing}>
+        {(loaded) => (
+          <RowList<CreditAction | TermStatement>
+            items={list?.data ?? []}
+            keyOf={(item) => ('seq' in item ? String(item.seq) : item.term_id)}
+            renderRow={(item) =>
+              'seq' in item ? (
+                <ActionRow action={item} onOpen={setOpened} />
+              ) : (
+                <StatementRow statement={item} />
+              )
+            }
+            header={
+              <>
+                <Balance {...loaded} />
+                <UpcomingCharges {...loaded} />
+                <ShopSection />
+                <GroupHeading title={t('billing.explained')} />
+                <Segments
+                  label={t('billing.explained')}
+                  options={VIEWS.map((value) => ({ value, label: t(`billing.views.${value}`) }))}
+                  value={view}
+                  onChange={setView}
+                />
+              </>
+            }
+            empty={withoutRows}
+            onRefresh={refreshReads}
+            onEndReached={list?.loadMore}
+          />
+        )}
+      </QueryView>
+      {opened && <ActionSheet action={opened} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}
+
+function Balance({ credit_balance, upcoming }: Billing): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SummaryBanner
+      title={t('billing.promise')}
+      figures={[
+        { label: t('billing.balance', { count: credit_balance }), value: credit_balance },
+        { label: t('billing.forDrafts'), value: sumBy(upcoming, 'needed') },
+      ]}
+    />
+  );
+}
