@@ -6,6 +6,7 @@ export { SignInScreen as SignIn } from '../screens/SignIn/SignInScreen';
 // Today and the register
 
 // Schedule
+export { ScheduleScreen as Schedule } from '../screens/Schedule/ScheduleScreen';
 
 // Clients
 

@@ -1,0 +1,74 @@
+import { type Day, type Session, sessionApi } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton, GroupHeading, Txt } from '../../components/common';
+import { confirmRemoval } from '../../components/schedule/confirmRemoval';
+import { SessionRow } from '../../components/schedule/SessionRow';
+import { offerNoClassesMessage, readBookedOn } from '../../components/schedule/tellBooked';
+import { useWrite } from '../../data/cache';
+import { useOnline } from '../../data/connection';
+import { useNow, useToday } from '../../data/session';
+import { useNavigation } from '../../navigation/use-navigation';
+import { dayHeading, formatDay } from '../../utils/format';
+
+interface Props {
+  day: Day;
+  sessions: readonly Session[];
+}
+
+export function DaySessions({ day, sessions }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const now = useNow();
+  const online = useOnline();
+  const cancellation = useWrite(sessionApi.cancelDay);
+
+  const cancelDay = async (): Promise<void> => {
+    const someStarted = sessions.some(({ starts_at }) => starts_at <= now);
+    const confirmed = await confirmRemoval({
+      title: t('schedule.cancelDay.title', { day: formatDay(day) }),
+      message: [t('schedule.cancel.message'), someStarted && t('schedule.cancelDay.keepsTaught')]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: t('schedule.cancelDay.confirm'),
+    });
+    const bookedOn = confirmed && (await readBookedOn(sessions));
+    if (!bookedOn) return;
+    const lost = (await cancellation.run({ body: { date: day } }))?.items;
+    if (lost === undefined) return;
+    await offerNoClassesMessage(
+      t('schedule.cancelDay.done', { count: lost.length }),
+      lost,
+      bookedOn,
+    );
+  };
+
+  return (
+    <>
+      <GroupHeading
+        title={dayHeading(day, today)}
+        count={sessions.length > 0 ? t('schedule.sessions', { count: sessions.length }) : undefined}
+      />
+      {sessions.length === 0 && <Txt tone="secondary">{t('schedule.noSessions')}</Txt>}
+      {sessions.map((session) => (
+        <SessionRow
+          key={session.id}
+          session={session}
+          onPress={() => navigation.navigate('Register', { sessionId: session.id })}
+        />
+      ))}
+      {online && sessions.some(({ status }) => status === 'scheduled') && (
+        <ActionButton
+          kind="quiet"
+          compact
+          glyph="calendarOff"
+          label={t('schedule.cancelDay.action')}
+          busy={cancellation.busy}
+          onPress={() => void cancelDay()}
+        />
+      )}
+    </>
+  );
+}
