@@ -31,7 +31,7 @@ interface Routes {
   ScanForm: undefined;
 
   Forms: undefined;
-  FormEditor: { formId?: string } | undefined;
+  FormEditor: { formId?: string; readyMade?: boolean } | undefined;
   FormShare: { formId: string };
   SignupRequests: undefined;
   PublicSchedule: undefined;

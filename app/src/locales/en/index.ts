@@ -6,3 +6,4 @@ export { billing } from './billing';
 export { schedule } from './schedule';
 export { terms } from './terms';
 export { classes } from './classes';
+export { forms } from './forms';

@@ -1,0 +1,75 @@
+import type { Answers, FormResponse, Question } from '@studio/core';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormResponses } from '../../data/forms';
+import { useStudio } from '../../data/session';
+import { space } from '../../theme';
+import { formatDate, formatDateIn } from '../../utils/format';
+import { Glyph, GroupHeading, IconRow, layout, RowGroup, Txt } from '../common';
+
+function inWords(t: TFunction, { key, type }: Question, answers: Answers): string {
+  const answer = answers[key];
+  if (answer === undefined) return t('forms.answers.notAnswered');
+  if (typeof answer === 'boolean') return t(answer ? 'common.yes' : 'common.no');
+  if (typeof answer === 'number')
+    return answer.toLocaleString(undefined, { useGrouping: false, maximumFractionDigits: 15 });
+  return type === 'date' ? formatDate(answer) : answer;
+}
+
+function Response({ response, latest }: { response: FormResponse; latest: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { timezone } = useStudio();
+  const [open, setOpen] = useState(latest);
+  const { title, fields, answers, submitted_at } = response;
+  return (
+    <RowGroup>
+      <IconRow
+        glyph="form"
+        label={title}
+        detail={formatDateIn(submitted_at, timezone)}
+        onPress={() => setOpen(!open)}
+        trailing={<Glyph name={open ? 'chevronUp' : 'chevronDown'} tone="muted" size={16} />}
+      />
+      {(open ? fields : []).map((question) => (
+        <View key={question.key} style={styles.answer}>
+          <Txt variant="detail" tone="muted">
+            {question.label}
+          </Txt>
+          <Txt selectable tone={question.key in answers ? 'text' : 'muted'}>
+            {inWords(t, question, answers)}
+          </Txt>
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+/** A client's answers under their own heading, with the questions as they were on the day. */
+export function ClientAnswers({ clientId }: { clientId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useFormResponses(clientId);
+  const responses = data?.filter(({ fields }) => fields.length > 0) ?? [];
+  const failed = data === undefined && error !== null;
+  if (responses.length === 0 && !failed) return null;
+  return (
+    <View style={layout.stack}>
+      <GroupHeading
+        title={t('forms.answers.title')}
+        action={failed ? { label: t('common.retry'), onPress: () => void refetch() } : undefined}
+      />
+      {failed && <Txt tone="muted">{t('forms.answers.failed')}</Txt>}
+      {responses.map((response) => (
+        <Response
+          key={response.id}
+          response={response}
+          latest={responses.find(({ form_id }) => form_id === response.form_id) === response}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { gap: 2, paddingVertical: space.md } });
