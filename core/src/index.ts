@@ -1,4 +1,5 @@
 export * from './colours';
+export * from './intake-form';
 
 export * from './contracts/accounts';
 export * from './contracts/attendance';

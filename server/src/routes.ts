@@ -3,10 +3,12 @@ import { attendanceRoutes } from './features/attendance/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { clientRoutes } from './features/clients/routes';
 import { creditRoutes } from './features/credits/routes';
+import { formPageRoutes } from './features/forms/page/routes';
 import { formRoutes } from './features/forms/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { scanRoutes } from './features/scan/routes';
 import { scheduleRoutes } from './features/schedule/routes';
+import { signupRoutes } from './features/signups/routes';
 import type { Routes } from './http/api';
 import { fontRoutes, type PageRoutes } from './pages/routes';
 
@@ -19,10 +21,12 @@ export const apiRoutes: Routes[] = [
   paymentRoutes,
   creditRoutes,
   formRoutes,
+  signupRoutes,
   scanRoutes,
 ];
 
 export const pageRoutes: PageRoutes[] = [
   // The pages and feeds that people open without signing in.
   fontRoutes,
+  formPageRoutes,
 ];

@@ -3,6 +3,7 @@ import type { Instant } from '@studio/core';
 import type { Store } from '../db/store';
 import { forgetOldAttempts } from '../features/accounts/attempts';
 import { forgetIdleTokens } from '../features/accounts/tokens';
+import { forgetExpiredFormKeys } from '../features/forms/submissions';
 import { forgetOldKeys } from '../http/idempotency';
 import type { Services } from '../services';
 import { blankDeletedClients } from './blanking';
@@ -14,6 +15,7 @@ const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
   ({ shared }, now) => forgetOldKeys(shared, now),
   ({ shared }, now) => forgetOldAttempts(shared, now),
   ({ shared }, now) => forgetIdleTokens(shared, now),
+  ({ shared }, now) => forgetExpiredFormKeys(shared, now),
 ];
 
 /** Does whatever time has made due. Each chore is safe to repeat, in any number of processes. */

@@ -5,6 +5,8 @@ import type { Form, FormChanges, NewForm, Page, PageQuery } from '@studio/core';
 import { pageOf } from '../../db/pages';
 import { hasRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
+import type { Db } from '../../db/tables';
+import type { StudioRow } from '../../db/tables/accounts';
 import type { FormRow } from '../../db/tables/clients';
 import { conflict } from '../../refusal';
 import { newSlug } from '../../secrets';
@@ -17,6 +19,30 @@ export function formView(form: FormRow, publicUrl: string): Form {
 
 export function findForm(scope: Scope, id: string): Promise<FormRow> {
   return requireRow(scope, 'forms', id, 'form');
+}
+
+export interface HostedForm {
+  studio: StudioRow;
+  form: FormRow;
+}
+
+/** The form behind a share link, whichever studio it belongs to. */
+export async function formAt(shared: Db, typedSlug: string): Promise<HostedForm | undefined> {
+  const slug = typedSlug.toLowerCase();
+  // PostgreSQL fails on some characters rather than finding nothing.
+  if (!/^\w+$/.test(slug)) return undefined;
+  const form = await shared
+    .selectFrom('forms')
+    .selectAll()
+    .where('slug', '=', slug)
+    .executeTakeFirst();
+  if (!form) return undefined;
+  const studio = await shared
+    .selectFrom('studios')
+    .selectAll()
+    .where('id', '=', form.studio_id)
+    .executeTakeFirst();
+  return studio && { studio, form };
 }
 
 export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {

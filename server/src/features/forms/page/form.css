@@ -1,0 +1,200 @@
+/* The form page and its confirmation. */
+form,
+form .card,
+.field {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px;
+  align-content: start;
+}
+
+.field {
+  gap: 6px;
+}
+
+fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+
+legend {
+  margin-bottom: 6px;
+  padding: 0;
+}
+
+.field > label:not(.choice),
+.field > legend {
+  font: 600 0.875rem/1.4 var(--heading);
+}
+
+.field .muted {
+  font-family: var(--body);
+  font-weight: 400;
+}
+
+.back {
+  display: flex;
+  align-items: center;
+  justify-self: start;
+  gap: 4px;
+  min-height: 44px;
+  margin-block: -8px;
+  font: 600 0.875rem var(--heading);
+  text-decoration: none;
+}
+
+.banner {
+  gap: 2px;
+}
+
+.details {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+  gap: 16px;
+}
+
+.field > input,
+textarea,
+select,
+.choice {
+  width: 100%;
+  min-height: 48px;
+  padding: 12px;
+  border: 1px solid var(--muted);
+  border-radius: 8px;
+  background: var(--surface);
+  color: var(--text);
+  font: inherit;
+  line-height: 1.375;
+  text-overflow: ellipsis;
+  /* A link from the list of problems leaves the label in view. */
+  scroll-margin-top: 96px;
+}
+
+.field > :focus-visible {
+  outline-offset: -1px;
+}
+
+textarea {
+  resize: vertical;
+}
+
+.field > .short {
+  max-width: 14rem;
+}
+
+.field > .signature {
+  font-style: italic;
+}
+
+.field > [aria-invalid],
+[aria-invalid] .choice {
+  border-color: var(--danger);
+  box-shadow: 0 0 0 1px var(--danger);
+}
+
+.problem,
+.summary p {
+  display: flex;
+  gap: 6px;
+}
+
+.problem {
+  font-size: 0.875rem;
+}
+
+.pair {
+  display: flex;
+  gap: 8px;
+}
+
+.choice,
+.tick {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  cursor: pointer;
+}
+
+.choice input,
+.tick input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+}
+
+.choice:has(:checked) {
+  border-color: var(--accent-text);
+  background: color-mix(in srgb, var(--accent) 6%, var(--surface));
+  box-shadow: 0 0 0 1px var(--accent-text);
+}
+
+.offer {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  gap: 2px 12px;
+  border-radius: 12px;
+}
+
+.offer + .offer {
+  margin-top: 4px;
+}
+
+.offer .detail {
+  display: flex;
+  flex-wrap: wrap;
+  grid-column: 2 / -1;
+  align-items: center;
+  gap: 4px 8px;
+  color: var(--secondary);
+  font-size: 0.875rem;
+}
+
+.notice {
+  display: grid;
+  justify-items: start;
+  border-color: var(--warning);
+  background: color-mix(in srgb, var(--warning) 6%, var(--surface));
+  outline: 0;
+  scroll-margin-top: 16px;
+}
+
+.notice a {
+  padding-block: 11px;
+}
+
+.trap,
+.if-full {
+  display: none;
+}
+
+form:has([data-full]:checked) .if-open {
+  display: none;
+}
+
+form:has([data-full]:checked) .if-full {
+  display: inline;
+}
+
+form .button {
+  min-height: 52px;
+  font-size: 1rem;
+}
+
+.footnote {
+  text-align: center;
+}
+
+.summary {
+  display: grid;
+  justify-self: stretch;
+  gap: 6px;
+  margin-bottom: 8px;
+  text-align: start;
+}
+
+.summary p {
+  margin: 0;
+}

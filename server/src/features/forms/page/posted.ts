@@ -1,0 +1,54 @@
+import { channels, field } from '@studio/core';
+import { isString, pickBy } from 'lodash-es';
+
+import type { Target, Wish } from '../../signups/offers';
+
+/** A browser's form post: each input's text, by the input's name. */
+export type Posted = Partial<Record<string, string>>;
+
+/** An input that people never see. Only a program that fills in everything gives it a value. */
+export const HONEYPOT = 'further_remarks';
+
+const ANSWER_PREFIX = 'answers.';
+
+export function answerName(key: string): string {
+  return ANSWER_PREFIX + key;
+}
+
+export function postedIn(values: unknown): Posted {
+  return pickBy(values as object, isString);
+}
+
+/** The value of the `place` input, which is also the query that offers the place. */
+export function placeValue({ session_id, class_id }: Target): string {
+  return session_id === null ? `class=${class_id}` : `session=${session_id}`;
+}
+
+/** From a link's `?session=` or `?class=`. */
+export function linkedWish(query: Posted): Wish {
+  return { session_id: query.session?.toLowerCase(), class_id: query.class?.toLowerCase() };
+}
+
+/** From the page's own choice, or from the API's field names in a hand-made form. */
+export function postedWish({ place, session_id, class_id }: Posted): Wish {
+  const named = pickBy({ session: session_id, class: class_id }, Boolean);
+  return linkedWish(place === undefined ? named : Object.fromEntries(new URLSearchParams(place)));
+}
+
+export function isTicked(value: string | undefined): boolean {
+  return field.queryFlag.safeParse(value).data === true;
+}
+
+/** The same body that a program would send as JSON. */
+export function submissionFrom(posted: Posted): object {
+  const answers = Object.entries(posted)
+    .filter(([name]) => name.startsWith(ANSWER_PREFIX))
+    .map(([name, typed]) => [name.slice(ANSWER_PREFIX.length), typed] as const);
+  const ticks = channels.map((channel) => `${channel}_opt_in`);
+  return {
+    ...posted,
+    ...Object.fromEntries(ticks.map((name) => [name, isTicked(posted[name])])),
+    ...postedWish(posted),
+    answers: Object.fromEntries(answers),
+  };
+}

@@ -1,0 +1,87 @@
+import type { Day, WallTime } from '@studio/core';
+import { sortBy } from 'lodash-es';
+
+import type { Scope } from '../../db/store';
+import { decimal } from '../payments/amounts';
+import type { Listing } from '../public/listing';
+import { termPlaces } from './places';
+
+/** One session, or with no `session_id` the class's whole term. */
+export interface Target {
+  class_id: string;
+  session_id: string | null;
+}
+
+/** A place that a visitor may ask for. It is public, so it holds nothing about a client. */
+export interface Offer extends Target {
+  name: string;
+  /** Of the session, or of the first one that a term place would cover. */
+  date: Day;
+  start_time: WallTime;
+  location: string;
+  price: string;
+  spaces_left: number;
+  term: { name: string; weekday: number; sessions_left: number; begun: boolean } | null;
+}
+
+/** Exactly what the public schedule shows: nothing while it is off. Sessions first, by time. */
+export async function offersIn(scope: Scope, listing: Listing | null): Promise<Offer[]> {
+  if (!listing) return [];
+  const sessions = listing.sessions
+    .filter(({ status }) => status === 'scheduled')
+    .map(({ id, class_id, name, date, start_time, location, drop_in_price, spaces_left }) => ({
+      class_id,
+      session_id: id,
+      name,
+      date,
+      start_time,
+      location,
+      price: drop_in_price,
+      spaces_left,
+      term: null,
+    }));
+  const places = await termPlaces(
+    scope,
+    listing.classes.map(({ id }) => id),
+  );
+  const terms = listing.classes.flatMap(({ id, name, weekday, start_time, location, term }) => {
+    const place = places.find(({ template }) => template.id === id);
+    const first = place?.ahead[0];
+    if (!first) return [];
+    return {
+      class_id: id,
+      session_id: null,
+      name,
+      date: first.date,
+      start_time,
+      location,
+      price: decimal(scope, place.price),
+      spaces_left: place.room,
+      term: {
+        name: term.name,
+        weekday,
+        sessions_left: place.ahead.length,
+        begun: place.sessions.some(({ starts_at }) => starts_at <= scope.now),
+      },
+    };
+  });
+  return [...sessions, ...sortBy(terms, 'date', 'start_time')];
+}
+
+export interface Wish {
+  session_id?: string | null;
+  class_id?: string | null;
+}
+
+export function hasWish({ session_id, class_id }: Wish): boolean {
+  return Boolean(session_id ?? class_id);
+}
+
+/** A session named together with its class means the session. */
+export function offerFor(offers: readonly Offer[], wish: Wish): Offer | undefined {
+  return offers.find((offer) =>
+    wish.session_id
+      ? offer.session_id === wish.session_id
+      : offer.session_id === null && offer.class_id === wish.class_id,
+  );
+}
