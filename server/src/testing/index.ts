@@ -1,4 +1,5 @@
 export * from '../../../e2e/support/arrange';
+export * from '../../../e2e/support/signups';
 export * from '../../../scripts/api-caller';
 export * from './database';
 export * from './test-server';

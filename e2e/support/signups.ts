@@ -1,0 +1,30 @@
+import {
+  accountApi,
+  type Form,
+  formApi,
+  type Sent,
+  signupApi,
+  type SignupRequest,
+} from '@studio/core';
+
+import type { Api } from '../../scripts/api-caller';
+
+/** Switches the schedule on, and gives the sign-up form that its buttons lead to. */
+export async function publish(api: Api): Promise<Form> {
+  await api(accountApi.updateStudio, { body: { public_enabled: true } });
+  const [form] = (await api(formApi.list, { query: {} })).items;
+  if (!form) throw new Error('The studio has no sign-up form.');
+  return form;
+}
+
+export type Filling = Partial<Sent<typeof formApi.submit>['body']>;
+
+/** Submits a form as Zoë Marsden, unless told otherwise. */
+export function fillIn(api: Api, { slug }: Form, filling: Filling = {}): Promise<object> {
+  const zoe = { first_name: 'Zoë', last_name: 'Marsden', phone: '07700 900123' };
+  return api(formApi.submit, { slug, body: { ...zoe, ...filling } });
+}
+
+export async function pendingRequests(api: Api): Promise<SignupRequest[]> {
+  return (await api(signupApi.list, { query: { status: 'pending' } })).items;
+}
