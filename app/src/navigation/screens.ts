@@ -11,6 +11,10 @@ export { ScheduleScreen as Schedule } from '../screens/Schedule/ScheduleScreen';
 // Clients
 
 // Forms and the public schedule
+export { FormEditorScreen as FormEditor } from '../screens/Forms/FormEditorScreen';
+export { FormShareScreen as FormShare } from '../screens/Forms/FormShareScreen';
+export { FormsScreen as Forms } from '../screens/Forms/FormsScreen';
+export { SignupRequestsScreen as SignupRequests } from '../screens/Signups/SignupRequestsScreen';
 
 // Messages
 

@@ -28,6 +28,8 @@ export const signupRequest = z.object({
   booked: z.boolean(),
   /** From 1, among those still waiting for the same session or class. */
   position: z.number().nullable(),
+  /** On the waiting list: it is full, or what has come free is due to others. */
+  waiting: z.boolean(),
   /** It was full, a place has come free, and nobody has waited longer for it. */
   place_freed: z.boolean(),
 });

@@ -7,3 +7,4 @@ export { schedule } from './schedule';
 export { terms } from './terms';
 export { classes } from './classes';
 export { forms } from './forms';
+export { signups } from './signups';

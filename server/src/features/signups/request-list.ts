@@ -71,12 +71,12 @@ function describerFor(
       session ? covers(booking, session) : booking.type === 'term',
     );
   };
-  const waiting = pending.filter((row) => !isBooked(row));
+  const unbooked = pending.filter((row) => !isBooked(row));
 
   return (row) => {
     const session = sessionOf(row);
     const room = session ? spacesLeft(session) : place.room;
-    const queue = waiting.filter(({ session_id }) => session_id === row.session_id);
+    const queue = unbooked.filter(({ session_id }) => session_id === row.session_id);
     const position = queue.findIndex(({ id }) => id === row.id) + 1 || null;
     const givenUp = bookings.filter(
       ({ cancelled_at, session_id }) =>
@@ -97,6 +97,7 @@ function describerFor(
       full: room === 0,
       booked: isBooked(row),
       position,
+      waiting: waited && position !== null && position > room,
       place_freed: waited && position !== null && position <= room,
     };
   };

@@ -205,7 +205,7 @@ describe('the waiting list', () => {
   it('books into a full class only with an override', async () => {
     const { session } = await addClassToday(api, { enrolled: 1, capacity: 1 });
     const request = await ask('Maya', { session_id: session.id });
-    expect(request.full).toBe(true);
+    expect(request).toMatchObject({ full: true, waiting: true });
     await expect(accept(request)).rejects.toMatchObject({ code: 'class_full' });
     expect(await accept(request, { override_capacity: true })).toMatchObject({ booked: true });
   });

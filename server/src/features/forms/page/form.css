@@ -80,6 +80,16 @@ textarea {
   resize: vertical;
 }
 
+/* The browser's own arrow ignores padding. Two small triangles make one that does not. */
+select {
+  padding-right: 36px;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--muted) 50%) right 21px center / 6px 6px no-repeat,
+    linear-gradient(135deg, var(--muted) 50%, transparent 50%) right 15px center / 6px 6px no-repeat
+      var(--surface);
+  appearance: none;
+}
+
 .field > .short {
   max-width: 14rem;
 }

@@ -20,7 +20,7 @@ type Props = PlaceChoice & { formats: Formats };
 
 function whatIs({ term }: Offer): string {
   if (!term) return 'One session';
-  return term.begun ? 'The rest of the term' : 'The whole term';
+  return term.begun ? 'Rest of term' : 'Whole term';
 }
 
 export function whenIs({ term, date, start_time }: Offer, formats: Formats): string {

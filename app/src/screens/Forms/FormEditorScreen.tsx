@@ -1,0 +1,130 @@
+import {
+  type Form,
+  formApi,
+  formFields,
+  formKinds,
+  MAX_QUESTIONS,
+  READY_MADE_INTAKE,
+} from '@studio/core';
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionButton,
+  FieldFrame,
+  GroupHeading,
+  Screen,
+  Segments,
+  Txt,
+} from '../../components/common';
+import { OnlineButton, QueryView } from '../../components/data';
+import { FormText, useLeaveGuard, useZodForm } from '../../components/form';
+import { useWrite } from '../../data/cache';
+import { useSavedForm } from '../../data/forms';
+import type { ScreenProps } from '../../navigation/routes';
+import { newId } from '../../services/ids';
+import { QuestionCard } from './QuestionCard';
+
+type Design = Pick<Form, 'title' | 'kind' | 'fields'>;
+
+const BLANK: Design = { title: '', kind: 'intake', fields: [] };
+
+interface BuilderProps {
+  start: Design;
+  /** Left out for a new form. */
+  formId?: string;
+  onSaved: (form: Form) => void;
+}
+
+function Builder({ start: { title, kind, fields }, formId, onSaved }: BuilderProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(formFields, { title, kind, fields });
+  const questions = useFieldArray({ control: form.control, name: 'fields' });
+  const chosenKind = useWatch({ control: form.control, name: 'kind' });
+  const create = useWrite(formApi.create, { form });
+  const update = useWrite(formApi.update, { form });
+  useLeaveGuard(form);
+
+  const save = form.submit(async (body) => {
+    const saved = await (formId === undefined
+      ? create.run({ body })
+      : update.run({ id: formId, body }));
+    if (saved) onSaved(saved);
+  });
+  const count = questions.fields.length;
+  const atLimit = count >= MAX_QUESTIONS;
+  const addQuestion = (): void => {
+    const question = {
+      key: `q${newId().slice(0, 8)}`,
+      label: '',
+      type: 'text',
+      required: false,
+    } as const;
+    questions.append(question, { focusName: `fields.${count}.label` });
+  };
+
+  return (
+    <Screen
+      title={t(formId === undefined ? 'forms.add' : 'forms.editor.edit')}
+      footer={
+        <OnlineButton
+          kind="main"
+          label={t('common.save')}
+          busy={create.busy || update.busy}
+          onPress={save}
+        />
+      }
+    >
+      <FormText form={form} name="title" label={t('forms.editor.title')} />
+      <FieldFrame label={t('forms.editor.kind')} hint={t(`forms.editor.kindHint.${chosenKind}`)}>
+        <Segments
+          label={t('forms.editor.kind')}
+          options={formKinds.map((value) => ({ value, label: t(`forms.kinds.${value}`) }))}
+          value={chosenKind}
+          onChange={(value) => form.setValue('kind', value, { shouldDirty: true })}
+        />
+      </FieldFrame>
+      <GroupHeading title={t('forms.editor.questions')} count={count} />
+      <Txt variant="detail" tone="muted">
+        {t('forms.editor.always')}
+      </Txt>
+      {questions.fields.map(({ id }, index) => (
+        <QuestionCard
+          key={id}
+          form={form}
+          index={index}
+          last={index === count - 1}
+          onMove={(to) => questions.move(index, to)}
+          onRemove={() => questions.remove(index)}
+        />
+      ))}
+      <ActionButton
+        kind="outlined"
+        glyph="add"
+        label={t('forms.editor.addQuestion')}
+        note={atLimit ? t('forms.editor.atLimit', { count }) : undefined}
+        disabled={atLimit}
+        onPress={addQuestion}
+      />
+    </Screen>
+  );
+}
+
+export function FormEditorScreen({ route, navigation }: ScreenProps<'FormEditor'>): ReactElement {
+  const { formId, readyMade } = route.params ?? {};
+  const saved = useSavedForm(formId);
+  if (formId === undefined) {
+    return (
+      <Builder
+        start={readyMade ? READY_MADE_INTAKE : BLANK}
+        onSaved={({ id }) => navigation.replace('FormShare', { formId: id })}
+      />
+    );
+  }
+  return (
+    <QueryView read={saved} quiet>
+      {(form) => <Builder start={form} formId={formId} onSaved={() => navigation.goBack()} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,63 @@
+import { type Form, formApi } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ask, IconRow, RowGroup, Screen, Txt } from '../../components/common';
+import { QueryView } from '../../components/data';
+import { LinkCard } from '../../components/sharing/LinkCard';
+import { useWrite } from '../../data/cache';
+import { useSavedForm } from '../../data/forms';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNavigation } from '../../navigation/use-navigation';
+
+function FormActions({ form: { id, title, fields } }: { form: Form }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const remove = useWrite(formApi.remove);
+
+  async function confirmDelete(): Promise<void> {
+    const sure = await ask({
+      title: t('forms.editor.deleteTitle', { title }),
+      message: t('forms.editor.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (sure && (await remove.run({ id }))) navigation.goBack();
+  }
+
+  return (
+    <RowGroup>
+      <IconRow
+        glyph="edit"
+        label={t('forms.editor.edit')}
+        detail={t('forms.questions', { count: fields.length })}
+        onPress={() => navigation.navigate('FormEditor', { formId: id })}
+      />
+      <IconRow
+        danger
+        glyph="delete"
+        label={t('forms.editor.delete')}
+        disabled={remove.busy}
+        onPress={() => void confirmDelete()}
+      />
+    </RowGroup>
+  );
+}
+
+export function FormShareScreen({ route }: ScreenProps<'FormShare'>): ReactElement {
+  const { t } = useTranslation();
+  const saved = useSavedForm(route.params.formId);
+  return (
+    <Screen title={saved.data?.title ?? t('forms.title')}>
+      <QueryView read={saved} quiet>
+        {(form) => (
+          <>
+            <Txt tone="secondary">{t('forms.shareHint')}</Txt>
+            <LinkCard url={form.url} title={form.title} />
+            <FormActions form={form} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
