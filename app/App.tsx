@@ -11,6 +11,7 @@ import { ShortfallHost } from './src/components/credits/BuyCreditsSheet';
 import { queryClient } from './src/data/cache';
 import { watchConnection } from './src/data/connection';
 import { ReceiptResender } from './src/data/purchases/ReceiptResender';
+import { QueueSync } from './src/data/queue/QueueSync';
 import { restoreSession, useAccountId, useSessionStore } from './src/data/session';
 import { StudioRefresh } from './src/data/studio';
 import { NavigationRoot, RootRoutes } from './src/navigation/RootRoutes';
@@ -22,6 +23,7 @@ holdSplash();
 /** Whatever runs, or floats over the screens, for as long as someone is signed in. */
 const signedInHosts: Record<string, ComponentType> = {
   StudioRefresh,
+  QueueSync,
   ShortfallHost,
   ReceiptResender,
 };

@@ -15,6 +15,7 @@ export * from './contracts/packs';
 export * from './contracts/payments';
 export * from './contracts/public';
 export * from './contracts/receipts';
+export * from './contracts/registers';
 export * from './contracts/scan';
 export * from './contracts/sessions';
 export * as shape from './contracts/shapes';

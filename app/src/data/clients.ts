@@ -2,10 +2,18 @@ import { type Client, clientApi, filterBySearch } from '@studio/core';
 import { useCallback } from 'react';
 
 import { type Read, useEntity, useReadAll } from './cache/reads';
+import { useQueue } from './queue/account-queue';
+import { layOverClients } from './queue/overlay';
+import { useStudio } from './session';
 
-/** Every client, by name. The search runs on the phone, so it works with no connection. */
+/** Every client by name, those still in the queue too. The search runs on the phone. */
 export function useClients(search = ''): Read<Client[]> {
-  const select = useCallback((clients: Client[]) => filterBySearch(clients, search), [search]);
+  const studioId = useStudio().id;
+  const queued = useQueue(({ items }) => items.filter(({ kind }) => kind === 'client'));
+  const select = useCallback(
+    (clients: Client[]) => filterBySearch(layOverClients(clients, queued, studioId), search),
+    [queued, studioId, search],
+  );
   return useReadAll(clientApi.list, { query: {} }, { select });
 }
 

@@ -3,6 +3,8 @@ import { addDays, type Day, type Session, sessionApi } from '@studio/core';
 import { callAll } from './api';
 import { keyFor } from './cache/query-client';
 import { type Read, useCached, useEntity, useReadAll } from './cache/reads';
+import { useQueue } from './queue/account-queue';
+import { layOverSessions } from './queue/overlay';
 import { useToday } from './session/clock';
 
 const NEARBY_DAYS_BACK = 14;
@@ -19,10 +21,16 @@ export function useSessionsBetween(from: Day, to: Day): Read<Session[]> {
   const nearby = { from: addDays(today, -NEARBY_DAYS_BACK), to: addDays(today, NEARBY_DAYS_AHEAD) };
   const isNearby = from >= nearby.from && to <= nearby.to;
   const query = isNearby ? { ...nearby, to: addDays(nearby.to, SPARE_DAYS) } : { from, to };
+  const queued = useQueue(({ items }) =>
+    items.filter((item) => item.kind === 'removal' || (item.kind === 'mark' && item.walk_in)),
+  );
   return useCached(
     keyFor(sessionApi.list, 'all', isNearby ? 'nearby' : { query }),
     () => callAll(sessionApi.list, { query }),
-    { select: (sessions) => sessions.filter(({ date }) => date >= from && date <= to) },
+    {
+      select: (sessions) =>
+        layOverSessions(sessions, queued).filter(({ date }) => date >= from && date <= to),
+    },
   );
 }
 

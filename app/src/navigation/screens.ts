@@ -4,6 +4,9 @@
 export { SignInScreen as SignIn } from '../screens/SignIn/SignInScreen';
 
 // Today and the register
+export { NeedsAttentionScreen as NeedsAttention } from '../screens/NeedsAttention/NeedsAttentionScreen';
+export { RegisterScreen as Register } from '../screens/Register/RegisterScreen';
+export { TodayScreen as Today } from '../screens/Today/TodayScreen';
 
 // Schedule
 export { ScheduleScreen as Schedule } from '../screens/Schedule/ScheduleScreen';

@@ -5,6 +5,7 @@ import {
   creditApi,
   type Endpoint,
   packApi,
+  registerApi,
   sessionApi,
   termApi,
 } from '@studio/core';
@@ -15,6 +16,7 @@ export const keptOffline: Endpoint[] = [
   classApi.list,
   sessionApi.list,
   attendanceApi.register,
+  registerApi.unmarked,
   clientApi.list,
   packApi.list,
   creditApi.standings,

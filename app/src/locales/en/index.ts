@@ -8,3 +8,6 @@ export { terms } from './terms';
 export { classes } from './classes';
 export { forms } from './forms';
 export { signups } from './signups';
+export { register } from './register';
+export { sync } from './sync';
+export { today } from './today';

@@ -1,9 +1,10 @@
-import { attendanceApi } from '@studio/core';
+import { attendanceApi, registerApi } from '@studio/core';
 
 import type { Routes } from '../../http/api';
 import { findSession } from '../schedule/sessions';
 import { listAttendance, markAttendance } from './marks';
 import { registerOf } from './register';
+import { listRegisters, unmarkedSessions } from './registers';
 
 export const attendanceRoutes: Routes = (api) => {
   api.serve(attendanceApi.mark, (scope, { body }) => markAttendance(scope, body));
@@ -11,4 +12,7 @@ export const attendanceRoutes: Routes = (api) => {
   api.serve(attendanceApi.register, async (scope, { id }) =>
     registerOf(scope, await findSession(scope, id)),
   );
+  api.serve(registerApi.list, (scope, { query }) => listRegisters(scope, query));
+  api.serve(registerApi.unmarked, async (scope) => ({ items: await unmarkedSessions(scope) }));
+  api.serve(registerApi.clock, ({ now }) => Promise.resolve({ now }));
 };

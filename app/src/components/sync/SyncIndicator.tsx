@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOnline } from '../../data/connection';
+import { useQueue } from '../../data/queue/account-queue';
+import { isRefused } from '../../data/queue/items';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Pill } from '../common';
+import type { PillProps } from '../common/Pill';
+
+/** Says where the queue stands, and opens it. `always` also shows that all is sent. */
+export function SyncIndicator({ always }: { always?: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { count, problems, failing } = useQueue(({ items, unreadable, failures }) => ({
+    count: items.filter(({ state }) => state === 'waiting').length,
+    problems: items.filter(isRefused).length + Math.min(unreadable.length, 1),
+    failing: failures > 0,
+  }));
+
+  function status(): PillProps | undefined {
+    if (problems > 0) {
+      return { label: t('sync.refused', { count: problems }), glyph: 'warning', tone: 'warning' };
+    }
+    if (!online) {
+      const label = count > 0 ? t('sync.offlineWaiting', { count }) : t('sync.offline');
+      return { label, glyph: 'offline' };
+    }
+    if (count === 0) return always ? { label: t('sync.saved'), glyph: 'check' } : undefined;
+    return failing
+      ? { label: t('sync.waiting', { count }), glyph: 'waiting' }
+      : { label: t('sync.sending', { count }), glyph: 'upload' };
+  }
+
+  const pill = status();
+  return pill ? <Pill {...pill} onPress={() => navigation.navigate('NeedsAttention')} /> : null;
+}

@@ -1,0 +1,36 @@
+import { addDays } from '@studio/core';
+import { useEffect } from 'react';
+
+import { useClients } from '../clients';
+import { prefetchStandings } from '../credits';
+import { usePacks } from '../packs';
+import { KEPT_DAYS_AHEAD, KEPT_DAYS_BACK, readBack, useKeptRegisters } from '../register/reads';
+import { useToday } from '../session';
+import { useSessionsBetween } from '../sessions';
+import { useTerms } from '../terms';
+import { currentQueue } from './account-queue';
+import { reportSync } from './report';
+import { keepInSync } from './sync';
+
+/** While signed in, sends the queue and keeps on the phone everything a register needs. */
+export function QueueSync(): null {
+  const queue = currentQueue();
+  const today = useToday();
+  useKeptRegisters(today);
+  const sessions = useSessionsBetween(
+    addDays(today, -KEPT_DAYS_BACK),
+    addDays(today, KEPT_DAYS_AHEAD),
+  );
+  useClients();
+  usePacks();
+  useTerms();
+
+  const { data, dataUpdatedAt } = sessions;
+  useEffect(() => {
+    for (const termId of new Set(data?.map(({ term_id }) => term_id)))
+      void prefetchStandings(termId);
+  }, [data, dataUpdatedAt]);
+
+  useEffect(() => keepInSync(queue, { readBack, report: reportSync }), [queue]);
+  return null;
+}

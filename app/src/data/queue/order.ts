@@ -1,0 +1,67 @@
+import type { Attendance } from '@studio/core';
+
+import { type Change, isRefused, isUnsent, type QueueItem } from './items';
+
+/** How items bear on one another. */
+
+function bookingNamedBy(change: Change): string | undefined {
+  if (change.kind === 'client') return undefined;
+  return change.kind === 'payment' ? change.ref_id : change.booking_id;
+}
+
+function dependsOn(item: QueueItem, earlier: QueueItem): boolean {
+  if (earlier.kind === 'client') return earlier.client.id === item.client.id;
+  return (
+    earlier.kind === 'mark' &&
+    earlier.walk_in !== undefined &&
+    earlier.booking_id === bookingNamedBy(item)
+  );
+}
+
+/** The unsent items that cannot go until this one has. */
+export function heldBehind(items: readonly QueueItem[], first: QueueItem): QueueItem[] {
+  return items
+    .slice(items.indexOf(first) + 1)
+    .filter((item) => isUnsent(item) && dependsOn(item, first));
+}
+
+/** What is waiting and not held back by a refusal, in the order it will be sent. */
+export function sendable(items: readonly QueueItem[]): QueueItem[] {
+  const held = new Set(items.filter(isRefused).flatMap((item) => heldBehind(items, item)));
+  return items.filter((item) => item.state === 'waiting' && !held.has(item));
+}
+
+/** A refused mark needs no attention once the instructor has marked that client again. */
+export function withoutReplacedMarks(items: QueueItem[]): QueueItem[] {
+  const isReplaced = (item: QueueItem, index: number): boolean =>
+    isRefused(item) &&
+    item.kind === 'mark' &&
+    item.walk_in === undefined &&
+    items
+      .slice(index + 1)
+      .some(
+        ({ kind, client, session }) =>
+          kind === 'mark' && client.id === item.client.id && session.id === item.session.id,
+      );
+  return items.filter((item, index) => !isReplaced(item, index));
+}
+
+/** Takes in the row that stands on the server after a mark, which may be another phone's. */
+export function withStandingMark(
+  items: readonly QueueItem[],
+  sent: QueueItem & { kind: 'mark' },
+  { present, marked_at, booking_id }: Attendance,
+): QueueItem[] {
+  const alreadyBooked = sent.walk_in !== undefined && booking_id !== sent.booking_id;
+  const stranded = new Set(alreadyBooked ? heldBehind(items, sent) : []);
+  return items.flatMap((item): QueueItem[] => {
+    if (item === sent) {
+      const pack = present === sent.present ? sent.pack : undefined;
+      return [{ ...sent, state: 'sent', present, at: marked_at, pack }];
+    }
+    if (!stranded.has(item)) return [item];
+    // Removing a walk-in must never cancel a booking that was made elsewhere.
+    if (item.kind === 'removal') return [];
+    return [item.kind === 'payment' ? { ...item, ref_id: booking_id } : item];
+  });
+}

@@ -1,0 +1,151 @@
+import {
+  fromDecimal,
+  type Pack,
+  packToUse,
+  type PaymentMethod,
+  type Session,
+  spacesLeft,
+  toDecimal,
+} from '@studio/core';
+import pick from 'lodash/pick';
+
+import type { Change, Mark, Subject } from './items';
+import type { Debt, RegisterLine } from './overlay';
+
+/** Turns what the instructor does into changes, refusing by the same rules as the server. */
+
+export interface Door {
+  session: Session;
+  /** With the queue laid over them. */
+  packs: readonly Pack[];
+  currency: string;
+  newId: () => string;
+}
+
+export interface Payment {
+  amount: string;
+  method: PaymentMethod;
+}
+
+export interface WalkIn {
+  client: Subject['client'];
+  /** Given for someone who is not a client yet. */
+  contact?: { phone: string | null };
+  way: 'drop_in' | 'pack' | 'free';
+  paidBy?: PaymentMethod;
+  overrideCapacity?: boolean;
+}
+
+function subjectOf({ session }: Door, client: Subject['client']): Subject {
+  return {
+    client: pick(client, 'id', 'first_name', 'last_name'),
+    session: pick(session, 'id', 'term_id', 'name', 'date', 'drop_in_price'),
+  };
+}
+
+function sessionTaken({ packs, session }: Door, clientId: string): Mark['pack'] {
+  const own = packs.filter((pack) => pack.client_id === clientId);
+  const pack = packToUse(own, session.date);
+  return pack && { id: pack.id, sessions_left: pack.sessions_left - 1 };
+}
+
+function sessionReturned({ packs }: Door, packId: string | null): Mark['pack'] {
+  const pack = packs.find(({ id }) => id === packId);
+  return (
+    pack && { id: pack.id, sessions_left: Math.min(pack.sessions_left + 1, pack.sessions_total) }
+  );
+}
+
+export function planMark(
+  door: Door,
+  line: RegisterLine,
+  present: boolean | null,
+): Mark | 'pack_unavailable' {
+  const subject = subjectOf(door, line.client);
+  const mark: Mark = { ...subject, kind: 'mark', present, booking_id: line.booking.id };
+  if (present !== true) return { ...mark, pack: sessionReturned(door, line.pack_id) };
+  if (line.booking.type !== 'pack' || line.pack_id !== null) return mark;
+  const pack = sessionTaken(door, line.client.id);
+  return pack ? { ...mark, pack } : 'pack_unavailable';
+}
+
+export function planPayment(
+  door: Door,
+  client: Subject['client'],
+  { ref_id, owed }: Debt,
+  { amount, method }: Payment,
+): Change {
+  const { currency } = door;
+  const rest = fromDecimal(owed, currency) - fromDecimal(amount, currency);
+  return {
+    ...subjectOf(door, client),
+    kind: 'payment',
+    payment_id: door.newId(),
+    ref_id,
+    amount,
+    method,
+    still_owed: toDecimal(rest, currency),
+  };
+}
+
+export function planWalkIn(
+  door: Door,
+  { client, contact, way, paidBy, overrideCapacity = false }: WalkIn,
+): Change[] | 'pack_unavailable' | 'class_full' {
+  const { session } = door;
+  const pack = way === 'pack' ? sessionTaken(door, client.id) : undefined;
+  if (way === 'pack' && pack === undefined) return 'pack_unavailable';
+  if (spacesLeft(session) === 0 && !overrideCapacity) return 'class_full';
+
+  const subject = subjectOf(door, client);
+  const booking_id = door.newId();
+  const amount = way === 'drop_in' ? session.drop_in_price : toDecimal(0, door.currency);
+  const walk_in: Mark['walk_in'] = {
+    type: way === 'pack' ? 'pack' : 'drop_in',
+    amount,
+    override_capacity: overrideCapacity,
+    first_visit: contact !== undefined,
+    places_taken: session.booked_count + 1,
+  };
+  const changes: Change[] = contact ? [{ ...subject, ...contact, kind: 'client' }] : [];
+  changes.push({ ...subject, kind: 'mark', present: true, booking_id, walk_in, pack });
+  if (paidBy && Number(amount) > 0) {
+    const debt = { ref_id: booking_id, owed: amount };
+    changes.push(planPayment(door, client, debt, { amount, method: paidBy }));
+  }
+  return changes;
+}
+
+/** The mark is cleared first, as a booking that was attended stays owed when it is cancelled. */
+export function planRemoval(door: Door, line: RegisterLine): Change[] {
+  const place = { ...subjectOf(door, line.client), booking_id: line.booking.id };
+  return [
+    { ...place, kind: 'mark', present: null, pack: sessionReturned(door, line.pack_id) },
+    { ...place, kind: 'removal', places_taken: door.session.booked_count - 1 },
+  ];
+}
+
+/** The same mark on a drop-in at the session's price, for an empty pack or a cancelled booking. */
+export function asDropIn(mark: Mark, newId: () => string): Mark {
+  return {
+    ...mark,
+    booking_id: mark.walk_in ? mark.booking_id : newId(),
+    pack: undefined,
+    walk_in: {
+      override_capacity: false,
+      first_visit: false,
+      ...mark.walk_in,
+      type: 'drop_in',
+      amount: mark.session.drop_in_price,
+    },
+  };
+}
+
+export function planPayingInstead(door: Door, line: RegisterLine): Mark {
+  const place = { ...subjectOf(door, line.client), booking_id: line.booking.id };
+  return asDropIn({ ...place, kind: 'mark', present: true }, door.newId);
+}
+
+export function overCapacity(mark: Mark): Mark {
+  return { ...mark, walk_in: mark.walk_in && { ...mark.walk_in, override_capacity: true } };
+}

@@ -1,0 +1,73 @@
+import {
+  type Attendance,
+  attendanceApi,
+  bookingApi,
+  clientApi,
+  type Endpoint,
+  paymentApi,
+  type Reply,
+  type Sent,
+} from '@studio/core';
+
+import type { QueueItem, Refusal } from './items';
+
+/** Rejects with an error that has the reply's `status`, `code` and `message`, if one came. */
+export type Caller = <E extends Endpoint>(
+  endpoint: E,
+  sent: Sent<E>,
+  idempotencyKey: string,
+) => Promise<Reply<E>>;
+
+/** Resolves to the standing row for a mark. */
+export async function sendItem(call: Caller, item: QueueItem): Promise<Attendance | undefined> {
+  // A Wi-Fi sign-in page answers 200 as well, so only our own reply counts as delivery.
+  const send = async <E extends Endpoint>(endpoint: E, sent: Sent<E>): Promise<Reply<E>> =>
+    endpoint.reply.parse(await call(endpoint, sent, item.id)) as Reply<E>;
+
+  switch (item.kind) {
+    case 'mark': {
+      const { session, client, present, at, booking_id, walk_in } = item;
+      const place = walk_in && {
+        booking_id,
+        book_as: walk_in.type,
+        amount: walk_in.amount,
+        override_capacity: walk_in.override_capacity,
+      };
+      const body = { session_id: session.id, client_id: client.id, present, marked_at: at };
+      return send(attendanceApi.mark, { body: { ...body, ...place } });
+    }
+    case 'client': {
+      const { client, phone } = item;
+      const { id, first_name, last_name } = client;
+      await send(clientApi.create, { body: { id, first_name, last_name, phone } });
+      return undefined;
+    }
+    case 'payment': {
+      const { payment_id: id, ref_id, amount, method, at } = item;
+      await send(paymentApi.record, { body: { id, ref_id, amount, method, paid_at: at } });
+      return undefined;
+    }
+    case 'removal':
+      await send(bookingApi.cancel, { id: item.booking_id });
+      return undefined;
+  }
+}
+
+/** Signed out, timed out and too busy say nothing about the item itself. */
+const PASSING_STATUSES = new Set([401, 408, 429]);
+
+type Failure = Refusal & { status: number; fields: Record<string, string> };
+
+/** Undefined when the same request may yet succeed. */
+export function refusalIn(error: unknown): Refusal | undefined {
+  const {
+    status = 0,
+    code = '',
+    message = '',
+    fields,
+    needed,
+    balance,
+  } = error as Partial<Failure>;
+  if (status < 400 || status >= 500 || PASSING_STATUSES.has(status)) return undefined;
+  return { code, message: Object.values(fields ?? {}).join(' ') || message, needed, balance };
+}

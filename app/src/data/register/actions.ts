@@ -1,0 +1,157 @@
+import { fullName, type Instant } from '@studio/core';
+import i18next from 'i18next';
+
+import { ask, toast } from '../../components/common';
+import { haptic } from '../../services/haptics';
+import { newId } from '../../services/ids';
+import { currentQueue } from '../queue/account-queue';
+import { MAX_UNSENT } from '../queue/engine';
+import { type Change, isRefused } from '../queue/items';
+import type { RegisterLine } from '../queue/overlay';
+import {
+  type Door,
+  type Payment,
+  planMark,
+  planPayingInstead,
+  planPayment,
+  planRemoval,
+  planWalkIn,
+  type WalkIn,
+} from '../queue/plans';
+import { packsNow, type RegisterStore } from './view';
+
+function enqueue(changes: readonly Change[], after?: Instant | null): boolean {
+  const taken = currentQueue().add(changes, after);
+  haptic(taken ? 'tick' : 'warning');
+  if (!taken) toast({ message: i18next.t('sync.full', { limit: MAX_UNSENT }) });
+  return taken;
+}
+
+/** What can be done at one register. Each reads the register as it stands at that moment. */
+export class RegisterActions {
+  constructor(
+    private readonly store: RegisterStore,
+    private readonly currency: string,
+    private readonly money: (decimal: string) => string,
+  ) {}
+
+  /** Marks, or clears the mark if it is already that. */
+  async toggle(clientId: string, present: boolean): Promise<void> {
+    const line = this.line(clientId);
+    if (line === undefined) return;
+    const mark = planMark(this.door(), line, line.present === present ? null : present);
+    if (mark === 'pack_unavailable') await this.offerDropIn(line);
+    else enqueue([mark], line.marked_at);
+  }
+
+  /** Marks everyone who has no mark yet, and offers to undo that. */
+  markRest(present: boolean): void {
+    const unmarked = this.lines().filter((line) => line.present === null);
+    const marked = this.markEach(unmarked, present);
+    if (marked === undefined) return;
+    const count = marked.length;
+    const names = unmarked
+      .filter((line) => !marked.includes(line))
+      .map(({ client }) => fullName(client));
+    const ids = new Set(marked.map(({ client }) => client.id));
+    const undo = (): void => {
+      const unchanged = this.lines().filter(
+        (line) => ids.has(line.client.id) && line.present === present,
+      );
+      this.markEach(unchanged, null);
+    };
+    toast({
+      message:
+        names.length > 0
+          ? i18next.t('register.markedAllBut', { count, names: names.join(', ') })
+          : i18next.t(present ? 'register.markedAll' : 'register.markedAbsent', { count }),
+      action: count > 0 ? { label: i18next.t('common.undo'), onPress: undo } : undefined,
+    });
+  }
+
+  pay(clientId: string, payment: Payment): void {
+    const { client, debt } = this.line(clientId) ?? {};
+    if (!client || !debt || !enqueue([planPayment(this.door(), client, debt, payment)])) return;
+    const amount = this.money(payment.amount);
+    toast({ message: i18next.t('register.paymentTaken', { amount, name: fullName(client) }) });
+  }
+
+  /** Resolves to whether they were added. */
+  async addWalkIn(walkIn: WalkIn): Promise<boolean> {
+    if (this.line(walkIn.client.id)) return true;
+    const door = this.door();
+    const changes = planWalkIn(door, walkIn);
+    const name = fullName(walkIn.client);
+    if (changes === 'pack_unavailable') {
+      toast({ message: i18next.t('register.noPack.title', { name }) });
+      return false;
+    }
+    if (changes === 'class_full') {
+      const { session } = door;
+      const agreed = await ask({
+        title: i18next.t('shell.write.fullTitle'),
+        message: i18next.t('register.full', { ...session, taken: session.booked_count }),
+        confirmLabel: i18next.t('shell.write.override'),
+      });
+      return agreed && this.addWalkIn({ ...walkIn, overrideCapacity: true });
+    }
+    const added = enqueue(changes);
+    if (added) toast({ message: i18next.t('register.walkIn.added', { name }) });
+    return added;
+  }
+
+  remove(clientId: string): void {
+    const line = this.line(clientId);
+    if (line === undefined) return;
+    const queue = currentQueue();
+    const neverBooked = queue.items.find(
+      (item) =>
+        isRefused(item) &&
+        item.kind === 'mark' &&
+        item.walk_in &&
+        item.booking_id === line.booking.id,
+    );
+    if (neverBooked) queue.discard(neverBooked.id);
+    else enqueue(planRemoval(this.door(), line), line.marked_at);
+  }
+
+  /** Gives the lines that took the mark, which leaves out those with an empty pack. */
+  private markEach(lines: RegisterLine[], present: boolean | null): RegisterLine[] | undefined {
+    const door = this.door();
+    const planned = lines.flatMap((line) => {
+      const mark = planMark(door, line, present);
+      return mark === 'pack_unavailable' ? [] : [{ line, mark }];
+    });
+    const latestSeen = lines
+      .flatMap(({ marked_at }) => marked_at ?? [])
+      .sort()
+      .pop();
+    const marks = planned.map(({ mark }) => mark);
+    return enqueue(marks, latestSeen) ? planned.map(({ line }) => line) : undefined;
+  }
+
+  private async offerDropIn(line: RegisterLine): Promise<void> {
+    haptic('warning');
+    const amount = this.money(this.door().session.drop_in_price);
+    const agreed = await ask({
+      title: i18next.t('register.noPack.title', { name: fullName(line.client) }),
+      message: i18next.t('register.noPack.message'),
+      confirmLabel: i18next.t('register.noPack.confirm', { amount }),
+    });
+    if (agreed) enqueue([planPayingInstead(this.door(), line)], line.marked_at);
+  }
+
+  private door(): Door {
+    const { session } = this.store.getState();
+    if (session === undefined) throw new Error('The register has not been read yet.');
+    return { session, packs: packsNow(), currency: this.currency, newId };
+  }
+
+  private line(clientId: string): RegisterLine | undefined {
+    return this.store.getState().lines?.[clientId];
+  }
+
+  private lines(): RegisterLine[] {
+    return Object.values(this.store.getState().lines ?? {});
+  }
+}

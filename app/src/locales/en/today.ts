@@ -1,0 +1,16 @@
+export const today = {
+  title: 'Today',
+  help: 'Tap a class to take its register. Registers from a week back to two weeks ahead are kept on this phone, so they work with no signal, and your marks are sent when it returns.',
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  classesToday_one: 'class today',
+  classesToday_other: 'classes today',
+  bookedToday: 'booked in',
+  revenue: 'Revenue',
+  settings: 'Settings',
+  empty: 'No classes today',
+  addClass: 'Add a class',
+  unmarked_one: '{{count}} past register has no marks',
+  unmarked_other: '{{count}} past registers have no marks',
+  unmarkedTitle: 'Registers with no marks',
+  booked: '{{count}} booked',
+} as const;

@@ -1,0 +1,65 @@
+import { type Client, type Session, usableSessions } from '@studio/core';
+import groupBy from 'lodash/groupBy';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClientPicker } from '../../components/data';
+import { usePacks } from '../../data/packs';
+import { newId } from '../../services/ids';
+import type { Desk } from './desk';
+import { type Arrival, DropInSheet } from './DropInSheet';
+
+interface Props {
+  desk: Desk;
+  session: Session;
+  onClose: () => void;
+}
+
+function newcomer(typed: string): Arrival {
+  const [first_name = '', ...rest] = typed.split(/\s+/);
+  const name = /\p{L}/u.test(typed)
+    ? { first_name, last_name: rest.join(' '), phone: '' }
+    : { first_name: '', last_name: '', phone: typed };
+  return { ...name, id: newId(), isNew: true };
+}
+
+/** First who has walked in, then how they are paying. */
+export function AddDropIn({ desk, session, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [arrival, setArrival] = useState<Arrival>();
+  const packsOf = groupBy(usePacks().data, 'client_id');
+  const packLeft = (clientId: string): number =>
+    usableSessions(packsOf[clientId] ?? [], session.date);
+  const lineOf = (clientId: string): { present: boolean | null } | undefined =>
+    desk.store.getState().lines?.[clientId];
+
+  if (arrival) {
+    return <DropInSheet {...{ desk, session, arrival, onClose }} packLeft={packLeft(arrival.id)} />;
+  }
+
+  // Someone already booked stays in the list: hiding them would invite adding them twice.
+  function pick({ id, first_name, last_name }: Client): void {
+    const line = lineOf(id);
+    if (line === undefined) {
+      setArrival({ id, first_name, last_name, isNew: false });
+      return;
+    }
+    onClose();
+    if (line.present !== true) void desk.actions.toggle(id, true);
+  }
+
+  function detailOf({ id }: Client): string | undefined {
+    if (lineOf(id)) return t('register.walkIn.listed');
+    return packLeft(id) > 0 ? t('register.walkIn.pack', { count: packLeft(id) }) : undefined;
+  }
+
+  return (
+    <ClientPicker
+      title={t('register.walkIn.add')}
+      onClose={onClose}
+      onPick={pick}
+      onAddNew={(typed) => setArrival(newcomer(typed))}
+      detailOf={detailOf}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import { fullName, type Session } from '@studio/core';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionButton,
+  ask,
+  FieldFrame,
+  FilterChips,
+  Segments,
+  Sheet,
+} from '../../components/common';
+import { useCreditCost } from '../../components/credits/useCreditCost';
+import {
+  type QuickClient,
+  QuickClientFields,
+  useQuickClientForm,
+} from '../../components/sync/QuickClientFields';
+import { isOnline } from '../../data/connection';
+import { askToBuyCredits } from '../../data/credit-shortfall';
+import { useQueue } from '../../data/queue/account-queue';
+import type { WalkIn } from '../../data/queue/plans';
+import { useMoney } from '../../data/session';
+import type { Desk } from './desk';
+
+export interface Arrival {
+  id: string;
+  first_name: string;
+  last_name: string;
+  phone?: string;
+  isNew: boolean;
+}
+
+interface Props {
+  desk: Desk;
+  session: Session;
+  arrival: Arrival;
+  packLeft: number;
+  onClose: () => void;
+}
+
+const PAID_BY = ['later', 'cash', 'card', 'transfer'] as const;
+
+export function DropInSheet({ desk, session, arrival, packLeft, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const form = useQuickClientForm(arrival);
+  const [way, setWay] = useState<WalkIn['way']>(packLeft > 0 ? 'pack' : 'drop_in');
+  const [paidBy, setPaidBy] = useState<(typeof PAID_BY)[number]>('later');
+  const unsentIds = useQueue(({ items }) =>
+    items.flatMap((item) =>
+      item.kind === 'mark' && item.walk_in && item.session.term_id === session.term_id
+        ? item.client.id
+        : [],
+    ),
+  );
+  const cost = useCreditCost(session.term_id, [arrival.id], unsentIds);
+  const { isDirty } = form.formState;
+
+  async function add({ phone, ...name }: QuickClient): Promise<void> {
+    // With no signal they are let in, and wait under "Needs attention" if credits are short.
+    if (cost.needed > cost.balance && isOnline() && !(await askToBuyCredits(cost))) return;
+    const added = await desk.actions.addWalkIn({
+      client: { id: arrival.id, ...name },
+      contact: arrival.isNew ? { phone } : undefined,
+      way,
+      paidBy: paidBy === 'later' ? undefined : paidBy,
+    });
+    if (added) onClose();
+  }
+
+  async function close(): Promise<void> {
+    const question = {
+      title: t('shell.unsaved.title'),
+      message: t('shell.unsaved.message'),
+      confirmLabel: t('shell.unsaved.discard'),
+      cancelLabel: t('shell.unsaved.keep'),
+      danger: true,
+    };
+    if (!isDirty || (await ask(question))) onClose();
+  }
+
+  const fromPack = {
+    value: 'pack',
+    label: t('register.walkIn.pack', { count: packLeft }),
+  } as const;
+  return (
+    <Sheet
+      title={arrival.isNew ? t('register.walkIn.newClient') : fullName(arrival)}
+      onClose={() => void close()}
+      footer={
+        <ActionButton
+          kind="main"
+          label={t('register.walkIn.confirm')}
+          note={cost.note}
+          onPress={form.submit(add)}
+        />
+      }
+    >
+      {arrival.isNew && <QuickClientFields form={form} clientId={arrival.id} />}
+      <FieldFrame label={t('register.walkIn.way')}>
+        <FilterChips<WalkIn['way']>
+          wrap
+          label={t('register.walkIn.way')}
+          value={way}
+          onChange={setWay}
+          options={[
+            ...(packLeft > 0 ? [fromPack] : []),
+            {
+              value: 'drop_in',
+              label: t('register.walkIn.dropIn', { amount: money(session.drop_in_price) }),
+            },
+            { value: 'free', label: t('register.walkIn.free') },
+          ]}
+        />
+      </FieldFrame>
+      {way === 'drop_in' && Number(session.drop_in_price) > 0 && (
+        <FieldFrame label={t('register.walkIn.paid')}>
+          <Segments
+            label={t('register.walkIn.paid')}
+            value={paidBy}
+            onChange={setPaidBy}
+            options={PAID_BY.map((value) => ({
+              value,
+              label: t(`register.walkIn.paidBy.${value}`),
+            }))}
+          />
+        </FieldFrame>
+      )}
+    </Sheet>
+  );
+}

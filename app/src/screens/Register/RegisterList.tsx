@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Loading, NothingYet, Notice, RowList } from '../../components/common';
+import { refreshReads } from '../../data/cache';
+import { useOnline } from '../../data/connection';
+import { useNavigation } from '../../navigation/use-navigation';
+import type { Desk } from './desk';
+import { RegisterRow } from './RegisterRow';
+
+function DraftNotice({ desk }: { desk: Desk }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const activate = {
+    label: t('register.activate'),
+    onPress: (): void => desk.open({ name: 'activate' }),
+  };
+  return (
+    <Notice
+      tone="warning"
+      title={t('register.draftTitle')}
+      message={t(online ? 'register.draftMessage' : 'register.draftOffline')}
+      action={online ? activate : undefined}
+    />
+  );
+}
+
+export const RegisterList = memo(function RegisterList({ desk }: { desk: Desk }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const order = useStore(desk.store, (view) => view.order);
+  const session = useStore(desk.store, (view) => view.session);
+  const termStatus = useStore(desk.store, (view) => view.term_status);
+
+  if (order === undefined || session === undefined) return <Loading />;
+  if (session.status === 'cancelled') {
+    return (
+      <NothingYet
+        glyph="calendarOff"
+        tone="danger"
+        title={t('register.cancelledTitle')}
+        message={t('register.cancelledMessage')}
+      />
+    );
+  }
+  const enrol = {
+    label: t('register.enrol'),
+    onPress: (): void => navigation.navigate('Enrol', { classId: session.class_id }),
+  };
+  return (
+    <RowList
+      items={order}
+      keyOf={String}
+      renderRow={(clientId) => <RegisterRow desk={desk} clientId={clientId} />}
+      onRefresh={refreshReads}
+      header={termStatus === 'draft' && <DraftNotice desk={desk} />}
+      empty={
+        <NothingYet
+          glyph="clients"
+          title={t('register.emptyTitle')}
+          message={t('register.emptyMessage')}
+          action={termStatus === 'closed' ? undefined : enrol}
+        />
+      }
+    />
+  );
+});

@@ -1,0 +1,123 @@
+import { fullName } from '@studio/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ask, Glyph, GlyphButton, layout, StripeRow, Touch, Txt } from '../../components/common';
+import type { PillProps } from '../../components/common/Pill';
+import { useMoney } from '../../data/session';
+import { useNavigation } from '../../navigation/use-navigation';
+import { corner, size, space, useLook } from '../../theme';
+import { dotted } from '../../utils/format';
+import type { Desk } from './desk';
+
+interface Props {
+  desk: Desk;
+  clientId: string;
+}
+
+function MarkGlyph({ present }: { present: boolean | null }): ReactElement {
+  if (present === null) return <Glyph name="circle" tone="muted" size={30} />;
+  return (
+    <Glyph
+      name={present ? 'checkCircle' : 'cancel'}
+      tone={present ? 'good' : 'danger'}
+      weight="fill"
+      size={30}
+    />
+  );
+}
+
+export const RegisterRow = memo(function RegisterRow({
+  desk,
+  clientId,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { wash } = useLook();
+  const line = useStore(desk.store, ({ lines }) => lines?.[clientId]);
+  if (line === undefined) return null;
+
+  const { booking, present, debt, notes, pack_left } = line;
+  const name = fullName(line.client);
+  const absent = present === false;
+  const toggle = (value: boolean): void =>
+    desk.whenActive(() => desk.actions.toggle(clientId, value));
+  const pills: PillProps[] = [];
+  if (line.refused)
+    pills.push({ label: t('register.needsAttention'), glyph: 'warning', tone: 'warning' });
+  if (line.first_visit) pills.push({ label: t('register.firstVisit'), tone: 'accent' });
+
+  async function readNotes(): Promise<void> {
+    const labels = { confirmLabel: t('register.openClient'), cancelLabel: t('common.close') };
+    if (await ask({ title: name, message: notes, ...labels }))
+      navigation.navigate('Client', { clientId });
+  }
+
+  return (
+    <StripeRow
+      title={name}
+      detail={dotted(
+        t(`register.way.${booking.type}`),
+        booking.type === 'pack' && t('register.packLeft', { count: pack_left }),
+      )}
+      pills={pills}
+      checked={present === true}
+      leading={<MarkGlyph present={present} />}
+      onPress={() => toggle(true)}
+      trailing={
+        <>
+          {notes !== '' && (
+            <GlyphButton
+              glyph="note"
+              label={t('register.notesFor', { name })}
+              onPress={() => void readNotes()}
+            />
+          )}
+          {debt && (
+            <Touch
+              label={t('register.takePayment', { name, amount: money(debt.owed) })}
+              style={[layout.centre, layout.shrink, styles.button]}
+              onPress={() => desk.open({ name: 'payment', clientId })}
+            >
+              <Txt variant="label" tone="warning">
+                {money(debt.owed)}
+              </Txt>
+              <Txt variant="caption" tone="warning">
+                {t('register.owed')}
+              </Txt>
+            </Touch>
+          )}
+          <Touch
+            role="switch"
+            aria-checked={absent}
+            label={t('register.absentFor', { name })}
+            style={[
+              layout.centre,
+              layout.shrink,
+              styles.button,
+              absent && { backgroundColor: wash.danger },
+            ]}
+            onPress={() => toggle(false)}
+          >
+            <Glyph
+              name="close"
+              size={18}
+              tone={absent ? 'danger' : 'muted'}
+              weight={absent ? 'bold' : 'regular'}
+            />
+            <Txt variant="caption" tone={absent ? 'danger' : 'muted'}>
+              {t('register.absent')}
+            </Txt>
+          </Touch>
+        </>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { minHeight: size.row, paddingHorizontal: space.sm - 2, borderRadius: corner.button },
+});

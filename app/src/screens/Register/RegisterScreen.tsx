@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Screen } from '../../components/common';
+import { QueryView } from '../../components/data';
+import { useRegisterRead } from '../../data/register/reads';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted, formatDay, formatWallTime } from '../../utils/format';
+import { type Desk, useDesk } from './desk';
+import { RegisterFooter } from './RegisterFooter';
+import { RegisterList } from './RegisterList';
+import { RegisterSheets } from './RegisterSheets';
+import { Tally } from './Tally';
+
+export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
+  const { t } = useTranslation();
+  const { sessionId } = route.params;
+  const { desk, sheet } = useDesk(sessionId);
+  const session = useStore(desk.store, (view) => view.session);
+  const takesMarks = session !== undefined && session.status !== 'cancelled';
+  const menu = {
+    glyph: 'more',
+    label: t('common.more'),
+    onPress: (): void => desk.open({ name: 'menu' }),
+  } as const;
+
+  return (
+    <Screen
+      scroll={false}
+      title={session?.name ?? t('register.title')}
+      subtitle={
+        session &&
+        dotted(formatDay(session.date), formatWallTime(session.start_time), session.location)
+      }
+      actions={session && [menu]}
+      pinned={takesMarks && <Tally desk={desk} />}
+      footer={takesMarks && <RegisterFooter desk={desk} />}
+    >
+      <Body desk={desk} sessionId={sessionId} />
+      {session && <RegisterSheets desk={desk} session={session} sheet={sheet} />}
+    </Screen>
+  );
+}
+
+/** The read lives down here, so that a refetch redraws nothing above it. */
+function Body({ desk, sessionId }: { desk: Desk; sessionId: string }): ReactElement {
+  const read = useRegisterRead(sessionId);
+  return <QueryView read={read}>{() => <RegisterList desk={desk} />}</QueryView>;
+}

@@ -1,0 +1,104 @@
+import { fullName, type Session } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ask, MenuSheet } from '../../components/common';
+import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
+import { refundNote } from '../../components/credits/refundNote';
+import { useSessionActions } from '../../components/schedule/useSessionActions';
+import { currentQueue } from '../../data/queue/account-queue';
+import type { RegisterLine } from '../../data/queue/overlay';
+import { useNavigation } from '../../navigation/use-navigation';
+import { AddDropIn } from './AddDropIn';
+import type { Desk, OpenSheet } from './desk';
+
+interface Props {
+  desk: Desk;
+  session: Session;
+  sheet: OpenSheet | null;
+}
+
+export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sessionActions = useSessionActions(session);
+  if (sheet === null) return null;
+
+  const onClose = (): void => desk.open(null);
+  const { order = [], lines = {} } = desk.store.getState();
+  const running = session.status !== 'cancelled';
+  const listed = running ? order.flatMap((id) => lines[id] ?? []) : [];
+  const dropIns = listed.filter(({ booking }) => booking.type !== 'term');
+
+  async function remove({ client, booking }: RegisterLine): Promise<void> {
+    const mayHavePaid =
+      booking.type === 'drop_in' && Number(booking.owed) < Number(session.drop_in_price);
+    const sentences = [
+      t(`register.remove.${booking.type === 'pack' ? 'pack' : 'message'}`),
+      mayHavePaid && t('register.remove.paid'),
+      await refundNote({ booking_id: booking.id }),
+    ];
+    const agreed = await ask({
+      title: t('register.remove.title', { name: fullName(client) }),
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (agreed) desk.actions.remove(client.id);
+  }
+
+  switch (sheet.name) {
+    case 'walkIn':
+      return <AddDropIn desk={desk} session={session} onClose={onClose} />;
+    case 'activate':
+      return (
+        <ActivateTermSheet
+          termId={session.term_id}
+          onClose={onClose}
+          onActivated={() => currentQueue().retry('term_not_active')}
+        />
+      );
+    case 'payment':
+      return null;
+    case 'removal': {
+      const items = dropIns.map((line) => ({
+        label: fullName(line.client),
+        onPress: () => void remove(line),
+      }));
+      return (
+        <MenuSheet
+          key="removal"
+          title={t('register.remove.menu')}
+          items={items}
+          onClose={onClose}
+        />
+      );
+    }
+    case 'menu':
+      return (
+        <MenuSheet
+          title={session.name}
+          onClose={onClose}
+          items={[
+            listed.some(({ present }) => present === null) && {
+              glyph: 'cancel',
+              label: t('register.restAbsent'),
+              onPress: () => desk.whenActive(() => desk.actions.markRest(false)),
+            },
+            {
+              glyph: 'messages',
+              label: t('register.message'),
+              onPress: () =>
+                navigation.navigate('Compose', { audience: { type: 'session', id: session.id } }),
+            },
+            dropIns.length > 0 && {
+              glyph: 'minus',
+              label: t('register.remove.menu'),
+              onPress: () => desk.open({ name: 'removal' }),
+            },
+            ...sessionActions,
+          ]}
+        />
+      );
+  }
+}

@@ -1,0 +1,43 @@
+import { spacesLeft } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { layout, Meter, Txt } from '../../components/common';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
+import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
+import { dotted } from '../../utils/format';
+import type { Desk } from './desk';
+
+export function Tally({ desk }: { desk: Desk }): ReactElement {
+  const { t } = useTranslation();
+  const { lines = {}, session } = useStore(desk.store);
+  const marks = Object.values(lines).map((line) => line.present);
+  const present = marks.filter((mark) => mark === true).length;
+  const absent = marks.filter((mark) => mark === false).length;
+  const count = t('register.count', { present, listed: marks.length });
+
+  return (
+    <>
+      <View style={[layout.wrap, styles.line]}>
+        <View>
+          <Txt variant="heading" aria-live="polite">
+            {count}
+          </Txt>
+          <Txt variant="detail" tone="secondary">
+            {dotted(
+              absent > 0 && t('register.absentCount', { count: absent }),
+              session && t('register.placesLeft', { count: spacesLeft(session) }),
+            )}
+          </Txt>
+        </View>
+        <SyncIndicator always />
+      </View>
+      <Meter label={count} share={present / Math.max(marks.length, 1)} tone="good" />
+      <UnsavedNotice />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { justifyContent: 'space-between' } });

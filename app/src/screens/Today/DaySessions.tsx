@@ -1,0 +1,49 @@
+import type { Day, Session } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton, Card, Glyph, GroupHeading, layout, Txt } from '../../components/common';
+import { SessionRow } from '../../components/schedule/SessionRow';
+import { useToday } from '../../data/session';
+import { useNavigation } from '../../navigation/use-navigation';
+import { space } from '../../theme';
+import { dayHeading } from '../../utils/format';
+
+export function DaySessions({ day, sessions }: { day: Day; sessions: Session[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = dayHeading(day, useToday());
+  const own = sessions.filter(({ date }) => date === day);
+
+  if (own.length === 0) {
+    return (
+      <Card style={layout.centre}>
+        <Glyph name="calendar" tone="accent" size={32} weight="duotone" />
+        <Txt role="heading" variant="heading">
+          {t('today.empty')}
+        </Txt>
+        <ActionButton
+          compact
+          glyph="add"
+          label={t('today.addClass')}
+          onPress={() => navigation.navigate('ClassEditor')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View role="group" aria-label={title} style={styles.day}>
+      <GroupHeading title={title} count={t('common.classes', { count: own.length })} />
+      {own.map((session) => (
+        <SessionRow
+          key={session.id}
+          session={session}
+          onPress={() => navigation.navigate('Register', { sessionId: session.id })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ day: { gap: space.sm } });

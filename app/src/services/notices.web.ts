@@ -1,0 +1,6 @@
+import type { LocalNotice } from './notices.types';
+
+/** The web build asks for no notification permission; the caller says it on the page instead. */
+export function showNotice(_notice: LocalNotice): Promise<boolean> {
+  return Promise.resolve(false);
+}

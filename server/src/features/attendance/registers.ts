@@ -1,0 +1,55 @@
+import {
+  addDays,
+  daysBetween,
+  MAX_REGISTER_DAYS,
+  MAX_REGISTERS_A_PAGE,
+  type Page,
+  type Register,
+  type RegisterQuery,
+  type Session,
+  UNMARKED_DAYS,
+} from '@studio/core';
+
+import type { Scope } from '../../db/store';
+import { invalid } from '../../refusal';
+import { findSession, listSessions, sessionView } from '../schedule/sessions';
+import { registerOf } from './register';
+
+export async function listRegisters(scope: Scope, query: RegisterQuery): Promise<Page<Register>> {
+  const days = daysBetween(query.from, query.to) + 1;
+  if (days < 1 || days > MAX_REGISTER_DAYS) {
+    throw invalid({ to: `Ask for 1 to ${MAX_REGISTER_DAYS} days, starting on "from".` });
+  }
+  const limit = Math.min(query.limit, MAX_REGISTERS_A_PAGE);
+  const sessions = await listSessions(scope, { ...query, limit });
+  const items: Register[] = [];
+  for (const { id } of sessions.items) {
+    items.push(await registerOf(scope, await findSession(scope, id)));
+  }
+  return { ...sessions, items };
+}
+
+/** Latest first. */
+export async function unmarkedSessions(scope: Scope): Promise<Session[]> {
+  const sessions = await scope.db
+    .selectFrom('sessions')
+    .innerJoin('terms', 'terms.id', 'sessions.term_id')
+    .selectAll('sessions')
+    .where('terms.status', '!=', 'draft')
+    .where('sessions.date', '>=', addDays(scope.today, -UNMARKED_DAYS))
+    .where('sessions.date', '<=', scope.today)
+    .where('sessions.booked_count', '>', 0)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('attendance')
+            .select('attendance.id')
+            .whereRef('attendance.session_id', '=', 'sessions.id')
+            .where('attendance.present', 'is not', null),
+        ),
+      ),
+    )
+    .orderBy('sessions.starts_at', 'desc')
+    .execute();
+  return sessions.map((row) => sessionView(scope, row)).filter(({ status }) => status === 'done');
+}
