@@ -10,6 +10,14 @@ export { TodayScreen as Today } from '../screens/Today/TodayScreen';
 
 // Schedule
 export { ScheduleScreen as Schedule } from '../screens/Schedule/ScheduleScreen';
+export { TermScreen as Term } from '../screens/Schedule/TermScreen';
+export { TermEditorScreen as TermEditor } from '../screens/Schedule/TermEditorScreen';
+export { NextTermScreen as NextTerm } from '../screens/Schedule/NextTermScreen';
+export { ClassScreen as Class } from '../screens/Schedule/ClassScreen';
+export { ClassEditorScreen as ClassEditor } from '../screens/Schedule/ClassEditorScreen';
+export { EnrolScreen as Enrol } from '../screens/Schedule/EnrolScreen';
+export { AttendanceGridScreen as AttendanceGrid } from '../screens/Schedule/AttendanceGridScreen';
+export { SessionEditorScreen as SessionEditor } from '../screens/Schedule/SessionEditorScreen';
 
 // Clients
 

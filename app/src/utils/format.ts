@@ -4,6 +4,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { t } from 'i18next';
 import { once } from 'lodash';
 
+import type { DayRun } from './day-runs';
+
 /**
  * Days and wall times are read and written as UTC, so the phone's zone never shifts them.
  * Each formatter is made once, on first use, as making one is slow on Hermes.
@@ -47,6 +49,11 @@ export function formatMonth(month: string, length: 'long' | 'short' = 'long'): s
 export function formatDateRange(from: Day, to: Day): string {
   const sameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${sameYear ? formatShortDate(from) : formatDate(from)} – ${formatDate(to)}`;
+}
+
+/** `Mon 1 Feb`, or `15 Feb – 21 Feb` for days that follow one another. */
+export function formatRun({ from, to }: DayRun): string {
+  return from === to ? formatDay(from) : `${formatShortDate(from)} – ${formatShortDate(to)}`;
 }
 
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;

@@ -1,4 +1,11 @@
-import { addDays, type Day, daysBetween, type Term } from '@studio/core';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  type Instant,
+  type Session,
+  type Term,
+} from '@studio/core';
 import { t } from 'i18next';
 import maxBy from 'lodash/maxBy';
 
@@ -12,6 +19,10 @@ const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 
 export function isOpen(term: Term): boolean {
   return term.status !== 'closed';
+}
+
+export function isToCome(session: Session, now: Instant): boolean {
+  return session.status !== 'cancelled' && session.starts_at > now;
 }
 
 /** The term she most likely means on `day`: the one running, else the next, else the last. */

@@ -26,6 +26,16 @@ export const studio = z.object({
 });
 export type Studio = z.output<typeof studio>;
 
+/** What a new studio starts with. The wizard replaces these with the phone's own. */
+export const FIRST_STUDIO_DETAILS = {
+  name: 'My studio',
+  about: '',
+  accent: 'violet',
+  timezone: 'Europe/London',
+  currency: 'GBP',
+  country: 'GB',
+} as const;
+
 export const studioChanges = z
   .object({
     name: field.requiredLine(80),

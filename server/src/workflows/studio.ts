@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
+import { FIRST_STUDIO_DETAILS, SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
 
 import type { Scope } from '../db/store';
 import type { StudioRow } from '../db/tables/accounts';
@@ -13,16 +13,6 @@ import { unauthorized } from '../refusal';
 import { newSlug } from '../secrets';
 import type { Services } from '../services';
 
-/** The wizard replaces these with the phone's own. */
-const FIRST_DETAILS = {
-  name: 'My studio',
-  about: '',
-  accent: 'violet',
-  timezone: 'Europe/London',
-  currency: 'GBP',
-  country: 'GB',
-} as const;
-
 /** The owner's studio, made with its free credits and sign-up form if this is their first visit. */
 export function openStudio(
   { store, clock }: Pick<Services, 'store' | 'clock'>,
@@ -32,7 +22,7 @@ export function openStudio(
     const created = await transaction
       .insertInto('studios')
       .values({
-        ...FIRST_DETAILS,
+        ...FIRST_STUDIO_DETAILS,
         id: randomUUID(),
         owner_id: randomUUID(),
         owner_email: email,

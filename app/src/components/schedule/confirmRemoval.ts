@@ -1,13 +1,25 @@
+import type { Removal } from '@studio/core';
 import { t } from 'i18next';
 
 import { ask } from '../common';
+import { refundNote } from '../credits/refundNote';
 
-interface Removal {
+interface Wording {
   title: string;
-  message: string;
+  /** Sentences about what goes. Missing ones are left out. */
+  effects: (string | false)[];
   confirmLabel: string;
 }
 
-export function confirmRemoval(removal: Removal): Promise<boolean> {
-  return ask({ ...removal, cancelLabel: t('schedule.cancel.keep'), danger: true });
+/** Asks before anything that takes bookings away, and says whether credits come back. */
+export async function confirmRemoval(
+  removal: Removal,
+  { effects, ...wording }: Wording,
+): Promise<boolean> {
+  return ask({
+    ...wording,
+    message: `${effects.filter(Boolean).join(' ')}\n\n${await refundNote(removal)}`,
+    cancelLabel: t('schedule.cancel.keep'),
+    danger: true,
+  });
 }

@@ -61,12 +61,18 @@ export function offerNoClassesMessage(
   title: string,
   lost: readonly Session[],
   bookedOn: BookedOn,
+  body: string = t('schedule.cancelDay.body', { days: listDays(lost) }),
 ): Promise<void> {
   const client_ids = uniq(lost.flatMap(({ id }) => bookedOn.get(id) ?? []));
   return offerMessage({
     title,
     count: client_ids.length,
     audience: { type: 'manual', client_ids },
-    body: t('schedule.cancelDay.body', { days: listDays(lost) }),
+    body,
   });
+}
+
+/** ` at Village Hall`, for a message. Nothing if there is no place to name. */
+export function atPlace(location: string): string {
+  return location === '' ? '' : t('schedule.edit.atPlace', { location });
 }

@@ -19,11 +19,14 @@ export function useSessionActions(session: Session | undefined): MenuItem[] {
   const { id, name, date, booked_count } = session;
 
   const cancel = async (): Promise<void> => {
-    const confirmed = await confirmRemoval({
-      title: t('schedule.cancel.title', { name, day: formatDay(date) }),
-      message: t('schedule.cancel.message'),
-      confirmLabel: t('schedule.cancel.confirm'),
-    });
+    const confirmed = await confirmRemoval(
+      { session_id: id },
+      {
+        title: t('schedule.cancel.title', { name, day: formatDay(date) }),
+        effects: [t('schedule.cancel.message')],
+        confirmLabel: t('schedule.cancel.confirm'),
+      },
+    );
     if (!confirmed || !(await cancellation.run({ id }))) return;
     await offerMessage({
       title: t('schedule.cancel.done'),

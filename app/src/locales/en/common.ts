@@ -2,6 +2,7 @@ export const common = {
   add: 'Add',
   addNamed: 'Add “{{name}}”',
   addDates: 'Add dates',
+  addWeek: 'Add a week',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',

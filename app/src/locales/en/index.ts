@@ -11,3 +11,5 @@ export { signups } from './signups';
 export { register } from './register';
 export { sync } from './sync';
 export { today } from './today';
+export { enrolment } from './enrolment';
+export { onboarding } from './onboarding';

@@ -4,8 +4,6 @@ export const schedule = {
   noSessions: 'No classes on this day.',
   sessions_one: '{{count}} session',
   sessions_other: '{{count}} sessions',
-  clients_one: '{{count}} client',
-  clients_other: '{{count}} clients',
   booked: '{{booked}} of {{capacity}}',
   cancelled: 'Cancelled',
   moved: 'Moved',

@@ -22,7 +22,7 @@ export const terms = {
   noDaysOff: 'None',
   sessions: 'Sessions',
   noSessions: 'None yet',
-  sessionCount: '{{count}}, with {{toCome}} to come',
+  sessionCount: '{{total}}, with {{toCome}} to come',
   seasons: { spring: 'Spring', summer: 'Summer', autumn: 'Autumn', winter: 'Winter' },
   activate: 'Activate term',
   generate: {
@@ -33,8 +33,8 @@ export const terms = {
     nothing: 'Every session is already there',
   },
   lose: {
-    title_one: 'Remove {{count}} session?',
-    title_other: 'Remove {{count}} sessions?',
+    title_one: 'Remove {{count}} booked session?',
+    title_other: 'Remove {{count}} booked sessions?',
     message: 'With these dates there will be no classes on {{days}}.',
     confirm: 'Save and remove',
     saved: 'Term saved',
@@ -51,7 +51,8 @@ export const terms = {
   remove: {
     action: 'Delete term',
     title: 'Delete {{name}}?',
-    message: 'Its classes, sessions and bookings are deleted too. This cannot be undone.',
+    message:
+      'Its classes, sessions and bookings are deleted too. This cannot be undone.\n\nNo credits come back: only a term that has used none can be deleted.',
     done: 'Term deleted',
   },
   next: {
@@ -63,7 +64,7 @@ export const terms = {
     copies_one: '{{count}} class is copied, with its times and prices.',
     copies_other: '{{count}} classes are copied, with their times and prices.',
     who: 'Who is coming back',
-    whoValue: '{{count}} of {{total}}',
+    whoValue: '{{ticked}} of {{total}}',
     whoDetail: 'They keep their classes, and owe the term price',
     create: 'Create next term',
     cost_zero: 'No credits needed',

@@ -27,13 +27,14 @@ export function DaySessions({ day, sessions }: Props): ReactElement {
 
   const cancelDay = async (): Promise<void> => {
     const someStarted = sessions.some(({ starts_at }) => starts_at <= now);
-    const confirmed = await confirmRemoval({
-      title: t('schedule.cancelDay.title', { day: formatDay(day) }),
-      message: [t('schedule.cancel.message'), someStarted && t('schedule.cancelDay.keepsTaught')]
-        .filter(Boolean)
-        .join(' '),
-      confirmLabel: t('schedule.cancelDay.confirm'),
-    });
+    const confirmed = await confirmRemoval(
+      { date: day },
+      {
+        title: t('schedule.cancelDay.title', { day: formatDay(day) }),
+        effects: [t('schedule.cancel.message'), someStarted && t('schedule.cancelDay.keepsTaught')],
+        confirmLabel: t('schedule.cancelDay.confirm'),
+      },
+    );
     const bookedOn = confirmed && (await readBookedOn(sessions));
     if (!bookedOn) return;
     const lost = (await cancellation.run({ body: { date: day } }))?.items;

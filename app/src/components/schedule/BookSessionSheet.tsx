@@ -1,0 +1,93 @@
+import { addDays, type Client, covers, type Session } from '@studio/core';
+import groupBy from 'lodash/groupBy';
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBookings } from '../../data/bookings';
+import { allOf } from '../../data/cache';
+import { useToday } from '../../data/session';
+import { useSessionsBetween } from '../../data/sessions';
+import { dayHeading, formatDay } from '../../utils/format';
+import { GroupHeading, LinkRow, Sheet, Txt } from '../common';
+import { QueryView } from '../data';
+import { SessionBookingForm } from './SessionBookingForm';
+import { SessionRow } from './SessionRow';
+
+const DAYS_AT_A_TIME = 21;
+
+interface Props {
+  client: Client;
+  visible?: boolean;
+  onClose: () => void;
+}
+
+/** Books one session ahead: a drop-in, a pack place or a free make-up class. */
+export function BookSessionSheet({ client, visible, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      visible={visible}
+      title={t('enrolment.book.title', { name: client.first_name })}
+      onClose={onClose}
+    >
+      <SessionThenKind client={client} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function SessionThenKind({ client, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [until, setUntil] = useState(addDays(today, DAYS_AT_A_TIME));
+  const [chosen, setChosen] = useState<Session>();
+  const read = allOf({
+    sessions: useSessionsBetween(today, until),
+    bookings: useBookings({ client_id: client.id, status: 'booked' }),
+  });
+
+  if (chosen) {
+    return (
+      <>
+        <GroupHeading
+          title={dayHeading(chosen.date, today)}
+          action={{ label: t('enrolment.book.otherSession'), onPress: () => setChosen(undefined) }}
+        />
+        <SessionRow session={chosen} onPress={() => setChosen(undefined)} />
+        <SessionBookingForm client={client} session={chosen} onBooked={onClose} />
+      </>
+    );
+  }
+  return (
+    <QueryView read={read} quiet>
+      {({ sessions, bookings }) => {
+        const bookable = sessions.filter(
+          (session) =>
+            session.status === 'scheduled' && !bookings.some((held) => covers(held, session)),
+        );
+        return (
+          <>
+            {bookable.length === 0 && (
+              <Txt tone="secondary">{t('enrolment.book.none', { day: formatDay(until) })}</Txt>
+            )}
+            {Object.entries(groupBy(bookable, 'date')).map(([day, onDay]) => (
+              <Fragment key={day}>
+                <GroupHeading title={dayHeading(day, today)} />
+                {onDay.map((session) => (
+                  <SessionRow
+                    key={session.id}
+                    session={session}
+                    onPress={() => setChosen(session)}
+                  />
+                ))}
+              </Fragment>
+            ))}
+            <LinkRow
+              label={t('enrolment.book.later')}
+              onPress={() => setUntil(addDays(until, DAYS_AT_A_TIME))}
+            />
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}

@@ -1,0 +1,71 @@
+import { occurrences, type Term } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useClasses } from '../../data/classes';
+import { overlaps } from '../../utils/classes';
+import { formatWallTime } from '../../utils/format';
+import { layout, Notice } from '../common';
+import { FormMoney, FormNumber, FormText, FormTime, FormWeekday } from '../form';
+import type { ClassEditing } from './useClassForm';
+
+interface Props {
+  editing: ClassEditing;
+  /** Left out while the term is being made on the same screen. */
+  term: Term | undefined;
+}
+
+export function ClassFields({ editing: { id, form }, term }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [weekday, start_time, duration_min] = useWatch({
+    control: form.control,
+    name: ['weekday', 'start_time', 'duration_min'],
+  });
+  const clash = useClasses().data?.find(
+    (other) =>
+      other.term_id === term?.id &&
+      other.id !== id &&
+      !other.ended &&
+      Boolean(start_time) &&
+      overlaps(other, { weekday, start_time, duration_min }),
+  );
+  const half = { form, style: layout.half };
+
+  return (
+    <>
+      <FormText
+        form={form}
+        name="name"
+        label={t('classes.name')}
+        placeholder={t('classes.namePlaceholder')}
+        autoCapitalize="words"
+      />
+      <FormWeekday form={form} name="weekday" label={t('classes.weekday')} />
+      <View style={layout.pair}>
+        <FormTime {...half} name="start_time" label={t('classes.startTime')} />
+        <FormNumber {...half} name="duration_min" label={t('classes.duration')} />
+      </View>
+      {clash && (
+        <Notice
+          tone="warning"
+          message={t('classes.clash', { name: clash.name, time: formatWallTime(clash.start_time) })}
+        />
+      )}
+      <View style={layout.pair}>
+        <FormMoney {...half} name="drop_in_price" label={t('classes.dropInPrice')} />
+        <FormMoney
+          {...half}
+          name="term_price"
+          label={t('classes.termPrice')}
+          hint={term && t('classes.termPriceHint', { count: occurrences(term, weekday).length })}
+        />
+      </View>
+      <View style={layout.pair}>
+        <FormNumber {...half} name="capacity" label={t('classes.capacity')} />
+        <FormText {...half} name="location" label={t('classes.location')} autoCapitalize="words" />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  bookingApi,
+  type ClassTemplate,
+  type Day,
+  fromDecimal,
+  meetingDays,
+  proRataPrice,
+  type Session,
+  type Term,
+  toDecimal,
+} from '@studio/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { allOf, useWrite } from '../../data/cache';
+import { useMoney, useStudio, useToday } from '../../data/session';
+import { useSessionsOf } from '../../data/sessions';
+import { useTerm } from '../../data/terms';
+import { joiningDay } from '../../utils/terms';
+import { DateField, layout, toast, Txt } from '../common';
+import { useCreditCost } from '../credits/useCreditCost';
+import { OnlineButton, QueryView } from '../data';
+import { FormMoney, useField, useZodForm } from '../form';
+
+const termsOfJoining = bookingApi.enrol.body.pick({ starts_on: true, amount: true });
+
+interface Props {
+  template: ClassTemplate;
+  clientIds: string[];
+  onEnrolled: () => void;
+}
+
+/** The last step of enrolling, for a sheet: from when, at what price, and for how many credits. */
+export function EnrolmentForm(props: Props): ReactElement {
+  const { id, term_id } = props.template;
+  const read = allOf({ term: useTerm(term_id), sessions: useSessionsOf({ class_id: id }) });
+  return (
+    <QueryView read={read} quiet>
+      {(loaded) => <PricedForm {...props} {...loaded} />}
+    </QueryView>
+  );
+}
+
+function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactElement {
+  const { template, clientIds, term, sessions, onEnrolled } = props;
+  const { t } = useTranslation();
+  const { currency } = useStudio();
+  const money = useMoney();
+  const days = meetingDays(term, template.weekday, sessions);
+  const priceFrom = (day: Day): string =>
+    toDecimal(proRataPrice(fromDecimal(template.term_price, currency), days, day), currency);
+
+  const firstDay = joiningDay(term, useToday());
+  const form = useZodForm(termsOfJoining, {
+    starts_on: firstDay,
+    amount: priceFrom(firstDay ?? term.start_date),
+  });
+  const startField = useField({ form, name: 'starts_on' });
+  const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;
+  const left = days.filter((day) => day >= startsOn).length;
+  const enrol = useWrite(bookingApi.enrol, { form });
+  const cost = useCreditCost(term.id, clientIds);
+
+  const confirm = form.submit(async (values) => {
+    const booked = await enrol.run({ id: template.id, body: { ...values, client_ids: clientIds } });
+    if (booked === undefined) return;
+    toast({ message: t('enrolment.done', { count: booked.items.length }) });
+    onEnrolled();
+  });
+
+  return (
+    <>
+      <View style={layout.pair}>
+        <DateField
+          label={t('enrolment.from')}
+          value={startsOn}
+          error={startField.error}
+          min={term.start_date}
+          max={term.end_date}
+          style={layout.half}
+          onChange={(day) => {
+            startField.onChange(day && joiningDay(term, day));
+            form.setValue('amount', priceFrom(day ?? term.start_date), { shouldValidate: true });
+          }}
+        />
+        <FormMoney
+          form={form}
+          name="amount"
+          label={t(clientIds.length > 1 ? 'enrolment.priceEach' : 'enrolment.price')}
+          style={layout.half}
+        />
+      </View>
+      <Txt variant="detail" tone="secondary">
+        {left < days.length
+          ? t('enrolment.proRata', { left, count: days.length, price: money(template.term_price) })
+          : t('enrolment.fullPrice', { count: days.length })}
+      </Txt>
+      <OnlineButton
+        kind="main"
+        label={t('enrolment.confirm', { count: clientIds.length })}
+        note={cost.note}
+        busy={enrol.busy}
+        onPress={confirm}
+      />
+    </>
+  );
+}

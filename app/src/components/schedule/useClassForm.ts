@@ -1,0 +1,36 @@
+import { classApi, classFields, type ClassTemplate } from '@studio/core';
+import { useState } from 'react';
+import type { z } from 'zod';
+
+import { useWrite } from '../../data/cache';
+import { useClasses } from '../../data/classes';
+import { newId } from '../../services/ids';
+import type { ClassPlan } from '../../utils/classes';
+import { useZodForm, type ZodForm } from '../form';
+
+type ClassValues = z.output<typeof classFields>;
+
+export interface ClassEditing {
+  id: string;
+  form: ZodForm<z.input<typeof classFields>, ClassValues>;
+  save: (termId: string, values: ClassValues) => Promise<ClassTemplate | undefined>;
+  busy: boolean;
+}
+
+/** Edits a class, or makes one from a plan. It keeps one id, so saving again never makes a second. */
+export function useClassForm(first: ClassPlan & { id?: string }): ClassEditing {
+  const form = useZodForm(classFields, first);
+  const create = useWrite(classApi.create, { form });
+  const update = useWrite(classApi.update, { form });
+  const [id] = useState(() => first.id ?? newId());
+  const isListed = useClasses().data?.some((template) => template.id === id) ?? false;
+  return {
+    id,
+    form,
+    busy: create.busy || update.busy,
+    save: (term_id, body) =>
+      first.id !== undefined || isListed
+        ? update.run({ id, body })
+        : create.run({ body: { ...body, id, term_id } }),
+  };
+}

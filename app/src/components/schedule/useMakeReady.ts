@@ -1,0 +1,20 @@
+import { sessionApi, type Term, termApi } from '@studio/core';
+
+import { useWrite } from '../../data/cache';
+
+interface MakeReady {
+  run: (term: Term) => Promise<boolean>;
+  busy: boolean;
+}
+
+/** Generates a term's sessions and activates it. For a term with no clients yet, which is free. */
+export function useMakeReady(): MakeReady {
+  const generate = useWrite(sessionApi.generate);
+  const activate = useWrite(termApi.activate);
+  return {
+    busy: generate.busy || activate.busy,
+    run: async ({ id, status }) =>
+      (await generate.run({ body: { term_id: id } })) !== undefined &&
+      (status !== 'draft' || (await activate.run({ id })) !== undefined),
+  };
+}

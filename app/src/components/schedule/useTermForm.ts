@@ -1,0 +1,36 @@
+import { type Term, termApi, termFields } from '@studio/core';
+import { useState } from 'react';
+import type { z } from 'zod';
+
+import { useWrite } from '../../data/cache';
+import { useToday } from '../../data/session';
+import { useTerms } from '../../data/terms';
+import { newId } from '../../services/ids';
+import { planTerm } from '../../utils/terms';
+import { useZodForm, type ZodForm } from '../form';
+
+export type TermValues = z.output<typeof termFields>;
+export type TermForm = ZodForm<z.input<typeof termFields>, TermValues>;
+
+interface TermEditing {
+  form: TermForm;
+  save: (values: TermValues) => Promise<Term | undefined>;
+  busy: boolean;
+}
+
+/** Edits `term`, or makes one. A new term keeps one id, so saving again never makes a second. */
+export function useTermForm(term: Term | undefined): TermEditing {
+  const today = useToday();
+  const terms = useTerms().data ?? [];
+  const form = useZodForm(termFields, term ?? planTerm(today, terms.at(-1)));
+  const create = useWrite(termApi.create, { form });
+  const update = useWrite(termApi.update, { form });
+  const [freshId] = useState(newId);
+  const saved = term ?? terms.find(({ id }) => id === freshId);
+  return {
+    form,
+    busy: create.busy || update.busy,
+    save: (body) =>
+      saved ? update.run({ id: saved.id, body }) : create.run({ body: { ...body, id: freshId } }),
+  };
+}

@@ -1,0 +1,90 @@
+import { type ClassTemplate, sessionApi, type Term } from '@studio/core';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, GroupHeading, Screen, toast, Txt } from '../../components/common';
+import { OnlineButton } from '../../components/data';
+import { useLeaveGuard } from '../../components/form';
+import { ClassFields } from '../../components/schedule/ClassFields';
+import { TermFields } from '../../components/schedule/TermFields';
+import { useClassForm } from '../../components/schedule/useClassForm';
+import { useMakeReady } from '../../components/schedule/useMakeReady';
+import { useTermForm } from '../../components/schedule/useTermForm';
+import { useWrite } from '../../data/cache';
+import { useToday } from '../../data/session';
+import { useNavigation } from '../../navigation/use-navigation';
+import { planClass } from '../../utils/classes';
+import { formatDateRange } from '../../utils/format';
+import { isOpen, termAround } from '../../utils/terms';
+
+const NEW_TERM = 'new';
+
+interface Props {
+  terms: readonly Term[];
+  classes: readonly ClassTemplate[];
+  termId: string | undefined;
+}
+
+export function NewClassForm({ terms, classes, termId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const openTerms = terms.filter(isOpen);
+  const [hadNoTerm] = useState(openTerms.length === 0);
+  const [choice, setChoice] = useState(termId ?? termAround(openTerms, today)?.id ?? NEW_TERM);
+  const chosen = terms.find(({ id }) => id === choice);
+  const siblings = classes.filter(({ term_id }) => term_id === choice);
+  const editing = useClassForm(planClass(today, siblings.at(-1) ?? classes.at(-1)));
+  const newTerm = useTermForm(undefined);
+  const generate = useWrite(sessionApi.generate);
+  const makeReady = useMakeReady();
+  useLeaveGuard(editing.form);
+
+  const saveNewTerm = async (): Promise<Term | undefined> =>
+    (await newTerm.form.trigger()) ? newTerm.save(newTerm.form.getValues()) : undefined;
+
+  const save = editing.form.submit(async (values) => {
+    const term = chosen ?? (await saveNewTerm());
+    const saved = term && (await editing.save(term.id, values));
+    if (!term || !saved) return;
+    // As in the wizard, her only term is left ready to teach.
+    if (hadNoTerm) await makeReady.run(term);
+    else if (term.status === 'active' || siblings.some(({ generated }) => generated)) {
+      await generate.run({ body: { term_id: term.id } });
+    }
+    toast({ message: t('classes.added', { name: saved.name }) });
+    navigation.goBack();
+  });
+
+  const busy = editing.busy || newTerm.busy || generate.busy || makeReady.busy;
+  return (
+    <Screen
+      title={t('classes.add')}
+      footer={<OnlineButton kind="main" label={t('common.save')} busy={busy} onPress={save} />}
+    >
+      {!hadNoTerm && (
+        <ChoiceField
+          label={t('terms.term')}
+          options={[
+            ...openTerms.map(({ id, name, start_date, end_date }) => ({
+              value: id,
+              label: name,
+              detail: formatDateRange(start_date, end_date),
+            })),
+            { value: NEW_TERM, label: t('classes.newTerm') },
+          ]}
+          value={choice}
+          onChange={setChoice}
+        />
+      )}
+      <ClassFields editing={editing} term={chosen} />
+      {!chosen && (
+        <>
+          <GroupHeading title={t('classes.itsTerm')} />
+          <Txt tone="secondary">{t('classes.itsTermHint')}</Txt>
+          <TermFields form={newTerm.form} />
+        </>
+      )}
+    </Screen>
+  );
+}

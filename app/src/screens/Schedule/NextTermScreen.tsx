@@ -1,0 +1,155 @@
+import {
+  type Booking,
+  type ClassTemplate,
+  type Client,
+  fullName,
+  type Term,
+  termApi,
+  termFields,
+} from '@studio/core';
+import difference from 'lodash/difference';
+import groupBy from 'lodash/groupBy';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionButton,
+  Checklist,
+  FigureStrip,
+  IconRow,
+  Notice,
+  RowGroup,
+  Screen,
+  Sheet,
+  toast,
+} from '../../components/common';
+import { OnlineButton } from '../../components/data';
+import { useLeaveGuard, useZodForm } from '../../components/form';
+import { ReadScreen } from '../../components/schedule/ReadScreen';
+import { TermFields } from '../../components/schedule/TermFields';
+import { useBookings } from '../../data/bookings';
+import { allOf, useWrite } from '../../data/cache';
+import { useClasses } from '../../data/classes';
+import { useClients } from '../../data/clients';
+import { useStudio, useToday } from '../../data/session';
+import { useTerm } from '../../data/terms';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNavigation } from '../../navigation/use-navigation';
+import { newId } from '../../services/ids';
+import { dotted } from '../../utils/format';
+import { planTerm } from '../../utils/terms';
+
+export function NextTermScreen({ route }: ScreenProps<'NextTerm'>): ReactElement {
+  const { t } = useTranslation();
+  const { termId } = route.params;
+  const read = allOf({
+    last: useTerm(termId),
+    classes: useClasses(termId),
+    clients: useClients(),
+    bookings: useBookings({ term_id: termId, type: 'term', status: 'booked' }),
+  });
+  return (
+    <ReadScreen title={t('terms.next.action')} read={read}>
+      {(loaded) => <NextTermForm {...loaded} />}
+    </ReadScreen>
+  );
+}
+
+interface Props {
+  last: Term;
+  classes: ClassTemplate[];
+  clients: Client[];
+  bookings: Booking[];
+}
+
+function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { credit_balance } = useStudio();
+  const form = useZodForm(termFields, planTerm(useToday(), last));
+  const copy = useWrite(termApi.copy, { form });
+  const [id] = useState(newId);
+  const [leaving, setLeaving] = useState<string[]>([]);
+  const [choosing, setChoosing] = useState(false);
+  useLeaveGuard(form);
+
+  // An ended class is not copied, so its clients have no place to keep.
+  const copied = useMemo(() => classes.filter(({ ended }) => !ended), [classes]);
+  const options = useMemo(() => {
+    const kept = bookings.filter(({ class_id }) => copied.some((each) => each.id === class_id));
+    const byClient = groupBy(kept, 'client_id');
+    return clients.flatMap((client) => {
+      const names = byClient[client.id]?.map(({ class_name }) => class_name);
+      return names ? [{ value: client.id, label: fullName(client), detail: dotted(...names) }] : [];
+    });
+  }, [bookings, clients, copied]);
+  const enrolled = options.map(({ value }) => value);
+  const client_ids = difference(enrolled, leaving);
+  const short = client_ids.length - credit_balance;
+
+  const create = form.submit(async (values) => {
+    const term = await copy.run({ id: last.id, body: { ...values, id, client_ids } });
+    if (term === undefined) return;
+    toast({ message: t('terms.next.done', { name: term.name }) });
+    navigation.replace('Term', { termId: term.id });
+  });
+
+  return (
+    <Screen
+      title={t('terms.next.action')}
+      subtitle={t('terms.next.from', { name: last.name })}
+      footer={
+        <OnlineButton
+          kind="main"
+          label={t('terms.next.create')}
+          note={t('terms.next.cost', { count: client_ids.length })}
+          busy={copy.busy}
+          onPress={create}
+        />
+      }
+    >
+      <TermFields form={form} />
+      <RowGroup>
+        <IconRow
+          glyph="schedule"
+          label={t('classes.timetable')}
+          detail={t('terms.next.copies', { count: copied.length })}
+        />
+        {enrolled.length > 0 && (
+          <IconRow
+            glyph="clients"
+            label={t('terms.next.who')}
+            detail={t('terms.next.whoDetail')}
+            value={t('terms.next.whoValue', { ticked: client_ids.length, total: enrolled.length })}
+            onPress={() => setChoosing(true)}
+          />
+        )}
+      </RowGroup>
+      <FigureStrip
+        figures={[
+          {
+            label: t('terms.next.needed'),
+            value: client_ids.length,
+            tone: short > 0 ? 'warning' : 'text',
+          },
+          { label: t('terms.next.balance'), value: credit_balance },
+        ]}
+      />
+      {short > 0 && <Notice tone="warning" message={t('terms.next.short', { count: short })} />}
+      <Sheet
+        tall
+        visible={choosing}
+        title={t('terms.next.who')}
+        onClose={() => setChoosing(false)}
+        footer={<ActionButton label={t('common.done')} onPress={() => setChoosing(false)} />}
+      >
+        <Checklist
+          label={t('enrolment.search')}
+          options={options}
+          value={client_ids}
+          onChange={(ticked) => setLeaving(difference(enrolled, ticked))}
+        />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ClassTemplate, type Day, type WallTime, weekdayOf } from '@studio/core';
+
+import { dotted, formatWallTime, weekdayName } from './format';
+
+type Slot = Pick<ClassTemplate, 'weekday' | 'start_time' | 'duration_min'>;
+
+export type ClassPlan = Slot &
+  Pick<ClassTemplate, 'name' | 'capacity' | 'drop_in_price' | 'term_price' | 'location'>;
+
+/** First values for a new class. What her classes usually share comes from the one before. */
+export function planClass(today: Day, before?: ClassPlan): ClassPlan {
+  return {
+    name: '',
+    weekday: weekdayOf(today),
+    start_time: '18:00',
+    duration_min: before?.duration_min ?? 60,
+    capacity: before?.capacity ?? 12,
+    drop_in_price: before?.drop_in_price ?? '',
+    term_price: before?.term_price ?? '',
+    location: before?.location ?? '',
+  };
+}
+
+function minuteOf(time: WallTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function overlaps(a: Slot, b: Slot): boolean {
+  const gap = minuteOf(b.start_time) - minuteOf(a.start_time);
+  return a.weekday === b.weekday && gap < a.duration_min && -gap < b.duration_min;
+}
+
+/** `Wednesday · 18:00` */
+export function formatSlot({ weekday, start_time }: Slot): string {
+  return dotted(weekdayName(weekday), formatWallTime(start_time));
+}
