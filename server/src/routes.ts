@@ -6,6 +6,7 @@ import { creditRoutes } from './features/credits/routes';
 import { formPageRoutes } from './features/forms/page/routes';
 import { formRoutes } from './features/forms/routes';
 import { paymentRoutes } from './features/payments/routes';
+import { publicRoutes } from './features/public/routes';
 import { scanRoutes } from './features/scan/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import { signupRoutes } from './features/signups/routes';
@@ -29,4 +30,5 @@ export const pageRoutes: PageRoutes[] = [
   // The pages and feeds that people open without signing in.
   fontRoutes,
   formPageRoutes,
+  publicRoutes,
 ];

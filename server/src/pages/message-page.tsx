@@ -12,7 +12,7 @@ interface MessageProps {
   actions?: ComponentChildren;
 }
 
-function Message({ title, text, icon = 'info', actions }: MessageProps): JSX.Element {
+export function Message({ title, text, icon = 'info', actions }: MessageProps): JSX.Element {
   return (
     <main class="message">
       <span class="emblem">

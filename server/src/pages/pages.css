@@ -20,6 +20,7 @@ body {
   background: var(--background);
   color: var(--text);
   font: 1rem/1.4 var(--body);
+  word-spacing: 0.05em;
   overflow-wrap: anywhere;
 }
 
@@ -180,6 +181,7 @@ a {
   margin-inline: auto;
   padding: 96px 24px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .message .emblem {

@@ -28,7 +28,7 @@ const SHOWN_IN_CALENDARS = [
   'cancelled_by',
 ] as const;
 
-export function endOf(session: SessionRow): Instant {
+export function endOf(session: Pick<SessionRow, 'starts_at' | 'duration_min'>): Instant {
   return addMs(session.starts_at, session.duration_min * MINUTE_MS);
 }
 

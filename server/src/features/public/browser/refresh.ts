@@ -1,0 +1,66 @@
+import { morph } from './morph';
+import { markCurrentWeek } from './week-jumps';
+
+const TIMEOUT_MS = 15_000;
+
+let latest: AbortController | undefined;
+
+export function shownVersion(): string {
+  return document.getElementById('live')?.dataset.version ?? '';
+}
+
+function pulse(changed: Node): void {
+  if (matchMedia('(prefers-reduced-motion: reduce)').matches) return;
+  changed.parentElement
+    ?.closest('.pill')
+    ?.animate({ transform: ['none', 'scale(1.2)', 'none'] }, { duration: 500, easing: 'ease-out' });
+}
+
+/** Notes what the visitor is looking at, and returns how to put it back after a change. */
+function holdPlace(): () => void {
+  const focused = document.activeElement?.getAttribute('href');
+  const inView = [...document.querySelectorAll('.row')]
+    .map((row) => ({ row, top: row.getBoundingClientRect().top }))
+    .filter(({ top }) => scrollY > 0 && top >= 0 && top < innerHeight);
+  return () => {
+    const anchor = inView.find(({ row }) => row.isConnected);
+    if (anchor) scrollBy(0, anchor.row.getBoundingClientRect().top - anchor.top);
+    if (!focused || document.activeElement?.getAttribute('href') === focused) return;
+    const links = [...document.links];
+    links.find((link) => link.getAttribute('href') === focused)?.focus({ preventScroll: true });
+  };
+}
+
+function show(next: Document): void {
+  const [shown, content] = [document, next].map((page) => page.getElementById('live'));
+  if (!shown || !content) throw new Error('The answer was not a schedule.');
+  const build = (page: Document): string =>
+    [page.querySelector('style'), page.querySelector('#live + script')]
+      .map((inlined) => inlined?.textContent)
+      .join();
+  // The server was upgraded, and its markup may need the new style and script.
+  if (build(next) !== build(document)) {
+    location.reload();
+    return;
+  }
+  const putBack = holdPlace();
+  document.title = next.title;
+  document.documentElement.dataset.accent = next.documentElement.dataset.accent;
+  morph(shown, content, pulse);
+  putBack();
+  markCurrentWeek();
+}
+
+/** Brings the page up to date in place. False if it failed and no later refresh has taken over. */
+export async function refresh(): Promise<boolean> {
+  latest?.abort();
+  const attempt = (latest = new AbortController());
+  setTimeout(() => attempt.abort(), TIMEOUT_MS);
+  try {
+    const response = await fetch(location.href, { signal: attempt.signal });
+    show(new DOMParser().parseFromString(await response.text(), 'text/html'));
+    return true;
+  } catch {
+    return attempt !== latest;
+  }
+}

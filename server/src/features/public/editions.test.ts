@@ -1,0 +1,99 @@
+import { addMs, type Instant } from '@studio/core';
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { addClassToday, START, useTestServer } from '../../testing';
+import { Documents } from './documents';
+import { Editions } from './editions';
+import * as listings from './listing';
+import { publishStudio } from './testing/visitor';
+
+const server = await useTestServer();
+const { store, clock } = server.services;
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  store.changes.setLive(true);
+});
+
+async function arrange(now: () => Instant = clock) {
+  const { api, studio } = await publishStudio(server);
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  const { publicListing } = listings;
+  const reads = vi.spyOn(listings, 'publicListing');
+  return { editions: new Editions(store, now), id: studio.id, session, reads, publicListing };
+}
+
+function rename(studioId: string, name: string): Promise<unknown> {
+  return store.write(studioId, ({ db }) => db.updateTable('studios').set({ name }).execute());
+}
+
+test('a crowd shares one read', async () => {
+  const { editions, id, reads } = await arrange();
+  await Promise.all(Array.from({ length: 50 }, () => editions.of(id)));
+  await editions.of(id);
+  expect(reads).toHaveBeenCalledTimes(1);
+});
+
+test('a read that a write overtakes is not kept', async () => {
+  const { editions, id, reads, publicListing } = await arrange();
+  reads.mockImplementationOnce(async (scope) => {
+    const stale = await publicListing(scope);
+    await rename(id, 'Renamed');
+    return stale;
+  });
+  expect((await editions.of(id))?.listing.studio.name).toBe('Riverside Pilates');
+  expect((await editions.of(id))?.listing.studio.name).toBe('Renamed');
+});
+
+test('a read that fails is not kept', async () => {
+  const { editions, id, reads } = await arrange();
+  reads.mockRejectedValueOnce(new Error('The database is away.'));
+  await expect(editions.of(id)).rejects.toThrow('away');
+  expect(await editions.of(id)).not.toBeNull();
+});
+
+test('an edition is used only between the instants it was made for', async () => {
+  let now = addMs(START, 3_600_000);
+  const { editions, id, session, reads } = await arrange(() => now);
+  expect((await editions.of(id))?.until).toBe(session.starts_at);
+
+  for (const [instant, count] of [
+    [addMs(session.starts_at, -1), 1],
+    [session.starts_at, 2],
+    [addMs(START, -1), 3],
+  ] as const) {
+    now = instant;
+    await editions.of(id);
+    expect(reads).toHaveBeenCalledTimes(count);
+  }
+});
+
+test('nothing is kept while the change feed is lost, or from before it came back', async () => {
+  const { editions, id } = await arrange();
+  const name = async () => (await editions.of(id))?.listing.studio.name;
+  const renameUnannounced = (to: string) =>
+    store.shared.updateTable('studios').set({ name: to }).where('id', '=', id).execute();
+  await name();
+
+  store.changes.setLive(false);
+  for (const to of ['First', 'Second']) {
+    await renameUnannounced(to);
+    expect(await name()).toBe(to);
+  }
+  await renameUnannounced('Third');
+  store.changes.setLive(true);
+  expect(await name()).toBe('Third');
+});
+
+test('a document is rendered once per version, and the oldest make way for the newest', () => {
+  const documents = new Documents();
+  const render = vi.fn(() => ({ body: 'x'.repeat(1_000_000), headers: {} }));
+  for (const version of ['1', '1', '2', '2']) documents.get('first', version, render);
+  expect(render).toHaveBeenCalledTimes(2);
+
+  for (let other = 0; other < 20; other++) documents.get(String(other), '1', render);
+  render.mockClear();
+  documents.get('19', '1', render);
+  documents.get('first', '2', render);
+  expect(render).toHaveBeenCalledTimes(1);
+});

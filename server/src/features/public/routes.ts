@@ -1,0 +1,170 @@
+import { accentNames, EMBED_SCRIPT_PATH, publicApi, shape } from '@studio/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+
+import { browserAsset } from '../../pages/assets';
+import type { RenderedPage } from '../../pages/document';
+import type { PageRoutes } from '../../pages/routes';
+import { sendPage } from '../../pages/send';
+import { sha256 } from '../../secrets';
+import { type Calendar, calendarDocument, calendarEntries } from './calendar';
+import { Documents, PreparedDocument } from './documents';
+import { type Edition, Editions } from './editions';
+import { schedulePath } from './links';
+import type { ListedSession } from './listing';
+import { previewImage, previewPath } from './preview-image';
+import { Viewers } from './viewers';
+import { NOT_AVAILABLE, sessionGonePage, unavailablePage } from './views/notices';
+import { schedulePage } from './views/schedule-page';
+import { sessionPage } from './views/session-page';
+import { classNamed } from './weeks';
+
+interface Visit {
+  Params: { slug: string; id?: string };
+  Querystring: Partial<Record<string, string | string[]>>;
+}
+
+type Answer = (edition: Edition, request: FastifyRequest<Visit>, reply: FastifyReply) => unknown;
+
+const ANY_ORIGIN = { 'access-control-allow-origin': '*' };
+const A_DAY = 'public, max-age=86400';
+const HIDDEN = { hide: true };
+
+function refuseWithPage(reply: FastifyReply): FastifyReply {
+  return sendPage(reply, unavailablePage(), 404);
+}
+
+function refuseWithJson(reply: FastifyReply): FastifyReply {
+  return reply
+    .code(404)
+    .headers({ ...ANY_ORIGIN, 'cache-control': 'no-store' })
+    .send({ error: { code: 'not_found', message: NOT_AVAILABLE } });
+}
+
+function listedSession({ listing }: Edition, id = ''): ListedSession | undefined {
+  return listing.sessions.find((session) => session.id === id.toLowerCase());
+}
+
+function serveAssets(app: FastifyInstance): void {
+  const embedScript = new PreparedDocument({
+    body: browserAsset('embed.js'),
+    headers: { 'content-type': 'text/javascript; charset=utf-8' },
+  });
+  app.get(EMBED_SCRIPT_PATH, { schema: HIDDEN }, (_request, reply) => embedScript.send(reply));
+  for (const accent of accentNames) {
+    app.get(previewPath(accent), { schema: HIDDEN }, async (_request, reply) => {
+      const image = await previewImage(accent);
+      return reply.type('image/jpeg').header('cache-control', A_DAY).send(image);
+    });
+  }
+}
+
+export const publicRoutes: PageRoutes = (app, services) => {
+  const editions = new Editions(services.store, services.clock);
+  const documents = new Documents();
+  const viewers = new Viewers(editions, services);
+  app.addHook('preClose', (done) => {
+    viewers.close();
+    done();
+  });
+
+  /** Answers only for a schedule that is on, at its current slug. */
+  function serve(
+    path: string,
+    answer: Answer,
+    {
+      schema = HIDDEN,
+      refuse = refuseWithPage,
+    }: { schema?: FastifySchema; refuse?: typeof refuseWithPage } = {},
+  ): void {
+    app.get<Visit>(path, { schema }, async (request, reply) => {
+      const { slug } = request.params;
+      const edition = await editions.atSlug(slug.toLowerCase());
+      if (!edition) return refuse(reply);
+      if (slug === edition.listing.studio.public_slug) return answer(edition, request, reply);
+      // Not permanent: the instructor may go back to this slug.
+      const moved = request.url.replace(/^.*?\/public\/[^/?]+/, schedulePath(edition.listing));
+      return reply.headers(ANY_ORIGIN).redirect(moved, 302);
+    });
+  }
+
+  function send(
+    reply: FastifyReply,
+    { scope, version }: Pick<Edition, 'scope' | 'version'>,
+    name: string,
+    render: () => RenderedPage,
+  ): Promise<void> {
+    return documents.get(`${scope.studio.id} ${name}`, version, render).send(reply);
+  }
+
+  const schedule =
+    (embedded: boolean): Answer =>
+    (edition, { query }, reply) => {
+      const only = classNamed(edition.listing, query.class);
+      return send(reply, edition, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
+        schedulePage(edition, { origin: services.publicUrl(), embedded, only }),
+      );
+    };
+
+  /** It holds sessions outside the four weeks, so it has a version of its own. */
+  async function sendCalendar(reply: FastifyReply, edition: Edition, id?: string): Promise<void> {
+    const { scope, listing } = edition;
+    const calendar: Calendar = {
+      studioName: listing.studio.name,
+      scheduleUrl: services.publicUrl() + schedulePath(listing),
+      entries: await calendarEntries(scope, id),
+      kind: id === undefined ? 'feed' : 'file',
+    };
+    const version = sha256(JSON.stringify(calendar));
+    return send(reply, { scope, version }, `calendar ${id ?? ''}`, () =>
+      calendarDocument(calendar),
+    );
+  }
+
+  serve('/public/:slug', schedule(false));
+  serve('/public/:slug/', schedule(false));
+  serve('/public/:slug/embed', schedule(true));
+
+  serve('/public/:slug/sessions/:id', (edition, { params }, reply) => {
+    const session = listedSession(edition, params.id);
+    if (!session) return sendPage(reply, sessionGonePage(edition), 404);
+    return send(reply, edition, `session ${session.id}`, () =>
+      sessionPage(edition, session, services.publicUrl()),
+    );
+  });
+
+  serve('/public/:slug/sessions/:id/calendar.ics', (edition, { params }, reply) => {
+    const session = listedSession(edition, params.id);
+    if (!session) return sendPage(reply, sessionGonePage(edition), 404);
+    return sendCalendar(reply, edition, session.id);
+  });
+
+  serve('/public/:slug/calendar.ics', (edition, _request, reply) => sendCalendar(reply, edition));
+
+  serve('/public/:slug/events', ({ scope, version }, { method, query }, reply) => {
+    const known = typeof query.since === 'string' ? query.since : version;
+    if (method === 'HEAD') reply.hijack().raw.writeHead(200).end();
+    else viewers.admit(reply, scope.studio.id, known);
+  });
+
+  const { path, summary, reply: feed } = publicApi.schedule;
+  serve(
+    path,
+    (edition, _request, reply) =>
+      send(reply, edition, 'json', () => ({
+        body: JSON.stringify(feed.parse(edition.listing)),
+        headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
+      })),
+    {
+      refuse: refuseWithJson,
+      schema: {
+        summary,
+        security: [],
+        params: z.object({ slug: z.string() }),
+        response: { 200: feed, 404: shape.errorReply },
+      },
+    },
+  );
+
+  serveAssets(app);
+};

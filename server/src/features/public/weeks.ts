@@ -1,0 +1,80 @@
+import { addDays, type Day, mondayOf } from '@studio/core';
+import { groupBy, range, uniqBy } from 'lodash-es';
+
+import type { ListedSession, Listing } from './listing';
+
+export interface ClassDay {
+  day: Day;
+  sessions: ListedSession[];
+}
+
+/** Days off for a term break, with no session between them. */
+export interface Break {
+  from: Day;
+  to: Day;
+}
+
+export interface Week {
+  monday: Day;
+  /** Its listed days: the first and last weeks may be short. */
+  days: Day[];
+  entries: (ClassDay | Break)[];
+  /** The first day after this week with a session that runs, if one is known. */
+  resumes: Day | null;
+}
+
+export function runs(session: ListedSession): boolean {
+  return session.status === 'scheduled';
+}
+
+/** Visitors think of Monday's and Thursday's Pilates as one class, so the filter goes by name. */
+export function classNames({ sessions }: Listing): string[] {
+  const names = sessions.map(({ name }) => name);
+  return uniqBy(names, (name) => name.toLowerCase()).sort();
+}
+
+export function isNamed({ name }: { name: string }, wanted: string): boolean {
+  return name.toLowerCase() === wanted.toLowerCase();
+}
+
+/** The listed class that `?class=` asks for. A link to one that has since gone shows them all. */
+export function classNamed({ sessions }: Listing, asked: unknown): string | undefined {
+  if (typeof asked !== 'string') return undefined;
+  return sessions.find((session) => isNamed(session, asked.trim()))?.name;
+}
+
+/** The listing by Monday-to-Sunday week, for every class or `only` one. */
+export function weeksOf(listing: Listing, only?: string): Week[] {
+  const { today, last_day, next_start } = listing;
+  const sessions = listing.sessions.filter((session) => !only || isNamed(session, only));
+  const byDay: Partial<Record<Day, ListedSession[]>> = groupBy(sessions, 'date');
+  // Terms may overlap, and one term's break is no day off while another runs.
+  const daysOff = listing.break_days.filter(
+    (day) => !listing.sessions.some((session) => session.date === day && runs(session)),
+  );
+
+  function entriesOn(days: Day[]): Week['entries'] {
+    const entries: Week['entries'] = [];
+    for (const day of days) {
+      const [onDay, last] = [byDay[day], entries.at(-1)];
+      if (onDay) entries.push({ day, sessions: onDay });
+      else if (!daysOff.includes(day)) continue;
+      else if (last && 'to' in last) last.to = day;
+      else entries.push({ from: day, to: day });
+    }
+    return entries;
+  }
+
+  const weeks: Week[] = [];
+  for (let monday = mondayOf(today); monday <= last_day; monday = addDays(monday, 7)) {
+    const whole = range(7).map((ahead) => addDays(monday, ahead));
+    const days = whole.filter((day) => day >= today && day <= last_day);
+    const sunday = addDays(monday, 6);
+    const entries = entriesOn(days);
+    // The rest of the last week is not listed yet, so it cannot be called empty.
+    if (sunday > last_day && entries.length === 0) break;
+    const next = sessions.find((session) => session.date > sunday && runs(session));
+    weeks.push({ monday, days, entries, resumes: next?.date ?? (only ? null : next_start) });
+  }
+  return weeks;
+}
