@@ -9,7 +9,7 @@ import { usePacks } from '../../data/packs';
 import { useMoney, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
-import { dotted, formatShortDate } from '../../utils/format';
+import { formatShortDate } from '../../utils/format';
 import { ActionButton, StripeRow } from '../common';
 import type { PillProps } from '../common/Pill';
 import { useCreditCost } from '../credits/useCreditCost';
@@ -56,7 +56,7 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
   return (
     <StripeRow
       title={request.client_name}
-      detail={dotted(request.name, askedFor(request))}
+      detail={askedFor(request)}
       stripe={classColour(request.name)}
       value={booked ? undefined : money(request.price)}
       pills={[...standingPills(t, request), { label: asked }]}

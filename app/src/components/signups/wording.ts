@@ -3,19 +3,21 @@ import i18next from 'i18next';
 
 import { formatDay, formatWallTime } from '../../utils/format';
 
-/** `Wed 10 Feb, 18:00`, or `Term place from Wed 10 Feb, 18:00`. */
-export function askedFor({ session_id, date, start_time }: SignupRequest): string {
-  const when = [date && formatDay(date), formatWallTime(start_time)].filter(Boolean).join(', ');
-  return session_id === null ? i18next.t('signups.termFrom', { when }) : when;
-}
-
-/** The message that tells the person the answer. Messages fills in `{first_name}`. */
-export function replyTo(request: SignupRequest, status: 'accepted' | 'declined'): string {
+function placeIn(wording: 'askedFor' | 'reply', request: SignupRequest): string {
   const { name, date, start_time, session_id } = request;
-  const place = i18next.t(session_id === null ? 'signups.reply.term' : 'signups.reply.session', {
+  return i18next.t(`signups.${wording}.${session_id === null ? 'term' : 'session'}`, {
     name,
     day: date === null ? '' : formatDay(date),
     time: formatWallTime(start_time),
   });
-  return i18next.t(`signups.reply.${status}`, { place });
+}
+
+/** The class on one line, and the session or term place on the next. */
+export function askedFor(request: SignupRequest): string {
+  return placeIn('askedFor', request);
+}
+
+/** The message that tells the person the answer. Messages fills in `{first_name}`. */
+export function replyTo(request: SignupRequest, status: 'accepted' | 'declined'): string {
+  return i18next.t(`signups.reply.${status}`, { place: placeIn('reply', request) });
 }

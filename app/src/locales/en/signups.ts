@@ -6,11 +6,14 @@ export const signups = {
   emptyMessage: 'They arrive here when someone signs up on your public schedule.',
   emptyAction: 'Share your schedule',
   groups: { freed: 'A place has come free', open: 'To answer', waiting: 'Waiting list' },
-  termFrom: 'Term place from {{when}}',
+  askedFor: {
+    session: '{{name}} · {{time}}\nOne session on {{day}}',
+    term: '{{name}} · {{time}}\nTerm place from {{day}}',
+  },
   asked: 'Asked {{date}}',
   freed: 'Place free · waited longest',
   freedNext: 'Place free · next in line',
-  position: 'No. {{position}} on the waiting list',
+  position: 'No. {{position}} in line',
   booked: 'Already booked',
   accept: 'Accept',
   acceptFull: 'Accept anyway',
@@ -26,7 +29,7 @@ export const signups = {
   },
   reply: {
     session: '{{name}} on {{day}} at {{time}}',
-    term: '{{name}} this term, from {{day}} at {{time}}',
+    term: '{{name}} for the term, from {{day}} at {{time}}',
     accepted: 'Hi {first_name}, you are booked for {{place}}. See you there!',
     declined:
       'Hi {first_name}, thank you for asking. Sorry, I cannot offer you a place in {{place}}.',
