@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addMs, HOUR_MS } from './calendar';
-import { planCharges, type Standing } from './charges';
+import { costOfAdding, planCharges, type Standing } from './charges';
 
 const CHARGED_AT = '2027-03-25T12:00:00.000Z';
 const NOTHING = { charge: [], refund: [] };
@@ -42,4 +42,14 @@ test('however a client comes and goes, a term costs 0 or 1 credit, and 1 while t
       }
     }),
   );
+});
+
+test('adding costs one credit for each distinct client with no standing charge', () => {
+  const standings = [
+    { client_id: 'booked', counts: true, charged_at: CHARGED_AT },
+    { client_id: 'left late', counts: false, charged_at: CHARGED_AT },
+    { client_id: 'refunded', counts: false, charged_at: null },
+  ];
+  const adding = ['booked', 'left late', 'refunded', 'new', 'new'];
+  expect(costOfAdding(standings, adding, CHARGED_AT)).toBe(2);
 });

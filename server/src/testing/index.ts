@@ -1,5 +1,6 @@
 export * from '../../../e2e/support/arrange';
 export * from '../../../e2e/support/signups';
+export * from '../../../e2e/support/credits';
 export * from '../../../scripts/api-caller';
 export * from './database';
 export * from './test-server';

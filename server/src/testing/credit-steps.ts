@@ -1,0 +1,244 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, type Removal, type Session } from '@studio/core';
+import { range, uniq } from 'lodash-es';
+
+import type { Scope } from '../db/store';
+import { markAttendance } from '../features/attendance/marks';
+import { createBooking, moveDropIn } from '../features/bookings/book';
+import { cancelBooking } from '../features/bookings/cancel';
+import { enrol } from '../features/bookings/enrol';
+import { createClient } from '../features/clients/clients';
+import { redeem } from '../features/credits/purchases';
+import { createClass } from '../features/schedule/classes';
+import { createTerm } from '../features/schedule/terms';
+import { deleteClass, deleteClient } from '../workflows/deletion';
+import { cancelSession } from '../workflows/sessions';
+import { activateTerm, closeTerm } from '../workflows/terms';
+import { endClass, generateSessions } from '../workflows/timetable';
+import type { CreditModel, ModelBooking } from './credit-model';
+
+/** What the random steps choose from. */
+export interface World {
+  model: CreditModel;
+  now: string;
+  clients: string[];
+  sessions: Session[];
+  receipts: string[];
+  /** One of the latest few, so that steps keep meeting the same terms and clients. */
+  pick: <Item>(items: readonly Item[], among?: number) => Item | undefined;
+}
+
+/** One thing an instructor does: on the server, and then to the model. */
+export interface Step {
+  run: (scope: Scope) => Promise<unknown>;
+  expect?: (model: CreditModel) => void;
+  /** What the app would quote beforehand. */
+  quote?: { adding: string[]; to: string } | { activating: string } | { removal: Removal };
+}
+
+type Plan = (world: World) => Step | undefined;
+
+function placeIn(session: Session, client: string, id: string = randomUUID()): ModelBooking {
+  return { id, client, term: session.term_id, class: session.class_id, session: session.id };
+}
+
+function isToCome({ now, sessions }: World, { session }: ModelBooking): boolean {
+  return sessions.some(({ id, starts_at }) => id === session && starts_at > now);
+}
+
+export const addTerm = (world: World): Step => {
+  const id = randomUUID();
+  const start_date = addDays(world.now.slice(0, 10), -3);
+  const end_date = addDays(start_date, 27);
+  const details = { start_time: '18:00', duration_min: 60, capacity: 200, term_id: id };
+  return {
+    async run(scope) {
+      await createTerm(scope, { id, name: 'Term', start_date, end_date });
+      for (const weekday of [1, 4]) {
+        await createClass(scope, {
+          ...details,
+          weekday,
+          name: 'Yoga',
+          drop_in_price: 8,
+          term_price: 30,
+        });
+      }
+      world.sessions.push(...(await generateSessions(scope, id)));
+    },
+    expect: (model) => model.terms.push({ id, status: 'draft', lastDay: end_date }),
+  };
+};
+
+const enrolSome: Plan = ({ pick, sessions, clients }) => {
+  const session = pick(sessions, 24);
+  if (!session) return undefined;
+  const client_ids = uniq(range(pick([1, 2, 4, 9]) ?? 1).flatMap(() => pick(clients) ?? []));
+  const ids = new Map<string, string>();
+  return {
+    quote: { adding: client_ids, to: session.term_id },
+    async run(scope) {
+      for (const made of await enrol(scope, session.class_id, { client_ids })) {
+        ids.set(made.client_id, made.id);
+      }
+    },
+    expect(model) {
+      for (const client of client_ids) {
+        const own = (each: ModelBooking): boolean =>
+          each.client === client && each.class === session.class_id;
+        if (model.bookings.some((each) => own(each) && each.session === null)) continue;
+        model.remove((each) => own(each) && each.marked !== true);
+        model.bookings.push({ ...placeIn(session, client, ids.get(client)), session: null });
+      }
+    },
+  };
+};
+
+const bookDropIn: Plan = ({ pick, sessions, clients }) => {
+  const [session, client_id] = [pick(sessions, 24), pick(clients)];
+  if (!session || !client_id) return undefined;
+  const place = placeIn(session, client_id);
+  return {
+    quote: { adding: [client_id], to: session.term_id },
+    run: (scope) =>
+      createBooking(scope, { id: place.id, client_id, type: 'drop_in', session_id: session.id }),
+    expect: (model) => model.bookings.push(place),
+  };
+};
+
+const walkIn: Plan = ({ pick, sessions, clients }) => {
+  const [session, client_id] = [pick(sessions, 24), pick(clients)];
+  if (!session || !client_id) return undefined;
+  const place = placeIn(session, client_id);
+  const mark = { session_id: session.id, client_id, present: true, booking_id: place.id };
+  // Someone already on the register is marked on the booking they have.
+  let markedOn = place.id;
+  return {
+    async run(scope) {
+      markedOn = (await markAttendance(scope, { ...mark, book_as: 'drop_in' })).booking_id;
+    },
+    expect(model) {
+      if (markedOn === place.id) model.bookings.push(place);
+      for (const booking of model.bookings) if (booking.id === markedOn) booking.marked = true;
+    },
+  };
+};
+
+const moveOne: Plan = ({ pick, sessions, model: { bookings } }) => {
+  const [from, to] = [pick(bookings.filter(({ session }) => session)), pick(sessions, 24)];
+  if (!from || !to) return undefined;
+  const place = placeIn(to, from.client);
+  return {
+    async run(scope) {
+      place.id = (await moveDropIn(scope, from.id, { session_id: to.id })).id;
+    },
+    expect(model) {
+      model.remove(({ id }) => id === from.id);
+      model.bookings.push(place);
+    },
+  };
+};
+
+function removal(
+  removal: Removal,
+  run: Step['run'],
+  gone: (booking: ModelBooking) => boolean,
+): Step {
+  return { quote: { removal }, run, expect: (model) => model.remove(gone) };
+}
+
+const cancelOne: Plan = ({ pick, model }) => {
+  const id = pick(model.bookings)?.id;
+  if (!id) return undefined;
+  return removal(
+    { booking_id: id },
+    (scope) => cancelBooking(scope, id),
+    (each) => each.id === id,
+  );
+};
+
+const cancelOneSession: Plan = ({ pick, model }) => {
+  const id = pick(model.bookings.flatMap(({ session }) => session ?? []));
+  if (!id) return undefined;
+  return removal(
+    { session_id: id },
+    (scope) => cancelSession(scope, id),
+    (each) => each.session === id,
+  );
+};
+
+const replaceClient: Plan = ({ pick, clients, model }) => {
+  const id = pick(clients);
+  if (!id) return undefined;
+  return removal(
+    { client_id: id },
+    async (scope) => {
+      await deleteClient(scope, id);
+      clients[clients.indexOf(id)] = (await createClient(scope, { first_name: 'New' })).id;
+    },
+    ({ client, term }) => client === id && model.statusOf(term) !== 'closed',
+  );
+};
+
+const dropClass: Plan = (world) => {
+  const class_id = world.pick(world.sessions, 32)?.class_id;
+  if (!class_id) return undefined;
+  const action = world.pick(['end', 'delete'] as const) ?? 'end';
+  return removal(
+    { class_id, action },
+    (scope) => (action === 'end' ? endClass : deleteClass)(scope, class_id),
+    (each) => each.class === class_id && (action === 'delete' || isToCome(world, each)),
+  );
+};
+
+const activate: Plan = ({ pick, model: { terms } }) => {
+  const term = pick(terms, 4);
+  if (!term) return undefined;
+  return {
+    quote: { activating: term.id },
+    run: (scope) => activateTerm(scope, term.id),
+    expect: (model) => model.setStatus(term.id, 'active'),
+  };
+};
+
+const close: Plan = (world) => {
+  const id = world.pick(world.model.terms, 4)?.id;
+  if (!id) return undefined;
+  return {
+    quote: { removal: { term_id: id } },
+    run: (scope) => closeTerm(scope, id),
+    expect(model) {
+      model.remove((each) => each.term === id && isToCome(world, each));
+      model.closeEarly(id);
+    },
+  };
+};
+
+/** Buys when nearly out, as an instructor would, and otherwise replays an old receipt. */
+const buy: Plan = ({ pick, receipts, model: { balance } }) => {
+  const replayed = balance > 5 ? pick(receipts) : undefined;
+  if (balance > 5 && !replayed) return undefined;
+  const transaction_id = replayed ?? randomUUID();
+  receipts.push(transaction_id);
+  return {
+    run: (scope) =>
+      redeem(scope, { store: 'local', product_id: 'credits_50', quantity: 1, transaction_id }),
+    expect: (model) => (model.balance += replayed ? 0 : 50),
+  };
+};
+
+/** Each plan with how often it is chosen. */
+export const plans: [Plan, number][] = [
+  [addTerm, 3],
+  [enrolSome, 12],
+  [bookDropIn, 8],
+  [walkIn, 6],
+  [moveOne, 3],
+  [cancelOne, 14],
+  [cancelOneSession, 3],
+  [replaceClient, 4],
+  [dropClass, 1],
+  [activate, 6],
+  [close, 1],
+  [buy, 2],
+];
