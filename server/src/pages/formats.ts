@@ -1,5 +1,4 @@
 import { type Day, formatMoney, type Instant, type WallTime, withOffset } from '@studio/core';
-import { memoize } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
 
 export interface Region {
@@ -28,59 +27,72 @@ export interface Formats {
   zone: string;
 }
 
-/** `Intl` is slow, and every page asks for the same few days, times and prices. */
-const written = new LRUCache<string, string, () => string>({
-  max: 20_000,
-  memoMethod: (_key, _stale, { context: write }) => write(),
-});
+const MAX_REMEMBERED = 500;
 
-const localesOf = memoize((country: string) => {
+/** `Intl` is slow, and every page asks for the same few days, times and prices. */
+function remembering(write: (value: string) => string): (value: string) => string {
+  const written = new Map<string, string>();
+  return (value) => {
+    let text = written.get(value);
+    if (text === undefined) {
+      if (written.size >= MAX_REMEMBERED) written.clear();
+      written.set(value, (text = write(value)));
+    }
+    return text;
+  };
+}
+
+function localesOf(country: string): { words: string; figures: string; hour12?: boolean } {
   const english = `en-${country}`;
   const hasEnglish = new Intl.DateTimeFormat(english).resolvedOptions().locale === english;
   const native = new Intl.Locale('und', { region: country, numberingSystem: 'latn' }).maximize();
   const figures = hasEnglish ? english : native.toString();
   const { hour12 } = new Intl.DateTimeFormat(figures, { hour: 'numeric' }).resolvedOptions();
   return { words: hasEnglish ? english : 'en-GB', figures, hour12 };
+}
+
+/** Making a formatter is slower still, so each country and currency in use keeps its own. */
+const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>({
+  max: 100,
+  memoMethod(_key, _stale, { context: { country, currency } }) {
+    const { words, figures, hour12 } = localesOf(country);
+    const writer = (
+      options: Intl.DateTimeFormatOptions,
+      iso = (day: string): string => day,
+    ): Formats['day'] => {
+      // Days and wall times are read and written as UTC, so the server's zone never shifts them.
+      const format = new Intl.DateTimeFormat(words, { ...options, timeZone: 'UTC' });
+      return remembering((value) => format.format(new Date(iso(value))));
+    };
+    const weekday = writer({ weekday: 'long' });
+    return {
+      time: writer(
+        hour12
+          ? { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
+          : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+        (time) => `2023-01-01T${time}Z`,
+      ),
+      day: writer({ weekday: 'short', day: 'numeric', month: 'short' }),
+      longDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),
+      date: writer({ day: 'numeric', month: 'short' }),
+      // 1 January 2023 was a Sunday.
+      weekday: (day) => weekday(typeof day === 'number' ? `2023-01-0${day + 1}` : day),
+      price: remembering((decimal) =>
+        Number(decimal) === 0 ? 'Free' : formatMoney(decimal, currency, figures),
+      ),
+    };
+  },
 });
 
-const calendarOf = memoize((country: string) => {
-  const { words, hour12 } = localesOf(country);
-  const writer = (name: string, options: Intl.DateTimeFormatOptions): ((iso: string) => string) => {
-    // Days and wall times are read and written as UTC, so the server's zone never shifts them.
-    const format = new Intl.DateTimeFormat(words, { ...options, timeZone: 'UTC' });
-    return (iso) =>
-      written.memo(`${name} ${country} ${iso}`, { context: () => format.format(new Date(iso)) });
-  };
-  const clock = writer('time', {
-    minute: '2-digit',
-    ...(hour12 ? { hour: 'numeric', hourCycle: 'h12' } : { hour: '2-digit', hourCycle: 'h23' }),
-  });
-  const weekday = writer('weekday', { weekday: 'long' });
+export function formatsFor(region: Region): Formats {
+  const { country, currency, timezone } = region;
+  const write = writers.memo(`${country} ${currency}`, { context: region });
   return {
-    time: (time: WallTime) => clock(`2023-01-01T${time}Z`),
-    day: writer('day', { weekday: 'short', day: 'numeric', month: 'short' }),
-    longDay: writer('longDay', { weekday: 'long', day: 'numeric', month: 'long' }),
-    date: writer('date', { day: 'numeric', month: 'short' }),
-    // 1 January 2023 was a Sunday.
-    weekday: (day: Day | number) => weekday(typeof day === 'number' ? `2023-01-0${day + 1}` : day),
-  };
-});
-
-export function formatsFor({ country, currency, timezone }: Region): Formats {
-  const calendar = calendarOf(country);
-  return {
-    ...calendar,
+    ...write,
     instant(instant) {
       const local = withOffset(instant, timezone);
-      return `${calendar.day(local.slice(0, 10))}, ${calendar.time(local.slice(11, 16))}`;
+      return `${write.day(local.slice(0, 10))}, ${write.time(local.slice(11, 16))}`;
     },
-    price: (decimal) =>
-      written.memo(`${currency} ${country} ${decimal}`, {
-        context: () =>
-          Number(decimal) === 0
-            ? 'Free'
-            : formatMoney(decimal, currency, localesOf(country).figures),
-      }),
     zone: `${timezone.replace(/^.*\//, '').replaceAll('_', ' ')} time`,
   };
 }

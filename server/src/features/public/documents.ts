@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -6,7 +7,6 @@ import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 import type { RenderedPage } from '../../pages/document';
-import { sha256 } from '../../secrets';
 
 const MAX_DOCUMENT_BYTES = 16_000_000;
 
@@ -15,9 +15,11 @@ const QUICK_BROTLI = {
   params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 17 },
 };
 
+const [toBrotli, toGzip] = [promisify(brotliCompress), promisify(gzip)];
+
 const encoders = {
-  br: (body: Buffer) => promisify(brotliCompress)(body, QUICK_BROTLI),
-  gzip: (body: Buffer) => promisify(gzip)(body),
+  br: (body: Buffer) => toBrotli(body, QUICK_BROTLI),
+  gzip: (body: Buffer) => toGzip(body),
   identity: (body: Buffer) => Promise.resolve(body),
 };
 type Encoding = keyof typeof encoders;
@@ -43,7 +45,7 @@ export class PreparedDocument {
   constructor({ body, headers }: RenderedPage) {
     this.body = Buffer.from(body);
     this.contentHeaders = headers;
-    this.tag = `"${sha256(body).slice(0, 20)}"`;
+    this.tag = `"${createHash('sha256').update(this.body).digest('base64url').slice(0, 20)}"`;
     this.cacheHeaders = {
       etag: `W/${this.tag}`,
       'cache-control': 'no-cache',

@@ -65,28 +65,32 @@ type Timetabled = Omit<ListedClass, 'term_price' | 'term' | 'sessions_left' | 'f
 
 /** Each active class with a session yet to start, cancelled or not. */
 function timetable({ db, now, today }: Scope, lastDay: Day): Promise<Timetabled[]> {
-  return db
-    .selectFrom('sessions as s')
-    .innerJoin('classes as c', 'c.id', 's.class_id')
-    .innerJoin('terms as t', 't.id', 's.term_id')
-    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
-    .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
+  const toCome = db
+    .selectFrom('sessions')
     .select(({ eb, fn }) => {
-      const runs = eb('s.cancelled_by', 'is', null);
-      const room = eb('s.capacity', '-', eb.ref('s.booked_count'));
+      const runs = eb('cancelled_by', 'is', null);
+      const room = eb('capacity', '-', eb.ref('booked_count'));
       return [
+        'class_id',
         fn.countAll<number>().filterWhere(runs).as('sessions_left'),
         fn.min<number | null>(room).filterWhere(runs).as('least_room'),
         fn
-          .min<Day | null>('s.date')
-          .filterWhere(runs.and('s.date', '>', lastDay))
+          .min<Day | null>('date')
+          .filterWhere(runs.and('date', '>', lastDay))
           .as('later_start'),
       ];
     })
+    .where('date', '>=', today)
+    .where('starts_at', '>', now)
+    .groupBy('class_id');
+  return db
+    .selectFrom(toCome.as('s'))
+    .innerJoin('classes as c', 'c.id', 's.class_id')
+    .innerJoin('terms as t', 't.id', 'c.term_id')
+    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
+    .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
+    .select(['s.sessions_left', 's.least_room', 's.later_start'])
     .where('t.status', '=', 'active')
-    .where('s.date', '>=', today)
-    .where('s.starts_at', '>', now)
-    .groupBy(['c.studio_id', 'c.id', 't.studio_id', 't.id'])
     .orderBy('c.id')
     .execute();
 }

@@ -1,5 +1,6 @@
-import { addDays, type Day, mondayOf } from '@studio/core';
-import { groupBy, range, uniqBy } from 'lodash-es';
+import { addDays, type Day, mondayOf, SCHEDULE_DAYS } from '@studio/core';
+import { chunk, groupBy, range, uniqBy } from 'lodash-es';
+import { LRUCache } from 'lru-cache';
 
 import type { ListedSession, Listing } from './listing';
 
@@ -16,12 +17,24 @@ export interface Break {
 
 export interface Week {
   monday: Day;
+  /** Monday to Sunday. */
+  whole: Day[];
   /** Its listed days: the first and last weeks may be short. */
   days: Day[];
   entries: (ClassDay | Break)[];
   /** The first day after this week with a session that runs, if one is known. */
   resumes: Day | null;
 }
+
+/** The weeks that the listed days can touch, from a Monday. They are the same for every studio. */
+const weeksFrom = new LRUCache<Day, Day[][]>({
+  max: 4,
+  memoMethod: (monday) =>
+    chunk(
+      range(SCHEDULE_DAYS + 7).map((ahead) => addDays(monday, ahead)),
+      7,
+    ),
+});
 
 export function runs(session: ListedSession): boolean {
   return session.status === 'scheduled';
@@ -66,15 +79,15 @@ export function weeksOf(listing: Listing, only?: string): Week[] {
   }
 
   const weeks: Week[] = [];
-  for (let monday = mondayOf(today); monday <= last_day; monday = addDays(monday, 7)) {
-    const whole = range(7).map((ahead) => addDays(monday, ahead));
+  for (const whole of weeksFrom.memo(mondayOf(today))) {
+    const [monday = today, sunday = today] = [whole[0], whole[6]];
     const days = whole.filter((day) => day >= today && day <= last_day);
-    const sunday = addDays(monday, 6);
+
     const entries = entriesOn(days);
     // The rest of the last week is not listed yet, so it cannot be called empty.
     if (sunday > last_day && entries.length === 0) break;
     const next = sessions.find((session) => session.date > sunday && runs(session));
-    weeks.push({ monday, days, entries, resumes: next?.date ?? (only ? null : next_start) });
+    weeks.push({ monday, whole, days, entries, resumes: next?.date ?? (only ? null : next_start) });
   }
   return weeks;
 }

@@ -1,5 +1,3 @@
-import { addDays } from '@studio/core';
-import { range } from 'lodash-es';
 import type { JSX } from 'preact';
 
 import { schedulePath } from '../links';
@@ -39,8 +37,7 @@ function DayMarks({ view, week }: { view: View; week: Week }): JSX.Element {
   );
   return (
     <span class="marks" aria-hidden="true">
-      {range(7).map((ahead) => {
-        const day = addDays(week.monday, ahead);
+      {week.whole.map((day) => {
         const marks = [classDays.includes(day) && 'on', day === view.listing.today && 'today'];
         return (
           <span class={marks.filter(Boolean).join(' ') || undefined}>
