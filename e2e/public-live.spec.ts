@@ -13,6 +13,32 @@ function countLoads(page: Page): () => number {
   return () => loads;
 }
 
+test('a drop-in added in the app lowers the count in another browser', async ({
+  page,
+  api,
+  signIn,
+  openPhone,
+}) => {
+  await addClassToday(api, { enrolled: 1, capacity: 3 });
+  const visitor = await openPhone();
+  await openLive(visitor, await publish(api));
+  const loads = countLoads(visitor);
+  await expect(firstRow(visitor)).toContainText('2 left');
+
+  await signIn();
+  await page
+    .getByRole('button', { name: /Pilates/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Add drop-in' }).click();
+  await page.getByRole('searchbox').fill('Zoë de Wit');
+  await page.getByRole('button', { name: 'as a new client' }).click();
+  await page.getByRole('button', { name: 'Add and mark present' }).click();
+
+  await expect(firstRow(visitor)).toContainText('1 left');
+  expect(loads()).toBe(0);
+});
+
 test('acceptance check 9: an open page goes when switched off, and comes back', async ({
   page,
   api,
