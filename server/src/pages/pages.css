@@ -100,8 +100,7 @@ a {
 }
 
 .pill,
-.emblem,
-.button.soft {
+.emblem {
   background: var(--raised);
   background: color-mix(in srgb, currentColor 10%, var(--surface));
 }
@@ -126,7 +125,7 @@ a {
   color: var(--danger);
 }
 
-/* Filled by default. `main` is a page's one main action; `soft` and `plain` are quieter. */
+/* Filled by default. `main` is a page's one main action; `plain` is quieter. */
 .button {
   display: inline-flex;
   align-items: center;
@@ -148,12 +147,8 @@ a {
   background: var(--accent) linear-gradient(100deg, var(--accent-stops) 130%) border-box;
 }
 
-.button.soft,
 .button.plain {
   color: var(--accent-text);
-}
-
-.button.plain {
   border-color: var(--border);
   background: var(--surface);
 }
