@@ -5,9 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWrite } from '../../data/cache';
 import { useTermCharge } from '../../data/credits';
+import { useToday } from '../../data/session';
 import { useTerm } from '../../data/terms';
 import { space } from '../../theme';
-import { FigureStrip, GroupHeading, layout, LinkRow, Pill, Sheet, toast, Txt } from '../common';
+import {
+  FigureStrip,
+  GroupHeading,
+  layout,
+  LinkRow,
+  Notice,
+  Pill,
+  Sheet,
+  toast,
+  Txt,
+} from '../common';
 import { OnlineButton, QueryView } from '../data';
 import { costNote } from './costNote';
 
@@ -27,7 +38,8 @@ export function ActivateTermSheet({ visible = true, ...props }: Props): ReactEle
 
 function OpenSheet({ termId, onClose, onActivated }: Omit<Props, 'visible'>): ReactElement {
   const { t } = useTranslation();
-  const name = useTerm(termId).data?.name ?? '';
+  const draft = useTerm(termId).data;
+  const today = useToday();
   const charge = useTermCharge(termId);
   const activate = useWrite(termApi.activate);
   const quote = charge.data;
@@ -50,7 +62,14 @@ function OpenSheet({ termId, onClose, onActivated }: Omit<Props, 'visible'>): Re
     />
   );
   return (
-    <Sheet title={t('credits.activate.title', { term: name })} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('credits.activate.title', { term: draft?.name ?? '' })}
+      onClose={onClose}
+      footer={footer}
+    >
+      {draft && draft.end_date < today && (
+        <Notice tone="warning" message={t('credits.activate.alreadyOver')} />
+      )}
       <QueryView read={charge}>{(loaded) => <Quote {...loaded} />}</QueryView>
     </Sheet>
   );

@@ -1,10 +1,9 @@
 export const billing = {
   title: 'Billing',
   help: 'One credit covers one client for one term. There is no subscription, and credits never expire.\n\nTap a line of the ledger to see who was charged and how long is left for a refund.\n\nIf you paid and the credits have not arrived, tap Restore purchases. It never charges you.',
-  promise: 'Pay as you go. No subscription.',
+  promise: 'No subscription, no expiry',
   balance_one: 'credit left',
   balance_other: 'credits left',
-  forDrafts: 'for draft terms',
   restore: 'Restore purchases',
   explained: 'Where your credits go',
   views: { ledger: 'Ledger', terms: 'By term', rules: 'How it works' },

@@ -39,6 +39,8 @@ export const credits = {
     showAll: 'Show all {{count}}',
     explain:
       'One credit covers a client for the whole term. Remove them within 7 days and it comes back.',
+    alreadyOver:
+      'This term’s last day has passed, so it will close at once and its credits cannot be refunded.',
     nobody: 'Nobody is booked yet, so this is free. Each client you add later uses 1 credit.',
   },
   warning: {
@@ -61,7 +63,7 @@ export const credits = {
   store: {
     each: '{{price}} each',
     buyPack: 'Buy {{credits}}',
-    local: 'Purchases here are local and free. No money is taken.',
+    local: 'Purchases here are local and free.',
     added: 'Purchase added. You have {{credits}}.',
     nothingToRestore: 'Every purchase is already in your ledger.',
     closed: {

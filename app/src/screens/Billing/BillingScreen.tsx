@@ -1,21 +1,14 @@
-import type { Billing, CreditAction, TermStatement } from '@studio/core';
-import sumBy from 'lodash/sumBy';
+import type { CreditAction, TermStatement } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  GroupHeading,
-  NothingYet,
-  RowList,
-  Screen,
-  Segments,
-  SummaryBanner,
-} from '../../components/common';
+import { GroupHeading, NothingYet, RowList, Screen, Segments } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { refreshReads } from '../../data/cache';
 import { useBilling, useCreditActions, useStatements } from '../../data/credits';
 import { ActionRow } from './ActionRow';
 import { ActionSheet } from './ActionSheet';
+import { BalanceCard } from './BalanceCard';
 import { ChargingRules } from './ChargingRules';
 import { ShopSection } from './ShopSection';
 import { StatementRow } from './StatementRow';
@@ -61,7 +54,7 @@ export function BillingScreen(): ReactElement {
             }
             header={
               <>
-                <Balance {...loaded} />
+                <BalanceCard balance={loaded.credit_balance} />
                 <UpcomingCharges {...loaded} />
                 <ShopSection />
                 <GroupHeading title={t('billing.explained')} />
@@ -81,18 +74,5 @@ export function BillingScreen(): ReactElement {
       </QueryView>
       {opened && <ActionSheet action={opened} onClose={() => setOpened(null)} />}
     </Screen>
-  );
-}
-
-function Balance({ credit_balance, upcoming }: Billing): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SummaryBanner
-      title={t('billing.promise')}
-      figures={[
-        { label: t('billing.balance', { count: credit_balance }), value: credit_balance },
-        { label: t('billing.forDrafts'), value: sumBy(upcoming, 'needed') },
-      ]}
-    />
   );
 }

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, layout, Txt } from '../../components/common';
+
+export function BalanceCard({ balance }: { balance: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View accessible style={layout.row}>
+        <Txt variant="figure" tone={balance === 0 ? 'warning' : 'accent'}>
+          {balance}
+        </Txt>
+        <View style={layout.fill}>
+          <Txt variant="strong">{t('billing.balance', { count: balance })}</Txt>
+          <Txt variant="detail" tone="secondary">
+            {t('billing.promise')}
+          </Txt>
+        </View>
+      </View>
+    </Card>
+  );
+}
