@@ -1,4 +1,4 @@
-import type Notifee from '@notifee/react-native';
+import type * as Notifee from '@notifee/react-native';
 import i18next from 'i18next';
 import { NativeModules } from 'react-native';
 
@@ -10,16 +10,17 @@ const SYNC = 'sync';
 function loadNotifee(): typeof Notifee | undefined {
   if (!NativeModules.NotifeeApiModule) return undefined;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it must load only if present
-  return (require('@notifee/react-native') as { default: typeof Notifee }).default;
+  return require('@notifee/react-native') as typeof Notifee;
 }
 
 /** Replaces the notice before it. Resolves false where notices are refused or unavailable. */
 export async function showNotice(notice: LocalNotice): Promise<boolean> {
-  const notifee = loadNotifee();
-  if (notifee === undefined) return false;
+  const library = loadNotifee();
+  if (library === undefined) return false;
+  const { default: notifee, AuthorizationStatus } = library;
   try {
     const { authorizationStatus } = await notifee.requestPermission({ sound: false });
-    if (Number(authorizationStatus) < 1) return false;
+    if (authorizationStatus === AuthorizationStatus.DENIED) return false;
     const channelId = await notifee.createChannel({
       id: SYNC,
       name: i18next.t('sync.notice.channel'),

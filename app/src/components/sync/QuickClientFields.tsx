@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { useClients } from '../../data/clients';
 import { useStudio } from '../../data/session';
@@ -32,9 +31,10 @@ export function useQuickClientForm(typed: Typed): QuickClientForm {
     .omit({ email: true })
     .transform(({ first_name, last_name = '', phone: typedPhone }, context) => {
       const phone = typedPhone ? normalisePhone(typedPhone, country) : null;
-      if (!typedPhone || phone !== null) return { first_name, last_name, phone };
-      context.addIssue({ code: 'custom', path: ['phone'], message: PHONE_PROBLEM });
-      return z.NEVER;
+      if (typedPhone && phone === null) {
+        context.addIssue({ code: 'custom', path: ['phone'], message: PHONE_PROBLEM });
+      }
+      return { first_name, last_name, phone };
     });
   return useZodForm(schema, typed);
 }

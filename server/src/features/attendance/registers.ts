@@ -39,10 +39,11 @@ export async function unmarkedSessions(scope: Scope): Promise<Session[]> {
     .where('sessions.date', '>=', addDays(scope.today, -UNMARKED_DAYS))
     .where('sessions.date', '<=', scope.today)
     .where('sessions.booked_count', '>', 0)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('attendance')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('attendance')
             .select('attendance.id')
             .whereRef('attendance.session_id', '=', 'sessions.id')
             .where('attendance.present', 'is not', null),

@@ -1,0 +1,47 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { attendanceApi, fullName, type Pack, packApi, type Session } from '@studio/core';
+
+import type { Api } from '../../scripts/api-caller';
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name });
+}
+
+export function row(page: Page, name: string): Locator {
+  return page.getByRole('checkbox', { name });
+}
+
+/** From Today. */
+export async function openRegister(
+  page: Page,
+  className = 'Pilates',
+  day = 'Today',
+): Promise<void> {
+  await page.getByRole('group', { name: day }).getByRole('button', { name: className }).click();
+  await expect(page.getByText(/^\d+ of \d+ present$/)).toBeVisible();
+}
+
+/** Each listed client's mark on the server, by name. */
+export async function marksOn(api: Api, { id }: Session): Promise<Record<string, boolean | null>> {
+  const { entries } = await api(attendanceApi.register, { id });
+  return Object.fromEntries(entries.map(({ client, present }) => [fullName(client), present]));
+}
+
+export function sellPack(api: Api, client_id: string, sessions_total: number): Promise<Pack> {
+  return api(packApi.create, { body: { client_id, name: 'Pack', sessions_total, price: '0' } });
+}
+
+/** Resolves once the phone's storage holds this session's register, and the clients and packs. */
+export async function keptOnPhone(page: Page, session: Session): Promise<void> {
+  await page.waitForFunction(
+    (parts) => parts.every((part) => Object.keys(localStorage).some((key) => key.includes(part))),
+    [session.id, '"/clients"', '"/packs"', '"/sessions"'],
+  );
+}
+
+/** The app's own files still load, as they do on a phone. Returns how to reconnect. */
+export async function loseSignal(page: Page): Promise<() => Promise<void>> {
+  const isApi = (url: URL): boolean => !url.pathname.startsWith('/app/');
+  await page.route(isApi, (route) => route.abort('internetdisconnected'));
+  return () => page.unroute(isApi);
+}
