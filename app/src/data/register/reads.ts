@@ -1,4 +1,5 @@
 import {
+  accountApi,
   addDays,
   attendanceApi,
   clientApi,
@@ -11,11 +12,12 @@ import {
   type Session,
   sessionApi,
 } from '@studio/core';
-import type { QueryFilters } from '@tanstack/react-query';
+import type { QueryFilters, QueryKey } from '@tanstack/react-query';
 import uniq from 'lodash/uniq';
 
-import { call, callAll } from '../api';
-import { queryClient, type Read, useRead } from '../cache';
+import { ApiError, call, callAll } from '../api';
+import { allOf, queryClient, type Read, useRead, useReadAll } from '../cache';
+import { keptOffline } from '../cache/kept-offline';
 import { keyFor } from '../cache/query-client';
 import { useCached } from '../cache/reads';
 import { currentQueue, useQueue } from '../queue/account-queue';
@@ -28,6 +30,10 @@ const KEEP_FRESH_MS = 5 * MINUTE_MS;
 /** A slower answer says too little about when the server read its clock. */
 const PROMPT_ANSWER_MS = 3000;
 
+export function registerKey(sessionId: string): QueryKey {
+  return keyFor(attendanceApi.register, 'one', { id: sessionId });
+}
+
 /** Stores registers as of when they were asked for, so a slow answer never replaces a later one. */
 async function keep(fetchRegisters: () => Promise<Register[]>): Promise<void> {
   const accountId = currentAccountId();
@@ -35,7 +41,7 @@ async function keep(fetchRegisters: () => Promise<Register[]>): Promise<void> {
   const registers = await fetchRegisters();
   if (accountId !== currentAccountId()) return;
   for (const register of registers) {
-    const key = keyFor(attendanceApi.register, 'one', { id: register.session.id });
+    const key = registerKey(register.session.id);
     const heldAt = queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
     const isOvertaken = heldAt > updatedAt && heldAt <= Date.now();
     if (!isOvertaken) queryClient.setQueryData(key, register, { updatedAt });
@@ -58,6 +64,16 @@ export function useKeptRegisters(today: Day): void {
   useCached(keyFor(registerApi.clock, 'one', {}), learnServerTime, { pollMs: KEEP_FRESH_MS });
 }
 
+/** A session that has been deleted has nothing left to read. */
+async function fetchRegister(id: string): Promise<Register[]> {
+  try {
+    return [await call(attendanceApi.register, { id })];
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'not_found') return [];
+    throw error;
+  }
+}
+
 function readsOf(endpoints: readonly Endpoint[], among = true): QueryFilters {
   const paths = new Set<unknown>(endpoints.map(({ path }) => path));
   return { predicate: ({ queryKey }) => paths.has(queryKey[0]) === among };
@@ -65,37 +81,48 @@ function readsOf(endpoints: readonly Endpoint[], among = true): QueryFilters {
 
 const CHANGED_BY_MARKS = [packApi.list, registerApi.unmarked];
 const CHANGED_BY_THE_REST = [clientApi.list, sessionApi.list, registerApi.list];
+const UNTOUCHED_BY_MARKS = [
+  ...keptOffline,
+  registerApi.list,
+  registerApi.clock,
+  accountApi.getStudio,
+];
 
 /** Reads again all that the queue is laid over. Resolves true if all of it now includes `sent`. */
 export async function readBack(sent: readonly QueueItem[]): Promise<boolean> {
   const onlyMarks = sent.every((item) => item.kind === 'mark' && item.walk_in === undefined);
-  const changed = [...CHANGED_BY_MARKS, ...(onlyMarks ? [] : CHANGED_BY_THE_REST)];
+  const lists = [...CHANGED_BY_MARKS, ...(onlyMarks ? [] : CHANGED_BY_THE_REST)];
+  const laidOver = [...lists, attendanceApi.register];
   const sessionIds = uniq(sent.map(({ session }) => session.id));
 
   // An answer already on its way may be older than the items.
-  await queryClient.cancelQueries(readsOf([...changed, attendanceApi.register]));
-  const laidOver = [...CHANGED_BY_MARKS, ...CHANGED_BY_THE_REST, attendanceApi.register];
-  void queryClient.invalidateQueries(readsOf(laidOver, false));
+  await queryClient.cancelQueries(readsOf(laidOver));
+  void queryClient.invalidateQueries(readsOf(onlyMarks ? UNTOUCHED_BY_MARKS : laidOver, false));
   const fetched = await Promise.allSettled([
-    queryClient.invalidateQueries(readsOf(changed)),
-    ...sessionIds.map((id) => keep(async () => [await call(attendanceApi.register, { id })])),
+    queryClient.invalidateQueries(readsOf(lists)),
+    ...sessionIds.map((id) => keep(() => fetchRegister(id))),
   ]);
+  // Any other register on screen whose read was cancelled above.
   void queryClient.refetchQueries({
     ...readsOf([attendanceApi.register]),
     type: 'active',
     stale: true,
   });
 
-  const lists = queryClient.getQueryCache().findAll({ ...readsOf(changed), type: 'active' });
+  const shown = queryClient.getQueryCache().findAll({ ...readsOf(lists), type: 'active' });
   return (
     fetched.every(({ status }) => status === 'fulfilled') &&
-    lists.every(({ state }) => !state.isInvalidated)
+    shown.every(({ state }) => !state.isInvalidated)
   );
 }
 
 /** The server's copy, for its loading state and age. `useRegisterStore` gives what to show. */
-export function useRegisterRead(sessionId: string): Read<Register> {
-  return useRead(attendanceApi.register, { id: sessionId });
+export function useRegisterRead(sessionId: string): Read<unknown> {
+  const register = useRead(attendanceApi.register, { id: sessionId });
+  const enabled = register.data?.entries.some(({ booking }) => booking.type === 'pack') ?? false;
+  const packs = useReadAll(packApi.list, { query: {} }, { enabled });
+  // Until the packs are here, every pack would look empty.
+  return enabled ? allOf({ register, packs }) : register;
 }
 
 /** Recent sessions that had bookings and have no marks, here or on the server. Latest first. */

@@ -1,5 +1,5 @@
 import { attendanceApi, type Pack, packApi } from '@studio/core';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -7,12 +7,15 @@ import { peekRead, queryClient } from '../cache';
 import { keyFor } from '../cache/query-client';
 import { currentQueue } from '../queue/account-queue';
 import { layOverPacks, layOverRegister, type RegisterView } from '../queue/overlay';
+import { registerKey } from './reads';
 
 /** Empty until the phone holds both the register and its queue. */
 export type RegisterStore = StoreApi<Partial<RegisterView>>;
 
+const PACKS_KEY = keyFor(packApi.list, 'all', { query: {} });
+
 export function packsNow(): Pack[] {
-  const packs = queryClient.getQueryData<Pack[]>(keyFor(packApi.list, 'all', { query: {} }));
+  const packs = queryClient.getQueryData<Pack[]>(PACKS_KEY);
   return layOverPacks(packs ?? [], currentQueue().items);
 }
 
@@ -32,10 +35,10 @@ export function useRegisterStore(sessionId: string): RegisterStore {
     const stopQueue = currentQueue().store.subscribe((state, before) => {
       if (state.items !== before.items) update();
     });
+    const sources = [PACKS_KEY, registerKey(sessionId)].map(hashKey);
     const stopCache = queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
-      const [path, , sent] = event.query.queryKey as [string, string, { id?: string }];
-      if (path === packApi.list.path || sent.id === sessionId) update();
+      if (sources.includes(event.query.queryHash)) update();
     });
     return () => {
       stopQueue();

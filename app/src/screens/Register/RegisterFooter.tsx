@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton, layout } from '../../components/common';
@@ -15,7 +15,7 @@ export function RegisterFooter({ desk }: { desk: Desk }): ReactElement {
     <View style={layout.pair}>
       <ActionButton
         kind="outlined"
-        style={layout.half}
+        style={styles.half}
         label={t('register.markAll')}
         disabled={allMarked}
         onPress={() => desk.whenActive(() => desk.actions.markRest(true))}
@@ -23,10 +23,13 @@ export function RegisterFooter({ desk }: { desk: Desk }): ReactElement {
       <ActionButton
         kind="main"
         glyph="add"
-        style={layout.half}
+        style={styles.half}
         label={t('register.walkIn.add')}
         onPress={() => desk.whenActive(() => desk.open({ name: 'walkIn' }))}
       />
     </View>
   );
 }
+
+// Side by side even on a small phone, where the rows need the height.
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 120 } });

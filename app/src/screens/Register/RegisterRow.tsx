@@ -36,7 +36,7 @@ export const RegisterRow = memo(function RegisterRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
-  const { wash } = useLook();
+  const { palette, wash } = useLook();
   const line = useStore(desk.store, ({ lines }) => lines?.[clientId]);
   if (line === undefined) return null;
 
@@ -98,17 +98,17 @@ export const RegisterRow = memo(function RegisterRow({
               layout.centre,
               layout.shrink,
               styles.button,
-              absent && { backgroundColor: wash.danger },
+              { backgroundColor: absent ? wash.danger : palette.raised },
             ]}
             onPress={() => toggle(false)}
           >
             <Glyph
               name="close"
               size={18}
-              tone={absent ? 'danger' : 'muted'}
+              tone={absent ? 'danger' : 'secondary'}
               weight={absent ? 'bold' : 'regular'}
             />
-            <Txt variant="caption" tone={absent ? 'danger' : 'muted'}>
+            <Txt variant="caption" tone={absent ? 'danger' : 'secondary'}>
               {t('register.absent')}
             </Txt>
           </Touch>
@@ -119,5 +119,10 @@ export const RegisterRow = memo(function RegisterRow({
 });
 
 const styles = StyleSheet.create({
-  button: { minHeight: size.row, paddingHorizontal: space.sm - 2, borderRadius: corner.button },
+  button: {
+    minHeight: size.field,
+    marginLeft: 2,
+    paddingHorizontal: space.sm - 2,
+    borderRadius: corner.button,
+  },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Screen } from '../../components/common';
-import { QueryView } from '../../components/data';
+import { LastUpdated, QueryView } from '../../components/data';
 import { useRegisterRead } from '../../data/register/reads';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted, formatDay, formatWallTime } from '../../utils/format';
@@ -43,8 +43,15 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
   );
 }
 
-/** The read lives down here, so that a refetch redraws nothing above it. */
+/** Holds the read, so a refetch redraws nothing else. Its age goes last, so it moves no row. */
 function Body({ desk, sessionId }: { desk: Desk; sessionId: string }): ReactElement {
   const read = useRegisterRead(sessionId);
-  return <QueryView read={read}>{() => <RegisterList desk={desk} />}</QueryView>;
+  return (
+    <>
+      <QueryView read={read} quiet>
+        {() => <RegisterList desk={desk} />}
+      </QueryView>
+      <LastUpdated read={read} />
+    </>
+  );
 }

@@ -92,7 +92,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
                 navigation.navigate('Compose', { audience: { type: 'session', id: session.id } }),
             },
             dropIns.length > 0 && {
-              glyph: 'minus',
+              glyph: 'delete',
               label: t('register.remove.menu'),
               onPress: () => desk.open({ name: 'removal' }),
             },

@@ -10,6 +10,9 @@ import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
 import { dotted } from '../../utils/format';
 import type { Desk } from './desk';
 
+/** The rows must not move under a thumb as these texts change. */
+const oneLine = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 export function Tally({ desk }: { desk: Desk }): ReactElement {
   const { t } = useTranslation();
   const { lines = {}, session } = useStore(desk.store);
@@ -20,19 +23,21 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
 
   return (
     <>
-      <View style={[layout.wrap, styles.line]}>
-        <View>
-          <Txt variant="heading" aria-live="polite">
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Txt variant="heading" aria-live="polite" {...oneLine}>
             {count}
           </Txt>
-          <Txt variant="detail" tone="secondary">
+          <Txt variant="detail" tone="secondary" {...oneLine}>
             {dotted(
               absent > 0 && t('register.absentCount', { count: absent }),
               session && t('register.placesLeft', { count: spacesLeft(session) }),
             )}
           </Txt>
         </View>
-        <SyncIndicator always />
+        <View style={styles.status}>
+          <SyncIndicator always />
+        </View>
       </View>
       <Meter label={count} share={present / Math.max(marks.length, 1)} tone="good" />
       <UnsavedNotice />
@@ -40,4 +45,4 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ status: { maxWidth: '50%' } });
