@@ -19,7 +19,7 @@ import type { QueueItem } from '../../app/src/data/queue/items';
 import { sendable } from '../../app/src/data/queue/order';
 import type { Api } from '../../scripts/api-caller';
 import { addClassToday, addClients, START, useTestServer } from '../../server/src/testing';
-import { faults, Phone } from './phone';
+import { type Fault, faults, Phone } from './phone';
 
 const server = await useTestServer();
 
@@ -37,7 +37,7 @@ const walkIn = fc.record({
 });
 const send = fc.record({
   do: fc.constant('send'),
-  faults: fc.array(fc.constantFrom('none', 'lose_reply', ...faults), { maxLength: 4 }),
+  faults: fc.array(fc.constantFrom<Fault>('none', 'lose_reply', ...faults), { maxLength: 4 }),
 });
 const other = fc.record({ do: fc.constantFrom('restart', 'read', 'catch up') });
 const steps = fc.array(

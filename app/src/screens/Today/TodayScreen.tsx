@@ -7,6 +7,7 @@ import { layout, Screen } from '../../components/common';
 import { CreditPill } from '../../components/credits/CreditPill';
 import { CreditWarning } from '../../components/credits/CreditWarning';
 import { QueryView } from '../../components/data';
+import { SignupRequestsCard } from '../../components/signups/SignupRequestsCard';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
 import { refreshReads } from '../../data/cache';
@@ -55,6 +56,7 @@ export function TodayScreen(): ReactElement {
           <>
             <DayBanner sessions={sessions.filter(({ date }) => date === today)} />
             <DaySessions day={today} sessions={sessions} />
+            <SignupRequestsCard />
             <UnmarkedRegisters />
             <CreditWarning />
             {comingDays.map((day) => (
