@@ -48,7 +48,11 @@ export function Sheet({
       {tall ? (
         <View style={[layout.fill, styles.body]}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
           {children}
         </ScrollView>
       )}
