@@ -6,7 +6,7 @@ import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import { receipt } from './receipts';
 import * as shape from './shapes';
-import { termChanges } from './terms';
+import { term, termChanges } from './terms';
 
 const ledgerRow = z.object({
   id: shape.id,
@@ -47,11 +47,11 @@ const actionClient = z.object({
 });
 export type ActionClient = z.output<typeof actionClient>;
 
-const termStatement = z.object({
-  term_id: shape.id,
-  name: z.string(),
-  start_date: shape.day,
-  end_date: shape.day,
+const ofTerm = term
+  .pick({ name: true, start_date: true, end_date: true })
+  .extend({ term_id: shape.id });
+
+const termStatement = ofTerm.extend({
   status: z.enum(termStatuses),
   charged: z.number(),
   refunded: z.number(),
@@ -59,13 +59,7 @@ const termStatement = z.object({
 });
 export type TermStatement = z.output<typeof termStatement>;
 
-const upcomingCharge = z.object({
-  term_id: shape.id,
-  name: z.string(),
-  start_date: shape.day,
-  end_date: shape.day,
-  needed: z.number(),
-});
+const upcomingCharge = ofTerm.extend({ needed: z.number() });
 export type UpcomingCharge = z.output<typeof upcomingCharge>;
 
 const billing = z.object({

@@ -73,10 +73,10 @@ export function BuyCreditsSheet({ needed, message, onDone, ...given }: Props): R
       <Txt variant="detail" tone="secondary">
         {message}
       </Txt>
+      <ShopNotices shop={shop} />
       <QueryView quiet read={shop.packs}>
         {(packs) => <PackList shop={shop} packs={packs} />}
       </QueryView>
-      <ShopNotices shop={shop} />
     </Sheet>
   );
 }
