@@ -13,3 +13,4 @@ export { sync } from './sync';
 export { today } from './today';
 export { enrolment } from './enrolment';
 export { onboarding } from './onboarding';
+export { payments } from './payments';

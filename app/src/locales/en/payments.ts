@@ -1,0 +1,16 @@
+export const payments = {
+  amount: 'Amount',
+  owedHint: '{{amount}} is owed. Enter less for a part payment.',
+  aboveZero: 'Enter an amount above zero.',
+  tooMuch: 'That is more than the {{amount}} owed.',
+  method: 'Paid by',
+  methods: { cash: 'Cash', transfer: 'Transfer', card: 'Card', other: 'Other' },
+  record: 'Record payment',
+  recorded: '{{amount}} recorded',
+  waive: 'Waive',
+  waiveTitle: 'Waive {{amount}}?',
+  waiveMessage: 'It will no longer be owed, and will not count as revenue. This cannot be undone.',
+  undo: 'Undo payment',
+  undoTitle: 'Undo this payment?',
+  undoMessage: '{{amount}} will be owed again.',
+} as const;
