@@ -3,12 +3,20 @@ import { Command } from 'commander';
 
 import { description, name, version } from '../../package.json';
 import { addCreditCommands } from './commands/credits';
+import { addBackupCommands } from './commands/backup';
 import { addServeCommand } from './commands/serve';
 import { exitWith } from './process';
+import { SETTING_HELP } from './settings';
 
-const program = new Command(name).description(description).version(version);
+const settings = Object.entries(SETTING_HELP).map(([key, help]) => `  ${key.padEnd(22)}${help}`);
+
+const program = new Command(name)
+  .description(description)
+  .version(version)
+  .addHelpText('after', ['\nSettings, from the environment:', ...settings].join('\n'));
 
 addServeCommand(program);
 addCreditCommands(program);
+addBackupCommands(program);
 
 await program.parseAsync().catch(exitWith);

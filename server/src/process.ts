@@ -6,6 +6,20 @@ export function runUntilSignalled({ app, url }: RunningServer): void {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
 }
 
+/** Runs a start-up step, and names the settings to check if it fails. */
+export async function blaming<Result>(
+  settings: string,
+  step: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await step();
+  } catch (error) {
+    // A refused connection to a name with several addresses has a code and no message.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Check ${settings}: ${message || code}`, { cause: error });
+  }
+}
+
 export function exitWith(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

@@ -10,6 +10,8 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
 
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
 const environment = z.object({
   PORT: whole(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -22,7 +24,13 @@ const environment = z.object({
     .refine((url) => /^\w+:\/\/[^/?#]+\/?$/.test(url), 'must have no path')
     .overwrite((url) => url.replace(/\/$/, ''))
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+      'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
   LOCAL_BILLING: z.stringbool({ error: 'must be on or off' }).optional(),
@@ -39,6 +47,28 @@ const environment = z.object({
 });
 
 export type Settings = z.output<typeof environment>;
+
+export const SETTING_HELP: Record<keyof Settings, string> = {
+  PORT: 'port to listen on (3000)',
+  HOST: 'address to listen on (127.0.0.1)',
+  DATA_DIR: 'folder of the SQLite database (./data)',
+  DATABASE_URL: 'use this PostgreSQL database instead',
+  PUBLIC_URL: 'origin that public links point to',
+  TRUST_PROXY: 'addresses of the reverse proxies in front',
+  SMTP_URL: 'mail server; without it, sign-in codes are printed here',
+  MAIL_FROM: 'sender of email',
+  LOCAL_BILLING: 'on or off: accept free local credit purchases',
+  APP_STORE_BUNDLE_ID: 'accept App Store purchases for this app',
+  PLAY_PACKAGE_NAME: 'accept Google Play purchases for this app',
+  PLAY_LICENCE_KEY: "that app's public licence key",
+  SMS_WEBHOOK_URL: 'where text messages are posted',
+  WHATSAPP_WEBHOOK_URL: 'where WhatsApp messages are posted',
+  WEBHOOK_SECRET: 'signs those posts and their callbacks',
+  DAILY_MESSAGE_LIMIT: 'messages per studio per day through the gateways (1000)',
+  VISION_URL: 'OpenAI-compatible service that reads scanned forms',
+  VISION_MODEL: "that service's model",
+  VISION_KEY: "that service's key",
+};
 
 /** Each setting on the left is of no use without the one on the right. */
 const COMPANIONS: [keyof Settings, keyof Settings][] = [

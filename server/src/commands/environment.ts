@@ -1,6 +1,7 @@
 import { engineFrom, openStore } from '../db/store';
 import { gatewaysFrom } from '../gateways/gateways';
 import { logToConsole } from '../log';
+import { blaming } from '../process';
 import type { Clock, Environment } from '../services';
 import { readSettings } from '../settings';
 
@@ -10,6 +11,8 @@ const systemClock: Clock = () => new Date().toISOString();
 export async function openEnvironment(): Promise<Environment> {
   const settings = readSettings(process.env);
   const gateways = gatewaysFrom(settings);
-  const store = await openStore(engineFrom(settings, logToConsole), systemClock);
+  const store = await blaming(settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR', () =>
+    openStore(engineFrom(settings, logToConsole), systemClock),
+  );
   return { settings, store, gateways, clock: systemClock, log: logToConsole, rateLimits: true };
 }

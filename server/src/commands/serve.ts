@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 
-import { runUntilSignalled } from '../process';
+import { blaming, runUntilSignalled } from '../process';
 import { startServer } from '../server';
 import { openEnvironment } from './environment';
 
@@ -9,6 +9,7 @@ export function addServeCommand(program: Command): void {
     .command('serve', { isDefault: true })
     .description('start the server with the web app')
     .action(async () => {
-      runUntilSignalled(await startServer(await openEnvironment()));
+      const environment = await openEnvironment();
+      runUntilSignalled(await blaming('HOST and PORT', () => startServer(environment)));
     });
 }

@@ -8,7 +8,7 @@ export interface Engine {
   name: 'sqlite' | 'postgres';
   dialect: Dialect;
   /** Starts passing other processes' changes to the feed, and returns how to stop. */
-  follow?: (feed: ChangeFeed) => Promise<() => Promise<void>>;
+  follow: (feed: ChangeFeed) => Promise<() => Promise<void> | void>;
   /** Tells other processes of a change once the transaction commits. */
   announce?: (transaction: Db, studioId: string) => Promise<void>;
 }

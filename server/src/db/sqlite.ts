@@ -2,8 +2,10 @@ import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import type { ChangeFeed } from './change-feed';
 import { asJsonIfNested, type Engine } from './engine';
 
+const WATCH_EVERY_MS = 500;
 const CACHED_SQL_CHARACTERS = 250_000;
 
 class Compiler extends SqliteQueryCompiler {
@@ -29,11 +31,27 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** SQLite says only that another process has written, not for which studio. */
+function watchOtherProcesses(connection: Database.Database, feed: ChangeFeed): () => void {
+  const version = connection.prepare('pragma data_version').pluck();
+  let seen = version.get();
+  const timer = setInterval(() => {
+    const latest = version.get();
+    if (latest !== seen) feed.emit('gap');
+    seen = latest;
+  }, WATCH_EVERY_MS).unref();
+  return () => {
+    clearInterval(timer);
+  };
+}
+
 export function sqliteEngine(file: string): Engine {
   const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Otherwise a deleted client's details would stay readable in the file.
+  connection.pragma('secure_delete = ON');
   const statements = new LRUCache<string, Database.Statement>({
     maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_, sql) => sql.length,
@@ -43,5 +61,9 @@ export function sqliteEngine(file: string): Engine {
     prepare: (sql: string): Database.Statement => statements.memo(sql),
     close: (): void => void connection.close(),
   };
-  return { name: 'sqlite', dialect: new Dialect({ database }) };
+  return {
+    name: 'sqlite',
+    dialect: new Dialect({ database }),
+    follow: (feed) => Promise.resolve(watchOtherProcesses(connection, feed)),
+  };
 }

@@ -64,13 +64,14 @@ export class Store {
   }
 }
 
+/** Makes the folder, for its owner alone, if it is not there. */
 export function databaseFile(settings: Settings): string {
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   return join(settings.DATA_DIR, 'studio.db');
 }
 
 export function engineFrom(settings: Settings, log: Log): Engine {
   if (settings.DATABASE_URL !== undefined) return postgresEngine(settings.DATABASE_URL, log);
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   return sqliteEngine(databaseFile(settings));
 }
 
@@ -83,9 +84,9 @@ export async function openStore(engine: Engine, clock: Clock): Promise<Store> {
     throw error;
   }
   const changes = new ChangeFeed();
-  const unfollow = await engine.follow?.(changes);
+  const unfollow = await engine.follow(changes);
   return new Store(db, changes, engine, clock, async () => {
-    await unfollow?.();
+    await unfollow();
     await db.destroy();
   });
 }

@@ -8,7 +8,11 @@ import type { Services } from '../services';
 import { oncePerKey } from './idempotency';
 import { type Guard, rateGuard } from './limits';
 
-const SIGNED_IN_RATE = { max: 12_000, minutes: 1 };
+const SIGNED_IN_RATE = {
+  max: 12_000,
+  minutes: 1,
+  by: (request: FastifyRequest): string => request.getDecorator<Scope>('scope').studio.id,
+};
 
 export interface Exchange {
   request: FastifyRequest;
@@ -89,7 +93,7 @@ export class Api {
       endpoint,
       {
         bodyLimit: options.bodyLimit,
-        onRequest: [this.signedInRate, signIn, options.guard ?? []].flat(),
+        onRequest: [signIn, this.signedInRate, options.guard ?? []].flat(),
       },
       (input, exchange) => handler(exchange.request.getDecorator<Scope>('scope'), input, exchange),
     );

@@ -4,3 +4,5 @@ export * from '../../../e2e/support/credits';
 export * from '../../../scripts/api-caller';
 export * from './database';
 export * from './test-server';
+export * from './installation';
+export { signUp } from '../../../bench/harness/server';

@@ -1,0 +1,140 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  accountApi,
+  attendanceApi,
+  bookingApi,
+  packApi,
+  paymentApi,
+  sessionApi,
+} from '@studio/core';
+import Database from 'better-sqlite3';
+import { range, sumBy, uniqBy } from 'lodash-es';
+import { expect, it } from 'vitest';
+
+import { SETTING_HELP } from '../settings';
+import {
+  addActiveTerm,
+  addClass,
+  addClients,
+  apiCaller,
+  install,
+  newDatabaseUrl,
+  sendJson,
+  signUp,
+} from '../testing';
+
+it('lists its commands and every setting in --help', async () => {
+  const help = await install().run(['--help']);
+  for (const word of ['backup', 'restore', ...Object.keys(SETTING_HELP)])
+    expect(help).toContain(word);
+});
+
+it.each([
+  { PORT: 'eighty' },
+  { DATA_DIR: '/dev/null/data' },
+  { DATABASE_URL: 'mysql://db' },
+  { PUBLIC_URL: 'example.com' },
+  { SMTP_URL: 'mail.example.com' },
+  { TRUST_PROXY: 'yes' },
+  { LOCAL_BILLING: 'maybe' },
+])('stops and names the setting for %j', async (setting) => {
+  const [name = ''] = Object.keys(setting);
+  await expect(install().run([], setting)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(name),
+  });
+});
+
+it('names the port when it is taken', async () => {
+  const { start, run } = install();
+  const PORT = new URL((await start()).url).port;
+  await expect(run([], { PORT })).rejects.toThrow(/Check HOST and PORT: .*in use/);
+});
+
+it('refuses a newer database and leaves it untouched', async () => {
+  const { start, run, folder } = install();
+  await (await start()).stop();
+  const file = join(folder, 'studio.db');
+  new Database(file)
+    .exec("insert into kysely_migration values ('999-future', '2099-01-01')")
+    .close();
+  const before = readFileSync(file);
+  await expect(run([])).rejects.toThrow('newer release');
+  expect(readFileSync(file).equals(before)).toBe(true);
+});
+
+it.each([
+  [undefined, 429],
+  ['loopback', 422],
+])(
+  'with TRUST_PROXY=%s, answers %i to another visitor once one is limited',
+  async (TRUST_PROXY, status) => {
+    const { url } = await install({ TRUST_PROXY }).start();
+    const knock = (from: string) =>
+      sendJson('POST', `${url}/auth/code`, { headers: { 'x-forwarded-for': from } });
+    await Promise.allSettled(range(120).map(() => knock('192.0.2.1')));
+    await expect(knock('192.0.2.1')).rejects.toMatchObject({
+      status: 429,
+      code: 'rate_limited',
+      limit: 120,
+    });
+    await expect(knock('192.0.2.2')).rejects.toMatchObject({ status });
+  },
+);
+
+it.each(['SIGKILL', 'SIGTERM'] as const)(
+  'after %s mid-write, has every acknowledged write and none half done',
+  async (signal) => {
+    const { start } = install({ DATABASE_URL: await newDatabaseUrl() });
+    const server = await start();
+    const { api, token } = await signUp(server, 'jo@example.com');
+    const term = await addActiveTerm(api, { start_date: '2098-01-01', end_date: '2098-12-31' });
+    const { sessions } = await addClass(api, term);
+    const clients = await addClients(api, 8);
+    for (const { id } of clients)
+      await api(packApi.create, {
+        body: { client_id: id, name: 'Year', sessions_total: 60, price: 0 },
+      });
+
+    const acknowledged: string[] = [];
+    let stopped: Promise<void> | undefined;
+    await Promise.allSettled(
+      clients.map(async ({ id: client_id }) => {
+        for (const [week, { id: session_id }] of sessions.entries()) {
+          const book_as = week % 2 === 0 ? 'pack' : 'drop_in';
+          acknowledged.push(
+            (
+              await api(attendanceApi.mark, {
+                body: { session_id, client_id, present: true, book_as },
+              })
+            ).id,
+          );
+          if (acknowledged.length >= 60) stopped ??= server.stop(signal);
+        }
+      }),
+    );
+    await stopped;
+
+    const again = apiCaller((await start()).url, token);
+    const query = { limit: 500 };
+    const marks = (await again(attendanceApi.list, { query })).items;
+    const bookings = (await again(bookingApi.list, { query })).items;
+    const packs = (await again(packApi.list, { query })).items;
+    const places = (await again(sessionApi.list, { query })).items;
+    expect(marks.length).toBeLessThan(clients.length * sessions.length);
+    expect(marks.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+    expect(bookings.map(({ id }) => id).sort()).toEqual(
+      marks.map(({ booking_id }) => booking_id).sort(),
+    );
+    expect(sumBy(places, 'booked_count')).toBe(marks.length);
+    const fromPacks = sumBy(packs, (pack) => pack.sessions_total - pack.sessions_left);
+    expect(fromPacks + (await again(paymentApi.listPurchases, { query })).items.length).toBe(
+      marks.length,
+    );
+    expect((await again(accountApi.getStudio)).credit_balance).toBe(
+      20 - uniqBy(marks, 'client_id').length,
+    );
+  },
+);

@@ -1,0 +1,61 @@
+import { accountApi, clientApi } from '@studio/core';
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { startPostgres } from '../../../scripts/postgres';
+import { addClient, apiCaller, install, onPostgres, signUp, useTestServer } from '../testing';
+
+describe.skipIf(onPostgres)('a full disk', async () => {
+  const logged: string[] = [];
+  const server = await useTestServer({
+    adjust: (env) => ({ ...env, log: (event, error) => logged.push(`${event} ${String(error)}`) }),
+  });
+  const limitPages = (pages: number) =>
+    sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.services.store.shared);
+
+  it('gives an error, logs nothing personal, and loses nothing acknowledged', async () => {
+    const { api } = await server.signUp();
+    await limitPages(1);
+    const saved: string[] = [];
+    const fill = async (): Promise<never> => {
+      for (;;)
+        saved.push((await addClient(api, { first_name: 'Secret', notes: 'x'.repeat(5000) })).id);
+    };
+    await expect(fill()).rejects.toMatchObject({ status: 500, code: 'server_error' });
+    expect(logged).toEqual([expect.stringMatching(/^POST \/clients failed(?!.*Secret)/)]);
+
+    await limitPages(1_000_000);
+    saved.push((await addClient(api)).id);
+    expect((await api(clientApi.list, { query: {} })).items.map(({ id }) => id).sort()).toEqual(
+      saved.sort(),
+    );
+  });
+});
+
+describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
+  it('migrate together, share sign-ins, and recover when it restarts', async () => {
+    const postgres = await startPostgres();
+    onTestFinished(postgres.remove);
+    const { start } = install({ DATABASE_URL: postgres.url });
+    const [one, other] = await Promise.all([start(), start()]);
+    const { api, token, studio } = await signUp(one, 'jo@example.com');
+    const elsewhere = apiCaller(other.url, token);
+    const before = await addClient(elsewhere, { first_name: 'Before' });
+    await api(accountApi.updateStudio, { body: { public_enabled: true } });
+    const publicPage = async (): Promise<string> =>
+      (await fetch(`${other.url}/public/${studio.public_slug}`)).text();
+    expect(await publicPage()).toContain(studio.name);
+
+    await postgres.stop();
+    await expect(addClient(api)).rejects.toMatchObject({ status: 500 });
+    expect((await fetch(`${other.url}/health`)).status).toBe(500);
+    await postgres.start();
+
+    const after = await addClient(api, { first_name: 'Later' });
+    expect((await elsewhere(clientApi.list, { query: {} })).items).toEqual([before, after]);
+    for (const name of ['Renamed at once', 'Renamed again']) {
+      await api(accountApi.updateStudio, { body: { name } });
+      await expect.poll(publicPage).toContain(name);
+    }
+  });
+});
