@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import {
   attendanceApi,
   bookingApi,
@@ -9,7 +10,15 @@ import {
 
 import { addClass, addClassToday, addClients, addDraftTerm, TODAY } from './support/arrange';
 import { expect, test } from './support/fixtures';
-import { button, marksOn, openRegister, row, sellPack } from './support/register';
+import {
+  button,
+  keptOnPhone,
+  loseSignal,
+  marksOn,
+  openRegister,
+  row,
+  sellPack,
+} from './support/register';
 
 test('one tap marks present, absent or neither, and marks survive a reload', async ({
   page,
@@ -189,4 +198,54 @@ test("Today turns over at the studio's midnight", async ({ page, api, signIn, se
   await page.clock.fastForward('01:00');
   await expect(page.getByText('No classes today')).toBeVisible();
   await expect(button(page, 'Add a class')).toBeVisible();
+});
+
+test('a row shows notes and what is owed, and takes a part payment with no signal', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session, clients } = await addClassToday(api, { enrolled: 1 });
+  await api(clientApi.update, { id: String(clients[0]?.id), body: { notes: 'Sore left knee' } });
+  await signIn();
+  await keptOnPhone(page, session);
+  const reconnect = await loseSignal(page);
+  await openRegister(page);
+  await button(page, 'Read notes on Amy Adams').click();
+  await expect(page.getByText('Sore left knee')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await button(page, 'Take £84.00 from Amy Adams').click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('40,50');
+  await button(page, 'Record payment').click();
+  await expect(button(page, 'Take £43.50 from Amy Adams')).toBeVisible();
+  await button(page, 'Back').click();
+  await openRegister(page, 'Pilates', 'Wed 17 Feb');
+  await expect(button(page, 'Take £43.50 from Amy Adams')).toBeVisible();
+
+  await reconnect();
+  await expect(button(page, 'All sent')).toBeVisible();
+  await page.waitForFunction(() => !JSON.stringify(localStorage).includes('still_owed'));
+  await expect(button(page, 'Take £43.50 from Amy Adams')).toBeVisible();
+  const paid = await api(paymentApi.listPurchases, { query: { paid: 'true' } });
+  expect(paid.items).toMatchObject([{ type: 'term', amount: '40.50', method: 'cash' }]);
+});
+
+test.describe('with motion reduced', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('Today and a register meet WCAG AA', async ({ page, api, signIn }) => {
+    const faults = async () =>
+      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.flatMap(
+        ({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`),
+      );
+    await addClassToday(api);
+    await signIn();
+    await expect(page.getByRole('group', { name: 'Today' })).toBeVisible();
+    await expect.poll(faults).toEqual([]);
+    await openRegister(page);
+    await row(page, 'Amy Adams').click();
+    await page.getByRole('switch', { name: 'Absent: Ben Brook' }).click();
+    await expect.poll(faults).toEqual([]);
+  });
 });

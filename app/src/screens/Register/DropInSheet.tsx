@@ -2,15 +2,9 @@ import { fullName, type Session } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionButton,
-  ask,
-  FieldFrame,
-  FilterChips,
-  Segments,
-  Sheet,
-} from '../../components/common';
+import { ActionButton, FieldFrame, FilterChips, Segments, Sheet } from '../../components/common';
 import { useCreditCost } from '../../components/credits/useCreditCost';
+import { askToDiscard } from '../../components/form/use-leave-guard';
 import {
   type QuickClient,
   QuickClientFields,
@@ -70,14 +64,7 @@ export function DropInSheet({ desk, session, arrival, packLeft, onClose }: Props
   }
 
   async function close(): Promise<void> {
-    const question = {
-      title: t('shell.unsaved.title'),
-      message: t('shell.unsaved.message'),
-      confirmLabel: t('shell.unsaved.discard'),
-      cancelLabel: t('shell.unsaved.keep'),
-      danger: true,
-    };
-    if (!isDirty || (await ask(question))) onClose();
+    if (!isDirty || (await askToDiscard())) onClose();
   }
 
   const fromPack = {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ask, MenuSheet } from '../../components/common';
 import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
 import { refundNote } from '../../components/credits/refundNote';
+import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { useSessionActions } from '../../components/schedule/useSessionActions';
 import { currentQueue } from '../../data/queue/account-queue';
 import type { RegisterLine } from '../../data/queue/overlay';
@@ -58,8 +59,21 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
           onActivated={() => currentQueue().retry('term_not_active')}
         />
       );
-    case 'payment':
-      return null;
+    case 'payment': {
+      const { client, debt } = lines[sheet.clientId] ?? {};
+      if (!client || !debt) return null;
+      return (
+        <PaymentSheet
+          title={t('register.paymentTitle', { name: fullName(client) })}
+          owed={debt.owed}
+          onClose={onClose}
+          onPay={(payment) => {
+            desk.actions.pay(client.id, payment);
+            onClose();
+          }}
+        />
+      );
+    }
     case 'removal': {
       const items = dropIns.map((line) => ({
         label: fullName(line.client),
