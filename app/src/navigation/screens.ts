@@ -1,6 +1,7 @@
 // Every screen and tab, exported under its route name.
 
 // Getting started
+export { OnboardingScreen as Onboarding } from '../screens/Onboarding/OnboardingScreen';
 export { SignInScreen as SignIn } from '../screens/SignIn/SignInScreen';
 
 // Today and the register

@@ -1,17 +1,18 @@
 export const onboarding = {
   progress: 'Step {{step}} of {{total}}',
-  credits_one: '{{count}} credit',
-  credits_other: '{{count}} credits',
   finish: 'Finish',
   studio: {
     title: 'Your studio',
     intro: 'Four short steps, and you are ready to take a register. You can change it all later.',
+    zone: 'Time zone',
+    currency: 'Currency',
     creditsTitle: 'You start with {{count}} free credits',
     creditsMessage:
       'One credit covers one client for a whole term, however many classes they take. There is no monthly fee.',
   },
   term: {
     title: 'Your first term',
+    over: 'Choose today or a later day.',
     intro: 'A term is a run of weeks that holds your weekly classes. It may have started already.',
   },
   timetable: {
@@ -23,5 +24,10 @@ export const onboarding = {
     noTermMessage:
       'Classes repeat weekly between a term’s dates. Add the term now, or do both later on the Schedule tab.',
   },
-  clients: { title: 'Your clients' },
+  clients: {
+    title: 'Your clients',
+    intro_zero: 'Adding clients is free. A credit is used only when you book one into a term.',
+    intro_one: 'You have {{count}} client. Enrol them from a class on the Schedule tab.',
+    intro_other: 'You have {{count}} clients. Enrol them from a class on the Schedule tab.',
+  },
 } as const;

@@ -1,0 +1,51 @@
+import { FIRST_STUDIO_DETAILS, type Studio, studioChanges, type StudioChanges } from '@studio/core';
+import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice, RowGroup, Txt, ValueRow } from '../../components/common';
+import { useZodForm } from '../../components/form';
+import { useStudio } from '../../data/session';
+import { useUpdateStudio } from '../../data/studio';
+import { phoneRegion } from '../../services/region';
+import { type StepProps, StepScreen } from './StepScreen';
+
+export function isUntouched(studio: Studio): boolean {
+  return isMatch(studio, FIRST_STUDIO_DETAILS);
+}
+
+export function StudioStep({ onNext, ...frame }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const studio = useStudio();
+  const region = isUntouched(studio)
+    ? phoneRegion()
+    : pick(studio, 'timezone', 'currency', 'country');
+  const form = useZodForm(studioChanges, region);
+  const update = useUpdateStudio({ form });
+
+  const save = async (body: StudioChanges): Promise<void> => {
+    if (await update.run({ body })) onNext();
+  };
+
+  return (
+    <StepScreen
+      {...frame}
+      title={t('onboarding.studio.title')}
+      busy={update.busy}
+      onSkip={() => void save(region)}
+      onContinue={form.submit(save)}
+    >
+      <Txt tone="secondary">{t('onboarding.studio.intro')}</Txt>
+      <Notice
+        glyph="gift"
+        title={t('onboarding.studio.creditsTitle', { count: studio.credit_balance })}
+        message={t('onboarding.studio.creditsMessage')}
+      />
+      <RowGroup>
+        <ValueRow label={t('onboarding.studio.zone')} value={region.timezone} />
+        <ValueRow label={t('onboarding.studio.currency')} value={region.currency} />
+      </RowGroup>
+    </StepScreen>
+  );
+}

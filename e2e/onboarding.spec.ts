@@ -1,0 +1,80 @@
+import { accountApi, classApi, sessionApi, termApi } from '@studio/core';
+
+import { press, textbox } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+test('the wizard leaves a term ready to teach, through Back and a restart', async ({
+  page,
+  signIn,
+  standIn,
+  email,
+}) => {
+  await signIn();
+  await expect(page.getByText('You start with 20 free credits')).toBeVisible();
+  await press(page, 'Continue');
+
+  await textbox(page, 'Term name').fill('Spring');
+  await press(page, 'Add a week');
+  await page.getByRole('radio', { name: '15 Feb – 21 Feb' }).click();
+  await press(page, 'Continue');
+
+  await textbox(page, 'Class name').fill('Pilates');
+  await press(page, 'Back');
+  await press(page, 'Continue');
+  await expect(textbox(page, 'Class name')).toHaveValue('Pilates');
+  await textbox(page, 'Drop-in price').fill('8,50');
+  await textbox(page, 'Term price').fill('£84');
+  await press(page, 'Save and add another');
+  await expect(page.getByRole('button', { name: 'Remove Pilates' })).toBeVisible();
+
+  await page.goto('/app/');
+  await expect(page.getByRole('button', { name: 'Remove Pilates' })).toBeVisible();
+  await textbox(page, 'Class name').fill('Barre');
+  await page.getByRole('radio', { name: 'Friday' }).click();
+  await press(page, 'Continue');
+  await press(page, 'Finish');
+  await expect(page.getByRole('button', { name: /^Pilates, 18:00/ }).first()).toBeVisible();
+
+  const { api, studio } = await standIn.account(email);
+  expect(studio).toMatchObject({ onboarded: true, credit_balance: 20 });
+  expect((await api(termApi.list, { query: {} })).items).toMatchObject([
+    { name: 'Spring', status: 'active' },
+  ]);
+  expect((await api(classApi.list, { query: {} })).items).toMatchObject([
+    { name: 'Pilates', drop_in_price: '8.50', term_price: '84.00' },
+    { name: 'Barre', drop_in_price: '8.50', term_price: '84.00' },
+  ]);
+  expect((await api(sessionApi.list, { query: {} })).items).toHaveLength(22);
+});
+
+test.describe('on a phone in Berlin', () => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  test('skipping every step keeps the region, and a class can then bring its own term', async ({
+    page,
+    signIn,
+    standIn,
+    email,
+  }) => {
+    await signIn();
+    for (const step of [1, 2, 3, 4]) {
+      await expect(page.getByText(`Step ${step} of 4`)).toBeVisible();
+      if (step === 3) await expect(page.getByText('A timetable needs a term')).toBeVisible();
+      await press(page, 'Skip');
+    }
+    await press(page, 'Add a class');
+    await textbox(page, 'Class name').fill('Yoga');
+    await textbox(page, 'Drop-in price').fill('12 €');
+    await textbox(page, 'Term price').fill('120');
+    await press(page, 'Save');
+    await expect(page.getByRole('button', { name: /^Yoga, 18:00/ }).first()).toBeVisible();
+
+    const { api } = await standIn.account(email);
+    expect(await api(accountApi.getStudio, {})).toMatchObject({
+      timezone: 'Europe/Berlin',
+      currency: 'EUR',
+      country: 'DE',
+    });
+    expect((await api(termApi.list, { query: {} })).items).toMatchObject([{ status: 'active' }]);
+  });
+});

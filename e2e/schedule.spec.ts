@@ -1,0 +1,165 @@
+import type { Page } from '@playwright/test';
+import { attendanceApi, bookingApi, classApi, sessionApi, termApi } from '@studio/core';
+
+import { addClassToday, addClient, TODAY } from './support/arrange';
+import { press, textbox } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+const CLASS_ROW = /^Pilates, 18:00/;
+const TERM_ROW = /^Spring, 27 Jan/;
+
+function openSchedule(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Schedule' }).click();
+}
+
+async function openClass(page: Page): Promise<void> {
+  await openSchedule(page);
+  await expect(page.getByText('Weekly timetable')).toBeVisible();
+  await page.getByRole('button', { name: CLASS_ROW }).last().click();
+}
+
+test('editing a class reads prices as typed and reaches its sessions', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { template, session } = await addClassToday(api);
+  await signIn();
+  await openClass(page);
+  await press(page, 'Edit class');
+  await textbox(page, 'Drop-in price').fill('9,50');
+  await textbox(page, 'Term price').fill('£95.50');
+  await textbox(page, 'Location').fill('The Loft');
+  await textbox(page, 'Capacity').fill('201');
+  await press(page, 'Save');
+  await expect(page.getByText('Enter a whole number from 1 to 200.')).toBeVisible();
+  await expect(textbox(page, 'Drop-in price')).toHaveValue('9,50');
+
+  await textbox(page, 'Capacity').fill('14');
+  await press(page, 'Save');
+  await expect(page.getByText('Message the 3 clients who were booked?')).toBeVisible();
+  expect(await api(classApi.get, { id: template.id })).toMatchObject({
+    drop_in_price: '9.50',
+    term_price: '95.50',
+  });
+  expect(await api(sessionApi.get, { id: session.id })).toMatchObject({ location: 'The Loft' });
+});
+
+test("the server's refusal of a move lands on the date, and typing is kept", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { term, session } = await addClassToday(api);
+  await api(termApi.update, { id: term.id, body: { exclusion_dates: ['2027-02-11'] } });
+  await signIn();
+  await page.getByRole('button', { name: CLASS_ROW }).first().click();
+  await press(page, 'More');
+  await press(page, 'Move or change place');
+  await textbox(page, 'Location').fill('The Loft');
+  const moveTo = async (day: RegExp): Promise<void> => {
+    await press(page, /^Date, /);
+    await page.getByRole('radio', { name: day }).click();
+    await press(page, 'Save');
+  };
+  await moveTo(/^Thursday,? 11 February/);
+  await expect(page.getByRole('alert')).toContainText('not an exclusion date');
+  await expect(textbox(page, 'Location')).toHaveValue('The Loft');
+
+  await moveTo(/^Friday,? 12 February/);
+  await expect(page.getByText('Message the 3 clients who were booked?')).toBeVisible();
+  expect(await api(sessionApi.get, { id: session.id })).toMatchObject({ date: '2027-02-12' });
+});
+
+test('cancelling a day refunds a drop-in and still offers to tell her', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session } = await addClassToday(api);
+  const { id: client_id } = await addClient(api);
+  await api(bookingApi.create, { body: { client_id, type: 'drop_in', session_id: session.id } });
+  await signIn();
+  await openSchedule(page);
+  await press(page, 'Cancel this day');
+  await expect(page.getByRole('dialog')).toContainText('1 credit comes back');
+  await press(page, 'Cancel the day');
+  await expect(page.getByText('Message the 4 clients who were booked?')).toBeVisible();
+  await press(page, 'Not now');
+  await expect(page.getByRole('button', { name: /^Pilates.*Cancelled/ })).toBeVisible();
+});
+
+test('a mid-term joiner pays pro rata, and leaving returns her credit', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClassToday(api);
+  const { id: client_id } = await addClient(api);
+  await signIn();
+  await openClass(page);
+  await press(page, 'Enrol clients');
+  await page.getByRole('checkbox', { name: 'Zara' }).click();
+  await press(page, /^Continue/);
+  await expect(textbox(page, 'Price')).toHaveValue('70.00');
+  await press(page, /^Enrol 1 client.*Uses 1 credit, 16 left/);
+  await expect(page.getByRole('button', { name: /^Zara, Owes £70.00/ })).toBeVisible();
+  expect((await api(bookingApi.list, { query: { client_id } })).items).toMatchObject([
+    { starts_on: TODAY },
+  ]);
+
+  await press(page, 'Cancel the booking of Zara');
+  await expect(page.getByRole('dialog')).toContainText('1 credit comes back');
+  await press(page, 'Cancel booking');
+  await expect(page.getByRole('status')).toContainText('Booking cancelled');
+  await expect(page.getByRole('button', { name: /^Zara/ })).toBeHidden();
+});
+
+test('the attendance grid says each mark in words', async ({ page, api, signIn }) => {
+  const { session, clients } = await addClassToday(api, { enrolled: 2 });
+  for (const [index, { id: client_id }] of clients.entries()) {
+    const body = { session_id: session.id, client_id, present: index === 0 };
+    await api(attendanceApi.mark, { body });
+  }
+  await signIn();
+  await openClass(page);
+  await press(page, /^Attendance/);
+  await expect(page.getByRole('img', { name: /^Amy Adams, .*10 Feb, Present/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Ben Brook, .*10 Feb, Absent/ })).toBeVisible();
+});
+
+test('a week off added later asks first, then removes its session', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClassToday(api);
+  await signIn();
+  await openSchedule(page);
+  await press(page, TERM_ROW);
+  await press(page, 'Edit term');
+  await press(page, 'Add a week');
+  await page.getByRole('radio', { name: '15 Feb – 21 Feb' }).click();
+  await press(page, 'Save');
+  await press(page, 'Save and remove');
+  await press(page, 'Not now');
+  await expect(page.getByText('11, with 9 to come')).toBeVisible();
+});
+
+test('the next term copies the timetable and the ticked clients', async ({ page, api, signIn }) => {
+  await addClassToday(api);
+  await signIn();
+  await openSchedule(page);
+  await press(page, TERM_ROW);
+  await press(page, /^Start next term/);
+  await expect(textbox(page, 'Term name')).toHaveValue('Summer');
+  await press(page, /^Who is coming back/);
+  await page.getByRole('checkbox', { name: /^Ben Brook/ }).click();
+  await press(page, 'Done');
+  await press(page, /^Create next term.*2 credits/);
+  await expect(page.getByRole('button', { name: 'Activate term' })).toBeVisible();
+
+  const [, next] = (await api(termApi.list, { query: {} })).items;
+  expect(next).toMatchObject({ name: 'Summer', status: 'draft', start_date: '2027-04-21' });
+  expect((await api(bookingApi.list, { query: { term_id: next?.id } })).items).toHaveLength(2);
+});
