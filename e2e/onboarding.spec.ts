@@ -70,7 +70,7 @@ test.describe('on a phone in Berlin', () => {
     await expect(page.getByRole('button', { name: /^Yoga, 18:00/ }).first()).toBeVisible();
 
     const { api } = await standIn.account(email);
-    expect(await api(accountApi.getStudio, {})).toMatchObject({
+    expect(await api(accountApi.getStudio)).toMatchObject({
       timezone: 'Europe/Berlin',
       currency: 'EUR',
       country: 'DE',

@@ -1,0 +1,81 @@
+import {
+  addDays,
+  bookingApi,
+  classApi,
+  type ClassTemplate,
+  packApi,
+  sessionApi,
+  type Term,
+  termApi,
+} from '@studio/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { failure, fakeServer, onePage } from '../../testing/fake-server';
+import { renderScreen } from '../../testing/render';
+import { aClient, aSession } from '../../testing/samples';
+import { BookSessionSheet } from './BookSessionSheet';
+import { EnrolSheet } from './EnrolSheet';
+
+const client = aClient();
+const session = aSession({ date: addDays(new Date().toISOString().slice(0, 10), 7) });
+const term: Term = {
+  id: session.term_id,
+  studio_id: client.studio_id,
+  name: 'Spring',
+  start_date: session.date,
+  end_date: addDays(session.date, 6),
+  exclusion_dates: [],
+  status: 'draft',
+};
+const template: ClassTemplate = {
+  ...session,
+  id: session.class_id,
+  weekday: 1,
+  term_price: '84.00',
+  generated: true,
+  ended: false,
+  enrolled_count: 0,
+};
+
+function aServer(): ReturnType<typeof fakeServer> {
+  const server = fakeServer();
+  server.on(termApi.list, () => onePage([term]));
+  server.on(termApi.get, () => term);
+  server.on(classApi.list, () => onePage([template]));
+  server.on(sessionApi.list, () => onePage([session]));
+  server.on(bookingApi.list, () => onePage([]));
+  server.on(packApi.list, () => onePage([]));
+  return server;
+}
+
+async function press(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('a client is enrolled from the start of a term to come, at the price typed', async () => {
+  const sent = aServer().on(bookingApi.enrol, () => ({ items: [] }));
+  const onClose = jest.fn();
+  await renderScreen(<EnrolSheet client={client} onClose={onClose} />);
+  await press('button', /^Mat Pilates/);
+  fireEvent.changeText(await screen.findByDisplayValue('84.00'), '£79,50');
+  await press('button', /^Enrol 1 client/);
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(sent).toMatchObject([
+    { body: { client_ids: [client.id], starts_on: null, amount: '79.50' } },
+  ]);
+});
+
+test('a make-up class is a drop-in that costs nothing, and a pack place needs a pack', async () => {
+  const sent = aServer().on(bookingApi.create, () => {
+    throw failure.dropped();
+  });
+  await renderScreen(<BookSessionSheet client={client} onClose={jest.fn()} />);
+  await press('button', /^Mat Pilates/);
+  await press('radio', 'Pack');
+  expect(screen.getByRole('button', { name: /^Book session/ })).toBeDisabled();
+  await press('radio', 'Make-up');
+  await press('button', /^Book session/);
+  await waitFor(() =>
+    expect(sent).toMatchObject([{ body: { type: 'drop_in', amount: 0, session_id: session.id } }]),
+  );
+});
