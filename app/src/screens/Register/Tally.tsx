@@ -24,7 +24,7 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
   return (
     <>
       <View style={layout.row}>
-        <View style={layout.fill}>
+        <View style={styles.count}>
           <Txt variant="heading" aria-live="polite" {...oneLine}>
             {count}
           </Txt>
@@ -35,7 +35,7 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
             )}
           </Txt>
         </View>
-        <View style={styles.status}>
+        <View style={layout.shrink}>
           <SyncIndicator always />
         </View>
       </View>
@@ -45,4 +45,4 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { maxWidth: '50%' } });
+const styles = StyleSheet.create({ count: { flex: 1, minWidth: 160 } });

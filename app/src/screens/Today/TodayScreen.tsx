@@ -56,9 +56,9 @@ export function TodayScreen(): ReactElement {
           <>
             <DayBanner sessions={sessions.filter(({ date }) => date === today)} />
             <DaySessions day={today} sessions={sessions} />
-            <SignupRequestsCard />
             <UnmarkedRegisters />
             <CreditWarning />
+            <SignupRequestsCard />
             {comingDays.map((day) => (
               <DaySessions key={day} day={day} sessions={sessions} />
             ))}
