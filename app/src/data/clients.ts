@@ -1,4 +1,6 @@
-import { type Client, clientApi, filterBySearch } from '@studio/core';
+import { type Client, clientApi, filterBySearch, fold } from '@studio/core';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { useCallback } from 'react';
 
 import { type Read, useEntity, useReadAll } from './cache/reads';
@@ -19,4 +21,10 @@ export function useClients(search = ''): Read<Client[]> {
 
 export function useClient(clientId: string | undefined): Read<Client> {
   return useEntity(clientApi, clientId);
+}
+
+/** Every tag in use, in alphabetical order. */
+export function useTags(): string[] {
+  const tags = useClients().data?.flatMap((client) => client.tags);
+  return sortBy(uniqBy(tags, fold), fold);
 }

@@ -21,6 +21,11 @@ export { AttendanceGridScreen as AttendanceGrid } from '../screens/Schedule/Atte
 export { SessionEditorScreen as SessionEditor } from '../screens/Schedule/SessionEditorScreen';
 
 // Clients
+export { ClientEditorScreen as ClientEditor } from '../screens/Clients/ClientEditorScreen';
+export { ClientScreen as Client } from '../screens/Clients/ClientScreen';
+export { ClientsScreen as Clients } from '../screens/Clients/ClientsScreen';
+export { ImportContactsScreen as ImportContacts } from '../screens/Clients/ImportContactsScreen';
+export { ScanFormScreen as ScanForm } from '../screens/Clients/ScanFormScreen';
 
 // Forms and the public schedule
 export { FormEditorScreen as FormEditor } from '../screens/Forms/FormEditorScreen';

@@ -32,3 +32,13 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: (key: string) => Promise.resolve(keychain.delete(key)),
   };
 });
+jest.mock('expo-contacts', () => ({
+  ContactField: {},
+  Contact: { getAllDetails: jest.fn() },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(() => Promise.resolve({ granted: false })),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));

@@ -14,3 +14,5 @@ export { today } from './today';
 export { enrolment } from './enrolment';
 export { onboarding } from './onboarding';
 export { payments } from './payments';
+export { clients } from './clients';
+export { intake } from './intake';

@@ -1,4 +1,4 @@
-import { clientApi } from '@studio/core';
+import { clientApi, contactApi } from '@studio/core';
 
 import type { Routes } from '../../http/api';
 import { deleteClient } from '../../workflows/deletion';
@@ -9,11 +9,15 @@ import {
   settlePendingContact,
   updateClient,
 } from './clients';
+import { IMPORT_BODY_BYTES, importContacts } from './import';
 import { listClients } from './search';
 
 export const clientRoutes: Routes = (api) => {
   api.serve(clientApi.list, (scope, { query }) => listClients(scope, query));
   api.serve(clientApi.create, (scope, { body }) => createClient(scope, body));
+  api.serve(contactApi.import, (scope, { body }) => importContacts(scope, body.contacts), {
+    bodyLimit: IMPORT_BODY_BYTES,
+  });
   api.serve(clientApi.get, (scope, { id }) => findClient(scope, id));
   api.serve(clientApi.update, (scope, { id, body }) => updateClient(scope, id, body));
   api.serveAction(clientApi.remove, (scope, { id }) => deleteClient(scope, id));

@@ -1,0 +1,71 @@
+import type { ImportResult } from '@studio/core';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useClients } from '../../data/clients';
+import { useNavigation } from '../../navigation/use-navigation';
+import { openSystemSettings } from '../../services/system-settings';
+import { space } from '../../theme';
+import { ActionButton, layout, LoadFailed, Loading, NothingYet, Notice } from '../common';
+import { QueryView } from '../data';
+import { ContactChecklist } from './ContactChecklist';
+import { ImportSummary } from './ImportSummary';
+import { useAddressBook } from './useAddressBook';
+
+/** The whole import, as the body of a `<Screen scroll={false}>`. */
+export function ContactImporter({ onDone }: { onDone?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clients = useClients();
+  const { book, retry } = useAddressBook();
+  const [result, setResult] = useState<ImportResult>();
+  const settings = { label: t('intake.openSettings'), onPress: () => void openSystemSettings() };
+  const byHand = { label: t('intake.byHand'), onPress: () => navigation.navigate('ClientEditor') };
+
+  if (result) {
+    const finish = (): void => {
+      setResult(undefined);
+      onDone?.();
+    };
+    return (
+      <ScrollView contentContainerStyle={styles.page}>
+        <ImportSummary result={result} onDone={finish} />
+      </ScrollView>
+    );
+  }
+  if (book === 'loading') return <Loading />;
+  if (book === 'failed')
+    return <LoadFailed message={t('intake.contacts.failed')} onRetry={retry} />;
+
+  const { access, contacts } = book;
+  if (contacts.length === 0) {
+    const why = access === 'denied' || access === 'unavailable' ? access : 'empty';
+    const settingsHelp = access === 'denied' || access === 'limited';
+    return (
+      <ScrollView contentContainerStyle={styles.page}>
+        <NothingYet
+          glyph="contacts"
+          title={t(`intake.contacts.${why}Title`)}
+          message={t(`intake.contacts.${why}Message`)}
+          action={settingsHelp ? settings : byHand}
+        >
+          {settingsHelp && <ActionButton kind="quiet" {...byHand} />}
+        </NothingYet>
+      </ScrollView>
+    );
+  }
+  return (
+    <View style={[layout.fill, layout.column, styles.page]}>
+      {access === 'limited' && <Notice message={t('intake.contacts.limited')} action={settings} />}
+      <QueryView read={clients} quiet>
+        {(known) => <ContactChecklist contacts={contacts} clients={known} onImported={setResult} />}
+      </QueryView>
+      <ActionButton kind="quiet" compact {...byHand} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -1,0 +1,46 @@
+export const intake = {
+  byHand: 'Add by hand',
+  openSettings: 'Open settings',
+  contacts: {
+    title: 'Import contacts',
+    search: 'Search contacts',
+    deniedTitle: 'Contacts are switched off',
+    deniedMessage:
+      'The app reads your contacts so that you can tick the people you teach. Only those you tick leave this phone.',
+    unavailableTitle: 'Contacts are on your phone',
+    unavailableMessage:
+      'A browser cannot read your contacts. Import them in the phone app, or add clients by hand.',
+    emptyTitle: 'No contacts to show',
+    emptyMessage: 'There is nobody here that the app can see. Add clients by hand instead.',
+    failed: 'Your contacts could not be read.',
+    limited: 'Only the contacts you have shared with the app are shown.',
+    duplicate: 'Duplicate',
+    matches: 'Matches {{name}}',
+    checkNumber: 'Check number',
+    privacy: 'Only those you tick leave this phone',
+    import_zero: 'Import',
+    import_one: 'Import {{count}} contact',
+    import_other: 'Import {{count}} contacts',
+    tooMany: 'Tick at most {{count}} at a time',
+    done_one: '{{count}} client added',
+    done_other: '{{count}} clients added',
+    consent: 'Nobody gets a message until you record that they agreed to it.',
+    flagged: 'Check these clients. Any unusable detail is in their notes: {{names}}',
+  },
+  scan: {
+    title: 'Scan form',
+    introTitle: 'Photograph a filled form',
+    introMessage:
+      'Lay it flat in good light, with the whole page in view. You check every field before anything is saved, and the photo is not kept.',
+    camera: 'Take a photo',
+    library: 'Choose a photo',
+    reading: 'Reading the form…',
+    denied:
+      'The camera is switched off for this app. Allow it in settings, or enter the details here.',
+    unopened: 'That photo could not be opened. Try another, or enter the details by hand.',
+    again: 'Scan again',
+    review: 'Check each field against the paper. Nothing is saved until you confirm.',
+    unsure: 'Check this against the form',
+    confirm: 'Confirm and save',
+  },
+} as const;

@@ -1,0 +1,175 @@
+import {
+  channels,
+  type Client,
+  clientApi,
+  clientFields,
+  duplicateFinder,
+  type Form,
+  formApi,
+  fullName,
+  LOW_CONFIDENCE,
+  type ScanDraft,
+} from '@studio/core';
+import mapValues from 'lodash/mapValues';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import {
+  GroupHeading,
+  layout,
+  Notice,
+  RowGroup,
+  Screen,
+  type TextFieldProps,
+} from '../../components/common';
+import { OnlineButton } from '../../components/data';
+import { FormSwitch, FormTags, FormText, useLeaveGuard, useZodForm } from '../../components/form';
+import { AnswerField } from '../../components/forms/AnswerField';
+import { useWrite } from '../../data/cache';
+import { useClients, useTags } from '../../data/clients';
+import { useStudio } from '../../data/session';
+
+const fields = clientFields.extend({ answers: z.record(z.string(), z.unknown()) });
+
+interface Props {
+  title: string;
+  /** Who is being edited. Without one, the form adds a client. */
+  client?: Client;
+  /** What a scan read, to start from. */
+  draft?: ScanDraft['fields'];
+  /** The paper form, whose questions are asked too. */
+  paper?: Form;
+  onSaved: (client: Client) => void;
+  /** Goes above the fields. */
+  children?: ReactNode;
+}
+
+function DuplicateNotice({
+  phone,
+  email,
+  ownId,
+}: {
+  phone: string;
+  email: string;
+  ownId?: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { country } = useStudio();
+  const clients = useClients().data;
+  const find = useMemo(
+    () => duplicateFinder(clients?.filter(({ id }) => id !== ownId) ?? [], country),
+    [clients, ownId, country],
+  );
+  const match = find({ phones: [phone], emails: [email] });
+  return match ? (
+    <Notice tone="warning" message={t('clients.duplicate', { name: fullName(match) })} />
+  ) : null;
+}
+
+export function ClientForm({
+  title,
+  client,
+  draft,
+  paper,
+  onSaved,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const tags = useTags();
+  const scanned = mapValues(draft, ({ value }) => value);
+  const form = useZodForm(fields, {
+    first_name: client?.first_name ?? scanned.first_name ?? '',
+    last_name: client?.last_name ?? scanned.last_name ?? '',
+    phone: client?.phone ?? scanned.phone ?? '',
+    email: client?.email ?? scanned.email ?? '',
+    sms_opt_in: client?.sms_opt_in ?? false,
+    email_opt_in: client?.email_opt_in ?? false,
+    whatsapp_opt_in: client?.whatsapp_opt_in ?? false,
+    tags: client?.tags ?? [],
+    notes: client?.notes ?? '',
+    answers: Object.fromEntries(paper?.fields.map(({ key }) => [key, scanned[key] ?? '']) ?? []),
+  });
+  const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
+  const create = useWrite(clientApi.create, { form });
+  const createAnswered = useWrite(formApi.addClientWithAnswers, { form });
+  const update = useWrite(clientApi.update, { form });
+  useLeaveGuard(form);
+
+  function send({ answers, ...details }: z.output<typeof fields>): Promise<Client | undefined> {
+    if (client) return update.run({ id: client.id, body: details });
+    const body = { ...details, source: draft ? 'scan' : 'manual' } as const;
+    const answered = Object.values(answers).some((answer) => answer !== null);
+    return paper && answered
+      ? createAnswered.run({ body: { ...body, form_id: paper.id, answers } })
+      : create.run({ body });
+  }
+
+  const save = form.submit(async (values) => {
+    const saved = await send(values);
+    if (saved) onSaved(saved);
+  });
+
+  const doubt = (key: string): string | undefined =>
+    (draft?.[key]?.confidence ?? 1) < LOW_CONFIDENCE ? t('intake.scan.unsure') : undefined;
+  const detail = (
+    name: 'first_name' | 'last_name' | 'phone' | 'email',
+    props: Partial<TextFieldProps>,
+  ): ReactElement => (
+    <FormText
+      {...props}
+      form={form}
+      name={name}
+      label={t(`clients.field.${name}`)}
+      warning={doubt(name)}
+      autoCorrect={false}
+    />
+  );
+  const button = (
+    <OnlineButton
+      kind="main"
+      label={t(draft ? 'intake.scan.confirm' : 'common.save')}
+      busy={create.busy || createAnswered.busy || update.busy}
+      onPress={save}
+    />
+  );
+
+  return (
+    <Screen title={title} footer={button}>
+      {children}
+      <View style={layout.pair}>
+        {detail('first_name', { style: layout.half, autoCapitalize: 'words' })}
+        {detail('last_name', { style: layout.half, autoCapitalize: 'words' })}
+      </View>
+      {detail('phone', { inputMode: 'tel' })}
+      {detail('email', { inputMode: 'email', autoCapitalize: 'none' })}
+      <DuplicateNotice phone={phone ?? ''} email={email ?? ''} ownId={client?.id} />
+      {paper && <GroupHeading title={paper.title} />}
+      {paper?.fields.map((question) => (
+        <AnswerField
+          key={question.key}
+          form={form}
+          name={`answers.${question.key}`}
+          question={question}
+          warning={doubt(question.key)}
+        />
+      ))}
+      <GroupHeading title={t('clients.consent.title')} />
+      <RowGroup>
+        {channels.map((channel) => (
+          <FormSwitch
+            key={channel}
+            form={form}
+            name={`${channel}_opt_in`}
+            glyph={channel}
+            label={t(`clients.consent.${channel}`)}
+          />
+        ))}
+      </RowGroup>
+      <FormTags form={form} name="tags" label={t('clients.field.tags')} suggestions={tags} />
+      <FormText form={form} name="notes" label={t('clients.field.notes')} multiline />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { type Pack, packApi, packFields } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionButton, ask, layout, Sheet } from '../../components/common';
+import { OnlineButton } from '../../components/data';
+import { FormDate, FormMoney, FormNumber, FormText, useZodForm } from '../../components/form';
+import { useWrite } from '../../data/cache';
+import { usePacks } from '../../data/packs';
+
+interface Props {
+  clientId: string;
+  pack: Pack | undefined;
+  onClose: () => void;
+}
+
+/** Edits a pack, or sells one that starts out like the last one sold. */
+export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const latest = usePacks().data?.at(-1);
+  const model = pack ?? latest;
+  const form = useZodForm(packFields, {
+    name: model?.name ?? t('clients.packs.defaultName'),
+    sessions_total: model?.sessions_total ?? 10,
+    price: model?.price ?? '',
+    expires_on: pack?.expires_on ?? null,
+  });
+  const sale = useWrite(packApi.create, { form });
+  const change = useWrite(packApi.update, { form });
+  const removal = useWrite(packApi.remove);
+
+  const save = form.submit(async (body) => {
+    const saving = pack
+      ? change.run({ id: pack.id, body })
+      : sale.run({ body: { ...body, client_id: clientId } });
+    if (await saving) onClose();
+  });
+
+  async function remove({ id, name }: Pack): Promise<void> {
+    const agreed = await ask({
+      title: t('clients.packs.removeTitle', { name }),
+      message: t('clients.packs.removeMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (agreed && (await removal.run({ id }))) onClose();
+  }
+
+  const buttons = (
+    <>
+      <OnlineButton
+        kind="main"
+        label={t('common.save')}
+        busy={sale.busy || change.busy}
+        onPress={save}
+      />
+      {pack && (
+        <ActionButton
+          kind="quiet"
+          label={t('clients.packs.remove')}
+          busy={removal.busy}
+          onPress={() => void remove(pack)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet
+      title={t(pack ? 'clients.packs.edit' : 'clients.packs.sell')}
+      onClose={onClose}
+      footer={buttons}
+    >
+      <FormText form={form} name="name" label={t('clients.packs.name')} />
+      <View style={layout.pair}>
+        <FormNumber
+          form={form}
+          name="sessions_total"
+          label={t('clients.packs.sessions')}
+          style={layout.half}
+        />
+        <FormMoney form={form} name="price" label={t('clients.packs.price')} style={layout.half} />
+      </View>
+      <FormDate form={form} name="expires_on" label={t('clients.packs.expiry')} clearable />
+    </Sheet>
+  );
+}
