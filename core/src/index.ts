@@ -17,6 +17,7 @@ export * from './contracts/payments';
 export * from './contracts/public';
 export * from './contracts/receipts';
 export * from './contracts/registers';
+export * from './contracts/revenue';
 export * from './contracts/scan';
 export * from './contracts/sessions';
 export * as shape from './contracts/shapes';

@@ -7,6 +7,7 @@ import { formPageRoutes } from './features/forms/page/routes';
 import { formRoutes } from './features/forms/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { publicRoutes } from './features/public/routes';
+import { revenueRoutes } from './features/revenue/routes';
 import { scanRoutes } from './features/scan/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import { signupRoutes } from './features/signups/routes';
@@ -20,6 +21,7 @@ export const apiRoutes: Routes[] = [
   bookingRoutes,
   attendanceRoutes,
   paymentRoutes,
+  revenueRoutes,
   creditRoutes,
   formRoutes,
   signupRoutes,

@@ -6,6 +6,7 @@ import {
   type Endpoint,
   packApi,
   registerApi,
+  revenueApi,
   sessionApi,
   termApi,
 } from '@studio/core';
@@ -20,4 +21,5 @@ export const keptOffline: Endpoint[] = [
   clientApi.list,
   packApi.list,
   creditApi.standings,
+  revenueApi.glance,
 ];

@@ -16,3 +16,4 @@ export { onboarding } from './onboarding';
 export { payments } from './payments';
 export { clients } from './clients';
 export { intake } from './intake';
+export { revenue } from './revenue';

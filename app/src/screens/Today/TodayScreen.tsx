@@ -7,6 +7,7 @@ import { layout, Screen } from '../../components/common';
 import { CreditPill } from '../../components/credits/CreditPill';
 import { CreditWarning } from '../../components/credits/CreditWarning';
 import { QueryView } from '../../components/data';
+import { MoneyStrip } from '../../components/revenue/MoneyStrip';
 import { SignupRequestsCard } from '../../components/signups/SignupRequestsCard';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
@@ -55,6 +56,7 @@ export function TodayScreen(): ReactElement {
         {(sessions) => (
           <>
             <DayBanner sessions={sessions.filter(({ date }) => date === today)} />
+            <MoneyStrip />
             <DaySessions day={today} sessions={sessions} />
             <UnmarkedRegisters />
             <CreditWarning />

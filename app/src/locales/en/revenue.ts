@@ -1,0 +1,4 @@
+export const revenue = {
+  paidIn: 'Paid in {{month}}',
+  owed: 'Owed',
+} as const;

@@ -1,0 +1,103 @@
+import type { BookingType, Instant, Period, Revenue, RevenueGlance } from '@studio/core';
+import type { ExpressionOrFactory, NotNull, SqlBool } from 'kysely';
+import { groupBy, keyBy, sumBy } from 'lodash-es';
+
+import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
+import type { PurchaseRow } from '../../db/tables/bookings';
+import { decimal } from '../payments/amounts';
+import { dayReader, paidWithin } from './days';
+import { listToRefund, listUnpaid } from './lists';
+import { type DatedTerm, termsOfSales } from './pack-terms';
+
+export const NO_TERM = 'No term';
+
+type Payment = Pick<PurchaseRow, 'type' | 'term_id' | 'amount' | 'created_at'> & {
+  paid_at: Instant;
+};
+
+type Condition = ExpressionOrFactory<Tables, 'purchases', SqlBool>;
+
+const unpaid: Condition = (eb) => eb('paid_at', 'is', null);
+
+async function sumWhere(scope: Scope, condition: Condition): Promise<string> {
+  const { sum } = await scope.db
+    .selectFrom('purchases')
+    .select((eb) => eb.fn.sum<number | null>('amount').as('sum'))
+    .where(condition)
+    .executeTakeFirstOrThrow();
+  return decimal(scope, sum ?? 0);
+}
+
+function totalOf(scope: Scope, payments: readonly Payment[] = []): string {
+  return decimal(scope, sumBy(payments, 'amount'));
+}
+
+/** The studio's terms, oldest first, and the one that each of these payments counts towards. */
+export async function placeInTerms(
+  scope: Scope,
+  payments: readonly Payment[],
+): Promise<{ terms: DatedTerm[]; termOf: (payment: Payment) => DatedTerm | undefined }> {
+  const terms = await scope.db
+    .selectFrom('terms')
+    .select(['id', 'name', 'status', 'start_date', 'end_date'])
+    .orderBy('start_date')
+    .orderBy('id')
+    .execute();
+  const byId = keyBy(terms, 'id');
+  const packSales = payments.filter(({ term_id }) => term_id === null).map((p) => p.created_at);
+  const bySale = termsOfSales(packSales, terms, scope.studio.timezone);
+  return {
+    terms,
+    termOf: ({ term_id, created_at }) =>
+      term_id === null ? bySale.get(created_at) : byId[term_id],
+  };
+}
+
+async function totalsByTerm(scope: Scope, payments: Payment[]): Promise<Revenue['by_term']> {
+  const { terms, termOf } = await placeInTerms(scope, payments);
+  const inTerm = groupBy(payments, (payment) => termOf(payment)?.id ?? NO_TERM);
+  return [...terms, { id: null, name: NO_TERM }].flatMap(({ id, name }) => {
+    const paid = inTerm[id ?? NO_TERM];
+    return paid ? [{ term_id: id, name, total: totalOf(scope, paid) }] : [];
+  });
+}
+
+function totalsByMonth(scope: Scope, oldestFirst: Payment[]): Revenue['by_month'] {
+  const dayOf = dayReader(scope.studio.timezone);
+  const inMonth = groupBy(oldestFirst, ({ paid_at }) => dayOf(paid_at).slice(0, 7));
+  return Object.entries(inMonth).map(([month, paid]) => ({ month, total: totalOf(scope, paid) }));
+}
+
+export async function reportRevenue(scope: Scope, period: Period): Promise<Revenue> {
+  const payments = await scope.db
+    .selectFrom('purchases')
+    .select(['type', 'term_id', 'amount', 'created_at', 'paid_at'])
+    .where(paidWithin(scope, period))
+    .orderBy('paid_at')
+    .$narrowType<{ paid_at: NotNull }>()
+    .execute();
+  const ofType: Partial<Record<BookingType, Payment[]>> = groupBy(payments, 'type');
+  return {
+    total: totalOf(scope, payments),
+    by_type: {
+      drop_in: totalOf(scope, ofType.drop_in),
+      term: totalOf(scope, ofType.term),
+      pack: totalOf(scope, ofType.pack),
+    },
+    by_month: totalsByMonth(scope, payments),
+    by_term: await totalsByTerm(scope, payments),
+    unpaid: await listUnpaid(scope),
+    unpaid_total: await sumWhere(scope, unpaid),
+    to_refund: await listToRefund(scope),
+  };
+}
+
+export async function glanceAtRevenue(scope: Scope): Promise<RevenueGlance> {
+  const month = scope.today.slice(0, 7);
+  return {
+    month,
+    paid: await sumWhere(scope, paidWithin(scope, { from: `${month}-01`, to: scope.today })),
+    owed: await sumWhere(scope, unpaid),
+  };
+}

@@ -1,0 +1,18 @@
+import { revenueApi } from '@studio/core';
+
+import type { Routes } from '../../http/api';
+import { paymentsCsv } from './csv';
+import { listPayments } from './lists';
+import { glanceAtRevenue, reportRevenue } from './report';
+
+export const revenueRoutes: Routes = (api) => {
+  api.serve(revenueApi.report, (scope, { query }) => reportRevenue(scope, query));
+  api.serve(revenueApi.glance, glanceAtRevenue);
+  api.serve(revenueApi.payments, (scope, { query }) => listPayments(scope, query));
+  api.serve(revenueApi.paymentsCsv, async (scope, { query }, { reply }) => {
+    const csv = await paymentsCsv(scope, query);
+    reply.type('text/csv; charset=utf-8');
+    reply.header('content-disposition', 'attachment; filename="payments.csv"');
+    return csv;
+  });
+};
