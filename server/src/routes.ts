@@ -1,10 +1,13 @@
 import { accountRoutes } from './features/accounts/routes';
+import { assistantRoutes } from './features/assistant/routes';
 import { attendanceRoutes } from './features/attendance/routes';
 import { bookingRoutes } from './features/bookings/routes';
 import { clientRoutes } from './features/clients/routes';
 import { creditRoutes } from './features/credits/routes';
 import { formPageRoutes } from './features/forms/page/routes';
 import { formRoutes } from './features/forms/routes';
+import { messageRoutes } from './features/messages/routes';
+import { unsubscribeRoutes } from './features/messages/unsubscribe-routes';
 import { paymentRoutes } from './features/payments/routes';
 import { publicRoutes } from './features/public/routes';
 import { revenueRoutes } from './features/revenue/routes';
@@ -20,6 +23,8 @@ export const apiRoutes: Routes[] = [
   clientRoutes,
   bookingRoutes,
   attendanceRoutes,
+  messageRoutes,
+  assistantRoutes,
   paymentRoutes,
   revenueRoutes,
   creditRoutes,
@@ -33,4 +38,5 @@ export const pageRoutes: PageRoutes[] = [
   fontRoutes,
   formPageRoutes,
   publicRoutes,
+  unsubscribeRoutes,
 ];

@@ -39,7 +39,17 @@ const environment = z.object({
   PLAY_LICENCE_KEY: z.base64('must be base64').optional(),
   SMS_WEBHOOK_URL: webAddress.optional(),
   WHATSAPP_WEBHOOK_URL: webAddress.optional(),
-  WEBHOOK_SECRET: z.string().optional(),
+  WEBHOOK_SECRET: z
+    .string()
+    .refine(
+      (secret) =>
+        z
+          .base64()
+          .min(32)
+          .safeParse(secret.replace(/^whsec_/, '')).success,
+      'must be whsec_ followed by at least 24 bytes in base64',
+    )
+    .optional(),
   DAILY_MESSAGE_LIMIT: whole(0, 1_000_000).default(1000),
   VISION_URL: webAddress.optional(),
   VISION_MODEL: z.string().optional(),

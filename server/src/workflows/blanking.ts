@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { requireRow } from '../db/rows';
 import type { Scope, Store } from '../db/store';
 import { storeClient } from '../features/clients/clients';
+import { blankMessagesTo } from '../features/messages/batches';
 
 const KEPT_AFTER_DELETION_MS = 30 * DAY_MS;
 
@@ -18,6 +19,7 @@ async function blankClient(scope: Scope, id: string): Promise<void> {
     notes: '',
     tags: [],
   });
+  await blankMessagesTo(scope, id);
   await scope.db
     .updateTable('form_responses')
     .set({ answers: {} })

@@ -4,6 +4,7 @@ import type { Store } from '../db/store';
 import { forgetOldAttempts } from '../features/accounts/attempts';
 import { forgetIdleTokens } from '../features/accounts/tokens';
 import { forgetExpiredFormKeys } from '../features/forms/submissions';
+import { forgetOldPreviews } from '../features/assistant/previews';
 import { forgetOldKeys } from '../http/idempotency';
 import type { Services } from '../services';
 import { blankDeletedClients } from './blanking';
@@ -12,6 +13,7 @@ import { closeFinishedTerms } from './terms';
 const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
   closeFinishedTerms,
   blankDeletedClients,
+  ({ shared }, now) => forgetOldPreviews(shared, now),
   ({ shared }, now) => forgetOldKeys(shared, now),
   ({ shared }, now) => forgetOldAttempts(shared, now),
   ({ shared }, now) => forgetIdleTokens(shared, now),

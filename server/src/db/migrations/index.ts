@@ -5,6 +5,8 @@ import { bookings } from './004-bookings';
 import { credits } from './005-credits';
 import { storeTransactions } from './006-store-transactions';
 import { signups } from './007-signups';
+import { messages } from './008-messages';
+import { assistants } from './009-assistants';
 
 /** SQL that both engines take, run in order of name. A released script never changes. */
 export const migrations: Record<string, string> = {
@@ -15,4 +17,6 @@ export const migrations: Record<string, string> = {
   '005-credits': credits,
   '006-store-transactions': storeTransactions,
   '007-signups': signups,
+  '008-messages': messages,
+  '009-assistants': assistants,
 };

@@ -1,14 +1,24 @@
 import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from './accounts';
+import type { AssistantTables } from './assistants';
 import type { BookingTables } from './bookings';
 import type { ClientTables } from './clients';
 import type { CreditTables } from './credits';
+import type { MessageTables } from './messages';
 import type { ScheduleTables } from './schedule';
 import type { SignupTables } from './signups';
 
 export interface Tables
-  extends AccountTables, BookingTables, ClientTables, CreditTables, ScheduleTables, SignupTables {}
+  extends
+    AccountTables,
+    AssistantTables,
+    MessageTables,
+    BookingTables,
+    ClientTables,
+    CreditTables,
+    ScheduleTables,
+    SignupTables {}
 
 export type Db = Kysely<Tables>;
 
@@ -24,6 +34,7 @@ type ColumnsHolding<Value> = {
 export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   Record<ColumnsHolding<object>, 'json'> = {
   answers: 'json',
+  audience: 'json',
   email_opt_in: 'flag',
   ended: 'flag',
   exclusion_dates: 'json',
@@ -37,6 +48,8 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   present: 'flag',
   public_enabled: 'flag',
   relocated: 'flag',
+  revoked: 'flag',
+  scopes: 'json',
   sms_opt_in: 'flag',
   tags: 'json',
   was_full: 'flag',

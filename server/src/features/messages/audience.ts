@@ -1,0 +1,101 @@
+import type { Audience, Channel, Client, ExclusionReason, PlaceholderValues } from '@studio/core';
+
+import type { Scope } from '../../db/store';
+import type { SessionRow } from '../../db/tables/schedule';
+import { formatsFor } from '../../pages/formats';
+import { notFound } from '../../refusal';
+import { registerOf } from '../attendance/register';
+import { bookingsWhere } from '../bookings/bookings';
+import { type ClientFilter, clientsMatching } from '../clients/search';
+import { findClass } from '../schedule/classes';
+import { findSession, isYetToStart, sessionsWhere } from '../schedule/sessions';
+import { getTerm } from '../schedule/terms';
+
+interface Members {
+  name: string;
+  /** By name. */
+  clients: Client[];
+  values?: PlaceholderValues;
+}
+
+function whenIs(scope: Scope, session: SessionRow): { date: string; time: string } {
+  const { longDay, time } = formatsFor(scope.studio);
+  return { date: longDay(session.date), time: time(session.start_time) };
+}
+
+function clientsIn(scope: Scope, filter: ClientFilter): Promise<Client[]> {
+  return clientsMatching(scope, filter).orderBy('sort_name').execute();
+}
+
+function clientsById(scope: Scope, ids: string[]): Promise<Client[]> {
+  const clients = scope.db.selectFrom('clients').selectAll().where('id', 'in', ids);
+  return ids.length === 0 ? Promise.resolve([]) : clients.orderBy('sort_name').execute();
+}
+
+async function sessionMembers(scope: Scope, id: string): Promise<Members> {
+  const session = await findSession(scope, id);
+  const { entries } = await registerOf(scope, session);
+  const bookings = session.cancelled_by ? await bookingsWhere(scope, { session_id: id }) : [];
+  const clients = await clientsById(scope, [
+    ...entries.map(({ client }) => client.id),
+    ...bookings.filter(({ lost_session }) => lost_session).map(({ client_id }) => client_id),
+  ]);
+  const when = whenIs(scope, session);
+  return {
+    name: `${session.name}, ${when.date}`,
+    clients: clients.filter(({ deleted_at }) => deleted_at === null),
+    values: { class: session.name, ...when },
+  };
+}
+
+/** A class's date and time are those of its next session. */
+async function classMembers(scope: Scope, class_id: string): Promise<Members> {
+  const { name, start_time } = await findClass(scope, class_id);
+  const sessions = await sessionsWhere(scope, { class_id });
+  const next = sessions.find((session) => isYetToStart(session, scope.now));
+  const when = next ? whenIs(scope, next) : { time: formatsFor(scope.studio).time(start_time) };
+  return {
+    name,
+    clients: await clientsIn(scope, { class_id }),
+    values: { class: name, ...when },
+  };
+}
+
+export async function membersOf(scope: Scope, audience: Audience): Promise<Members> {
+  switch (audience.type) {
+    case 'session':
+      return sessionMembers(scope, audience.id);
+    case 'class':
+      return classMembers(scope, audience.id);
+    case 'term': {
+      const { name, id } = await getTerm(scope, audience.id);
+      return { name, clients: await clientsIn(scope, { term_id: id }) };
+    }
+    case 'tag':
+      return { name: audience.tag, clients: await clientsIn(scope, { tag: audience.tag }) };
+    case 'manual': {
+      const clients = await clientsById(scope, audience.client_ids);
+      if (clients.length < audience.client_ids.length) throw notFound('client');
+      return { name: '', clients };
+    }
+  }
+}
+
+/** Where the client may be sent a message on this channel, or why they may not. */
+export function reach(
+  client: Client,
+  channel: Channel,
+): { to: string } | { reason: ExclusionReason } {
+  if (client.deleted_at !== null) return { reason: 'deleted' };
+  const detail = channel === 'email' ? 'email' : 'phone';
+  const to = client[detail];
+  if (to === null) return { reason: `no_${detail}` };
+  return client[`${channel}_opt_in`] ? { to } : { reason: 'no_consent' };
+}
+
+export const WHY_NOT_SENT: Record<ExclusionReason, string> = {
+  deleted: 'The client has been deleted.',
+  no_phone: 'The client has no phone number.',
+  no_email: 'The client has no email address.',
+  no_consent: 'The client has withdrawn consent.',
+};

@@ -1,0 +1,131 @@
+import {
+  accountApi,
+  type Audience,
+  bookingApi,
+  clientApi,
+  type Message,
+  messageApi,
+  type MessagePreview,
+  sessionApi,
+} from '@studio/core';
+import { expect, test } from 'vitest';
+
+import { addClassToday, addClients, type Api, useTestServer } from '../../testing';
+import { addWillingClients, chosen, consentToAll } from '../../testing/messaging';
+
+const server = await useTestServer();
+
+function preview(api: Api, audience: Audience, more?: Partial<Message>): Promise<MessagePreview> {
+  return api(messageApi.preview, { body: { channel: 'sms', audience, body: 'Hello', ...more } });
+}
+
+async function namesIn(api: Api, audience: Audience): Promise<string[]> {
+  const { recipients, excluded } = await preview(api, audience);
+  return [...recipients, ...excluded].map(({ name }) => name).sort();
+}
+
+test('acceptance check 7: of 10 clients, 2 with no phone, an SMS has 8 recipients and 2 excluded', async () => {
+  const { api } = await server.signUp();
+  const clients = await addWillingClients(api, 10);
+  const phoneless = clients.slice(0, 2);
+  for (const { id } of phoneless) await api(clientApi.update, { id, body: { phone: null } });
+
+  const result = await preview(api, chosen(clients));
+
+  expect(result.recipient_count).toBe(8);
+  expect(result.recipients).toHaveLength(8);
+  expect(result.excluded).toMatchObject(
+    phoneless.map(({ id }) => ({ client_id: id, reason: 'no_phone' })),
+  );
+});
+
+test('each channel needs its own consent and its own contact detail', async () => {
+  const { api } = await server.signUp();
+  const body = { first_name: 'Amy', phone: '07700 900123', sms_opt_in: true, email_opt_in: true };
+  const audience = chosen([await api(clientApi.create, { body })]);
+
+  expect((await preview(api, audience)).recipients).toMatchObject([{ to: '+447700900123' }]);
+  expect((await preview(api, audience, { channel: 'whatsapp' })).excluded).toMatchObject([
+    { reason: 'no_consent' },
+  ]);
+  expect((await preview(api, audience, { channel: 'email' })).excluded).toMatchObject([
+    { reason: 'no_email' },
+  ]);
+});
+
+test('class, term, session and tag audiences hold the right people', async () => {
+  const { api } = await server.signUp();
+  const { term, template, session, sessions } = await addClassToday(api, { enrolled: 2 });
+  const visitor = await api(clientApi.create, { body: { first_name: 'Zoe', tags: ['Back Care'] } });
+  const leaver = await api(clientApi.create, { body: { first_name: 'Yan', tags: ['back care'] } });
+  const place = { type: 'drop_in', session_id: session.id } as const;
+  await api(bookingApi.create, { body: { ...place, client_id: visitor.id } });
+  await api(bookingApi.create, { body: { ...place, client_id: leaver.id } });
+  await api(clientApi.remove, { id: leaver.id });
+  const enrolled = ['Amy Adams', 'Ben Brook'];
+
+  expect(await namesIn(api, { type: 'class', id: template.id })).toEqual([...enrolled, 'Zoe']);
+  expect(await namesIn(api, { type: 'term', id: term.id })).toEqual([...enrolled, 'Zoe']);
+  expect(await namesIn(api, { type: 'session', id: session.id })).toEqual([...enrolled, 'Zoe']);
+  expect(await namesIn(api, { type: 'session', id: sessions[3]?.id ?? '' })).toEqual(enrolled);
+  expect(await namesIn(api, { type: 'tag', tag: ' BACK  care' })).toEqual(['Zoe']);
+  expect((await preview(api, chosen([leaver]))).excluded).toMatchObject([{ reason: 'deleted' }]);
+
+  await api(sessionApi.cancel, { id: session.id });
+  expect(await namesIn(api, { type: 'session', id: session.id })).toEqual([...enrolled, 'Zoe']);
+  expect(await namesIn(api, { type: 'class', id: template.id })).toEqual(enrolled);
+});
+
+test("placeholders are filled for each client, and a client's own text is left alone", async () => {
+  const { api, studio } = await server.signUp();
+  const { template, session, clients } = await addClassToday(api, { enrolled: 2 });
+  await consentToAll(api, clients);
+  await api(clientApi.update, { id: clients[1]?.id ?? '', body: { first_name: '{link}' } });
+  await api(sessionApi.update, { id: session.id, body: { start_time: '19:15' } });
+  const body = '{ First_Name }: {class}, {date}, {time}. {studio} {link}';
+  const rest = `Pilates, Wednesday 10 February, 19:15. My studio ${studio.public_url}`;
+
+  for (const audience of [
+    { type: 'session', id: session.id },
+    { type: 'class', id: template.id },
+  ] as const) {
+    const { recipients } = await preview(api, audience, { body });
+    expect(recipients.map((each) => each.body)).toEqual([`Amy: ${rest}`, `{link}: ${rest}`]);
+  }
+});
+
+test('a link to a schedule that is switched off is flagged', async () => {
+  const { api } = await server.signUp();
+  const audience = chosen(await addClients(api, 1));
+
+  expect((await preview(api, audience, { body: '{link}' })).link_is_off).toBe(true);
+  await api(accountApi.updateStudio, { body: { public_enabled: true } });
+  expect((await preview(api, audience, { body: '{link}' })).link_is_off).toBe(false);
+});
+
+test.each([
+  ['Hi {surname}', '{surname} is not a placeholder'],
+  ['See you at {time}', '{time} cannot be filled in'],
+  ['  ', 'Write a message'],
+  ['x'.repeat(2001), 'at most 2000'],
+])('a body that will not do is a field error (%#)', async (body, problem) => {
+  const { api } = await server.signUp();
+  await expect(preview(api, { type: 'tag', tag: 'any' }, { body })).rejects.toMatchObject({
+    status: 422,
+    fields: { body: expect.stringContaining(problem) as string },
+  });
+});
+
+test("another studio's class, session, term or client is not found", async () => {
+  const theirs = await addClassToday((await server.signUp()).api);
+  const { api } = await server.signUp();
+  const audiences: Audience[] = [
+    { type: 'class', id: theirs.template.id },
+    { type: 'session', id: theirs.session.id },
+    { type: 'term', id: theirs.term.id },
+    chosen(theirs.clients),
+  ];
+  for (const audience of audiences) {
+    await expect(preview(api, audience)).rejects.toMatchObject({ status: 404 });
+  }
+});

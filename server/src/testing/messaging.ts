@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+import {
+  type Audience,
+  type Channel,
+  type Client,
+  clientApi,
+  messageApi,
+  type MessageBatch,
+} from '@studio/core';
+import { afterAll, beforeEach, expect } from 'vitest';
+
+import { addClients } from '../../../e2e/support/arrange';
+import type { Api } from '../../../scripts/api-caller';
+import { gatewaysFrom } from '../gateways/gateways';
+import type { Environment } from '../services';
+
+export const WEBHOOK_SECRET = `whsec_${Buffer.from('a'.repeat(24)).toString('base64')}`;
+
+/** For `adjust`: the gateways that the settings describe, in place of the outbox. */
+export function withRealGateways(environment: Environment): Environment {
+  return { ...environment, gateways: gatewaysFrom(environment.settings) };
+}
+
+export function chosen(clients: Client[]): Audience {
+  return { type: 'manual', client_ids: clients.map(({ id }) => id) };
+}
+
+export async function consentToAll(api: Api, clients: Client[]): Promise<void> {
+  const client_ids = clients.map(({ id }) => id);
+  const body = { client_ids, sms_opt_in: true, email_opt_in: true, whatsapp_opt_in: true };
+  await api(clientApi.recordConsent, { body });
+}
+
+export async function addWillingClients(api: Api, count: number): Promise<Client[]> {
+  const clients = await addClients(api, count);
+  await consentToAll(api, clients);
+  return clients;
+}
+
+export function sendTo(api: Api, clients: Client[], channel: Channel): Promise<MessageBatch> {
+  const body = { channel, audience: chosen(clients), body: 'Hi {first_name}' };
+  return api(messageApi.send, { body });
+}
+
+/** The batch, once none of its deliveries is queued. */
+export async function settled(api: Api, { id }: { id: string }): Promise<MessageBatch> {
+  const queued = async (): Promise<number> => (await api(messageApi.get, { id })).counts.queued;
+  await expect.poll(queued, { timeout: 100_000, interval: 200 }).toBe(0);
+  return api(messageApi.get, { id });
+}
+
+interface Posted {
+  headers: IncomingHttpHeaders;
+  raw: string;
+  message: { id: string; to: string; body: string; callback_url: string };
+}
+
+interface Receiver {
+  url: string;
+  posted: Posted[];
+  /** The status for each post. It is 200 again at the start of each test. */
+  answer: (post: Posted) => number | Promise<number>;
+}
+
+/** An operator's relay for SMS and WhatsApp, on loopback. */
+export async function useWebhookReceiver(): Promise<Receiver> {
+  const receiver: Receiver = { url: '', posted: [], answer: () => 200 };
+  const server = createServer((request, response) => {
+    text(request)
+      .then(async (raw) => {
+        const post = { headers: request.headers, raw, message: JSON.parse(raw) as never };
+        const provider_id = `relay-${receiver.posted.push(post)}`;
+        response.writeHead(await receiver.answer(post)).end(JSON.stringify({ provider_id }));
+      })
+      .catch(() => response.destroy());
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  receiver.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/send`;
+  beforeEach(() => {
+    Object.assign(receiver, { posted: [], answer: () => 200 });
+  });
+  afterAll(() => {
+    server.close().closeAllConnections();
+  });
+  return receiver;
+}
