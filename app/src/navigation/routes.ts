@@ -1,12 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Audience } from '@studio/core';
 
 export type TabParams = Record<'Today' | 'Schedule' | 'Clients' | 'Messages', undefined>;
-
-type Audience =
-  | { type: 'class' | 'session' | 'term'; id: string }
-  | { type: 'tag'; tag: string }
-  | { type: 'manual'; client_ids: string[] };
 
 interface Routes {
   SignIn: undefined;

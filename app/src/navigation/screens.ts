@@ -34,6 +34,10 @@ export { FormsScreen as Forms } from '../screens/Forms/FormsScreen';
 export { SignupRequestsScreen as SignupRequests } from '../screens/Signups/SignupRequestsScreen';
 
 // Messages
+export { MessagesScreen as Messages } from '../screens/Messages/MessagesScreen';
+export { ComposeScreen as Compose } from '../screens/Messages/ComposeScreen';
+export { BatchScreen as Batch } from '../screens/Messages/BatchScreen';
+export { ConnectionsScreen as Connections } from '../screens/Connections/ConnectionsScreen';
 
 // Money
 export { BillingScreen as Billing } from '../screens/Billing/BillingScreen';

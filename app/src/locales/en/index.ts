@@ -1,6 +1,8 @@
 export { common } from './common';
 export { signIn } from './sign-in';
 export { shell } from './shell';
+export { messages } from './messages';
+export { connections } from './connections';
 export { credits } from './credits';
 export { billing } from './billing';
 export { schedule } from './schedule';

@@ -112,10 +112,11 @@ export async function blankMessagesTo(scope: Scope, clientId: string): Promise<v
     .updateTable('message_batches')
     .set({ body: '' })
     .where('id', 'in', theirs.select('batch_id'))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('message_deliveries')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('message_deliveries')
             .select('batch_id')
             .whereRef('batch_id', '=', 'message_batches.id')
             .where('message_deliveries.body', '<>', ''),

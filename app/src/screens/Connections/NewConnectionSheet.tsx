@@ -1,0 +1,62 @@
+import { type IssuedMcpToken, mcpScopes, mcpTokenApi, newMcpToken } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CheckRow, FieldFrame, Sheet, toggled } from '../../components/common';
+import { OnlineButton } from '../../components/data';
+import { FormText, useField, useZodForm } from '../../components/form';
+import { useWrite } from '../../data/cache';
+import { SCOPE_KEYS } from './scopes';
+
+interface Props {
+  onIssued: (issued: IssuedMcpToken) => void;
+  onClose: () => void;
+}
+
+export function NewConnectionSheet({ onIssued, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(newMcpToken, { label: '', scopes: ['read'] });
+  const scopes = useWatch({ control: form.control, name: 'scopes' });
+  const { onChange, error } = useField({ form, name: 'scopes' });
+  const create = useWrite(mcpTokenApi.create, { form });
+  const save = form.submit(async (body) => {
+    const issued = await create.run({ body });
+    if (!issued) return;
+    onClose();
+    onIssued(issued);
+  });
+
+  return (
+    <Sheet
+      title={t('connections.add')}
+      onClose={onClose}
+      footer={
+        <OnlineButton
+          kind="main"
+          label={t('connections.create')}
+          busy={create.busy}
+          onPress={save}
+        />
+      }
+    >
+      <FormText
+        form={form}
+        name="label"
+        label={t('connections.label')}
+        hint={t('connections.labelHint')}
+      />
+      <FieldFrame label={t('connections.allow')} error={error}>
+        {mcpScopes.map((scope) => (
+          <CheckRow
+            key={scope}
+            label={t(`connections.scopes.${SCOPE_KEYS[scope]}`)}
+            detail={t(`connections.scopeDetails.${SCOPE_KEYS[scope]}`)}
+            value={scopes.includes(scope)}
+            onChange={() => onChange(toggled(scopes, scope))}
+          />
+        ))}
+      </FieldFrame>
+    </Sheet>
+  );
+}

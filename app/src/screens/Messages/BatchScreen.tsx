@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  GroupHeading,
+  layout,
+  RowList,
+  Screen,
+  StripeRow,
+  TitleCard,
+  Txt,
+} from '../../components/common';
+import { QueryView } from '../../components/data';
+import { useBatch, useBatches } from '../../data/messages';
+import { useStudio } from '../../data/session';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted, formatInstant } from '../../utils/format';
+import { PhoneStep } from './PhoneStep';
+import { audienceLabel, STATUS_TONES, talliesOf } from './tallies';
+
+export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): ReactElement {
+  const { t } = useTranslation();
+  const { timezone } = useStudio();
+  const read = useBatch(route.params.batchId);
+  const byPhone = read.data?.route === 'phone' ? read.data : undefined;
+  const next = byPhone?.deliveries.find(({ status }) => status === 'queued');
+
+  // The server sends in its own time, and the history behind this screen should keep up.
+  const { refetch: refreshHistory } = useBatches();
+  const queued = read.data?.counts.queued;
+  useEffect(() => {
+    if (queued === 0) void refreshHistory();
+  }, [queued, refreshHistory]);
+
+  return (
+    <Screen
+      title={t('messages.body')}
+      scroll={false}
+      footer={
+        byPhone && next && <PhoneStep key={next.id} channel={byPhone.channel} delivery={next} />
+      }
+    >
+      <QueryView read={read}>
+        {(batch) => (
+          <RowList
+            items={batch.deliveries}
+            keyOf={(delivery) => delivery.id}
+            onRefresh={read.refetch}
+            header={
+              <View style={layout.stack}>
+                <TitleCard
+                  title={audienceLabel(batch)}
+                  detail={dotted(
+                    t(`messages.channels.${batch.channel}`),
+                    formatInstant(batch.created_at, timezone),
+                  )}
+                  pills={talliesOf(batch)}
+                >
+                  <Txt>{batch.body}</Txt>
+                </TitleCard>
+                <GroupHeading title={t('messages.deliveries')} count={batch.recipient_count} />
+              </View>
+            }
+            renderRow={({ name, to, error, status }) => (
+              <StripeRow
+                title={name || t('messages.formerClient')}
+                detail={dotted(to, error)}
+                pill={{ label: t(`messages.statuses.${status}`), tone: STATUS_TONES[status] }}
+              />
+            )}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
