@@ -8,6 +8,7 @@ import { CreditPill } from '../../components/credits/CreditPill';
 import { CreditWarning } from '../../components/credits/CreditWarning';
 import { QueryView } from '../../components/data';
 import { MoneyStrip } from '../../components/revenue/MoneyStrip';
+import { PublishInvite } from '../../components/publishing/PublishInvite';
 import { SignupRequestsCard } from '../../components/signups/SignupRequestsCard';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
@@ -60,6 +61,7 @@ export function TodayScreen(): ReactElement {
             <DaySessions day={today} sessions={sessions} />
             <UnmarkedRegisters />
             <CreditWarning />
+            <PublishInvite />
             <SignupRequestsCard />
             {comingDays.map((day) => (
               <DaySessions key={day} day={day} sessions={sessions} />
