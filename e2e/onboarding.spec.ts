@@ -32,7 +32,8 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   await textbox(page, 'Class name').fill('Barre');
   await page.getByRole('radio', { name: 'Friday' }).click();
   await press(page, 'Continue');
-  await press(page, 'Finish');
+  await expect(page.getByText('Step 4 of 4')).toBeVisible();
+  await press(page, 'Skip');
   await expect(page.getByRole('button', { name: /^Pilates, 18:00/ }).first()).toBeVisible();
 
   const { api, studio } = await standIn.account(email);

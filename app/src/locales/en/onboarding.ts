@@ -26,8 +26,5 @@ export const onboarding = {
   },
   clients: {
     title: 'Your clients',
-    intro_zero: 'Adding clients is free. A credit is used only when you book one into a term.',
-    intro_one: 'You have {{count}} client. Enrol them from a class on the Schedule tab.',
-    intro_other: 'You have {{count}} clients. Enrol them from a class on the Schedule tab.',
   },
 } as const;

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconRow, RowGroup, Txt } from '../../components/common';
+import { ContactImporter } from '../../components/clients/ContactImporter';
 import { useClients } from '../../data/clients';
 import { useUpdateStudio } from '../../data/studio';
-import { useNavigation } from '../../navigation/use-navigation';
 import { type StepProps, StepScreen } from './StepScreen';
 
 export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const count = useClients().data?.length ?? 0;
+  const hasClients = (useClients().data?.length ?? 0) > 0;
   const update = useUpdateStudio();
   const finish = (): void => void update.run({ body: { onboarded: true } });
 
@@ -18,23 +16,12 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
     <StepScreen
       {...frame}
       title={t('onboarding.clients.title')}
+      scroll={false}
       busy={update.busy}
-      onSkip={count === 0 ? finish : undefined}
-      onContinue={finish}
+      onSkip={hasClients ? undefined : finish}
+      onContinue={hasClients ? finish : undefined}
     >
-      <Txt tone="secondary">{t('onboarding.clients.intro', { count })}</Txt>
-      <RowGroup>
-        <IconRow
-          glyph="contacts"
-          label={t('enrolment.importClients')}
-          onPress={() => navigation.navigate('ImportContacts')}
-        />
-        <IconRow
-          glyph="addClient"
-          label={t('enrolment.addClient')}
-          onPress={() => navigation.navigate('ClientEditor')}
-        />
-      </RowGroup>
+      <ContactImporter onDone={finish} />
     </StepScreen>
   );
 }
