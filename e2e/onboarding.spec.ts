@@ -11,6 +11,7 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
 }) => {
   await signIn();
   await expect(page.getByText('You start with 20 free credits')).toBeVisible();
+  await page.getByRole('textbox').fill('Riverside');
   await press(page, 'Continue');
 
   await textbox(page, 'Term name').fill('Spring');
@@ -37,7 +38,7 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   await expect(page.getByRole('button', { name: /^Pilates, 18:00/ }).first()).toBeVisible();
 
   const { api, studio } = await standIn.account(email);
-  expect(studio).toMatchObject({ onboarded: true, credit_balance: 20 });
+  expect(studio).toMatchObject({ name: 'Riverside', onboarded: true, credit_balance: 20 });
   expect((await api(termApi.list, { query: {} })).items).toMatchObject([
     { name: 'Spring', status: 'active' },
   ]);

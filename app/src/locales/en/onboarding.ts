@@ -4,8 +4,6 @@ export const onboarding = {
   studio: {
     title: 'Your studio',
     intro: 'Four short steps, and you are ready to take a register. You can change it all later.',
-    zone: 'Time zone',
-    currency: 'Currency',
     creditsTitle: 'You start with {{count}} free credits',
     creditsMessage:
       'One credit covers one client for a whole term, however many classes they take. There is no monthly fee.',

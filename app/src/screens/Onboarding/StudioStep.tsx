@@ -4,8 +4,9 @@ import pick from 'lodash/pick';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, RowGroup, Txt, ValueRow } from '../../components/common';
+import { Notice, Txt } from '../../components/common';
 import { useZodForm } from '../../components/form';
+import { StudioFields } from '../../components/studio/StudioFields';
 import { useStudio } from '../../data/session';
 import { useUpdateStudio } from '../../data/studio';
 import { phoneRegion } from '../../services/region';
@@ -21,7 +22,8 @@ export function StudioStep({ onNext, ...frame }: StepProps): ReactElement {
   const region = isUntouched(studio)
     ? phoneRegion()
     : pick(studio, 'timezone', 'currency', 'country');
-  const form = useZodForm(studioChanges, region);
+  const name = studio.name === FIRST_STUDIO_DETAILS.name ? '' : studio.name;
+  const form = useZodForm(studioChanges, { name, ...region });
   const update = useUpdateStudio({ form });
 
   const save = async (body: StudioChanges): Promise<void> => {
@@ -42,10 +44,7 @@ export function StudioStep({ onNext, ...frame }: StepProps): ReactElement {
         title={t('onboarding.studio.creditsTitle', { count: studio.credit_balance })}
         message={t('onboarding.studio.creditsMessage')}
       />
-      <RowGroup>
-        <ValueRow label={t('onboarding.studio.zone')} value={region.timezone} />
-        <ValueRow label={t('onboarding.studio.currency')} value={region.currency} />
-      </RowGroup>
+      <StudioFields form={form} />
     </StepScreen>
   );
 }
