@@ -16,11 +16,8 @@ export { today } from './today';
 export { enrolment } from './enrolment';
 export { onboarding } from './onboarding';
 export { payments } from './payments';
-<<<<<<< Updated upstream
 export { clients } from './clients';
 export { intake } from './intake';
 export { revenue } from './revenue';
-=======
 export { settings } from './settings';
 export { publishing } from './publishing';
->>>>>>> Stashed changes
