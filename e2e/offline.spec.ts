@@ -164,3 +164,25 @@ test('a walk-in let in with no credits and no signal goes through once credits a
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
   expect(await marksOn(api, session)).toMatchObject({ Abe: true });
 });
+
+test('the client list counts a pack session and a newcomer that are not sent yet', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  const { id: client_id } = await api(clientApi.create, { body: { first_name: 'Amy' } });
+  await sellPack(api, client_id, 5);
+  await api(bookingApi.create, { body: { client_id, type: 'pack', session_id: session.id } });
+  await signIn();
+  await keptOnPhone(page, session);
+  await loseSignal(page);
+  await openRegister(page);
+  await row(page, 'Amy').click();
+  await addNewcomer(page, 'Zoë');
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await expect(button(page, /^Amy.*4 in pack/)).toBeVisible();
+  await button(page, /^Zoë/).click();
+  await expect(page.getByRole('heading', { name: 'Zoë' }).first()).toBeVisible();
+});

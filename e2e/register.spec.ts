@@ -122,6 +122,11 @@ test('mark, un-mark, un-mark leaves a pack of 5 at 5 on every screen', async ({
   await expect(button(page, 'All sent')).toBeVisible();
   expect(await api(packApi.get, { id: pack.id })).toMatchObject({ sessions_left: 5 });
 
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await button(page, /^Amy.*5 in pack/).click();
+  await expect(button(page, '5 of 5 left')).toBeVisible();
+
   await page.reload();
   await openRegister(page);
   await expect(row(page, 'Amy, Pack · 5 left')).toBeVisible();
