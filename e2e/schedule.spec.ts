@@ -85,7 +85,9 @@ test('cancelling a day refunds a drop-in and still offers to tell her', async ({
   await expect(page.getByRole('dialog')).toContainText('1 credit comes back');
   await press(page, 'Cancel the day');
   await expect(page.getByText('Message the 4 clients who were booked?')).toBeVisible();
-  await press(page, 'Not now');
+  await press(page, 'Write message');
+  await expect(page.getByRole('textbox').last()).toHaveValue(/no classes on Wed,? 10 Feb/);
+  await press(page, 'Back');
   await expect(page.getByRole('button', { name: /^Pilates.*Cancelled/ })).toBeVisible();
 });
 
