@@ -79,7 +79,7 @@ export function ClientForm({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const tags = useTags();
-  const scanned = mapValues(draft, ({ value }) => value);
+  const scanned: Partial<Record<string, string>> = mapValues(draft, ({ value }) => value);
   const form = useZodForm(fields, {
     first_name: client?.first_name ?? scanned.first_name ?? '',
     last_name: client?.last_name ?? scanned.last_name ?? '',

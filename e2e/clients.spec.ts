@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+import { clientApi, formApi, packApi } from '@studio/core';
+
+import { photoOfForm } from '../server/src/testing/paper-form';
+import { addClassToday, addClients } from './support/arrange';
+import { expect, test } from './support/fixtures';
+
+async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function openClients(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Clients' }).click();
+}
+
+test('filters by class, records consent for those shown, and searches offline', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClassToday(api, { enrolled: 2 });
+  await api(clientApi.create, { body: { first_name: 'Zoë', phone: '07700 900123' } });
+  await signIn();
+  await openClients(page);
+  await press(page, 'Class');
+  await page.getByRole('radio', { name: /Pilates/ }).click();
+  await expect(page.getByRole('heading', { name: '2 clients' })).toBeVisible();
+  await press(page, 'Record consent', 'Select all', 'Continue');
+  await page.getByRole('checkbox', { name: 'SMS' }).click();
+  await press(page, /^Save/);
+  await expect(page.getByText('Consent recorded for 2 clients')).toBeVisible();
+  const { items } = await api(clientApi.list, { query: {} });
+  expect(items.map(({ sms_opt_in }) => sms_opt_in)).toEqual([true, true, false]);
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox', { name: 'Search clients' }).fill('nobody');
+  await press(page, 'Show everyone');
+  await page.getByRole('searchbox', { name: 'Search clients' }).fill('07700 900 123');
+  await press(page, /^Zoë/);
+  await expect(page.getByRole('heading', { name: 'Class packs' })).toBeVisible();
+});
+
+test('sells a pack, takes part of the price, undoes it and deletes the client', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClients(api, 1);
+  const owed = async (): Promise<unknown> =>
+    (await api(packApi.list, { query: {} })).items[0]?.owed;
+  await signIn();
+  await openClients(page);
+  await press(page, /^Amy Adams/, 'Sell a pack');
+  await page.getByLabel('Price').fill('70,50');
+  await press(page, 'Save', /Owed/);
+  await page.getByLabel('Amount').fill('80');
+  await press(page, 'Record payment');
+  await expect(page.getByText('That is more than the £70.50 owed.')).toBeVisible();
+  await page.getByLabel('Amount').fill('£20');
+  await press(page, 'Record payment');
+  await expect.poll(owed).toBe('50.50');
+  await press(page, /Paid 10 Feb/, 'Undo payment');
+  await expect.poll(owed).toBe('70.50');
+
+  await press(page, 'More', 'Delete client');
+  await expect(page.getByRole('dialog', { name: 'Delete Amy Adams?' })).toContainText(/credit/);
+  await press(page, 'Delete');
+  await expect(page.getByText('No clients yet')).toBeVisible();
+});
+
+test('a browser offers the manual form, which flags a shared number and still saves', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await api(clientApi.create, { body: { first_name: 'Amy', phone: '+447700900123' } });
+  await signIn();
+  await openClients(page);
+  await press(page, 'Import contacts', 'Add by hand');
+  await page.getByLabel('First name').fill('Ben');
+  await page.getByLabel('Phone').fill('07700 900123');
+  await expect(page.getByText(/Amy has the same phone or email/)).toBeVisible();
+  await press(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
+});
+
+test('acceptance check 10: a scan gives an editable draft, saved only when confirmed', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  test.slow();
+  const injuries = { key: 'injuries', label: 'Injuries', type: 'text' } as const;
+  await api(formApi.create, { body: { title: 'Health', kind: 'intake', fields: [injuries] } });
+  const buffer = await photoOfForm([
+    { label: 'First name', answer: 'Hannah' },
+    { label: 'Last name', answer: 'Clarke' },
+    { label: 'Phone', answer: '07700 900456' },
+    { label: 'Injuries', answer: 'Sore knee' },
+  ]);
+  await signIn();
+  await openClients(page);
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Scan form', 'Choose a photo');
+  await (await chooser).setFiles({ name: 'form.jpg', mimeType: 'image/jpeg', buffer });
+
+  await expect(page.getByLabel('First name')).toHaveValue('Hannah', { timeout: 30_000 });
+  await expect(page.getByLabel('Phone')).toHaveValue('+447700900456');
+  await expect(page.getByText('Check this against the form').first()).toBeVisible();
+  await page.getByLabel('Last name').fill('Clark');
+  expect((await api(clientApi.list, { query: {} })).items).toEqual([]);
+
+  await press(page, 'Confirm and save');
+  await expect(page.getByRole('heading', { name: 'Hannah Clark' })).toBeVisible();
+  await expect(page.getByText('Sore knee')).toBeVisible();
+  expect((await api(clientApi.list, { query: {} })).items).toMatchObject([
+    { source: 'scan', sms_opt_in: false },
+  ]);
+});
