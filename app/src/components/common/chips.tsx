@@ -40,7 +40,7 @@ export function Chip({
       {...press}
       label={spokenLabel ?? label}
       role={role ?? (selected === undefined ? 'button' : 'checkbox')}
-      aria-checked={selected}
+      aria-checked={role === 'button' ? undefined : selected}
       style={styles.target}
     >
       <View style={[styles.chip, ground]}>

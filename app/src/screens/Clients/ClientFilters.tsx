@@ -42,6 +42,7 @@ export function ClientFilters({ filter, onChange }: Props): ReactElement {
             t(`clients.filter.${kind}`)
           }
           selected={filter[kind] !== ''}
+          role="button"
           endGlyph="chevronDown"
           onPress={() => setOpen(kind)}
         />
