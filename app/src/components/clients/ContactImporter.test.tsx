@@ -12,7 +12,7 @@ const known = aClient({ phone: '+447700900123' });
 
 function person(givenName: string | null, ...numbers: string[]): object {
   const phones = numbers.map((number) => ({ number }));
-  return { id: `${givenName} ${numbers.join()}`, givenName, phones, emails: [] };
+  return { id: [givenName, ...numbers].join(), givenName, phones, emails: [] };
 }
 
 async function openWith(
@@ -20,7 +20,7 @@ async function openWith(
   people: object[] = [],
 ): Promise<ReturnType<typeof fakeServer>> {
   jest.mocked(requestPermissionsAsync).mockResolvedValue(permission as never);
-  jest.spyOn(Contact, 'getAllDetails').mockResolvedValue(people as never);
+  jest.spyOn(Contact, 'getAllDetails').mockResolvedValue(people);
   const server = fakeServer();
   server.on(clientApi.list, () => onePage([known]));
   await renderScreen(<ContactImporter />);
