@@ -1,7 +1,28 @@
-import { revenueApi, type RevenueGlance } from '@studio/core';
+import {
+  type ClientPurchase,
+  type Period,
+  type Revenue,
+  revenueApi,
+  type RevenueGlance,
+} from '@studio/core';
 
-import { type Read, useRead } from './cache/reads';
+import { call } from './api';
+import { type PagedRead, type Read, usePagedRead, useRead } from './cache/reads';
 
 export function useRevenueGlance(): Read<RevenueGlance> {
   return useRead(revenueApi.glance, {});
+}
+
+export function useRevenue(period: Period): Read<Revenue> {
+  return useRead(revenueApi.report, { query: period });
+}
+
+export function usePayments(period: Period): PagedRead<ClientPurchase> {
+  return usePagedRead(revenueApi.payments, { query: period });
+}
+
+export async function fetchPaymentsCsv(period: Period): Promise<string> {
+  const csv = await call(revenueApi.paymentsCsv, { query: period });
+  // Reading the reply as text may drop the byte order mark, which Excel needs.
+  return csv.replace(/^\uFEFF?/, '\uFEFF');
 }

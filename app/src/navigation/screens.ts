@@ -41,5 +41,6 @@ export { ConnectionsScreen as Connections } from '../screens/Connections/Connect
 
 // Money
 export { BillingScreen as Billing } from '../screens/Billing/BillingScreen';
+export { RevenueScreen as Revenue } from '../screens/Revenue/RevenueScreen';
 
 // Settings

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMoney } from '../../data/session';
+import { corner, space, useLook } from '../../theme';
+import { Card, layout, Txt } from '../common';
+import type { Breakdown } from './wording';
+
+/** Each bar has its name and amount in words, so the chart is also its own table. */
+export function BarChart({ title, lines }: Breakdown): ReactElement {
+  const money = useMoney();
+  const { accent, wash } = useLook();
+  const largest = Math.max(...lines.map(({ total }) => Number(total))) || 1;
+  return (
+    <Card>
+      <View role="list" aria-label={title} style={layout.stack}>
+        {lines.map(({ label, total }, index) => (
+          <View key={index} role="listitem" accessible style={styles.line}>
+            <View style={layout.row}>
+              <Txt tone="secondary" style={layout.fill}>
+                {label}
+              </Txt>
+              <Txt variant="strong">{money(total)}</Txt>
+            </View>
+            <View style={[styles.bar, { backgroundColor: wash.accent }]}>
+              <View
+                style={[
+                  styles.bar,
+                  { backgroundColor: accent.text, width: `${(Number(total) / largest) * 100}%` },
+                ]}
+              />
+            </View>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: space.xs },
+  bar: { height: 10, borderRadius: corner.round },
+});

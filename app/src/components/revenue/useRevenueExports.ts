@@ -1,0 +1,46 @@
+import type { Period, Revenue } from '@studio/core';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '../../data/api';
+import { fetchPaymentsCsv } from '../../data/revenue';
+import { useMoney, useStudio, useToday } from '../../data/session';
+import { printHtml } from '../../services/printing';
+import { shareFile } from '../../services/sharing';
+import { toast } from '../common';
+import { summaryHtml } from './summaryHtml';
+
+interface RevenueExports {
+  print: (revenue: Revenue) => void;
+  shareCsv: () => void;
+  sharing: boolean;
+}
+
+export function useRevenueExports(period: Period): RevenueExports {
+  const { t } = useTranslation();
+  const { name: studioName } = useStudio();
+  const today = useToday();
+  const money = useMoney();
+
+  function onError(error: Error): void {
+    toast({ message: error instanceof ApiError ? error.message : t('revenue.failed') });
+  }
+
+  const csv = useMutation({
+    networkMode: 'always',
+    onError,
+    mutationFn: async () =>
+      shareFile({
+        name: `${['payments', period.from, period.to].filter(Boolean).join('-')}.csv`,
+        mimeType: 'text/csv',
+        content: await fetchPaymentsCsv(period),
+      }),
+  });
+
+  return {
+    print: (revenue) =>
+      void printHtml(summaryHtml({ studioName, period, today, revenue, money })).catch(onError),
+    shareCsv: () => csv.mutate(),
+    sharing: csv.isPending,
+  };
+}

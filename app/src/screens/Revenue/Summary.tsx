@@ -1,0 +1,55 @@
+import type { Period, Revenue } from '@studio/core';
+import uniqBy from 'lodash/uniqBy';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupHeading, IconRow, Notice, RowGroup, SummaryBanner } from '../../components/common';
+import { BarChart } from '../../components/revenue/BarChart';
+import { breakdownsOf, periodName } from '../../components/revenue/wording';
+import { useMoney } from '../../data/session';
+import { NoPayments } from './NoPayments';
+
+interface Props {
+  revenue: Revenue;
+  period: Period;
+  onShowUnpaid: () => void;
+}
+
+export function Summary({ revenue, period, onShowUnpaid }: Props): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const toRefund = uniqBy(revenue.to_refund, 'ref_id').length;
+  return (
+    <>
+      <SummaryBanner
+        title={periodName(period)}
+        figures={[{ label: t('revenue.paid'), value: money(revenue.total) }]}
+      />
+      <RowGroup>
+        <IconRow
+          glyph="waiting"
+          label={t('revenue.owedNow')}
+          value={money(revenue.unpaid_total)}
+          onPress={onShowUnpaid}
+        />
+      </RowGroup>
+      {toRefund > 0 && (
+        <Notice
+          tone="warning"
+          message={t('revenue.lost.notice', { count: toRefund })}
+          action={{ label: t('revenue.lost.review'), onPress: onShowUnpaid }}
+        />
+      )}
+      {revenue.by_month.length === 0 ? (
+        <NoPayments />
+      ) : (
+        breakdownsOf(revenue).map((breakdown) => (
+          <Fragment key={breakdown.title}>
+            <GroupHeading title={breakdown.title} />
+            <BarChart {...breakdown} />
+          </Fragment>
+        ))
+      )}
+    </>
+  );
+}
