@@ -8,17 +8,23 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, OverlayHost } from './src/components/common';
 import { ShortfallHost } from './src/components/credits/BuyCreditsSheet';
+import { onCallFailed } from './src/data/api';
 import { queryClient } from './src/data/cache';
 import { watchConnection } from './src/data/connection';
 import { ReceiptResender } from './src/data/purchases/ReceiptResender';
 import { QueueSync } from './src/data/queue/QueueSync';
+import { ReviewPrompt } from './src/data/ReviewPrompt';
 import { restoreSession, useAccountId, useSessionStore } from './src/data/session';
 import { StudioRefresh } from './src/data/studio';
 import { NavigationRoot, RootRoutes } from './src/navigation/RootRoutes';
+import { sentryDsn } from './src/services/app-config';
+import { reportCrash, reportFailedCall, startCrashReports } from './src/services/crash-reports';
 import { holdSplash, releaseSplash } from './src/services/splash';
 import { LookProvider, useBundledFonts } from './src/theme';
 
 holdSplash();
+startCrashReports(sentryDsn);
+onCallFailed(reportFailedCall);
 
 /** Whatever runs, or floats over the screens, for as long as someone is signed in. */
 const signedInHosts: Record<string, ComponentType> = {
@@ -26,6 +32,7 @@ const signedInHosts: Record<string, ComponentType> = {
   QueueSync,
   ShortfallHost,
   ReceiptResender,
+  ReviewPrompt,
 };
 
 export function App(): ReactElement | null {
@@ -52,7 +59,7 @@ export function App(): ReactElement | null {
           <QueryClientProvider client={queryClient}>
             <NavigationRoot>
               <LookProvider accentName={accent}>
-                <CrashBoundary onError={console.error}>
+                <CrashBoundary onError={reportCrash}>
                   <RootRoutes />
                   {signedIn &&
                     Object.entries(signedInHosts).map(([name, Host]) => <Host key={name} />)}

@@ -44,3 +44,7 @@ export { BillingScreen as Billing } from '../screens/Billing/BillingScreen';
 export { RevenueScreen as Revenue } from '../screens/Revenue/RevenueScreen';
 
 // Settings
+export { PublicScheduleScreen as PublicSchedule } from '../screens/PublicSchedule/PublicScheduleScreen';
+export { PasswordScreen as Password } from '../screens/Settings/PasswordScreen';
+export { SettingsScreen as Settings } from '../screens/Settings/SettingsScreen';
+export { StudioDetailsScreen as StudioDetails } from '../screens/Settings/StudioDetailsScreen';

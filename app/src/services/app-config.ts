@@ -15,3 +15,8 @@ function findApiUrl(): string {
 export const apiUrl = findApiUrl();
 
 export const appVersion = Constants.expoConfig?.version ?? '';
+
+const configuredDsn: unknown = Constants.expoConfig?.extra?.sentryDsn;
+
+/** Empty when the build has none. */
+export const sentryDsn = typeof configuredDsn === 'string' ? configuredDsn : '';

@@ -1,3 +1,4 @@
+export { FormPassword } from './FormPassword';
 export {
   FormChoice,
   FormDate,

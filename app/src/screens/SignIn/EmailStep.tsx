@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ActionButton, GlyphButton, Notice, Txt } from '../../components/common';
-import { FormText, useZodForm } from '../../components/form';
+import { ActionButton, Notice, Txt } from '../../components/common';
+import { FormPassword, FormText, useZodForm } from '../../components/form';
 import { useWrite } from '../../data/cache';
 import { startSession, useSessionStore } from '../../data/session';
 import { Greeting } from './Greeting';
@@ -20,7 +20,6 @@ export function EmailStep({ email: initialEmail, onCodeSent }: Props): ReactElem
   const { t } = useTranslation();
   const expired = useSessionStore((session) => session.expired);
   const [byPassword, setByPassword] = useState(false);
-  const [revealed, setRevealed] = useState(false);
   const form = useZodForm(signInFields, { email: initialEmail, password: '' });
   const requestCode = useWrite(accountApi.requestCode, { form });
   const verify = useWrite(accountApi.verify, { form });
@@ -52,24 +51,13 @@ export function EmailStep({ email: initialEmail, onCodeSent }: Props): ReactElem
         onSubmitEditing={byPassword ? () => form.setFocus('password') : submit}
       />
       {byPassword && (
-        <FormText
+        <FormPassword
           form={form}
           name="password"
           label={t('signIn.password')}
-          secureTextEntry={!revealed}
           autoComplete="current-password"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="go"
           onSubmitEditing={submit}
-          trailing={
-            <GlyphButton
-              glyph={revealed ? 'hide' : 'show'}
-              tone="muted"
-              label={t(revealed ? 'signIn.hidePassword' : 'signIn.showPassword')}
-              onPress={() => setRevealed(!revealed)}
-            />
-          }
         />
       )}
       <ActionButton

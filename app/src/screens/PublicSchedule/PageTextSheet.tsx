@@ -1,0 +1,50 @@
+import { studioChanges } from '@studio/core';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet, type TextFieldProps } from '../../components/common';
+import { OnlineButton } from '../../components/data';
+import { FormText, useZodForm } from '../../components/form';
+import { askToDiscard } from '../../components/form/use-leave-guard';
+import { useUpdateStudio } from '../../data/studio';
+
+interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
+  title: string;
+  name: 'public_slug' | 'about';
+  initial: string;
+  onClose: () => void;
+}
+
+/** Edits one line of the public page. */
+export function PageTextSheet({ title, name, initial, onClose, ...input }: Props): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(studioChanges, { [name]: initial });
+  const { isDirty } = useFormState({ control: form.control });
+  const update = useUpdateStudio({ form });
+
+  const save = form.submit(async (body) => {
+    if (await update.run({ body })) onClose();
+  });
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await askToDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={() => void close()}
+      footer={<OnlineButton label={t('common.save')} busy={update.busy} onPress={save} />}
+    >
+      <FormText
+        {...input}
+        form={form}
+        name={name}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}
