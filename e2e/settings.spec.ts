@@ -40,7 +40,9 @@ test('a new studio publishes from Today, renames its link and switches off', asy
   await page.getByLabel('End of your link').fill(`Riverside ${account.studio.id}`);
   await press(page, 'Save');
   await press(page, /^Introduction/);
-  await page.getByLabel('About your classes').fill('Calm <b>classes</b>\nby the river');
+  await page
+    .getByRole('textbox', { name: 'About your classes' })
+    .fill('Calm <b>classes</b>\nby the river');
   await press(page, 'Save');
   await page.getByRole('radio', { name: 'Teal' }).click();
   await expect(page.getByRole('radio', { name: 'Teal' })).toBeChecked();

@@ -1,4 +1,4 @@
-import type { Client, Session, Studio } from '@studio/core';
+import type { Client, Session, Studio, Term } from '@studio/core';
 
 import { newId } from '../services/ids';
 
@@ -61,6 +61,19 @@ export function aSession(changes: Partial<Session> = {}): Session {
     status: 'scheduled',
     booked_count: 0,
     moved: false,
+    ...changes,
+  };
+}
+
+export function aTerm(changes: Partial<Term> = {}): Term {
+  return {
+    id: newId(),
+    studio_id: newId(),
+    name: 'Spring',
+    start_date: '2020-01-01',
+    end_date: '2099-01-01',
+    exclusion_dates: [],
+    status: 'active',
     ...changes,
   };
 }
