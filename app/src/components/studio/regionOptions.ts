@@ -10,24 +10,24 @@ const CITY_ZONE = /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacifi
 
 type Names = Partial<Record<string, string>>;
 
-function optionsFor(codes: string[], labelOf: (code: string) => string): Option<string>[] {
+function optionsFor(codes: string[], labelOf: (code: string) => string): Option[] {
   return [...new Set(codes)]
     .map((value) => ({ value, label: labelOf(value) }))
     .sort((one, other) => one.label.localeCompare(other.label));
 }
 
-export function zoneOptions(current: string): Option<string>[] {
+export function zoneOptions(current: string): Option[] {
   const cities = zoneNames().filter((zone) => CITY_ZONE.test(zone));
   return optionsFor([...cities, 'UTC', current], (zone) => zone.replaceAll('_', ' '));
 }
 
-export function currencyOptions(current: string): Option<string>[] {
+export function currencyOptions(current: string): Option[] {
   return optionsFor([...Object.keys(currencyNames), current], (code) => {
     const name = (currencyNames as Names)[code];
     return name === undefined ? code : `${name} (${code})`;
   });
 }
 
-export function countryOptions(): Option<string>[] {
+export function countryOptions(): Option[] {
   return optionsFor(countryCodes(), (code) => (countryNames as Names)[code] ?? code);
 }

@@ -9,7 +9,7 @@ export const publishing = {
   },
   toggle: 'Show my schedule',
   isOn: 'Live for anyone with the link',
-  isOff: 'Off. Visitors see “Schedule not available”',
+  isOff: 'Hidden from everyone',
   publish: 'Publish my schedule',
   published: 'Your schedule is live',
   privacy: 'The page shows your classes, prices and spaces left. It never shows who has booked.',

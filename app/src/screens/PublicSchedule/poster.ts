@@ -12,7 +12,7 @@ function stylesFor({ accent, name }: Studio): string {
   return `
     @page { margin: 12mm }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-    html { font-size: 2.4vw }
+    html { font-size: 4.6mm }
     body { color: ${ink}; text-align: center; overflow-wrap: anywhere;
       font-family: 'Avenir Next', Montserrat, Roboto, 'Helvetica Neue', sans-serif }
     header { display: flex; flex-direction: column; justify-content: center; gap: .8rem;
