@@ -93,7 +93,7 @@ test('studio details and the theme change, and are there after a restart', async
   await expect(page.getByText('Prices keep their figures.')).toBeVisible();
   await press(page, 'Save');
   await page.getByRole('radio', { name: 'Dark' }).click();
-  expect(await api(accountApi.getStudio, {})).toMatchObject({
+  expect(await api(accountApi.getStudio)).toMatchObject({
     name: 'Harbour Yoga',
     country: 'AU',
     timezone: 'Australia/Sydney',
@@ -143,6 +143,6 @@ test('deleting the account warns about credits, and leaves no page, token or cli
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Email' })).toBeEmpty();
   expect((await request.get(link)).status()).toBe(404);
-  await expect(api(accountApi.getStudio, {})).rejects.toThrow(/401/);
+  await expect(api(accountApi.getStudio)).rejects.toThrow(/401/);
   expect(JSON.stringify(await page.context().storageState())).not.toMatch(/Amy|Riverside/);
 });

@@ -25,7 +25,7 @@ function stylesFor({ accent, name }: Studio): string {
       border: .3rem solid ${fill}; border-radius: 2rem }
     svg { display: block; width: 100% }
     h2 { font-size: 2.4rem; letter-spacing: -.02em }
-    .promise { max-width: 28rem; margin: .5rem auto 1.2rem; font-size: 1.15rem; color: ${secondary} }
+    .promise { max-width: 24rem; margin: .5rem auto 1.2rem; font-size: 1.15rem; color: ${secondary} }
     .address { font-size: 1.25rem; font-weight: 700; color: ${text.light} }`;
 }
 
