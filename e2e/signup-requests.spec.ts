@@ -1,0 +1,54 @@
+import { bookingApi, clientApi, packApi } from '@studio/core';
+
+import { addClassToday } from './support/arrange';
+import { expect, test } from './support/fixtures';
+import { fillIn, pendingRequests, publish } from './support/signups';
+
+test('one tap on Today accepts, then offers to tell the person', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api);
+  await fillIn(api, await publish(api), { session_id: session.id, sms_opt_in: true });
+  await signIn();
+  await page.getByRole('button', { name: 'Accept, Uses 1 credit, 16 left' }).click();
+  await page
+    .getByRole('dialog', { name: 'Zoë Marsden is booked' })
+    .getByRole('button', { name: 'Write message' })
+    .click();
+
+  await expect(page.getByRole('textbox')).toHaveValue(
+    /^Hi \{first_name\}, you are booked for Pilates on Wed 10 Feb at 18:00/,
+  );
+  const { items } = await api(bookingApi.list, { query: { session_id: session.id } });
+  expect(items).toMatchObject([{ type: 'drop_in' }]);
+});
+
+test('a pack holder can be accepted on their pack', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api);
+  await fillIn(api, await publish(api), { session_id: session.id });
+  const client_id = String((await pendingRequests(api))[0]?.client_id);
+  await api(packApi.create, { body: { client_id, name: 'Five', sessions_total: 5, price: 40 } });
+  await signIn();
+  await page.getByRole('button', { name: /^Accept on their pack/ }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign-up requests' })).toBeHidden();
+  expect((await api(bookingApi.list, { query: { client_id } })).items).toMatchObject([
+    { type: 'pack' },
+  ]);
+});
+
+test('a freed place points to who has waited longest', async ({ page, api, signIn }) => {
+  const { template, clients } = await addClassToday(api, { enrolled: 1, capacity: 1 });
+  const form = await publish(api);
+  for (const first_name of ['Maya', 'Owen', 'Ruth'])
+    await fillIn(api, form, { first_name, class_id: template.id });
+  await api(clientApi.remove, { id: String(clients[0]?.id) });
+  await signIn();
+  await expect(page.getByRole('button', { name: /^Maya Marsden.*waited longest/s })).toBeVisible();
+
+  await page.getByRole('button', { name: 'See all 3' }).click();
+  await expect(page.getByRole('button', { name: /^Ruth Marsden.*No. 3 in line/s })).toBeVisible();
+  await page.getByRole('button', { name: 'Decline' }).first().click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByRole('button', { name: /^Owen Marsden.*waited longest/s })).toBeVisible();
+  expect(await pendingRequests(api)).toHaveLength(2);
+});
