@@ -89,7 +89,7 @@ test('studio details and the theme change, and are there after a restart', async
   await page.getByLabel('Studio name').fill('  Harbour Yoga ');
   await choose(page, /^Country/, 'Australia');
   await choose(page, /^Time zone/, 'Sydney');
-  await choose(page, /^Currency/, 'AUD');
+  await choose(page, /^Currency/, 'Australian Dollar');
   await expect(page.getByText('Prices keep their figures.')).toBeVisible();
   await press(page, 'Save');
   await page.getByRole('radio', { name: 'Dark' }).click();
