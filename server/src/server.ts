@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { type Endpoint, MINUTE_MS } from '@studio/core';
+import { MINUTE_MS } from '@studio/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -28,8 +28,6 @@ export interface RunningServer {
   app: FastifyInstance;
   services: Services;
   url: string;
-  /** Every endpoint behind the sign-in guard. */
-  guarded: Endpoint[];
 }
 
 /** An action with nothing to say may send no body at all. */
@@ -42,7 +40,7 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-async function serveApi(app: FastifyInstance, services: Services): Promise<Endpoint[]> {
+async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -61,7 +59,6 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<Endpo
     await sql`select 1`.execute(services.store.shared);
     return { status: 'ok', version };
   });
-  return api.guarded;
 }
 
 function repeatHousekeeping(app: FastifyInstance, services: Services): void {
@@ -105,11 +102,8 @@ export async function startServer(
     },
   });
 
-  let guarded: Endpoint[] = [];
   // In a context of its own, so that its hooks cost the public pages nothing.
-  await app.register(async (context) => {
-    guarded = await serveApi(context, services);
-  });
+  await app.register((context) => serveApi(context, services));
   for (const routes of pageRoutes) {
     await app.register(async (context) => {
       answerErrorsWithPages(context, log);
@@ -120,5 +114,5 @@ export async function startServer(
 
   await app.listen({ port: settings.PORT, host: settings.HOST });
   url = originOf(app.server.address() as AddressInfo);
-  return { app, services, url, guarded };
+  return { app, services, url };
 }

@@ -61,7 +61,7 @@ export const day = anyDay.regex(/^20\d\d/, 'Enter a date between 2000 and 2099.'
 
 export const wallTime = anyText()
   .trim()
-  .overwrite((value) => value.replace(/^(\d\d?)[.:](\d\d)(:00)?$/, '$1:$2').padStart(5, '0'))
+  .overwrite((value) => value.replace(/^(\d\d?)[.:](\d\d)(:00)?$/, '$1:$2').replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 18:30.');
 
 export const instant = z.iso

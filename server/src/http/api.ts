@@ -46,8 +46,6 @@ function inputOf<E extends Endpoint>({ params, query, body }: FastifyRequest): P
 
 /** Serves contracts: validation, the sign-in guard, the transaction and idempotency. */
 export class Api {
-  /** Every endpoint behind the sign-in guard. */
-  readonly guarded: Endpoint[] = [];
   private readonly signedInRate: Guard;
 
   constructor(
@@ -88,7 +86,6 @@ export class Api {
     const signIn: Guard = async (request) => {
       request.setDecorator('scope', await studioForToken(this.services, bearerToken(request)));
     };
-    this.guarded.push(endpoint);
     this.route(
       endpoint,
       {

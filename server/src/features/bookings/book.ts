@@ -11,6 +11,7 @@ import {
   spacesLeft,
 } from '@studio/core';
 
+import { requireReferences } from '../../db/filters';
 import { isRepeat } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
@@ -101,6 +102,10 @@ export async function bookSession(
 
 export async function createBooking(scope: Scope, input: NewBooking): Promise<Booking> {
   const { id, client_id, type, class_id, session_id } = input;
+  await requireReferences(scope, {
+    class_id: class_id ?? undefined,
+    session_id: session_id ?? undefined,
+  });
   const target = type === 'term' ? { class_id: class_id ?? undefined } : { session_id };
   if (id && (await isRepeat(scope, 'bookings', id, { client_id, type, ...target })))
     return getBooking(scope, id);
