@@ -85,8 +85,8 @@ function samples(schema: Schema, name: string, ids: Ids): unknown[] {
   if (schema.type === 'object') return objectSamples(schema, ids, name !== '');
   if (schema.type === 'array')
     return samples(schema.items as Schema, name.replace(/s$/, ''), ids).map((item) => [item]);
-  if (schema.type === 'boolean') return [true];
-  if (schema.type !== 'string') return [Math.max(1, schema.minimum ?? 1)];
+  if (schema.type?.includes('boolean')) return [true];
+  if (!schema.type?.includes('string')) return [Math.max(1, schema.minimum ?? 1)];
   if (schema.format === 'uuid') return [ids[name.replace(/_id$/, '')]];
   if (schema.format === 'date') return [core.addDays(TODAY, 7)];
   if (schema.format === 'date-time') return [START];

@@ -44,12 +44,12 @@ export const scanRoutes: Routes = async (api, services) => {
   api.serveUnlocked(
     scanApi.read,
     async (scope, { query }, { request }) => {
-      const upload = await uploadedImage(request);
-      await requirePhoto(upload);
       const form = await (query.form_id
         ? findForm(scope, query.form_id)
         : oldestForm(scope, 'intake'));
       const questions = form?.fields ?? [];
+      const upload = await uploadedImage(request);
+      await requirePhoto(upload);
 
       const readings = await enqueue(async () =>
         formReader.read(await shrinkPhoto(upload), questions).catch((error: unknown) => {
