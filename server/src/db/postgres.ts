@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { PostgresDialect, PostgresQueryCompiler, type PrimitiveValueListNode, sql } from 'kysely';
+import {
+  CompiledQuery,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  type PrimitiveValueListNode,
+  sql,
+} from 'kysely';
 import pg from 'pg';
 
 import type { Log } from '../log';
@@ -42,7 +48,14 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
   const processId = randomUUID();
   return {
     name: 'postgres',
-    dialect: new Dialect({ pool }),
+    dialect: new Dialect({
+      pool,
+      // Compiling a query takes far longer than running any of ours.
+      onCreateConnection: async (connection) => {
+        await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+      },
+    }),
+    transactions: (db) => (work) => db.transaction().execute(work),
     async announce(transaction, studioId) {
       await sql`select pg_notify(${CHANNEL}, ${`${processId} ${studioId}`})`.execute(transaction);
     },

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { ChangeFeed } from './change-feed';
 import { asJsonIfNested, type Engine } from './engine';
+import { groupCommits } from './group-commit';
 
 const WATCH_EVERY_MS = 500;
 const CACHED_SQL_CHARACTERS = 250_000;
@@ -64,6 +65,7 @@ export function sqliteEngine(file: string): Engine {
   return {
     name: 'sqlite',
     dialect: new Dialect({ database }),
+    transactions: groupCommits,
     follow: (feed) => Promise.resolve(watchOtherProcesses(connection, feed)),
   };
 }

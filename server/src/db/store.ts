@@ -10,7 +10,7 @@ import type { Clock } from '../services';
 import type { Settings } from '../settings';
 import { ChangeFeed } from './change-feed';
 import { decodeRows } from './decode-rows';
-import type { Engine } from './engine';
+import type { Engine, Transact } from './engine';
 import { migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
@@ -30,6 +30,8 @@ export interface Scope {
 }
 
 export class Store {
+  private readonly transact: Transact;
+
   constructor(
     /** Unfiltered, and never for use inside `write`: SQLite has one connection. */
     readonly shared: Db,
@@ -37,7 +39,9 @@ export class Store {
     private readonly engine: Engine,
     private readonly clock: Clock,
     readonly close: () => Promise<void>,
-  ) {}
+  ) {
+    this.transact = engine.transactions(shared);
+  }
 
   /** For reading. Pass a transaction only to fill a studio that it has just inserted. */
   scope(studio: StudioRow, shared: Db = this.shared): Scope {
@@ -48,7 +52,7 @@ export class Store {
 
   /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */
   async write<Result>(studioId: string, work: (scope: Scope) => Promise<Result>): Promise<Result> {
-    const result = await this.shared.transaction().execute(async (transaction) => {
+    const result = await this.transact(async (transaction) => {
       const studio = await transaction
         .updateTable('studios')
         .set((eb) => ({ revision: eb('revision', '+', 1) }))

@@ -27,6 +27,7 @@ async function bookingFor(
   const paysInstead = mark.book_as === 'drop_in' && covering?.type === 'pack' && !standing?.pack_id;
   if (covering && !paysInstead) return covering;
 
+  await requireRow(scope, 'clients', mark.client_id, 'client');
   if (mark.book_as) {
     if (mark.booking_id && (await rowById(scope, 'bookings', mark.booking_id))) {
       throw conflict(
@@ -41,7 +42,6 @@ async function bookingFor(
   if (standing && (standing.present !== null || mark.present === null)) {
     return findBooking(scope, standing.booking_id);
   }
-  await requireRow(scope, 'clients', mark.client_id, 'client');
   throw conflict(
     'not_booked',
     'This client is not booked for that session. Add them as a drop-in.',

@@ -4,14 +4,30 @@ import { groupBy, uniq } from 'lodash-es';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
 import { type Headcount, settleCharges } from '../credits/charging';
-import { sessionsWhere } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
-import { bookingsWhere } from './bookings';
 
-/** The only code that writes `booked_count`. */
-export async function recountClass(scope: Scope, classId: string): Promise<void> {
-  const bookings = await bookingsWhere(scope, { class_id: classId });
-  const stale = (await sessionsWhere(scope, { class_id: classId }))
+/** The only code that writes `booked_count`. Give `sessionIds` when no other can have changed. */
+export async function recountClass(
+  scope: Scope,
+  classId: string,
+  sessionIds?: string[],
+): Promise<void> {
+  let candidates = scope.db
+    .selectFrom('bookings')
+    .select(['client_id', 'type', 'status', 'class_id', 'session_id', 'starts_on', 'cancelled_at'])
+    .where('class_id', '=', classId);
+  let sessions = scope.db
+    .selectFrom('sessions')
+    .select(['id', 'class_id', 'date', 'starts_at', 'booked_count'])
+    .where('class_id', '=', classId);
+  if (sessionIds) {
+    candidates = candidates.where((eb) =>
+      eb('session_id', 'is', null).or('session_id', 'in', sessionIds),
+    );
+    sessions = sessions.where('id', 'in', sessionIds);
+  }
+  const bookings = await candidates.execute();
+  const stale = (await sessions.execute())
     .map((session) => ({ session, count: bookingsByClient(bookings, session).size }))
     .filter(({ session, count }) => count !== session.booked_count);
   for (const [count, group] of Object.entries(groupBy(stale, 'count'))) {
@@ -43,10 +59,13 @@ export async function headcountOf(
 /** Every change to bookings ends here: it updates the places taken and the credits charged. */
 export async function settleBookings(
   scope: Scope,
-  changed: readonly Pick<BookingRow, 'term_id' | 'class_id' | 'client_id'>[],
+  changed: readonly Pick<BookingRow, 'term_id' | 'class_id' | 'session_id' | 'client_id'>[],
 ): Promise<void> {
-  for (const classId of uniq(changed.map(({ class_id }) => class_id)))
-    await recountClass(scope, classId);
+  for (const [classId, bookings] of Object.entries(groupBy(changed, 'class_id'))) {
+    const sessionIds = bookings.map(({ session_id }) => session_id);
+    const allSingle = sessionIds.every((id) => id !== null);
+    await recountClass(scope, classId, allSingle ? uniq(sessionIds) : undefined);
+  }
   for (const [termId, bookings] of Object.entries(groupBy(changed, 'term_id'))) {
     if ((await getTerm(scope, termId)).status !== 'active') continue;
     const clientIds = uniq(bookings.map(({ client_id }) => client_id));
