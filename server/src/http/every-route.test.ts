@@ -127,7 +127,9 @@ async function stored({ studio }: TestAccount): Promise<string[]> {
     ),
   );
   return rows
-    .flatMap((table, index) => table.map((row) => `${tables[index]?.name} ${JSON.stringify(row)}`))
+    .flatMap((table, index) =>
+      table.map((row) => `${String(tables[index]?.name)} ${JSON.stringify(row)}`),
+    )
     .sort();
 }
 
@@ -199,7 +201,10 @@ it("deleting an account leaves none of its rows, and all of another's", async ()
   expect(await stored(leaving)).toEqual([]);
   expect(await stored(staying)).toEqual(before);
   await expect(leaving.api(clientApi.list, { query: {} })).rejects.toMatchObject({ status: 401 });
-  for (const path of [`/f/${leaving.ids.form_slug}`, `/public/${leaving.ids.schedule_slug}`]) {
+  for (const path of [
+    `/f/${String(leaving.ids.form_slug)}`,
+    `/public/${leaving.studio.public_slug}`,
+  ]) {
     expect((await fetch(server.url + path)).status).toBe(404);
   }
 });
