@@ -105,7 +105,7 @@ test('acceptance check 10: a scan gives an editable draft, saved only when confi
   await (await chooser).setFiles({ name: 'form.jpg', mimeType: 'image/jpeg', buffer });
 
   await expect(page.getByLabel('First name')).toHaveValue('Hannah', { timeout: 30_000 });
-  await expect(page.getByLabel('Phone')).toHaveValue('+447700900456');
+  await expect(page.getByLabel('Phone')).toHaveValue('07700 900456');
   await expect(page.getByText('Check this against the form').first()).toBeVisible();
   await page.getByLabel('Last name').fill('Clark');
   expect((await api(clientApi.list, { query: {} })).items).toEqual([]);

@@ -1,7 +1,14 @@
-import { type Client, clientApi, filterBySearch, fold } from '@studio/core';
+import {
+  type Client,
+  clientApi,
+  duplicateFinder,
+  filterBySearch,
+  fold,
+  type Reachable,
+} from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { type Read, useEntity, useReadAll } from './cache/reads';
 import { useQueue } from './queue/account-queue';
@@ -27,4 +34,15 @@ export function useClient(clientId: string | undefined): Read<Client> {
 export function useTags(): string[] {
   const tags = useClients().data?.flatMap((client) => client.tags);
   return sortBy(uniqBy(tags, fold), fold);
+}
+
+/** The client, other than `ownId`, who has the phone or email that is being typed. */
+export function useDuplicate(typed: Reachable, ownId?: string): Client | undefined {
+  const { country } = useStudio();
+  const clients = useClients().data;
+  const find = useMemo(
+    () => duplicateFinder(clients?.filter(({ id }) => id !== ownId) ?? [], country),
+    [clients, ownId, country],
+  );
+  return find(typed);
 }

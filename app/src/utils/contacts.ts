@@ -29,14 +29,14 @@ export function candidatesFrom(
   const findDuplicate = duplicateFinder(clients, country);
   const candidates = contacts.map((contact) => {
     const { id, first_name, last_name, phones, emails } = contact;
-    const numbers = phones.flatMap((typed) => normalisePhone(typed, country) ?? []);
-    const phone = numbers[0] ?? phones[0];
+    const usable = phones.find((typed) => normalisePhone(typed, country) !== null);
+    const phone = usable ?? phones[0];
     const email = emails.find((typed) => normaliseEmail(typed) !== null) ?? emails[0];
     return {
       id,
       name: fullName(contact) || (email ?? phone ?? ''),
       details: { first_name, last_name, phone, email },
-      unusablePhone: phones.length > 0 && numbers.length === 0,
+      unusablePhone: phones.length > 0 && usable === undefined,
       duplicateOf: findDuplicate(contact),
     };
   });

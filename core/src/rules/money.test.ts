@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import {
   currencyDigits,
+  currencySymbol,
   formatMoney,
   fromDecimal,
   MAX_AMOUNT,
@@ -114,4 +115,8 @@ test('any typing gives a whole, non-negative amount or a message', () => {
     }),
     { numRuns: 2000 },
   );
+});
+
+test('a currency is shown by its symbol, or else its code', () => {
+  expect(['GBP', 'AUD', 'JPY', 'CHF'].map(currencySymbol)).toEqual(['£', '$', '¥', 'CHF']);
 });

@@ -45,12 +45,17 @@ const HOME_UNITS: Record<string, string> = {
   PEN: 's',
 };
 
-function belongsTo(unit: string, currency: string): boolean {
+/** `£` for GBP. A currency with no symbol of its own gives its code. */
+export function currencySymbol(currency: string): string {
   const style = { style: 'currency', currency, currencyDisplay: 'narrowSymbol' } as const;
-  const symbol = new Intl.NumberFormat('en', style)
+  return new Intl.NumberFormat('en', style)
     .format(0)
     .normalize('NFKC')
     .replace(/[\d\s.]/g, '');
+}
+
+function belongsTo(unit: string, currency: string): boolean {
+  const symbol = currencySymbol(currency);
   const sign = /\p{Sc}/u.exec(unit)?.[0];
   if (sign !== undefined) return symbol.includes(sign);
   const letters = unit.replace(/[./]$/, '').toLowerCase();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { normalisePhone } from './phones';
+import { formatPhone, normalisePhone } from './phones';
 
 const NUMBER = '+447700900123';
 
@@ -40,6 +40,26 @@ test('spacing and invisible marks between the digits change nothing', () => {
     fc.property(fc.array(gap, { minLength: 11, maxLength: 11 }), (gaps) => {
       const typed = gaps.map((between, at) => '07700900123'.charAt(at) + between).join('');
       expect(normalisePhone(typed, 'GB')).toBe(NUMBER);
+    }),
+  );
+});
+
+test.each([
+  [NUMBER, 'GB', '07700 900123'],
+  [NUMBER, 'US', '+44 7700 900123'],
+  ['+12025550143', 'CA', '(202) 555-0143'],
+  ['+447700900123@example.com', 'GB', '+447700900123@example.com'],
+])('%s is shown in %s as %s', (stored, country, shown) => {
+  expect(formatPhone(stored, country)).toBe(shown);
+});
+
+test('a number that is shown and saved again is unchanged', () => {
+  const country = fc.constantFrom('GB', 'US', 'IT', 'AR', 'BR', 'MX', 'AU', 'DE');
+  fc.assert(
+    fc.property(fc.stringMatching(/^[1-9]\d{8,10}$/), country, country, (typed, home, studio) => {
+      const stored = normalisePhone(typed, home);
+      fc.pre(stored !== null && normalisePhone(stored, studio) === stored);
+      expect(normalisePhone(formatPhone(stored, studio), studio)).toBe(stored);
     }),
   );
 });

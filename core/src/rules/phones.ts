@@ -22,3 +22,14 @@ export function normalisePhone(typed: string, country: string): string | null {
   const phone = parsePhoneNumberFromString(text, isCountry(country) ? country : undefined);
   return phone?.isPossible() ? phone.number : null;
 }
+
+/**
+ * An E.164 number as people write it, without the code of the studio's own country. It always
+ * reads back as the same number. Any other text, such as an email address, is left as it is.
+ */
+export function formatPhone(stored: string, country: string): string {
+  const phone = parsePhoneNumberFromString(stored, { extract: false });
+  if (phone?.number !== stored) return stored;
+  const national = phone.formatNational();
+  return normalisePhone(national, country) === stored ? national : phone.formatInternational();
+}

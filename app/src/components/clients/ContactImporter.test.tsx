@@ -53,7 +53,7 @@ it('acceptance check 4: a contact with a known number is flagged and left untick
   fireEvent.press(screen.getByRole('button', { name: /Import 1 contact/ }));
   fireEvent.press(await screen.findByRole('button', { name: 'Record consent' }));
   expect(sent).toMatchObject([
-    { body: { contacts: [{ first_name: 'Ben', phone: '+447700900456' }] } },
+    { body: { contacts: [{ first_name: 'Ben', phone: '07700 900456' }] } },
   ]);
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'SMS' }));

@@ -1,9 +1,10 @@
-import { type Client, filterBySearch, fullName } from '@studio/core';
+import { type Client, filterBySearch, formatPhone, fullName } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { useClients } from '../../data/clients';
+import { useStudio } from '../../data/session';
 import { IconRow, layout, SearchField, Sheet, Txt } from '../common';
 import { QueryView } from './QueryView';
 
@@ -29,6 +30,7 @@ export function ClientPicker({
   detailOf,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { country } = useStudio();
   const [search, setSearch] = useState('');
   const clients = useClients();
   const typed = search.trim();
@@ -57,7 +59,12 @@ export function ClientPicker({
             renderItem={({ item }) => (
               <IconRow
                 label={fullName(item)}
-                detail={detailOf?.(item) ?? item.phone ?? item.email ?? undefined}
+                detail={
+                  detailOf?.(item) ??
+                  (item.phone && formatPhone(item.phone, country)) ??
+                  item.email ??
+                  undefined
+                }
                 onPress={() => onPick(item)}
               />
             )}

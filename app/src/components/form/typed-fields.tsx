@@ -1,5 +1,5 @@
-import { currencyDigits, readMoney, toDecimal } from '@studio/core';
-import { type ReactElement, useCallback } from 'react';
+import { currencyDigits, currencySymbol, readMoney, toDecimal } from '@studio/core';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useStudio } from '../../data/session';
@@ -64,6 +64,7 @@ export function FormMoney<Input extends FieldValues, Output>({
   ...field
 }: Props<Input, Output> & Optional): ReactElement {
   const { currency } = useStudio();
+  const symbol = useMemo(() => currencySymbol(currency), [currency]);
   const read = useCallback<FieldReader>(
     (value) => {
       const typed = textOf(value);
@@ -76,7 +77,7 @@ export function FormMoney<Input extends FieldValues, Output>({
   return (
     <FormText
       inputMode={currencyDigits(currency) > 0 ? 'decimal' : 'numeric'}
-      prefix={currency}
+      prefix={symbol}
       {...field}
       read={read}
     />

@@ -6,6 +6,7 @@ import { useBookings } from '../../data/bookings';
 import { allOf, useWrite } from '../../data/cache';
 import { useToday } from '../../data/session';
 import { useSessionsBetween } from '../../data/sessions';
+import { shownName } from '../../utils/clients';
 import { dotted, formatDay, formatWallTime } from '../../utils/format';
 import { ChoiceField, Sheet, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
@@ -49,7 +50,7 @@ export function MoveDropInSheet({ dropIn, onClose }: Props): ReactElement {
   );
   return (
     <Sheet
-      title={t('revenue.lost.moveTitle', { name: dropIn.client_name })}
+      title={t('revenue.lost.moveTitle', { name: shownName(dropIn.client_name) })}
       onClose={onClose}
       footer={button}
     >

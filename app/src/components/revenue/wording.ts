@@ -40,10 +40,6 @@ export function periodName({ from, to }: Period): string {
   return from && to ? formatDateRange(from, to) : t('revenue.period.allTime');
 }
 
-export function buyerOf({ client_name }: ClientPurchase): string {
-  return client_name || t('revenue.deletedClient');
-}
-
 /** `Pilates · Drop-in · Wed 10 Feb` */
 export function boughtIn({ name, type, session_date, term_name }: ClientPurchase): string {
   if (type === 'term') return dotted(name, term_name);

@@ -1,8 +1,9 @@
-import { type Booking, bookingApi, type Client, fullName } from '@studio/core';
+import { type Booking, bookingApi, type Client } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
 import { useMoney } from '../../data/session';
+import { shownName } from '../../utils/clients';
 import { formatDay } from '../../utils/format';
 import { toast } from '../common';
 import { confirmRemoval } from './confirmRemoval';
@@ -21,7 +22,7 @@ export function useCancelBooking(): (booking: Booking, client: Client) => Promis
     const confirmed = await confirmRemoval(
       { booking_id: id },
       {
-        title: t('enrolment.cancel.title', { client: fullName(client), what }),
+        title: t('enrolment.cancel.title', { client: shownName(client), what }),
         effects: [
           t(`enrolment.cancel.${type}`),
           !paid && t('enrolment.cancel.owed', { amount: money(owed) }),

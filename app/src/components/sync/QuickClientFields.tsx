@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useClients } from '../../data/clients';
+import { useDuplicate } from '../../data/clients';
 import { useStudio } from '../../data/session';
 import { layout } from '../common';
 import { FormText, useZodForm } from '../form';
@@ -46,11 +46,8 @@ interface Props {
 
 export function QuickClientFields({ form, clientId }: Props): ReactElement {
   const { t } = useTranslation();
-  const { country } = useStudio();
-  const phone = normalisePhone(useWatch({ control: form.control, name: 'phone' }) ?? '', country);
-  const sharer = useClients().data?.find(
-    (client) => phone !== null && client.phone === phone && client.id !== clientId,
-  );
+  const phone = useWatch({ control: form.control, name: 'phone' }) ?? '';
+  const sharer = useDuplicate({ phones: [phone], emails: [] }, clientId);
   const name = { form, style: layout.half, autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <>

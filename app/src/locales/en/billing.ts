@@ -21,7 +21,6 @@ export const billing = {
   },
   clients_one: '{{count}} client',
   clients_other: '{{count}} clients',
-  deletedClient: 'A deleted client',
   runningBalance: 'Balance {{balance}}',
   action: {
     signup: 'Free signup credits',

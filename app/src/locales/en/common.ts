@@ -15,6 +15,7 @@ export const common = {
   copied: 'Copied',
   copy: 'Copy',
   delete: 'Delete',
+  deletedClient: 'Deleted client',
   done: 'Done',
   edit: 'Edit',
   help: 'Help',

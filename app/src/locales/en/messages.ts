@@ -49,7 +49,6 @@ export const messages = {
     waiting: '{{count}} for you to send',
   },
   deliveries: 'Recipients',
-  formerClient: 'Deleted client',
   step: {
     next: 'Next: {{name}}',
     open: 'Open {{channel}}',

@@ -5,7 +5,6 @@ export const revenue = {
   paid: 'Paid',
   owed: 'Owed',
   owedNow: 'Owed now',
-  deletedClient: 'Deleted client',
   view: 'Show',
   views: { summary: 'Summary', unpaid: 'Unpaid', payments: 'Payments' },
   period: {

@@ -7,9 +7,10 @@ import { QueryView } from '../../components/data';
 import { useActionClients } from '../../data/credits';
 import { useNow, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
+import { shownName } from '../../utils/clients';
 import { formatCredits } from '../../utils/credits';
 import { formatInstant } from '../../utils/format';
-import { actionTitle, nameOrDeleted, refundPill } from './wording';
+import { actionTitle, refundPill } from './wording';
 
 interface Props {
   action: CreditAction;
@@ -55,7 +56,7 @@ function ClientRow({ client }: { client: ActionClient }): ReactElement {
     t('billing.refund.until', { when: formatInstant(refundable_until, timezone) });
   return (
     <StripeRow
-      title={nameOrDeleted(name)}
+      title={shownName(name)}
       detail={until ?? (refunded_at === null ? undefined : formatInstant(refunded_at, timezone))}
       pill={refundPill(client, now)}
       onPress={deleted ? undefined : () => navigation.navigate('Client', { clientId: client_id })}

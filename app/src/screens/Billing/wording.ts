@@ -2,15 +2,12 @@ import { type ActionClient, type CreditAction, DAY_MS, HOUR_MS, type Instant } f
 import i18next from 'i18next';
 
 import type { Tone } from '../../theme';
-
-export function nameOrDeleted(name: string): string {
-  return name || i18next.t('billing.deletedClient');
-}
+import { shownName } from '../../utils/clients';
 
 /** "Spring activated, 42 clients", "Amy Adams joined Spring". */
 export function actionTitle({ cause, term_name, client_count, client_name }: CreditAction): string {
   const clients = i18next.t('billing.clients', { count: client_count });
-  const who = client_name === null ? clients : nameOrDeleted(client_name);
+  const who = client_name === null ? clients : shownName(client_name);
   return i18next.t(`billing.action.${cause}`, { term: term_name ?? '', clients, who });
 }
 

@@ -1,4 +1,4 @@
-import { channels, type Client, clientApi } from '@studio/core';
+import { channels, type Client, clientApi, formatPhone } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,13 +14,16 @@ import {
   ValueRow,
 } from '../../components/common';
 import { useWrite } from '../../data/cache';
+import { useStudio } from '../../data/session';
 import { dial, writeTo } from '../../services/dialling';
 import { dotted } from '../../utils/format';
 
 function PendingDetails({ client }: { client: Client }): ReactElement | null {
   const { t } = useTranslation();
   const settling = useWrite(clientApi.settlePending);
-  const details = dotted(client.pending_phone, client.pending_email);
+  const { country } = useStudio();
+  const { pending_phone, pending_email } = client;
+  const details = dotted(pending_phone && formatPhone(pending_phone, country), pending_email);
   if (details === '') return null;
   const settle = (approve: boolean) => (): void =>
     void settling.run({ id: client.id, body: { approve } });
@@ -51,6 +54,7 @@ function PendingDetails({ client }: { client: Client }): ReactElement | null {
 
 export function ClientDetails({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
+  const { country } = useStudio();
   const { phone, email, notes, tags, source } = client;
   const agreed = channels.filter((channel) => client[`${channel}_opt_in`]);
   const pills = [
@@ -66,7 +70,7 @@ export function ClientDetails({ client }: { client: Client }): ReactElement {
         {phone !== null && (
           <ValueRow
             label={t('clients.field.phone')}
-            value={phone}
+            value={formatPhone(phone, country)}
             onPress={() => void dial(phone).catch(noApp)}
           />
         )}

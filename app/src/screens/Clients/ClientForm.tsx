@@ -3,15 +3,15 @@ import {
   type Client,
   clientApi,
   clientFields,
-  duplicateFinder,
   type Form,
   formApi,
+  formatPhone,
   fullName,
   LOW_CONFIDENCE,
   type ScanDraft,
 } from '@studio/core';
 import mapValues from 'lodash/mapValues';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +29,7 @@ import { OnlineButton } from '../../components/data';
 import { FormSwitch, FormTags, FormText, useLeaveGuard, useZodForm } from '../../components/form';
 import { AnswerField } from '../../components/forms/AnswerField';
 import { useWrite } from '../../data/cache';
-import { useClients, useTags } from '../../data/clients';
+import { useDuplicate, useTags } from '../../data/clients';
 import { useStudio } from '../../data/session';
 
 const fields = clientFields.extend({ answers: z.record(z.string(), z.unknown()) });
@@ -47,28 +47,6 @@ interface Props {
   children?: ReactNode;
 }
 
-function DuplicateNotice({
-  phone,
-  email,
-  ownId,
-}: {
-  phone: string;
-  email: string;
-  ownId?: string;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const { country } = useStudio();
-  const clients = useClients().data;
-  const find = useMemo(
-    () => duplicateFinder(clients?.filter(({ id }) => id !== ownId) ?? [], country),
-    [clients, ownId, country],
-  );
-  const match = find({ phones: [phone], emails: [email] });
-  return match ? (
-    <Notice tone="warning" message={t('clients.duplicate', { name: fullName(match) })} />
-  ) : null;
-}
-
 export function ClientForm({
   title,
   client,
@@ -78,12 +56,13 @@ export function ClientForm({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { country } = useStudio();
   const tags = useTags();
   const scanned: Partial<Record<string, string>> = mapValues(draft, ({ value }) => value);
   const form = useZodForm(fields, {
     first_name: client?.first_name ?? scanned.first_name ?? '',
     last_name: client?.last_name ?? scanned.last_name ?? '',
-    phone: client?.phone ?? scanned.phone ?? '',
+    phone: formatPhone(client?.phone ?? scanned.phone ?? '', country),
     email: client?.email ?? scanned.email ?? '',
     sms_opt_in: client?.sms_opt_in ?? false,
     email_opt_in: client?.email_opt_in ?? false,
@@ -93,6 +72,7 @@ export function ClientForm({
     answers: Object.fromEntries(paper?.fields.map(({ key }) => [key, scanned[key] ?? '']) ?? []),
   });
   const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
+  const sharer = useDuplicate({ phones: [phone ?? ''], emails: [email ?? ''] }, client?.id);
   const create = useWrite(clientApi.create, { form });
   const createAnswered = useWrite(formApi.addClientWithAnswers, { form });
   const update = useWrite(clientApi.update, { form });
@@ -145,7 +125,9 @@ export function ClientForm({
       </View>
       {detail('phone', { inputMode: 'tel' })}
       {detail('email', { inputMode: 'email', autoCapitalize: 'none' })}
-      <DuplicateNotice phone={phone ?? ''} email={email ?? ''} ownId={client?.id} />
+      {sharer && (
+        <Notice tone="warning" message={t('clients.duplicate', { name: fullName(sharer) })} />
+      )}
       {paper && <GroupHeading title={paper.title} />}
       {paper?.fields.map((question) => (
         <AnswerField

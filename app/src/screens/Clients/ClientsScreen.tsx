@@ -1,4 +1,4 @@
-import { type Client, fullName, usableSessions } from '@studio/core';
+import { type Client, formatPhone, fullName, usableSessions } from '@studio/core';
 import groupBy from 'lodash/groupBy';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import {
 } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { usePacks } from '../../data/packs';
-import { useToday } from '../../data/session';
+import { useStudio, useToday } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dotted } from '../../utils/format';
 import { BulkConsent } from './BulkConsent';
@@ -23,12 +23,16 @@ import { NO_FILTER, useFilteredClients } from './useFilteredClients';
 function ClientRow({ client, inPack }: { client: Client; inPack: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { country } = useStudio();
   const pending = (client.pending_phone ?? client.pending_email) !== null;
   const pack = inPack > 0 ? { label: t('clients.packLeft', { count: inPack }) } : undefined;
   return (
     <StripeRow
       title={fullName(client)}
-      detail={dotted(client.phone ?? client.email, ...client.tags) || undefined}
+      detail={
+        dotted(client.phone ? formatPhone(client.phone, country) : client.email, ...client.tags) ||
+        undefined
+      }
       pill={pending ? { label: t('clients.toApprove'), tone: 'warning' } : pack}
       onPress={() => navigation.navigate('Client', { clientId: client.id })}
     />

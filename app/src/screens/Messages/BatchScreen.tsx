@@ -1,3 +1,4 @@
+import { formatPhone } from '@studio/core';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,13 +16,14 @@ import { QueryView } from '../../components/data';
 import { useBatch, useBatches } from '../../data/messages';
 import { useStudio } from '../../data/session';
 import type { ScreenProps } from '../../navigation/routes';
+import { shownName } from '../../utils/clients';
 import { dotted, formatInstant } from '../../utils/format';
 import { PhoneStep } from './PhoneStep';
 import { audienceLabel, STATUS_TONES, talliesOf } from './tallies';
 
 export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): ReactElement {
   const { t } = useTranslation();
-  const { timezone } = useStudio();
+  const { country, timezone } = useStudio();
   const read = useBatch(route.params.batchId);
   const byPhone = read.data?.route === 'phone' ? read.data : undefined;
   const next = byPhone?.deliveries.find(({ status }) => status === 'queued');
@@ -64,8 +66,8 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
             }
             renderRow={({ name, to, error, status }) => (
               <StripeRow
-                title={name || t('messages.formerClient')}
-                detail={dotted(to, error)}
+                title={shownName(name)}
+                detail={dotted(to && formatPhone(to, country), error)}
                 pill={{ label: t(`messages.statuses.${status}`), tone: STATUS_TONES[status] }}
               />
             )}

@@ -7,6 +7,7 @@ import { OnlineButton } from '../../components/data';
 import { useWrite } from '../../data/cache';
 import { useStudio } from '../../data/session';
 import { openDraft } from '../../services/messaging-apps';
+import { shownName } from '../../utils/clients';
 
 interface Props {
   channel: Channel;
@@ -19,7 +20,8 @@ export function PhoneStep({ channel, delivery }: Props): ReactElement {
   const studio = useStudio();
   const confirm = useWrite(messageApi.confirm);
   const [opened, setOpened] = useState(false);
-  const { id, name, to, body, error } = delivery;
+  const { id, to, body, error } = delivery;
+  const name = shownName(delivery.name);
   const app = { channel: t(`messages.channels.${channel}`) };
 
   async function open(): Promise<void> {

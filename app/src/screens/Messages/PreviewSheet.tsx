@@ -7,6 +7,7 @@ import { OnlineButton, QueryView } from '../../components/data';
 import { ApiError } from '../../data/api';
 import { useMessagePreview } from '../../data/messages';
 import { useNavigation } from '../../navigation/use-navigation';
+import { shownName } from '../../utils/clients';
 
 const EXCLUDED_SHOWN = 100;
 
@@ -37,7 +38,7 @@ function Findings({ preview }: { preview: MessagePreview }): ReactElement {
             {excluded.slice(0, EXCLUDED_SHOWN).map(({ client_id, name, reason }) => (
               <IconRow
                 key={client_id}
-                label={name}
+                label={shownName(name)}
                 detail={t(`messages.reasons.${reason}`)}
                 disabled={reason === 'deleted'}
                 onPress={() => navigation.navigate('Client', { clientId: client_id })}

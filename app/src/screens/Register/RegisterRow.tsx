@@ -1,4 +1,3 @@
-import { fullName } from '@studio/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import type { PillProps } from '../../components/common/Pill';
 import { useMoney } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { corner, size, space, useLook } from '../../theme';
+import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
 import type { Desk } from './desk';
 
@@ -41,7 +41,7 @@ export const RegisterRow = memo(function RegisterRow({
   if (line === undefined) return null;
 
   const { booking, present, debt, notes, pack_left } = line;
-  const name = fullName(line.client);
+  const name = shownName(line.client);
   const absent = present === false;
   const toggle = (value: boolean): void =>
     desk.whenActive(() => desk.actions.toggle(clientId, value));

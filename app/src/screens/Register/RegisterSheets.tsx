@@ -1,4 +1,4 @@
-import { fullName, type Session } from '@studio/core';
+import { type Session } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { useSessionActions } from '../../components/schedule/useSessionActions';
 import { currentQueue } from '../../data/queue/account-queue';
 import type { RegisterLine } from '../../data/queue/overlay';
 import { useNavigation } from '../../navigation/use-navigation';
+import { shownName } from '../../utils/clients';
 import { AddDropIn } from './AddDropIn';
 import type { Desk, OpenSheet } from './desk';
 
@@ -40,7 +41,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
       await refundNote({ booking_id: booking.id }),
     ];
     const agreed = await ask({
-      title: t('register.remove.title', { name: fullName(client) }),
+      title: t('register.remove.title', { name: shownName(client) }),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('common.remove'),
       danger: true,
@@ -64,7 +65,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
       if (!client || !debt) return null;
       return (
         <PaymentSheet
-          title={t('register.paymentTitle', { name: fullName(client) })}
+          title={t('register.paymentTitle', { name: shownName(client) })}
           owed={debt.owed}
           onClose={onClose}
           onPay={(payment) => {
@@ -76,7 +77,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
     }
     case 'removal': {
       const items = dropIns.map((line) => ({
-        label: fullName(line.client),
+        label: shownName(line.client),
         onPress: () => void remove(line),
       }));
       return (

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { GlyphButton, Loading, RowList, StripeRow } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
-import { boughtIn, buyerOf } from '../../components/revenue/wording';
+import { boughtIn } from '../../components/revenue/wording';
 import { useOnline } from '../../data/connection';
 import { usePayments } from '../../data/revenue';
 import { useMoney, useStudio } from '../../data/session';
+import { shownName } from '../../utils/clients';
 import { dotted, formatDateIn } from '../../utils/format';
 import { NoPayments } from './NoPayments';
 
@@ -38,7 +39,7 @@ export function PaymentList({ period }: { period: Period }): ReactElement {
             );
             return (
               <StripeRow
-                title={buyerOf(payment)}
+                title={shownName(payment.client_name)}
                 detail={boughtIn(payment)}
                 value={money(amount)}
                 pills={[{ label: taken, tone: 'good' }]}
@@ -48,7 +49,7 @@ export function PaymentList({ period }: { period: Period }): ReactElement {
                     tone="secondary"
                     label={t('revenue.undoNamed', {
                       amount: money(amount),
-                      name: buyerOf(payment),
+                      name: shownName(payment.client_name),
                     })}
                     disabled={!online}
                     onPress={() => void undo(payment)}

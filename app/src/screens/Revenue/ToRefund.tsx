@@ -8,9 +8,10 @@ import { View } from 'react-native';
 import { ask, GroupHeading, layout, StripeRow, toast } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { MoveDropInSheet } from '../../components/revenue/MoveDropInSheet';
-import { boughtIn, buyerOf } from '../../components/revenue/wording';
+import { boughtIn } from '../../components/revenue/wording';
 import { useWrite } from '../../data/cache';
 import { useMoney, useStudio } from '../../data/session';
+import { shownName } from '../../utils/clients';
 
 interface RowProps {
   dropIn: ClientPurchase;
@@ -29,7 +30,7 @@ function LostDropIn({ dropIn, payments, onMove }: RowProps): ReactElement {
 
   async function refund(): Promise<void> {
     const agreed = await ask({
-      title: t('revenue.lost.refundTitle', { amount, name: buyerOf(dropIn) }),
+      title: t('revenue.lost.refundTitle', { amount, name: shownName(dropIn.client_name) }),
       message: t('revenue.lost.refundMessage'),
       confirmLabel: t('revenue.lost.refund'),
       danger: true,
@@ -41,7 +42,7 @@ function LostDropIn({ dropIn, payments, onMove }: RowProps): ReactElement {
 
   const button = { kind: 'outlined', compact: true, style: layout.half } as const;
   return (
-    <StripeRow title={buyerOf(dropIn)} detail={boughtIn(dropIn)} value={amount}>
+    <StripeRow title={shownName(dropIn.client_name)} detail={boughtIn(dropIn)} value={amount}>
       <View style={layout.pair}>
         <OnlineButton
           {...button}

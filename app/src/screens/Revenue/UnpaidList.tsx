@@ -12,10 +12,11 @@ import {
 } from '../../components/common';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
-import { boughtIn, buyerOf } from '../../components/revenue/wording';
+import { boughtIn } from '../../components/revenue/wording';
 import { refreshReads } from '../../data/cache';
 import { useMoney, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
+import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
 import { ToRefund } from './ToRefund';
 
@@ -77,7 +78,7 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
         }
         renderRow={(debt) => (
           <StripeRow
-            title={buyerOf(debt)}
+            title={shownName(debt.client_name)}
             detail={boughtIn(debt)}
             value={money(debt.amount)}
             pill={{ label: t('payments.record'), tone: 'accent' }}
@@ -87,7 +88,7 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
       />
       {settling && (
         <PaymentSheet
-          title={dotted(buyerOf(settling), settling.name)}
+          title={dotted(shownName(settling.client_name), settling.name)}
           owed={settling.amount}
           onClose={close}
           onPay={async (payment) => (await record(settling.ref_id, payment)) && close()}

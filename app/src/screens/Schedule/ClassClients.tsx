@@ -1,4 +1,3 @@
-import { fullName } from '@studio/core';
 import keyBy from 'lodash/keyBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { useClients } from '../../data/clients';
 import { useOnline } from '../../data/connection';
 import { useMoney } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
+import { shownName } from '../../utils/clients';
 import { dotted, formatShortDate } from '../../utils/format';
 
 /** Who holds a term place in the class, by name. */
@@ -33,7 +33,7 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
         const rows = clients.flatMap((client) => {
           const place = placeOf[client.id];
           if (place === undefined) return [];
-          const name = fullName(client);
+          const name = shownName(client);
           return (
             <IconRow
               key={client.id}

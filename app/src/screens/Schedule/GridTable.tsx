@@ -1,4 +1,4 @@
-import { fullName, type Session } from '@studio/core';
+import { type Session } from '@studio/core';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useToday } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { size, space, useLook } from '../../theme';
 import type { GridRow } from '../../utils/attendance-grid';
+import { shownName } from '../../utils/clients';
 import { formatDay, formatMonth } from '../../utils/format';
 import { GridMark } from './GridMark';
 
@@ -71,12 +72,12 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
           {rows.map(({ client, attended, held }) => (
             <Touch
               key={client.id}
-              label={`${fullName(client)}, ${t('classes.grid.attended', { attended, held })}`}
+              label={`${shownName(client)}, ${t('classes.grid.attended', { attended, held })}`}
               onPress={() => navigation.navigate('Client', { clientId: client.id })}
               style={[styles.name, line]}
             >
               <Txt variant="detail" numberOfLines={1}>
-                {fullName(client)}
+                {shownName(client)}
               </Txt>
               <Txt variant="caption" tone="muted" numberOfLines={1}>
                 {t('classes.grid.attended', { attended, held })}
@@ -110,7 +111,7 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
                       key={id}
                       accessible
                       role="img"
-                      aria-label={`${fullName(client)}, ${formatDay(date)}, ${state}`}
+                      aria-label={`${shownName(client)}, ${formatDay(date)}, ${state}`}
                       style={[layout.centre, column, tint(index)]}
                     >
                       <GridMark cell={cell} />
