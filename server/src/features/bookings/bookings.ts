@@ -59,9 +59,11 @@ export async function getBooking(scope: Scope, id: string): Promise<Booking> {
   return bookingView(scope, await query.executeTakeFirstOrThrow(() => notFound('booking')));
 }
 
+/** In the order of `ids`. */
 export async function getBookings(scope: Scope, ids: readonly string[]): Promise<Booking[]> {
   const bookings = await describedBookings(scope).where('id', 'in', ids).execute();
-  return bookings.map((booking) => bookingView(scope, booking));
+  const byId = new Map(bookings.map((booking) => [booking.id, bookingView(scope, booking)]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 export async function listBookings(scope: Scope, query: BookingQuery): Promise<Page<Booking>> {
