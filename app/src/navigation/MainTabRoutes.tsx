@@ -4,28 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import type { GlyphName } from '../components/common';
 import { DockBar, dockTab } from '../components/navigation/DockBar';
+import { ClientsScreen } from '../screens/Clients/ClientsScreen';
+import { MessagesScreen } from '../screens/Messages/MessagesScreen';
+import { ScheduleScreen } from '../screens/Schedule/ScheduleScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
 import type { TabParams } from './routes';
-import * as screens from './screens';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const GLYPHS: [keyof TabParams, GlyphName][] = [
-  ['Today', 'today'],
-  ['Schedule', 'schedule'],
-  ['Clients', 'clients'],
-  ['Messages', 'messages'],
+const tabs: { name: keyof TabParams; glyph: GlyphName; component: ComponentType }[] = [
+  { name: 'Today', glyph: 'today', component: TodayScreen },
+  { name: 'Schedule', glyph: 'schedule', component: ScheduleScreen },
+  { name: 'Clients', glyph: 'clients', component: ClientsScreen },
+  { name: 'Messages', glyph: 'messages', component: MessagesScreen },
 ];
 
-const registered: Partial<Record<keyof TabParams | 'SignIn', ComponentType>> = screens;
-
-const tabs = GLYPHS.flatMap(([name, glyph]) => {
-  const component = registered[name];
-  return component === undefined ? [] : [{ name, glyph, component }];
-});
-
-export function MainTabRoutes(): ReactElement | null {
+export function MainTabRoutes(): ReactElement {
   const { t } = useTranslation();
-  if (tabs.length === 0) return null;
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <DockBar {...bar} />}>
       {tabs.map(({ name, glyph, component }) => (

@@ -1,35 +1,24 @@
 import { NavigationContainer, ThemeProvider } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import omit from 'lodash/omit';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { layout } from '../components/common';
 import { useSessionStore } from '../data/session';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useNavigationTheme } from '../theme';
 import { MainTabRoutes } from './MainTabRoutes';
-import type { ScreenProps, StackParams } from './routes';
-import * as screens from './screens';
+import type { Home, StackParams } from './routes';
+import { innerScreens } from './screens';
 import { navigationRef } from './use-navigation';
 
 const Stack = createStackNavigator<StackParams>();
 
-type Home = 'SignIn' | 'Onboarding' | 'Tabs';
-
-const registered: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> } = {
-  ...screens,
+const homes: Record<Home, ComponentType> = {
+  SignIn: SignInScreen,
+  Onboarding: OnboardingScreen,
   Tabs: MainTabRoutes,
 };
-
-/** The screens that open over the wizard or the tabs. */
-const inner = omit(registered, [
-  'SignIn',
-  'Onboarding',
-  'Tabs',
-  'Today',
-  'Schedule',
-  'Clients',
-  'Messages',
-]);
 
 function useHome(): Home {
   return useSessionStore(({ token, studio }) => {
@@ -49,7 +38,7 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
 
 export function RootRoutes(): ReactElement {
   const home = useHome();
-  const routes = { [home]: registered[home] ?? MainTabRoutes, ...(home !== 'SignIn' && inner) };
+  const routes = { [home]: homes[home], ...(home !== 'SignIn' && innerScreens) };
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>

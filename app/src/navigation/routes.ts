@@ -4,6 +4,9 @@ import type { Audience } from '@studio/core';
 
 export type TabParams = Record<'Today' | 'Schedule' | 'Clients' | 'Messages', undefined>;
 
+/** The screen at the bottom of the stack. */
+export type Home = 'SignIn' | 'Onboarding' | 'Tabs';
+
 interface Routes {
   SignIn: undefined;
   Onboarding: undefined;

@@ -1,50 +1,65 @@
-// Every screen and tab, exported under its route name.
+import type { ComponentType } from 'react';
 
-// Getting started
-export { OnboardingScreen as Onboarding } from '../screens/Onboarding/OnboardingScreen';
-export { SignInScreen as SignIn } from '../screens/SignIn/SignInScreen';
+import { BillingScreen } from '../screens/Billing/BillingScreen';
+import { ClientEditorScreen } from '../screens/Clients/ClientEditorScreen';
+import { ClientScreen } from '../screens/Clients/ClientScreen';
+import { ImportContactsScreen } from '../screens/Clients/ImportContactsScreen';
+import { ScanFormScreen } from '../screens/Clients/ScanFormScreen';
+import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
+import { FormEditorScreen } from '../screens/Forms/FormEditorScreen';
+import { FormShareScreen } from '../screens/Forms/FormShareScreen';
+import { FormsScreen } from '../screens/Forms/FormsScreen';
+import { BatchScreen } from '../screens/Messages/BatchScreen';
+import { ComposeScreen } from '../screens/Messages/ComposeScreen';
+import { NeedsAttentionScreen } from '../screens/NeedsAttention/NeedsAttentionScreen';
+import { PublicScheduleScreen } from '../screens/PublicSchedule/PublicScheduleScreen';
+import { RegisterScreen } from '../screens/Register/RegisterScreen';
+import { RevenueScreen } from '../screens/Revenue/RevenueScreen';
+import { AttendanceGridScreen } from '../screens/Schedule/AttendanceGridScreen';
+import { ClassEditorScreen } from '../screens/Schedule/ClassEditorScreen';
+import { ClassScreen } from '../screens/Schedule/ClassScreen';
+import { EnrolScreen } from '../screens/Schedule/EnrolScreen';
+import { NextTermScreen } from '../screens/Schedule/NextTermScreen';
+import { SessionEditorScreen } from '../screens/Schedule/SessionEditorScreen';
+import { TermEditorScreen } from '../screens/Schedule/TermEditorScreen';
+import { TermScreen } from '../screens/Schedule/TermScreen';
+import { PasswordScreen } from '../screens/Settings/PasswordScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StudioDetailsScreen } from '../screens/Settings/StudioDetailsScreen';
+import { SignupRequestsScreen } from '../screens/Signups/SignupRequestsScreen';
+import type { Home, ScreenProps, StackParams } from './routes';
 
-// Today and the register
-export { NeedsAttentionScreen as NeedsAttention } from '../screens/NeedsAttention/NeedsAttentionScreen';
-export { RegisterScreen as Register } from '../screens/Register/RegisterScreen';
-export { TodayScreen as Today } from '../screens/Today/TodayScreen';
+type InnerScreens = {
+  [Name in Exclude<keyof StackParams, Home>]: ComponentType<ScreenProps<Name>>;
+};
 
-// Schedule
-export { ScheduleScreen as Schedule } from '../screens/Schedule/ScheduleScreen';
-export { TermScreen as Term } from '../screens/Schedule/TermScreen';
-export { TermEditorScreen as TermEditor } from '../screens/Schedule/TermEditorScreen';
-export { NextTermScreen as NextTerm } from '../screens/Schedule/NextTermScreen';
-export { ClassScreen as Class } from '../screens/Schedule/ClassScreen';
-export { ClassEditorScreen as ClassEditor } from '../screens/Schedule/ClassEditorScreen';
-export { EnrolScreen as Enrol } from '../screens/Schedule/EnrolScreen';
-export { AttendanceGridScreen as AttendanceGrid } from '../screens/Schedule/AttendanceGridScreen';
-export { SessionEditorScreen as SessionEditor } from '../screens/Schedule/SessionEditorScreen';
-
-// Clients
-export { ClientEditorScreen as ClientEditor } from '../screens/Clients/ClientEditorScreen';
-export { ClientScreen as Client } from '../screens/Clients/ClientScreen';
-export { ClientsScreen as Clients } from '../screens/Clients/ClientsScreen';
-export { ImportContactsScreen as ImportContacts } from '../screens/Clients/ImportContactsScreen';
-export { ScanFormScreen as ScanForm } from '../screens/Clients/ScanFormScreen';
-
-// Forms and the public schedule
-export { FormEditorScreen as FormEditor } from '../screens/Forms/FormEditorScreen';
-export { FormShareScreen as FormShare } from '../screens/Forms/FormShareScreen';
-export { FormsScreen as Forms } from '../screens/Forms/FormsScreen';
-export { SignupRequestsScreen as SignupRequests } from '../screens/Signups/SignupRequestsScreen';
-
-// Messages
-export { MessagesScreen as Messages } from '../screens/Messages/MessagesScreen';
-export { ComposeScreen as Compose } from '../screens/Messages/ComposeScreen';
-export { BatchScreen as Batch } from '../screens/Messages/BatchScreen';
-export { ConnectionsScreen as Connections } from '../screens/Connections/ConnectionsScreen';
-
-// Money
-export { BillingScreen as Billing } from '../screens/Billing/BillingScreen';
-export { RevenueScreen as Revenue } from '../screens/Revenue/RevenueScreen';
-
-// Settings
-export { PublicScheduleScreen as PublicSchedule } from '../screens/PublicSchedule/PublicScheduleScreen';
-export { PasswordScreen as Password } from '../screens/Settings/PasswordScreen';
-export { SettingsScreen as Settings } from '../screens/Settings/SettingsScreen';
-export { StudioDetailsScreen as StudioDetails } from '../screens/Settings/StudioDetailsScreen';
+/** The screens that open over the wizard or the tabs. */
+export const innerScreens: InnerScreens = {
+  NeedsAttention: NeedsAttentionScreen,
+  Register: RegisterScreen,
+  Term: TermScreen,
+  TermEditor: TermEditorScreen,
+  NextTerm: NextTermScreen,
+  Class: ClassScreen,
+  ClassEditor: ClassEditorScreen,
+  Enrol: EnrolScreen,
+  AttendanceGrid: AttendanceGridScreen,
+  SessionEditor: SessionEditorScreen,
+  ClientEditor: ClientEditorScreen,
+  Client: ClientScreen,
+  ImportContacts: ImportContactsScreen,
+  ScanForm: ScanFormScreen,
+  FormEditor: FormEditorScreen,
+  FormShare: FormShareScreen,
+  Forms: FormsScreen,
+  SignupRequests: SignupRequestsScreen,
+  Compose: ComposeScreen,
+  Batch: BatchScreen,
+  Connections: ConnectionsScreen,
+  Billing: BillingScreen,
+  Revenue: RevenueScreen,
+  PublicSchedule: PublicScheduleScreen,
+  Password: PasswordScreen,
+  Settings: SettingsScreen,
+  StudioDetails: StudioDetailsScreen,
+};

@@ -79,7 +79,6 @@ export const credentials = z
     path: ['code'],
     error: 'Enter the emailed code or your password.',
   });
-export type Credentials = z.output<typeof credentials>;
 
 export const newPassword = z.object({
   password: z

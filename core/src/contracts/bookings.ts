@@ -5,7 +5,7 @@ import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
 
-export const bookingStatuses = ['booked', 'cancelled'] as const;
+const bookingStatuses = ['booked', 'cancelled'] as const;
 
 /** The two ways to take a place in a single session. */
 export const singleTypes = ['drop_in', 'pack'] as const;

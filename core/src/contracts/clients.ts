@@ -7,7 +7,7 @@ import * as shape from './shapes';
 export const channels = ['sms', 'email', 'whatsapp'] as const;
 export type Channel = (typeof channels)[number];
 
-export const clientSources = ['manual', 'contacts', 'scan', 'self'] as const;
+const clientSources = ['manual', 'contacts', 'scan', 'self'] as const;
 
 export const client = z.object({
   id: shape.id,

@@ -46,7 +46,7 @@ export const formResponse = z.object({
 });
 export type FormResponse = z.output<typeof formResponse>;
 
-export const questionFields = z.object({
+const questionFields = z.object({
   key: field
     .line(60)
     .regex(/^[a-z0-9][\w-]*$/i, 'Use letters, digits, hyphens and underscores in a key.')

@@ -5,7 +5,7 @@ import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
 
-export const sessionStatuses = ['scheduled', 'cancelled', 'done'] as const;
+const sessionStatuses = ['scheduled', 'cancelled', 'done'] as const;
 
 export const session = z.object({
   id: shape.id,

@@ -1,7 +1,6 @@
 export { queryClient, refreshReads } from './query-client';
 export {
   allOf,
-  amendReadAll,
   type PagedRead,
   peekRead,
   type Read,

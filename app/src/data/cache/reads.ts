@@ -129,18 +129,6 @@ export function peekRead<E extends Endpoint>(endpoint: E, sent: Sent<E>): Reply<
   return queryClient.getQueryData(keyFor(endpoint, 'one', sent));
 }
 
-/** Changes what `useReadAll` holds, if it holds anything, until the next refresh. */
-export function amendReadAll<E extends ListEndpoint>(
-  endpoint: E,
-  sent: Sent<E>,
-  amend: (items: ItemOf<E>[]) => ItemOf<E>[],
-): void {
-  queryClient.setQueryData<ItemOf<E>[]>(
-    keyFor(endpoint, 'all', sent),
-    (items) => items && amend(items),
-  );
-}
-
 /** Several reads as one, which has data once they all do. */
 export function allOf<Data extends Record<string, unknown>>(reads: {
   [Name in keyof Data]: Read<Data[Name]>;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Prompt, TextField, toast } from '../../components/common';
 import { useWrite } from '../../data/cache';
 import { useOnline } from '../../data/connection';
-import { forgetAccount, useStudio } from '../../data/session';
+import { forgetAccount, useSessionStore, useStudio } from '../../data/session';
 
 export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -16,9 +16,10 @@ export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): React
   const word = t('settings.deletion.word');
 
   async function deleteAccount(): Promise<void> {
-    if (!(await remove.run({}))) return;
-    await forgetAccount();
-    toast({ message: t('settings.deletion.done') });
+    const deleted = await remove.run({});
+    // After a lost reply the retry is a 401, and the phone's copy must still go.
+    if (deleted || useSessionStore.getState().token === null) await forgetAccount();
+    if (deleted) toast({ message: t('settings.deletion.done') });
   }
 
   return (
