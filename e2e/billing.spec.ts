@@ -35,7 +35,7 @@ test('acceptance check 1: after onboarding, Billing shows 20 credits and one sig
   await expect(page.getByText('You start with 20 free credits')).toBeVisible();
   for (const step of [1, 2, 3, 4]) {
     await expect(page.getByText(`Step ${step} of 4`)).toBeVisible();
-    await button(page, step < 4 ? 'Skip' : 'Finish').click();
+    await button(page, 'Skip').click();
   }
   await openBilling(page);
   await expectBalance(page, 20);

@@ -12,6 +12,7 @@ test('a new instructor gets from sign-in to a marked register that survives a re
   email,
 }) => {
   await signIn();
+  await textbox(page, 'Studio name').fill('Riverside');
   await press(page, 'Continue');
   await textbox(page, 'Term name').fill('Spring');
   await press(page, 'Continue');

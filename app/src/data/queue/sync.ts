@@ -2,7 +2,7 @@ import random from 'lodash/random';
 
 import { isOnline, onOnlineChange } from '../connection';
 import type { Queue, SendResult } from './engine';
-import type { QueueItem } from './items';
+import { isRefused, type QueueItem } from './items';
 import { sendable } from './order';
 
 const FIRST_RETRY_MS = 1000;
@@ -47,6 +47,8 @@ export function keepInSync(queue: Queue, { readBack, report }: SyncParts): () =>
     sending = false;
     if (stopped) return;
     void report(result, heldUp);
+    // A refusal shows that the phone's copy is out of date.
+    if (result.refused > 0) void readBack(queue.items.filter(isRefused));
     const { failures } = queue.store.getState();
     heldUp = failures > 0 && sendable(queue.items).length > 0;
     if (heldUp) {
