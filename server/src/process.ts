@@ -16,7 +16,7 @@ export async function blaming<Result>(
   } catch (error) {
     // A refused connection to a name with several addresses has a code and no message.
     const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(`Check ${settings}: ${message || code}`, { cause: error });
+    throw new Error(`Check ${settings}: ${message || String(code)}`, { cause: error });
   }
 }
 
