@@ -76,13 +76,32 @@ export const accents: Record<AccentName, AccentColours> = {
   },
 };
 
-const STRIPE_HUES = [262, 174, 336, 28, 212, 142, 296, 46, 192, 6];
+/** Hue, saturation and lightness. */
+const STRIPES = [
+  '84, 70%, 42%', // lime
+  '300, 55%, 42%', // plum
+  '0, 78%, 54%', // red
+  '330, 85%, 64%', // pink
+  '176, 80%, 37%', // teal
+  '45, 95%, 48%', // gold
+  '262, 78%, 63%', // violet
+  '198, 90%, 60%', // sky
+  '25, 45%, 42%', // brown
+  '24, 95%, 54%', // orange
+  '215, 16%, 55%', // slate
+  '140, 62%, 36%', // green
+  '222, 85%, 54%', // blue
+];
+
+/** FNV-1a, mixed once more so that the last letter counts too, as a fraction below 1. */
+function hashOf(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return (Math.imul(hash, 0x7feb352d) >>> 0) / 2 ** 32;
+}
 
 /** Keyed by name, so a class keeps its colour from one term to the next. */
 export function classColour(className: string): string {
-  let hash = 0;
-  for (const character of className.toLowerCase()) {
-    hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
-  }
-  return `hsl(${STRIPE_HUES[hash % STRIPE_HUES.length] ?? 0}, 72%, 50%)`;
+  const stripe = STRIPES[Math.floor(hashOf(className.toLowerCase()) * STRIPES.length)];
+  return `hsl(${stripe ?? ''})`;
 }
