@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -10,17 +9,15 @@ import type { RenderedPage } from '../../pages/document';
 
 const MAX_DOCUMENT_BYTES = 16_000_000;
 
-/** The default quality is far too slow for a visitor to wait for. */
+/** A fifth of the work of quality 5 for a sixth more bytes, and too brief to hand to a thread. */
 const QUICK_BROTLI = {
-  params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 17 },
+  params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 17 },
 };
 
-const [toBrotli, toGzip] = [promisify(brotliCompress), promisify(gzip)];
-
 const encoders = {
-  br: (body: Buffer) => toBrotli(body, QUICK_BROTLI),
-  gzip: (body: Buffer) => toGzip(body),
-  identity: (body: Buffer) => Promise.resolve(body),
+  br: (body: Buffer) => brotliCompressSync(body, QUICK_BROTLI),
+  gzip: (body: Buffer) => gzipSync(body, { level: 4 }),
+  identity: (body: Buffer) => body,
 };
 type Encoding = keyof typeof encoders;
 
@@ -40,7 +37,7 @@ export class PreparedDocument {
   private readonly contentHeaders: RenderedPage['headers'];
   private readonly tag: string;
   private readonly cacheHeaders: OutgoingHttpHeaders;
-  private readonly encoded: Partial<Record<Encoding, Promise<Encoded>>> = {};
+  private readonly encoded: Partial<Record<Encoding, Encoded>> = {};
 
   constructor({ body, headers }: RenderedPage) {
     this.body = Buffer.from(body);
@@ -54,7 +51,7 @@ export class PreparedDocument {
   }
 
   /** Writes straight to the socket: this is the server's busiest path. */
-  async send(reply: FastifyReply): Promise<void> {
+  send(reply: FastifyReply): void {
     const { headers: asked } = reply.request;
     if (asked['if-none-match']?.includes(this.tag)) {
       reply
@@ -64,12 +61,12 @@ export class PreparedDocument {
       return;
     }
     const encoding = encodingFor(asked['accept-encoding']);
-    const { body, headers } = await (this.encoded[encoding] ??= this.encode(encoding));
+    const { body, headers } = (this.encoded[encoding] ??= this.encode(encoding));
     reply.hijack().raw.writeHead(200, headers).end(body);
   }
 
-  private async encode(encoding: Encoding): Promise<Encoded> {
-    const body = await encoders[encoding](this.body);
+  private encode(encoding: Encoding): Encoded {
+    const body = encoders[encoding](this.body);
     const headers = {
       ...this.contentHeaders,
       ...this.cacheHeaders,

@@ -2,14 +2,28 @@ import { addDays, type Instant, instantAt } from '@studio/core';
 import { LRUCache } from 'lru-cache';
 
 import type { Scope, Store } from '../../db/store';
+import type { StudioRow } from '../../db/tables/accounts';
 import { sha256 } from '../../secrets';
 import type { Clock } from '../../services';
+import { compiledQuery } from './compiled-query';
 import { type Listing, publicListing } from './listing';
 
 const MAX_STUDIOS = 5000;
 const MAX_LISTING_CHARACTERS = 8_000_000;
 const MAX_SLUGS = 20_000;
 const SLUG = /^[a-z0-9-]+$/;
+
+const studioWithId = compiledQuery((shared, { studioId }: { studioId: string }) =>
+  shared.selectFrom('studios').selectAll().where('id', '=', studioId),
+);
+
+const studioAtSlug = compiledQuery((shared, { slug }: { slug: string }) =>
+  shared
+    .selectFrom('public_slugs')
+    .innerJoin('studios', 'studios.id', 'public_slugs.studio_id')
+    .selectAll('studios')
+    .where('public_slugs.slug', '=', slug),
+);
 
 /** A studio's listing as it stands from `scope.now` until the clock alone changes it. */
 export interface Edition {
@@ -30,19 +44,26 @@ export class Editions {
     max: MAX_STUDIOS,
     maxSize: MAX_LISTING_CHARACTERS,
   });
+  private changesHeard = 0;
 
   constructor(
     private readonly store: Store,
     private readonly clock: Clock,
   ) {
-    store.changes.on('changed', (studioId) => this.reads.delete(studioId));
-    store.changes.on('gap', () => this.reads.clear());
+    store.changes.on('changed', (studioId) => {
+      this.changesHeard++;
+      this.reads.delete(studioId);
+    });
+    store.changes.on('gap', () => {
+      this.changesHeard++;
+      this.reads.clear();
+    });
   }
 
   /** By any slug that the studio has had. Null for an unknown slug and while switched off. */
-  async atSlug(slug: string): Promise<Edition | null> {
-    const studioId = this.studioIds.get(slug) ?? (await this.lookUp(slug));
-    return studioId == null ? null : this.of(studioId);
+  atSlug(slug: string): Promise<Edition | null> {
+    const studioId = this.studioIds.get(slug);
+    return studioId === undefined ? this.firstAt(slug) : this.of(studioId);
   }
 
   async of(studioId: string): Promise<Edition | null> {
@@ -55,20 +76,20 @@ export class Editions {
     return this.of(studioId);
   }
 
-  private async lookUp(slug: string): Promise<string | null | undefined> {
+  /** A slug's first visit finds the studio and reads its row in one query. */
+  private async firstAt(slug: string): Promise<Edition | null> {
     if (!SLUG.test(slug)) return null;
-    const owner = await this.store.shared
-      .selectFrom('public_slugs')
-      .select('studio_id')
-      .where('slug', '=', slug)
-      .executeTakeFirst();
-    if (owner?.studio_id) this.studioIds.set(slug, owner.studio_id);
-    return owner?.studio_id;
+    const heardBefore = this.changesHeard;
+    const [studio] = await studioAtSlug(this.store.shared, { slug });
+    if (!studio) return null;
+    this.studioIds.set(slug, studio.id);
+    const isCurrent = this.changesHeard === heardBefore && !this.reads.has(studio.id);
+    return isCurrent ? this.read(studio.id, studio) : this.of(studio.id);
   }
 
-  private read(studioId: string): Promise<Edition | null> {
+  private read(studioId: string, known?: StudioRow): Promise<Edition | null> {
     const isKept = (): boolean => this.reads.peek(studioId) === reading;
-    const reading: Promise<Edition | null> = this.load(studioId).then(
+    const reading: Promise<Edition | null> = this.load(studioId, known).then(
       ({ edition, size }) => {
         if (isKept()) this.reads.set(studioId, Promise.resolve(edition), { size });
         return edition;
@@ -82,12 +103,11 @@ export class Editions {
     return reading;
   }
 
-  private async load(studioId: string): Promise<{ edition: Edition | null; size: number }> {
-    const studio = await this.store.shared
-      .selectFrom('studios')
-      .selectAll()
-      .where('id', '=', studioId)
-      .executeTakeFirst();
+  private async load(
+    studioId: string,
+    known?: StudioRow,
+  ): Promise<{ edition: Edition | null; size: number }> {
+    const [studio] = known ? [known] : await studioWithId(this.store.shared, { studioId });
     const scope = studio && this.store.scope(studio);
     const listing = scope && (await publicListing(scope));
     if (!listing) return { edition: null, size: 1 };

@@ -12,8 +12,10 @@ import {
 import { keyBy, min, pick, uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
+import { studioFilter } from '../../db/studio-filter';
 import { oldestForm } from '../forms/forms';
 import { decimal } from '../payments/amounts';
+import { compiledQuery } from './compiled-query';
 
 export interface ListedSession extends PublicSession {
   date: Day;
@@ -63,52 +65,71 @@ type Timetabled = Omit<ListedClass, 'term_price' | 'term' | 'sessions_left' | 'f
     later_start: Day | null;
   };
 
-/** Each active class with a session yet to start, cancelled or not. */
-function timetable({ db, now, today }: Scope, lastDay: Day): Promise<Timetabled[]> {
-  const toCome = db
-    .selectFrom('sessions')
-    .select(({ eb, fn }) => {
-      const runs = eb('cancelled_by', 'is', null);
-      const room = eb('capacity', '-', eb.ref('booked_count'));
-      return [
-        'class_id',
-        fn.countAll<number>().filterWhere(runs).as('sessions_left'),
-        fn.min<number | null>(room).filterWhere(runs).as('least_room'),
-        fn
-          .min<Day | null>('date')
-          .filterWhere(runs.and('date', '>', lastDay))
-          .as('later_start'),
-      ];
-    })
-    .where('date', '>=', today)
-    .where('starts_at', '>', now)
-    .groupBy('class_id');
-  return db
-    .selectFrom(toCome.as('s'))
-    .innerJoin('classes as c', 'c.id', 's.class_id')
-    .innerJoin('terms as t', 't.id', 'c.term_id')
-    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
-    .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
-    .select(['s.sessions_left', 's.least_room', 's.later_start'])
-    .where('t.status', '=', 'active')
-    .orderBy('c.id')
-    .execute();
+/** Whose sessions are listed, from when and until when. */
+interface Stretch {
+  studioId: string;
+  now: Instant;
+  today: Day;
+  lastDay: Day;
 }
 
-async function sessionsOf(scope: Scope, classes: Timetabled[], to: Day): Promise<ListedSession[]> {
-  const classById: Partial<Record<string, Timetabled>> = keyBy(classes, 'id');
-  const rows = await scope.db
+type SessionFacts = Awaited<ReturnType<typeof sessionsIn>>[number];
+
+/** Each active class with a session yet to start, cancelled or not. */
+const timetable = compiledQuery<Stretch, Timetabled>(
+  (shared, { studioId, now, today, lastDay }) => {
+    const db = shared.withPlugin(studioFilter(studioId));
+    const toCome = db
+      .selectFrom('sessions')
+      .select(({ eb, fn }) => {
+        const runs = eb('cancelled_by', 'is', null);
+        const room = eb('capacity', '-', eb.ref('booked_count'));
+        return [
+          'class_id',
+          fn.countAll<number>().filterWhere(runs).as('sessions_left'),
+          fn.min<number | null>(room).filterWhere(runs).as('least_room'),
+          fn
+            .min<Day | null>('date')
+            .filterWhere(runs.and('date', '>', lastDay))
+            .as('later_start'),
+        ];
+      })
+      .where('date', '>=', today)
+      .where('starts_at', '>', now)
+      .groupBy('class_id');
+    return db
+      .selectFrom(toCome.as('s'))
+      .innerJoin('classes as c', 'c.id', 's.class_id')
+      .innerJoin('terms as t', 't.id', 'c.term_id')
+      .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
+      .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
+      .select(['s.sessions_left', 's.least_room', 's.later_start'])
+      .where('t.status', '=', 'active')
+      .orderBy('c.id');
+  },
+);
+
+const sessionsIn = compiledQuery((shared, { studioId, now, today, lastDay }: Stretch) =>
+  shared
+    .withPlugin(studioFilter(studioId))
     .selectFrom('sessions')
     .select(['id', 'class_id', 'name', 'date', 'start_time', 'starts_at', 'duration_min'])
     .select(['location', 'capacity', 'booked_count', 'drop_in_price'])
     .select(['cancelled_by', 'moved_from', 'relocated'])
-    .where('date', '>=', scope.today)
-    .where('date', '<=', to)
-    .where('starts_at', '>', scope.now)
+    .where('date', '>=', today)
+    .where('date', '<=', lastDay)
+    .where('starts_at', '>', now)
     .orderBy('date')
     .orderBy('start_time')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+function listedSessions(
+  scope: Scope,
+  classes: Timetabled[],
+  rows: SessionFacts[],
+): ListedSession[] {
+  const classById: Partial<Record<string, Timetabled>> = keyBy(classes, 'id');
   return rows.flatMap((row) => {
     const template = classById[row.class_id];
     if (!template) return [];
@@ -162,11 +183,16 @@ function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
 
 /** Null while the schedule is switched off. */
 export async function publicListing(scope: Scope): Promise<Listing | null> {
-  const { studio, today } = scope;
-  const form = studio.public_enabled ? await oldestForm(scope, 'signup') : undefined;
-  if (!form) return null;
+  const { shared, studio, now, today } = scope;
+  if (!studio.public_enabled) return null;
   const last_day = addDays(today, SCHEDULE_DAYS - 1);
-  const classes = await timetable(scope, last_day);
+  const stretch = { studioId: studio.id, now, today, lastDay: last_day };
+  const [form, classes, sessions] = await Promise.all([
+    oldestForm(scope, 'signup'),
+    timetable(shared, stretch),
+    sessionsIn(shared, stretch),
+  ]);
+  if (!form) return null;
   return {
     studio: pick(
       studio,
@@ -181,7 +207,7 @@ export async function publicListing(scope: Scope): Promise<Listing | null> {
     signup_form_slug: form.slug,
     today,
     last_day,
-    sessions: await sessionsOf(scope, classes, last_day),
+    sessions: listedSessions(scope, classes, sessions),
     classes: classes.filter((row) => row.sessions_left > 0).map((row) => listedClass(scope, row)),
     break_days: breakDays(classes, today, last_day),
     next_start: min(classes.map((row) => row.later_start)) ?? null,

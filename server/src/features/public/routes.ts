@@ -93,15 +93,15 @@ export const publicRoutes: PageRoutes = (app, services) => {
     { scope, version }: Pick<Edition, 'scope' | 'version'>,
     name: string,
     render: () => RenderedPage,
-  ): Promise<void> {
-    return documents.get(`${scope.studio.id} ${name}`, version, render).send(reply);
+  ): void {
+    documents.get(`${scope.studio.id} ${name}`, version, render).send(reply);
   }
 
   const schedule =
     (embedded: boolean): Answer =>
     (edition, { query }, reply) => {
       const only = classNamed(edition.listing, query.class);
-      return send(reply, edition, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
+      send(reply, edition, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
         schedulePage(edition, { origin: services.publicUrl(), embedded, only }),
       );
     };
@@ -116,9 +116,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
       kind: id === undefined ? 'feed' : 'file',
     };
     const version = sha256(JSON.stringify(calendar));
-    return send(reply, { scope, version }, `calendar ${id ?? ''}`, () =>
-      calendarDocument(calendar),
-    );
+    send(reply, { scope, version }, `calendar ${id ?? ''}`, () => calendarDocument(calendar));
   }
 
   serve('/public/:slug', schedule(false));
@@ -127,8 +125,11 @@ export const publicRoutes: PageRoutes = (app, services) => {
 
   serve('/public/:slug/sessions/:id', (edition, { params }, reply) => {
     const session = listedSession(edition, params.id);
-    if (!session) return sendPage(reply, sessionGonePage(edition), 404);
-    return send(reply, edition, `session ${session.id}`, () =>
+    if (!session) {
+      sendPage(reply, sessionGonePage(edition), 404);
+      return;
+    }
+    send(reply, edition, `session ${session.id}`, () =>
       sessionPage(edition, session, services.publicUrl()),
     );
   });

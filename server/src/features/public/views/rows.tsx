@@ -1,6 +1,7 @@
 import { classColour, withOffset } from '@studio/core';
 import type { JSX } from 'preact';
 
+import { markup } from '../../../pages/markup';
 import { sessionPath, signupPath } from '../links';
 import type { ListedClass, ListedSession } from '../listing';
 import { runs } from '../weeks';
@@ -15,11 +16,10 @@ export interface SessionProps {
 
 /** Drawn in SVG because the page's policy allows no `style` attribute. */
 export function Swatch({ name }: { name: string }): JSX.Element {
-  return (
-    <svg class="swatch" aria-hidden="true" fill={classColour(name)}>
-      <rect width="100%" height="100%" />
-    </svg>
-  );
+  return markup`
+    <svg class="swatch" aria-hidden="true" fill="${classColour(name)}">
+      <rect width="100%" height="100%"></rect>
+    </svg>`;
 }
 
 export function Spaces({ session }: { session: ListedSession }): JSX.Element {
@@ -45,15 +45,10 @@ export function changesTo({ listing, formats }: View, session: ListedSession): J
 /** A row's first column, which is wider on a 12-hour clock so that the names still line up. */
 function When({ time, note }: { time: string; note: string }): JSX.Element {
   const [figures, period] = time.split(/(?=\s)/);
-  return (
-    <p class={period ? 'when twelve-hour' : 'when'}>
-      <strong>
-        {figures}
-        {period && <small>{period}</small>}
-      </strong>{' '}
-      {note}
-    </p>
-  );
+  return markup`
+    <p class="${period ? 'when twelve-hour' : 'when'}">
+      <strong>${figures}${period && <small>{period}</small>}</strong> ${note}
+    </p>`;
 }
 
 export function signupLabel(full: boolean): string {
@@ -68,56 +63,52 @@ interface ButtonProps {
   what: string;
 }
 
+function targetAttribute({ target }: View): JSX.Element | undefined {
+  return target && markup` target="${target}"`;
+}
+
 function SignupButton({ view, href, full, what }: ButtonProps): JSX.Element {
   const label = signupLabel(full);
-  return (
-    <a
-      class={full ? 'button plain' : 'button'}
-      href={href}
-      target={view.target}
-      aria-label={`${label}: ${what}`}
-    >
-      {label}
-    </a>
+  const look = full ? 'button plain' : 'button';
+  return markup`
+    <a class="${look}" href="${href}"${targetAttribute(view)} aria-label="${label}: ${what}">
+      ${label}
+    </a>`;
+}
+
+function Offer({ view, session }: SessionProps): JSX.Element {
+  const { listing, formats } = view;
+  const button = (
+    <SignupButton
+      view={view}
+      href={signupPath(listing, { session: session.id })}
+      full={session.spaces_left === 0}
+      what={`${session.name}, ${formats.day(session.date)}, ${formats.time(session.start_time)}`}
+    />
   );
+  return markup`
+    <div class="offer">
+      <p>Drop-in <b>${formats.price(session.drop_in_price)}</b></p>
+      <p>Term <b>${formats.price(session.term_price)}</b></p>
+      ${button}
+    </div>`;
 }
 
 export function SessionRow({ view, session }: SessionProps): JSX.Element {
-  const { listing, formats, target } = view;
+  const { listing, formats } = view;
   const { id, name, location } = session;
-  const time = formats.time(session.start_time);
-  return (
-    <li id={`session-${id}`} class={runs(session) ? 'row' : 'row cancelled'}>
-      <Swatch name={name} />
-      <When time={time} note={`${session.duration_min} min`} />
+  return markup`
+    <li id="session-${id}" class="${runs(session) ? 'row' : 'row cancelled'}">
+      ${(<Swatch name={name} />)}
+      ${(<When time={formats.time(session.start_time)} note={`${session.duration_min} min`} />)}
       <div class="what">
-        <h4 dir="auto">
-          <a href={sessionPath(listing, id)} target={target}>
-            {name}
-          </a>
-        </h4>
-        {location && <p dir="auto">{location}</p>}
-        {changesTo(view, session)}
+        <h4 dir="auto"><a href="${sessionPath(listing, id)}"${targetAttribute(view)}>${name}</a></h4>
+        ${location && markup`<p dir="auto">${location}</p>`}
+        ${changesTo(view, session)}
       </div>
-      <Spaces session={session} />
-      {runs(session) && (
-        <div class="offer">
-          <p>
-            Drop-in <b>{formats.price(session.drop_in_price)}</b>
-          </p>
-          <p>
-            Term <b>{formats.price(session.term_price)}</b>
-          </p>
-          <SignupButton
-            view={view}
-            href={signupPath(listing, { session: id })}
-            full={session.spaces_left === 0}
-            what={`${name}, ${formats.day(session.date)}, ${time}`}
-          />
-        </div>
-      )}
-    </li>
-  );
+      ${(<Spaces session={session} />)}
+      ${runs(session) && <Offer view={view} session={session} />}
+    </li>`;
 }
 
 /** A class whose sessions all lie beyond the four weeks, so only its term place is offered. */
