@@ -29,6 +29,11 @@ const noAlert = {
   importNames: ['Alert'],
   message: 'Alert does nothing in the web build. Use the shared dialogs.',
 };
+const noBarrels = {
+  regex: '^(lodash|phosphor-react-native|react-native-calendars|@expo-google-fonts/[^/]+)$',
+  allowTypeImports: true,
+  message: 'Import the part by its path, as in lodash/uniq: Metro bundles all that an index names.',
+};
 const noTransport = {
   group: ['axios', '@react-native-async-storage/*'],
   message: 'Screens and components reach data through src/data.',
@@ -115,10 +120,10 @@ export default defineConfig(
     ignores: ['**/*{routes,tools}.{ts,tsx}', '**/{routes,tools}/**', ...TESTS],
     rules: forbidImports(noApp, noWorkflows),
   },
-  { files: ['app/**'], rules: forbidImports(noServer, noAlert) },
+  { files: ['app/**'], rules: forbidImports(noServer, noAlert, noBarrels) },
   {
     files: ['app/src/{screens,components}/**'],
     ignores: TESTS,
-    rules: forbidImports(noServer, noAlert, noTransport, noDevice),
+    rules: forbidImports(noServer, noAlert, noBarrels, noTransport, noDevice),
   },
 );

@@ -1,6 +1,6 @@
 import { accents, ON_ACCENT, palettes } from '@studio/core';
 import type { AccentColours, AccentName, Palette, Scheme } from '@studio/core';
-import { mapValues } from 'lodash';
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext } from 'react';
 
 import { corner, space, typeScale } from './tokens';

@@ -2,7 +2,7 @@ import { dayIn, daysBetween, withOffset } from '@studio/core';
 import type { Day, Instant, WallTime } from '@studio/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import { t } from 'i18next';
-import { once } from 'lodash';
+import once from 'lodash/once';
 
 import type { DayRun } from './day-runs';
 

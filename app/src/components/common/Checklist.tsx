@@ -1,4 +1,5 @@
-import { difference, union } from 'lodash';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

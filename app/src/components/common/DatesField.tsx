@@ -1,5 +1,6 @@
 import type { Day } from '@studio/core';
-import { difference, union } from 'lodash';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

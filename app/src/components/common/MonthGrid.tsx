@@ -4,7 +4,7 @@ import { createContext, useContext, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars';
 
 import { formatMonth, weekdayName, WEEKDAYS_FROM_MONDAY } from '../../utils/format';

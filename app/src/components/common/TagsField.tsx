@@ -1,5 +1,7 @@
 import { fold } from '@studio/core';
-import { differenceBy, uniqBy, without } from 'lodash';
+import differenceBy from 'lodash/differenceBy';
+import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

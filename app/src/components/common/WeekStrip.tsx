@@ -1,6 +1,6 @@
 import { addDays, mondayOf, weekdayOf } from '@studio/core';
 import type { Day } from '@studio/core';
-import { range } from 'lodash';
+import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
