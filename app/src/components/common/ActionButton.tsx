@@ -82,6 +82,8 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
 const styles = StyleSheet.create({
   frame: { maxWidth: '100%' },
   button: {
+    // Matches a taller button beside it.
+    flexGrow: 1,
     minHeight: size.field + space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -21,10 +21,12 @@ export function GroupHeading({ title, count, action }: GroupHeadingProps): React
   const { accent } = useLook();
   return (
     <View style={[styles.group, action && styles.withAction]}>
-      <View style={[styles.bar, { backgroundColor: accent.text }]} />
-      <Txt role="heading" variant="strong" style={layout.fill}>
-        {title}
-      </Txt>
+      <View style={styles.title}>
+        <View style={[styles.bar, { backgroundColor: accent.text }]} />
+        <Txt role="heading" variant="strong" style={layout.shrink}>
+          {title}
+        </Txt>
+      </View>
       {count !== undefined && (
         <Txt variant="detail" tone="muted">
           {count}
@@ -65,7 +67,9 @@ export function TitleCard({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.sm },
+  // With large text the count or action drops to its own line, instead of squeezing the title.
+  group: { ...layout.wrap, marginTop: space.sm },
+  title: { ...layout.row, gap: space.sm, flexGrow: 1, maxWidth: '100%' },
   withAction: { marginTop: 0, marginBottom: -space.sm },
   bar: { width: 4, height: 16, borderRadius: 2 },
   card: { gap: space.sm, paddingLeft: space.xl, overflow: 'hidden' },

@@ -22,7 +22,6 @@ export function RegisterFooter({ desk }: { desk: Desk }): ReactElement {
       />
       <ActionButton
         kind="main"
-        glyph="add"
         style={styles.half}
         label={t('register.walkIn.add')}
         onPress={() => desk.whenActive(() => desk.open({ name: 'walkIn' }))}
