@@ -2,17 +2,16 @@ import type { Term } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupHeading, LinkRow, Notice, StripeRow } from '../../components/common';
+import { GroupHeading, LinkRow, StripeRow } from '../../components/common';
+import { NextTermNudge } from '../../components/schedule/NextTermNudge';
 import { termPill } from '../../components/schedule/termPill';
-import { useToday } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
-import { dotted, formatDateRange, formatDay } from '../../utils/format';
-import { isOpen, termToRollOver } from '../../utils/terms';
+import { dotted, formatDateRange } from '../../utils/format';
+import { isOpen } from '../../utils/terms';
 
 export function TermList({ terms }: { terms: readonly Term[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ending = termToRollOver(terms, useToday());
   const [pastShown, setPastShown] = useState(false);
   const past = terms.filter((term) => !isOpen(term)).reverse();
 
@@ -22,19 +21,7 @@ export function TermList({ terms }: { terms: readonly Term[] }): ReactElement {
         title={t('terms.heading')}
         action={{ label: t('terms.add'), onPress: () => navigation.navigate('TermEditor') }}
       />
-      {ending && (
-        <Notice
-          glyph="repeat"
-          message={t(isOpen(ending) ? 'terms.next.nudgeEnding' : 'terms.next.nudgeEnded', {
-            name: ending.name,
-            day: formatDay(ending.end_date),
-          })}
-          action={{
-            label: t('terms.next.action'),
-            onPress: () => navigation.navigate('NextTerm', { termId: ending.id }),
-          }}
-        />
-      )}
+      <NextTermNudge />
       {[...terms.filter(isOpen), ...(pastShown ? past : [])].map((term) => (
         <StripeRow
           key={term.id}

@@ -9,6 +9,7 @@ import { CreditWarning } from '../../components/credits/CreditWarning';
 import { QueryView } from '../../components/data';
 import { MoneyStrip } from '../../components/revenue/MoneyStrip';
 import { PublishInvite } from '../../components/publishing/PublishInvite';
+import { NextTermNudge } from '../../components/schedule/NextTermNudge';
 import { SignupRequestsCard } from '../../components/signups/SignupRequestsCard';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
@@ -60,6 +61,7 @@ export function TodayScreen(): ReactElement {
             <MoneyStrip />
             <DaySessions day={today} sessions={sessions} />
             <UnmarkedRegisters />
+            <NextTermNudge />
             <CreditWarning />
             <PublishInvite />
             <SignupRequestsCard />
