@@ -2,6 +2,7 @@ import {
   type Booking,
   type ClassTemplate,
   type Client,
+  costOfAdding,
   fullName,
   type Term,
   termApi,
@@ -31,7 +32,7 @@ import { useBookings } from '../../data/bookings';
 import { allOf, useWrite } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useClients } from '../../data/clients';
-import { useStudio, useToday } from '../../data/session';
+import { useNow, useStudio, useToday } from '../../data/session';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -85,7 +86,9 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
   }, [bookings, clients, copied]);
   const enrolled = options.map(({ value }) => value);
   const client_ids = difference(enrolled, leaving);
-  const short = client_ids.length - credit_balance;
+  // Nobody has a standing in a term that does not exist yet.
+  const needed = costOfAdding([], client_ids, useNow());
+  const short = needed - credit_balance;
 
   const create = form.submit(async (values) => {
     const term = await copy.run({ id: last.id, body: { ...values, id, client_ids } });
@@ -102,7 +105,7 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
         <OnlineButton
           kind="main"
           label={t('terms.next.create')}
-          note={t('terms.next.cost', { count: client_ids.length })}
+          note={t('terms.next.cost', { count: needed })}
           busy={copy.busy}
           onPress={create}
         />
@@ -129,7 +132,7 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
         figures={[
           {
             label: t('terms.next.needed'),
-            value: client_ids.length,
+            value: needed,
             tone: short > 0 ? 'warning' : 'text',
           },
           { label: t('terms.next.balance'), value: credit_balance },
