@@ -11,6 +11,11 @@ interface Wording {
   confirmLabel: string;
 }
 
+/** An effect, for cancelling sessions whose registers hold this many marks. */
+export function marksWarning(count: number): string | false {
+  return count > 0 && t('schedule.cancel.marks', { count });
+}
+
 /** Asks before anything that takes bookings away, and says whether credits come back. */
 export async function confirmRemoval(
   removal: Removal,

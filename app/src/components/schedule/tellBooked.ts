@@ -1,4 +1,4 @@
-import { attendanceApi, type Day, type Session } from '@studio/core';
+import { attendanceApi, type Day, type RegisterEntry, type Session } from '@studio/core';
 import { t } from 'i18next';
 import uniq from 'lodash/uniq';
 
@@ -29,8 +29,8 @@ export async function offerMessage({ title, count, audience, body }: Offer): Pro
   if (wanted) navigationRef.navigate('Compose', { audience, body });
 }
 
-/** The ids of the clients booked on each session. */
-export type BookedOn = Map<string, string[]>;
+/** Who is on each session's register. */
+export type BookedOn = Map<string, RegisterEntry[]>;
 
 /** Read before cancelling, which takes drop-ins off the register. Says so if it cannot be read. */
 export async function readBookedOn(sessions: readonly Session[]): Promise<BookedOn | undefined> {
@@ -42,7 +42,7 @@ export async function readBookedOn(sessions: readonly Session[]): Promise<Booked
     return new Map(
       registers.map(({ session, entries }) => [
         session.id,
-        entries.filter(({ client }) => client.deleted_at === null).map(({ client }) => client.id),
+        entries.filter(({ client }) => client.deleted_at === null),
       ]),
     );
   } catch (error) {
@@ -50,6 +50,10 @@ export async function readBookedOn(sessions: readonly Session[]): Promise<Booked
     toast({ message: t('schedule.tell.unread') });
     return undefined;
   }
+}
+
+export function entriesOf(sessions: readonly Session[], bookedOn: BookedOn): RegisterEntry[] {
+  return sessions.flatMap(({ id }) => bookedOn.get(id) ?? []);
 }
 
 export function listDays(sessions: readonly { date: Day }[]): string {
@@ -63,7 +67,7 @@ export function offerNoClassesMessage(
   bookedOn: BookedOn,
   body: string = t('schedule.cancelDay.body', { days: listDays(lost) }),
 ): Promise<void> {
-  const client_ids = uniq(lost.flatMap(({ id }) => bookedOn.get(id) ?? []));
+  const client_ids = uniq(entriesOf(lost, bookedOn).map(({ client }) => client.id));
   return offerMessage({
     title,
     count: client_ids.length,

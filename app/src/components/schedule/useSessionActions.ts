@@ -5,17 +5,17 @@ import { useWrite } from '../../data/cache';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';
 import type { MenuItem } from '../common';
-import { confirmRemoval } from './confirmRemoval';
+import { confirmRemoval, marksWarning } from './confirmRemoval';
 import { offerMessage } from './tellBooked';
 import { useWhenOnline } from './useWhenOnline';
 
-/** Items for a `MenuSheet`: move or relocate, and cancel. A cancelled session has none. */
-export function useSessionActions(session: Session | undefined): MenuItem[] {
+/** Items for a `MenuSheet`: move or relocate, and cancel. `marks` is how many it holds. */
+export function useSessionActions(session: Session, marks: number): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cancellation = useWrite(sessionApi.cancel);
   const whenOnline = useWhenOnline();
-  if (session === undefined || session.status === 'cancelled') return [];
+  if (session.status === 'cancelled') return [];
   const { id, name, date, booked_count } = session;
 
   const cancel = async (): Promise<void> => {
@@ -23,7 +23,7 @@ export function useSessionActions(session: Session | undefined): MenuItem[] {
       { session_id: id },
       {
         title: t('schedule.cancel.title', { name, day: formatDay(date) }),
-        effects: [t('schedule.cancel.message')],
+        effects: [marksWarning(marks), t('schedule.cancel.message')],
         confirmLabel: t('schedule.cancel.confirm'),
       },
     );

@@ -42,7 +42,8 @@ export const classes = {
   delete: {
     action: 'Delete class',
     title: 'Delete {{name}}?',
-    message: 'Its sessions and bookings are deleted too. This cannot be undone.',
+    message:
+      'Its sessions and bookings are deleted too. This cannot be undone. A class with marks or payments can only be ended.',
     done: 'Class deleted',
   },
   grid: {

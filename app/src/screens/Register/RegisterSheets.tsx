@@ -23,13 +23,14 @@ interface Props {
 export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sessionActions = useSessionActions(session);
-  if (sheet === null) return null;
-
-  const onClose = (): void => desk.open(null);
   const { order = [], lines = {} } = desk.store.getState();
   const running = session.status !== 'cancelled';
   const listed = running ? order.flatMap((id) => lines[id] ?? []) : [];
+  const marks = listed.filter(({ present }) => present !== null).length;
+  const sessionActions = useSessionActions(session, marks);
+  if (sheet === null) return null;
+
+  const onClose = (): void => desk.open(null);
   const dropIns = listed.filter(({ booking }) => booking.type !== 'term');
 
   async function remove({ client, booking }: RegisterLine): Promise<void> {
@@ -95,7 +96,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
           title={session.name}
           onClose={onClose}
           items={[
-            listed.some(({ present }) => present === null) && {
+            marks < listed.length && {
               glyph: 'cancel',
               label: t('register.restAbsent'),
               onPress: () => desk.whenActive(() => desk.actions.markRest(false)),

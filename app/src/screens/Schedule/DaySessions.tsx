@@ -3,9 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, GroupHeading, Txt } from '../../components/common';
-import { confirmRemoval } from '../../components/schedule/confirmRemoval';
+import { confirmRemoval, marksWarning } from '../../components/schedule/confirmRemoval';
 import { SessionRow } from '../../components/schedule/SessionRow';
-import { offerNoClassesMessage, readBookedOn } from '../../components/schedule/tellBooked';
+import {
+  entriesOf,
+  offerNoClassesMessage,
+  readBookedOn,
+} from '../../components/schedule/tellBooked';
 import { useWrite } from '../../data/cache';
 import { useOnline } from '../../data/connection';
 import { useNow, useToday } from '../../data/session';
@@ -26,17 +30,23 @@ export function DaySessions({ day, sessions }: Props): ReactElement {
   const cancellation = useWrite(sessionApi.cancelDay);
 
   const cancelDay = async (): Promise<void> => {
-    const someStarted = sessions.some(({ starts_at }) => starts_at <= now);
+    const bookedOn = await readBookedOn(sessions);
+    if (!bookedOn) return;
+    const notStarted = sessions.filter(({ starts_at }) => starts_at > now);
+    const earlyMarks = entriesOf(notStarted, bookedOn).filter(({ present }) => present !== null);
     const confirmed = await confirmRemoval(
       { date: day },
       {
         title: t('schedule.cancelDay.title', { day: formatDay(day) }),
-        effects: [t('schedule.cancel.message'), someStarted && t('schedule.cancelDay.keepsTaught')],
+        effects: [
+          marksWarning(earlyMarks.length),
+          t('schedule.cancel.message'),
+          notStarted.length < sessions.length && t('schedule.cancelDay.keepsTaught'),
+        ],
         confirmLabel: t('schedule.cancelDay.confirm'),
       },
     );
-    const bookedOn = confirmed && (await readBookedOn(sessions));
-    if (!bookedOn) return;
+    if (!confirmed) return;
     const lost = (await cancellation.run({ body: { date: day } }))?.items;
     if (lost === undefined) return;
     await offerNoClassesMessage(
