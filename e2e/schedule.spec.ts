@@ -1,22 +1,11 @@
-import type { Page } from '@playwright/test';
 import { attendanceApi, bookingApi, classApi, sessionApi, termApi } from '@studio/core';
 
 import { addClassToday, addClient, TODAY } from './support/arrange';
 import { press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { openClass, openSchedule, openTerm } from './support/schedule';
 
 const CLASS_ROW = /^Pilates, 18:00/;
-const TERM_ROW = /^Spring, 27 Jan/;
-
-function openSchedule(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Schedule' }).click();
-}
-
-async function openClass(page: Page): Promise<void> {
-  await openSchedule(page);
-  await expect(page.getByText('Weekly timetable')).toBeVisible();
-  await page.getByRole('button', { name: CLASS_ROW }).last().click();
-}
 
 test('editing a class reads prices as typed and reaches its sessions', async ({
   page,
@@ -137,8 +126,7 @@ test('a week off added later asks first, then removes its session', async ({
 }) => {
   await addClassToday(api);
   await signIn();
-  await openSchedule(page);
-  await press(page, TERM_ROW);
+  await openTerm(page);
   await press(page, 'Edit term');
   await press(page, 'Add a week');
   await page.getByRole('radio', { name: '15 Feb – 21 Feb' }).click();
@@ -151,8 +139,7 @@ test('a week off added later asks first, then removes its session', async ({
 test('the next term copies the timetable and the ticked clients', async ({ page, api, signIn }) => {
   await addClassToday(api);
   await signIn();
-  await openSchedule(page);
-  await press(page, TERM_ROW);
+  await openTerm(page);
   await press(page, /^Start next term/);
   await expect(textbox(page, 'Term name')).toHaveValue('Summer');
   await press(page, /^Who is coming back/);
