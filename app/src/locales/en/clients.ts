@@ -32,7 +32,7 @@ export const clients = {
     email: 'Email',
     whatsapp: 'WhatsApp',
     record: 'Record consent',
-    choose: 'Who told you?',
+    choose: 'Choose clients',
     explain: 'Record only what these clients have told you. Other channels stay as they are.',
     answer: 'Their answer',
     agreed: 'Agreed',

@@ -1,6 +1,7 @@
 export const connections = {
   title: 'Connections',
   add: 'New connection',
+  addFirst: 'Connect an assistant',
   emptyTitle: 'No assistants connected',
   emptyMessage:
     'An AI assistant that speaks MCP can answer attendance questions, create classes and message clients for you.',

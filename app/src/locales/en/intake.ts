@@ -41,6 +41,7 @@ export const intake = {
     again: 'Scan again',
     review: 'Check each field against the paper. Nothing is saved until you confirm.',
     unsure: 'Check this against the form',
+    unread: 'Nothing was read here. Check the form',
     confirm: 'Confirm and save',
   },
 } as const;

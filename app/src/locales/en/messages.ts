@@ -4,6 +4,7 @@ export const messages = {
   compose: 'New message',
   emptyTitle: 'No messages yet',
   emptyMessage: 'Send a reminder to a class, a session or anyone you choose.',
+  writeFirst: 'Write a message',
   channel: 'Send by',
   channels: { sms: 'SMS', email: 'Email', whatsapp: 'WhatsApp' },
   audience: 'Send to',
@@ -50,6 +51,7 @@ export const messages = {
   },
   deliveries: 'Recipients',
   step: {
+    waiting: 'To send',
     next: 'Next: {{name}}',
     open: 'Open {{channel}}',
     openAgain: 'Open again',

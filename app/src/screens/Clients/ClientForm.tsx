@@ -92,8 +92,11 @@ export function ClientForm({
     if (saved) onSaved(saved);
   });
 
-  const doubt = (key: string): string | undefined =>
-    (draft?.[key]?.confidence ?? 1) < LOW_CONFIDENCE ? t('intake.scan.unsure') : undefined;
+  function doubt(key: string): string | undefined {
+    if ((draft?.[key]?.confidence ?? 1) >= LOW_CONFIDENCE) return undefined;
+    return t(scanned[key] ? 'intake.scan.unsure' : 'intake.scan.unread');
+  }
+
   const detail = (
     name: 'first_name' | 'last_name' | 'phone' | 'email',
     props: Partial<TextFieldProps>,

@@ -55,7 +55,7 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
         busy={sale.busy || change.busy}
         onPress={save}
       />
-      {pack && (
+      {pack && pack.sessions_left === pack.sessions_total && (
         <ActionButton
           kind="quiet"
           label={t('clients.packs.remove')}

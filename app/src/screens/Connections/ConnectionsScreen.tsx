@@ -73,6 +73,7 @@ export function ConnectionsScreen(): ReactElement {
                 glyph="assistant"
                 title={t('connections.emptyTitle')}
                 message={t('connections.emptyMessage')}
+                action={{ label: t('connections.addFirst'), onPress: () => setAdding(true) }}
               />
             }
           />

@@ -68,7 +68,14 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
               <StripeRow
                 title={shownName(name)}
                 detail={dotted(to && formatPhone(to, country), error)}
-                pill={{ label: t(`messages.statuses.${status}`), tone: STATUS_TONES[status] }}
+                pill={{
+                  label: t(
+                    byPhone && status === 'queued'
+                      ? 'messages.step.waiting'
+                      : `messages.statuses.${status}`,
+                  ),
+                  tone: STATUS_TONES[status],
+                }}
               />
             )}
           />

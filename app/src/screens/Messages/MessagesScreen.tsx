@@ -1,7 +1,9 @@
+import type { MessageBatch } from '@studio/core';
+import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Glyph, NothingYet, RowList, Screen, StripeRow, Txt } from '../../components/common';
+import { Glyph, NothingYet, RowList, Screen, StripeRow } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { useBatches } from '../../data/messages';
 import { useStudio } from '../../data/session';
@@ -9,10 +11,28 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { dotted, formatInstant } from '../../utils/format';
 import { audienceLabel, talliesOf } from './tallies';
 
-export function MessagesScreen(): ReactElement {
+const EXCERPT = { length: 80, separator: ' ', omission: '…' };
+
+function BatchRow({ batch }: { batch: Omit<MessageBatch, 'deliveries'> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timezone } = useStudio();
+  const { id, channel, created_at, body } = batch;
+  const sent = dotted(t(`messages.channels.${channel}`), formatInstant(created_at, timezone));
+  return (
+    <StripeRow
+      leading={<Glyph name={channel} tone="accent" />}
+      title={audienceLabel(batch)}
+      detail={`${sent}\n${truncate(body.replace(/\s+/g, ' '), EXCERPT)}`}
+      pills={talliesOf(batch)}
+      onPress={() => navigation.navigate('Batch', { batchId: id })}
+    />
+  );
+}
+
+export function MessagesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const batches = useBatches();
   const compose = { label: t('messages.compose'), onPress: () => navigation.navigate('Compose') };
 
@@ -30,24 +50,10 @@ export function MessagesScreen(): ReactElement {
                 glyph="messages"
                 title={t('messages.emptyTitle')}
                 message={t('messages.emptyMessage')}
+                action={{ ...compose, label: t('messages.writeFirst') }}
               />
             }
-            renderRow={(batch) => (
-              <StripeRow
-                leading={<Glyph name={batch.channel} tone="accent" />}
-                title={audienceLabel(batch)}
-                detail={dotted(
-                  t(`messages.channels.${batch.channel}`),
-                  formatInstant(batch.created_at, timezone),
-                )}
-                pills={talliesOf(batch)}
-                onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
-              >
-                <Txt variant="detail" tone="secondary" numberOfLines={2}>
-                  {batch.body}
-                </Txt>
-              </StripeRow>
-            )}
+            renderRow={(batch) => <BatchRow batch={batch} />}
           />
         )}
       </QueryView>
