@@ -1,17 +1,9 @@
-import type { Page } from '@playwright/test';
 import { clientApi, formApi, packApi } from '@studio/core';
 
 import { photoOfForm } from '../server/src/testing/paper-form';
 import { addClassToday, addClients } from './support/arrange';
+import { openTab, pressEach } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function openClients(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Clients' }).click();
-}
 
 test('filters by class, records consent for those shown, and searches offline', async ({
   page,
@@ -21,23 +13,38 @@ test('filters by class, records consent for those shown, and searches offline', 
   await addClassToday(api, { enrolled: 2 });
   await api(clientApi.create, { body: { first_name: 'Zoë', phone: '07700 900123' } });
   await signIn();
-  await openClients(page);
-  await press(page, 'Class');
+  await openTab(page, 'Clients');
+  await pressEach(page, 'Class');
   await page.getByRole('radio', { name: /Pilates/ }).click();
   await expect(page.getByRole('heading', { name: '2 clients' })).toBeVisible();
-  await press(page, 'Record consent', 'Select all', 'Continue');
+  await pressEach(page, 'Record consent', 'Select all', 'Continue');
   await page.getByRole('checkbox', { name: 'SMS' }).click();
-  await press(page, /^Save/);
+  await pressEach(page, /^Save/);
   await expect(page.getByText('Consent recorded for 2 clients')).toBeVisible();
   const { items } = await api(clientApi.list, { query: {} });
   expect(items.map(({ sms_opt_in }) => sms_opt_in)).toEqual([true, true, false]);
 
   await page.context().setOffline(true);
   await page.getByRole('searchbox', { name: 'Search clients' }).fill('nobody');
-  await press(page, 'Show everyone');
+  await pressEach(page, 'Show everyone');
   await page.getByRole('searchbox', { name: 'Search clients' }).fill('07700 900 123');
-  await press(page, /^Zoë/);
+  await pressEach(page, /^Zoë/);
   await expect(page.getByRole('heading', { name: 'Class packs' })).toBeVisible();
+});
+
+test('the term and tag filters narrow the list together', async ({ page, api, signIn }) => {
+  const { clients } = await addClassToday(api, { enrolled: 2 });
+  await api(clientApi.update, { id: clients[0]?.id ?? '', body: { tags: ['Beginner'] } });
+  await api(clientApi.create, { body: { first_name: 'Zoë', tags: ['beginner'] } });
+  await signIn();
+  await openTab(page, 'Clients');
+  await pressEach(page, 'Tag');
+  await page.getByRole('radio', { name: 'Beginner' }).click();
+  await expect(page.getByRole('heading', { name: '2 clients' })).toBeVisible();
+  await pressEach(page, 'Term');
+  await page.getByRole('radio', { name: 'Spring' }).click();
+  await expect(page.getByRole('heading', { name: '1 client' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Amy Adams/ })).toBeVisible();
 });
 
 test('sells a pack, takes part of the price, undoes it and deletes the client', async ({
@@ -49,22 +56,22 @@ test('sells a pack, takes part of the price, undoes it and deletes the client', 
   const owed = async (): Promise<unknown> =>
     (await api(packApi.list, { query: {} })).items[0]?.owed;
   await signIn();
-  await openClients(page);
-  await press(page, /^Amy Adams/, 'Sell a pack');
+  await openTab(page, 'Clients');
+  await pressEach(page, /^Amy Adams/, 'Sell a pack');
   await page.getByLabel('Price').fill('70,50');
-  await press(page, 'Save', /Owed/);
+  await pressEach(page, 'Save', /Owed/);
   await page.getByLabel('Amount').fill('80');
-  await press(page, 'Record payment');
+  await pressEach(page, 'Record payment');
   await expect(page.getByText('That is more than the £70.50 owed.')).toBeVisible();
   await page.getByLabel('Amount').fill('£20');
-  await press(page, 'Record payment');
+  await pressEach(page, 'Record payment');
   await expect.poll(owed).toBe('50.50');
-  await press(page, /Paid 10 Feb/, 'Undo payment');
+  await pressEach(page, /Paid 10 Feb/, 'Undo payment');
   await expect.poll(owed).toBe('70.50');
 
-  await press(page, 'More', 'Delete client');
+  await pressEach(page, 'More', 'Delete client');
   await expect(page.getByRole('dialog', { name: 'Delete Amy Adams?' })).toContainText(/credit/);
-  await press(page, 'Delete');
+  await pressEach(page, 'Delete');
   await expect(page.getByText('No clients yet')).toBeVisible();
 });
 
@@ -75,12 +82,12 @@ test('a browser offers the manual form, which flags a shared number and still sa
 }) => {
   await api(clientApi.create, { body: { first_name: 'Amy', phone: '+447700900123' } });
   await signIn();
-  await openClients(page);
-  await press(page, 'Import contacts', 'Add by hand');
+  await openTab(page, 'Clients');
+  await pressEach(page, 'Import contacts', 'Add by hand');
   await page.getByLabel('First name').fill('Ben');
   await page.getByLabel('Phone').fill('07700 900123');
   await expect(page.getByText(/Amy has the same phone or email/)).toBeVisible();
-  await press(page, 'Save');
+  await pressEach(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
 });
 
@@ -99,18 +106,18 @@ test('acceptance check 10: a scan gives an editable draft, saved only when confi
     { label: 'Injuries', answer: 'Sore knee' },
   ]);
   await signIn();
-  await openClients(page);
+  await openTab(page, 'Clients');
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Scan form', 'Choose a photo');
+  await pressEach(page, 'Scan form', 'Choose a photo');
   await (await chooser).setFiles({ name: 'form.jpg', mimeType: 'image/jpeg', buffer });
 
   await expect(page.getByLabel('First name')).toHaveValue('Hannah', { timeout: 30_000 });
   await expect(page.getByLabel('Phone')).toHaveValue('07700 900456');
-  await expect(page.getByText('Check this against the form').first()).toBeVisible();
+  await expect(page.getByText('Nothing was read here. Check the form').first()).toBeVisible();
   await page.getByLabel('Last name').fill('Clark');
   expect((await api(clientApi.list, { query: {} })).items).toEqual([]);
 
-  await press(page, 'Confirm and save');
+  await pressEach(page, 'Confirm and save');
   await expect(page.getByRole('heading', { name: 'Hannah Clark' })).toBeVisible();
   await expect(page.getByText('Sore knee')).toBeVisible();
   expect((await api(clientApi.list, { query: {} })).items).toMatchObject([
