@@ -34,7 +34,11 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   await page.getByRole('radio', { name: 'Friday' }).click();
   await press(page, 'Continue');
   await expect(page.getByText('Step 4 of 4')).toBeVisible();
-  await press(page, 'Skip');
+  await press(page, 'Add by hand');
+  await textbox(page, 'First name').fill('Amy');
+  await press(page, 'Save');
+  await expect(page.getByText('1 client added so far.')).toBeVisible();
+  await press(page, 'Finish');
   await expect(page.getByRole('button', { name: /^Pilates, 18:00/ }).first()).toBeVisible();
 
   const { api, studio } = await standIn.account(email);

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,8 +16,6 @@ export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   actions?: readonly GlyphAction[];
-  /** Drawn before the icon actions, such as a pill. */
-  accessory?: ReactNode;
   /** A few lines that open from a "?". */
   help?: string;
   /** Replaces going back in the navigator. */
@@ -28,7 +26,6 @@ export function ScreenHeader({
   title,
   subtitle,
   actions,
-  accessory,
   help,
   onBack,
 }: ScreenHeaderProps): ReactElement {
@@ -62,7 +59,6 @@ export function ScreenHeader({
           </Txt>
         ) : null}
       </View>
-      {accessory}
       {actions?.map((action) => (
         <GlyphButton key={action.label} {...action} />
       ))}

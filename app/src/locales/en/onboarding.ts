@@ -24,5 +24,7 @@ export const onboarding = {
   },
   clients: {
     title: 'Your clients',
+    added_one: '{{count}} client added so far.',
+    added_other: '{{count}} clients added so far.',
   },
 } as const;

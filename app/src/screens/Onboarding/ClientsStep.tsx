@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ContactImporter } from '../../components/clients/ContactImporter';
+import { layout, Notice } from '../../components/common';
 import { useClients } from '../../data/clients';
 import { useUpdateStudio } from '../../data/studio';
+import { space } from '../../theme';
 import { type StepProps, StepScreen } from './StepScreen';
 
 export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
   const { t } = useTranslation();
-  const hasClients = (useClients().data?.length ?? 0) > 0;
+  const count = useClients().data?.length ?? 0;
+  const hasClients = count > 0;
   const update = useUpdateStudio();
   const finish = (): void => void update.run({ body: { onboarded: true } });
 
@@ -21,7 +25,20 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
       onSkip={hasClients ? undefined : finish}
       onContinue={hasClients ? finish : undefined}
     >
+      {hasClients && (
+        <View style={[layout.column, styles.added]}>
+          <Notice
+            tone="good"
+            glyph="checkCircle"
+            message={t('onboarding.clients.added', { count })}
+          />
+        </View>
+      )}
       <ContactImporter onDone={finish} />
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  added: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

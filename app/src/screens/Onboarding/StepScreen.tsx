@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionButton, layout, Meter, Pill, Screen } from '../../components/common';
 import { useStudio } from '../../data/session';
-import { space } from '../../theme';
 import { formatCredits } from '../../utils/credits';
 
 export const STEP_COUNT = 4;
@@ -33,12 +32,14 @@ export function StepScreen({ step, onSkip, onContinue, busy, ...screen }: Props)
     <Screen
       {...screen}
       subtitle={progress}
-      accessory={
-        <View style={styles.balance}>
+      pinned={
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Meter label={progress} share={step / STEP_COUNT} />
+          </View>
           <Pill tone="accent" glyph="credits" label={formatCredits(useStudio().credit_balance)} />
         </View>
       }
-      pinned={<Meter label={progress} share={step / STEP_COUNT} />}
       footer={
         <View style={layout.row}>
           {onSkip && (
@@ -64,5 +65,3 @@ export function StepScreen({ step, onSkip, onContinue, busy, ...screen }: Props)
     />
   );
 }
-
-const styles = StyleSheet.create({ balance: { paddingRight: space.md } });
