@@ -2,10 +2,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { addDays, addMs, clientApi, creditApi, DAY_MS, termApi } from '@studio/core';
 
-import { addClassToday, addClient, START, TODAY } from './support/arrange';
-import { addDraftWithClients, balanceOf, localReceipt } from './support/credits';
+import { addClassToday, addClient, START, TODAY } from '../testing/arrange';
+import { addDraftWithClients, balanceOf, localReceipt } from '../testing/credits';
 import { expect, test } from './support/fixtures';
-import { fillIn, publish } from './support/signups';
+import { fillIn, publish } from '../testing/signups';
 
 const AUTUMN = { name: 'Autumn', start_date: addDays(TODAY, 7) };
 

@@ -1,9 +1,9 @@
 import { bookingApi, clientApi, formApi, packApi } from '@studio/core';
 
-import { addActiveTerm, addClass, addClients } from './support/arrange';
+import { addActiveTerm, addClass, addClients } from '../testing/arrange';
 import { openTab, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { fillIn, publish } from './support/signups';
+import { fillIn, publish } from '../testing/signups';
 
 test('edits a pack, deletes it, and waives the price of another', async ({ page, api, signIn }) => {
   const [amy] = await addClients(api, 1);

@@ -1,7 +1,7 @@
 import { clientApi, formApi, packApi } from '@studio/core';
 
 import { photoOfForm } from '../server/src/testing/paper-form';
-import { addClassToday, addClients } from './support/arrange';
+import { addClassToday, addClients } from '../testing/arrange';
 import { openTab, pressEach } from './support/controls';
 import { expect, test } from './support/fixtures';
 

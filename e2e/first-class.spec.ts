@@ -1,6 +1,6 @@
 import { sessionApi } from '@studio/core';
 
-import { TODAY } from './support/arrange';
+import { TODAY } from '../testing/arrange';
 import { press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { button, marksOn, openRegister, row } from './support/register';

@@ -2,9 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { FrameLocator, Page } from '@playwright/test';
 import { bookingApi, clientApi, formApi, READY_MADE_INTAKE } from '@studio/core';
 
-import { addClassToday } from './support/arrange';
+import { addClassToday } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
-import { pendingRequests, publish } from './support/signups';
+import { pendingRequests, publish } from '../testing/signups';
 
 async function giveDetails(on: Page | FrameLocator, phone = '07700 900123'): Promise<void> {
   await on.getByLabel('First name').fill('Maya');

@@ -3,7 +3,7 @@ import { formApi, READY_MADE_INTAKE } from '@studio/core';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
-import { addClients } from './support/arrange';
+import { addClients } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 
 async function openForms(page: Page): Promise<void> {

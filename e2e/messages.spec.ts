@@ -1,6 +1,6 @@
 import { clientApi } from '@studio/core';
 
-import { addClassToday } from './support/arrange';
+import { addClassToday } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 7: an SMS preview shows 8 recipients and 2 excluded, then sends', async ({

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { attendanceApi, bookingApi, clientApi, packApi, paymentApi } from '@studio/core';
 
-import { addClassToday } from './support/arrange';
+import { addClassToday } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 import {
   button,

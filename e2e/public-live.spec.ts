@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { accountApi, bookingApi, classApi, sessionApi } from '@studio/core';
 
-import { addClass, addClassToday, addClients, TODAY } from './support/arrange';
+import { addClass, addClassToday, addClients, TODAY } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 import { openLive, publish } from './support/publish';
 

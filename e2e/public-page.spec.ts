@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { AxeBuilder } from '@axe-core/playwright';
 import { accentNames, embedSnippet, sessionApi } from '@studio/core';
 
-import { addActiveTerm, addClass, addClassToday } from './support/arrange';
+import { addActiveTerm, addClass, addClassToday } from '../testing/arrange';
 import { measureFirstLoad } from './support/first-load';
 import { expect, test } from './support/fixtures';
 import { publish } from './support/publish';

@@ -8,7 +8,7 @@ import {
   sessionApi,
 } from '@studio/core';
 
-import { addClass, addClassToday, addClients, addDraftTerm, TODAY } from './support/arrange';
+import { addClass, addClassToday, addClients, addDraftTerm, TODAY } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 import {
   button,

@@ -4,8 +4,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { bookingApi, paymentApi, revenueApi, sessionApi } from '@studio/core';
 
-import type { Api } from '../scripts/api-caller';
-import { addClassToday, addClient } from './support/arrange';
+import type { Api } from '../testing/api-caller';
+import { addClassToday, addClient } from '../testing/arrange';
 import { press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { attendanceApi, classApi, classFields, clientApi, sessionApi, termApi } from '@studio/core';
 
-import type { Api } from '../scripts/api-caller';
-import { addClass, addClassToday, addDraftTerm, type ClassToday } from './support/arrange';
+import type { Api } from '../testing/api-caller';
+import { addClass, addClassToday, addDraftTerm, type ClassToday } from '../testing/arrange';
 import { press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openRegister, row } from './support/register';

@@ -1,6 +1,6 @@
 import { attendanceApi, bookingApi, classApi, sessionApi, termApi } from '@studio/core';
 
-import { addClassToday, addClient, TODAY } from './support/arrange';
+import { addClassToday, addClient, TODAY } from '../testing/arrange';
 import { press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openClass, openSchedule, openTerm } from './support/schedule';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { accountApi } from '@studio/core';
 
-import { addClass, addClassToday, addDraftTerm } from './support/arrange';
+import { addClass, addClassToday, addDraftTerm } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 import { publish } from './support/publish';
 

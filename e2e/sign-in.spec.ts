@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { accountApi, addMs, MINUTE_MS } from '@studio/core';
 
-import { START } from './support/arrange';
+import { START } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
 import { askForCode } from './support/sign-in';
 

@@ -1,8 +1,8 @@
 import { bookingApi, clientApi, packApi } from '@studio/core';
 
-import { addClassToday } from './support/arrange';
+import { addClassToday } from '../testing/arrange';
 import { expect, test } from './support/fixtures';
-import { fillIn, pendingRequests, publish } from './support/signups';
+import { fillIn, pendingRequests, publish } from '../testing/signups';
 
 test('one tap on Today accepts, then offers to tell the person', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api);

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { bookingApi, clientApi, revenueApi, sessionApi, termApi } from '@studio/core';
 
-import { addClass, addClients, TODAY } from './support/arrange';
+import { addClass, addClients, TODAY } from '../testing/arrange';
 import { press, textbox } from './support/controls';
-import { balanceOf } from './support/credits';
+import { balanceOf } from '../testing/credits';
 import { expect, test } from './support/fixtures';
 import { button, keptOnPhone, marksOn, openRegister, row } from './support/register';
 import { openClass, openSchedule, previewOfferedMessage } from './support/schedule';

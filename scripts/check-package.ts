@@ -7,8 +7,8 @@ import { join } from 'node:path';
 
 import { accountApi } from '@studio/core';
 
-import { apiCaller } from './api-caller';
-import { startServerProcess } from './server-process';
+import { apiCaller } from '../testing/api-caller';
+import { startServerProcess } from '../testing/server-process';
 import { run } from './setup/shell.mjs';
 
 const CHECKOUT_ONLY = ['expo', 'react-native', 'typescript', 'esbuild'];

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { startPostgres } from './postgres';
+import { startPostgres } from '../testing/postgres';
 
 const given = process.env.TEST_DATABASE_URL;
 const cluster = given ? undefined : await startPostgres();

@@ -9,7 +9,7 @@ import { layOverPacks, layOverRegister, type RegisterView } from '../../app/src/
 import { type Door, planMark, planWalkIn, type WalkIn } from '../../app/src/data/queue/plans';
 import type { Caller } from '../../app/src/data/queue/requests';
 import type { QueueStorage } from '../../app/src/data/queue/shelf';
-import { apiCaller } from '../../scripts/api-caller';
+import { apiCaller } from '../../testing/api-caller';
 
 export const faults = ['none', 'unreachable', 'lose_reply', 'wifi_page', 401, 429, 500] as const;
 export type Fault = (typeof faults)[number];

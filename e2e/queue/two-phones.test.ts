@@ -17,7 +17,7 @@ import { expect, test } from 'vitest';
 
 import type { QueueItem } from '../../app/src/data/queue/items';
 import { sendable } from '../../app/src/data/queue/order';
-import type { Api } from '../../scripts/api-caller';
+import type { Api } from '../../testing/api-caller';
 import { addClassToday, addClients, START, useTestServer } from '../../server/src/testing';
 import { type Fault, faults, Phone } from './phone';
 

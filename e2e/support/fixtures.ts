@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { accountApi, type Instant } from '@studio/core';
 
-import type { Api } from '../../scripts/api-caller';
-import { startStandIn } from '../../scripts/server-process';
-import { START } from './arrange';
+import type { Api } from '../../testing/api-caller';
+import { startStandIn } from '../../testing/server-process';
+import { START } from '../../testing/arrange';
 import { ZONE } from './phone';
 import { signInAs } from './sign-in';
 import { type Account, StandIn } from './stand-in';

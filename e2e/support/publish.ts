@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { accountApi, type StudioChanges } from '@studio/core';
 
-import type { Api } from '../../scripts/api-caller';
+import type { Api } from '../../testing/api-caller';
 
 /** Switches the studio's schedule on, and gives its address. */
 export async function publish(api: Api, changes: StudioChanges = {}): Promise<string> {

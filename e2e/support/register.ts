@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { attendanceApi, fullName, type Pack, packApi, type Session } from '@studio/core';
 
-import type { Api } from '../../scripts/api-caller';
+import type { Api } from '../../testing/api-caller';
 
 export function button(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name });

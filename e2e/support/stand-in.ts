@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { accountApi, CODE_LENGTH, type Instant, type Studio } from '@studio/core';
 
-import { type Api, apiCaller, sendJson } from '../../scripts/api-caller';
+import { type Api, apiCaller, sendJson } from '../../testing/api-caller';
 
 export interface SentMessage {
   channel: string;

@@ -1,6 +1,6 @@
 import { chromium, type Page } from '@playwright/test';
 
-import { startStandIn } from '../../scripts/server-process';
+import { startStandIn } from '../../testing/server-process';
 import { launchOptions, phoneOptions } from './phone';
 import { signInAs } from './sign-in';
 import { type Account, StandIn } from './stand-in';

@@ -2,7 +2,7 @@ import { accountApi, clientApi } from '@studio/core';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { startPostgres } from '../../../scripts/postgres';
+import { startPostgres } from '../../../testing/postgres';
 import { addClient, apiCaller, install, onPostgres, signUp, useTestServer } from '../testing';
 
 describe.skipIf(onPostgres)('a full disk', async () => {

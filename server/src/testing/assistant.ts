@@ -4,7 +4,7 @@ import type { CallToolResult } from '@modelcontextprotocol/sdk/types.js';
 import { type IssuedMcpToken, type McpScope, mcpScopes, mcpTokenApi } from '@studio/core';
 import { onTestFinished } from 'vitest';
 
-import type { Api } from '../../../scripts/api-caller';
+import type { Api } from '../../../testing/api-caller';
 
 export interface Assistant {
   client: Client;

@@ -1,7 +1,7 @@
 import * as core from '@studio/core';
 import { z } from 'zod';
 
-import { START, TODAY } from '../../../e2e/support/arrange';
+import { START, TODAY } from '../../../testing/arrange';
 
 type Schema = z.core.JSONSchema.JSONSchema;
 

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 
 import { onTestFinished } from 'vitest';
 
-import { type ServerProcess, startServerProcess } from '../../../scripts/server-process';
+import { type ServerProcess, startServerProcess } from '../../../testing/server-process';
 import { inProject } from '../../../scripts/setup/shell.mjs';
 
 const COMMAND = inProject('dist/cli.js');

@@ -1,4 +1,4 @@
-import { START } from '../../../e2e/support/arrange';
+import { START } from '../../../testing/arrange';
 import { runUntilSignalled } from '../process';
 import { startStandIn } from '../stand-in/stand-in';
 import { testEngine } from './database';

@@ -39,7 +39,6 @@ import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimp
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
-import { FunnelSimpleIcon } from 'phosphor-react-native/src/icons/FunnelSimple';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
@@ -53,15 +52,12 @@ import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
-import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { PlugsIcon } from 'phosphor-react-native/src/icons/Plugs';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
@@ -73,7 +69,6 @@ import { RobotIcon } from 'phosphor-react-native/src/icons/Robot';
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
-import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
@@ -116,7 +111,6 @@ export const glyphs = {
   clock: ClockIcon,
   close: XIcon,
   code: CodeIcon,
-  connection: PlugsIcon,
   contacts: AddressBookIcon,
   copy: CopyIcon,
   credits: CoinsIcon,
@@ -124,7 +118,6 @@ export const glyphs = {
   download: DownloadSimpleIcon,
   edit: PencilSimpleIcon,
   email: EnvelopeSimpleIcon,
-  filter: FunnelSimpleIcon,
   form: ClipboardTextIcon,
   gift: GiftIcon,
   globe: GlobeIcon,
@@ -141,13 +134,11 @@ export const glyphs = {
   location: MapPinIcon,
   lock: LockSimpleIcon,
   messages: ChatsCircleIcon,
-  minus: MinusIcon,
   more: DotsThreeVerticalIcon,
   note: NoteIcon,
   offline: CloudSlashIcon,
   open: ArrowSquareOutIcon,
   pack: TicketIcon,
-  palette: PaletteIcon,
   phone: PhoneIcon,
   play: PlayIcon,
   print: PrinterIcon,
@@ -166,7 +157,6 @@ export const glyphs = {
   show: EyeIcon,
   signOut: SignOutIcon,
   sms: ChatTextIcon,
-  sparkle: SparkleIcon,
   square: SquareIcon,
   studio: StorefrontIcon,
   tag: TagIcon,

@@ -17,7 +17,6 @@ export const common = {
   delete: 'Delete',
   deletedClient: 'Deleted client',
   done: 'Done',
-  edit: 'Edit',
   help: 'Help',
   loading: 'Loading',
   more: 'More',

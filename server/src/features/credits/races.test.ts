@@ -2,7 +2,7 @@ import { bookingApi, creditApi, termApi } from '@studio/core';
 import { countBy, range, sumBy } from 'lodash-es';
 import { afterAll, expect, test } from 'vitest';
 
-import { startServerProcess } from '../../../../scripts/server-process';
+import { startServerProcess } from '../../../../testing/server-process';
 import { inProject } from '../../../../scripts/setup/shell.mjs';
 import {
   addClassToday,

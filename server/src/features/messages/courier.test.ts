@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { countBy } from 'lodash-es';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { signUp } from '../../../../bench/harness/server';
-import { type ServerProcess, startServerProcess } from '../../../../scripts/server-process';
+import { signUp } from '../../../../testing/console-sign-in';
+import { type ServerProcess, startServerProcess } from '../../../../testing/server-process';
 import { inProject } from '../../../../scripts/setup/shell.mjs';
 import { apiCaller, newDatabaseUrl, onPostgres } from '../../testing';
 import {

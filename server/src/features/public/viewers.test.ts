@@ -12,7 +12,7 @@ import {
 } from '@studio/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { startServerProcess } from '../../../../scripts/server-process';
+import { startServerProcess } from '../../../../testing/server-process';
 import { inProject } from '../../../../scripts/setup/shell.mjs';
 import { startStandIn } from '../../stand-in/stand-in';
 import {

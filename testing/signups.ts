@@ -7,7 +7,7 @@ import {
   type SignupRequest,
 } from '@studio/core';
 
-import type { Api } from '../../scripts/api-caller';
+import type { Api } from './api-caller';
 
 /** Switches the schedule on, and gives the sign-up form that its buttons lead to. */
 export async function publish(api: Api): Promise<Form> {

@@ -15,7 +15,7 @@ import {
   weekdayOf,
 } from '@studio/core';
 
-import type { Api } from '../../scripts/api-caller';
+import type { Api } from './api-caller';
 
 /** Every test begins on this Wednesday morning, on the server and in the browser. */
 export const TODAY: Day = '2027-02-10';

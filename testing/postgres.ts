@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { findOnPath } from './setup/shell.mjs';
+import { findOnPath } from '../scripts/setup/shell.mjs';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 

@@ -9,7 +9,7 @@ import {
   type Term,
 } from '@studio/core';
 
-import type { Api } from '../../scripts/api-caller';
+import type { Api } from './api-caller';
 import { addClass, addClients, addDraftTerm } from './arrange';
 
 export async function balanceOf(api: Api): Promise<number> {

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { inProject } from './setup/shell.mjs';
+import { inProject } from '../scripts/setup/shell.mjs';
 
 export interface ServerProcess {
   /** `http://127.0.0.1:PORT` */
