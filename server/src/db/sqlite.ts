@@ -1,5 +1,11 @@
 import Database from 'better-sqlite3';
-import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import {
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteQueryCompiler,
+  type SqliteStatement,
+  type UnknownRow,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { ChangeFeed } from './change-feed';
@@ -46,6 +52,30 @@ function watchOtherProcesses(connection: Database.Database, feed: ChangeFeed): (
   };
 }
 
+/** Building rows here takes about half the time that the native driver needs for them. */
+function prepare(connection: Database.Database, sql: string): SqliteStatement {
+  const statement = connection.prepare<[readonly unknown[]], unknown[]>(sql);
+  const names = statement.reader
+    ? statement
+        .raw()
+        .columns()
+        .map(({ name }) => name)
+    : [];
+  const toRow = (values: unknown[]): UnknownRow => {
+    const row: UnknownRow = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  const all = (parameters: readonly unknown[]): UnknownRow[] =>
+    statement.all(parameters).map(toRow);
+  return {
+    reader: statement.reader,
+    all,
+    iterate: (parameters) => all(parameters).values(),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 export function sqliteEngine(file: string): Engine {
   const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
@@ -53,13 +83,13 @@ export function sqliteEngine(file: string): Engine {
   connection.pragma('foreign_keys = ON');
   // Otherwise a deleted client's details would stay readable in the file.
   connection.pragma('secure_delete = ON');
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_, sql) => sql.length,
-    memoMethod: (sql) => connection.prepare(sql),
+    memoMethod: (sql) => prepare(connection, sql),
   });
   const database = {
-    prepare: (sql: string): Database.Statement => statements.memo(sql),
+    prepare: (sql: string): SqliteStatement => statements.memo(sql),
     close: (): void => void connection.close(),
   };
   return {
