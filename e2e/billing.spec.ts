@@ -4,13 +4,11 @@ import { addDays, addMs, clientApi, creditApi, DAY_MS, termApi } from '@studio/c
 
 import { addClassToday, addClient, START, TODAY } from '../testing/arrange';
 import { addDraftWithClients, balanceOf, localReceipt } from '../testing/credits';
+import { fillIn, publishForm } from '../testing/signups';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { fillIn, publish } from '../testing/signups';
 
 const AUTUMN = { name: 'Autumn', start_date: addDays(TODAY, 7) };
-
-const button = (within: Page | Locator, name: string | RegExp): Locator =>
-  within.getByRole('button', { name });
 
 const sheet = (page: Page, name: string): Locator => page.getByRole('dialog', { name });
 
@@ -209,7 +207,7 @@ test('an enrolment that runs out of credits finishes by itself after buying', as
 
 test('so does accepting a sign-up', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api, { enrolled: 20, capacity: 30 });
-  await fillIn(api, await publish(api), { session_id: session.id });
+  await fillIn(api, await publishForm(api), { session_id: session.id });
   await signIn();
   await button(page, 'Accept, Needs 1 credit, you have 0').click();
   await button(page, 'Buy 50 credits for').click();

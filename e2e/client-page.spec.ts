@@ -1,9 +1,9 @@
 import { bookingApi, clientApi, formApi, packApi } from '@studio/core';
 
 import { addActiveTerm, addClass, addClients } from '../testing/arrange';
+import { fillIn, publishForm } from '../testing/signups';
 import { openTab, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { fillIn, publish } from '../testing/signups';
 
 test('edits a pack, deletes it, and waives the price of another', async ({ page, api, signIn }) => {
   const [amy] = await addClients(api, 1);
@@ -30,7 +30,7 @@ test('edits a pack, deletes it, and waives the price of another', async ({ page,
 test('approves details from a form, then saves an edit', async ({ page, api, signIn }) => {
   const zoe = { first_name: 'Zoë', last_name: 'Marsden', email: 'zoe@example.com' };
   const { id } = await api(clientApi.create, { body: { ...zoe, phone: '07700 900999' } });
-  await fillIn(api, await publish(api), zoe);
+  await fillIn(api, await publishForm(api), zoe);
   await signIn();
   await openTab(page, 'Clients');
   await pressEach(page, /^Zoë Marsden, 07700 900999.*New details/, 'Use these');

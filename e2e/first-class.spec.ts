@@ -1,9 +1,9 @@
 import { sessionApi } from '@studio/core';
 
 import { TODAY } from '../testing/arrange';
-import { press, textbox } from './support/controls';
+import { button, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button, marksOn, openRegister, row } from './support/register';
+import { marksOn, openRegister, row } from './support/register';
 
 test('a new instructor gets from sign-in to a marked register that survives a reload', async ({
   page,

@@ -3,8 +3,8 @@ import type { FrameLocator, Page } from '@playwright/test';
 import { bookingApi, clientApi, formApi, READY_MADE_INTAKE } from '@studio/core';
 
 import { addClassToday } from '../testing/arrange';
+import { pendingRequests, publishForm } from '../testing/signups';
 import { expect, test } from './support/fixtures';
-import { pendingRequests, publish } from '../testing/signups';
 
 async function giveDetails(on: Page | FrameLocator, phone = '07700 900123'): Promise<void> {
   await on.getByLabel('First name').fill('Maya');
@@ -14,7 +14,7 @@ async function giveDetails(on: Page | FrameLocator, phone = '07700 900123'): Pro
 
 test('a visitor asks for the rest of the term, at the price shown', async ({ page, api }) => {
   const { session, template } = await addClassToday(api);
-  await page.goto(`${(await publish(api)).url}?session=${session.id}`);
+  await page.goto(`${(await publishForm(api)).url}?session=${session.id}`);
   await expect(
     page.getByRole('radio', { name: /One session £8.50 Wed 10 Feb, 18:00/ }),
   ).toBeChecked();
@@ -37,7 +37,7 @@ test('the button joins the waiting list when the chosen place is full', async ({
   await api(bookingApi.create, {
     body: { client_id, type: 'drop_in', session_id: sessions[3]?.id },
   });
-  await page.goto(`${(await publish(api)).url}?session=${session.id}`);
+  await page.goto(`${(await publishForm(api)).url}?session=${session.id}`);
   await expect(page.getByRole('button')).toHaveAccessibleName('Ask for a place');
 
   await page.getByRole('radio', { name: /Rest of term.*Full/ }).check();
@@ -86,7 +86,7 @@ test('all five kinds of answer survive a mistake elsewhere', async ({ page, api 
 
 test("it works in another site's frame, with no scripts or cookies", async ({ page, api }) => {
   const { session } = await addClassToday(api);
-  const { url } = await publish(api);
+  const { url } = await publishForm(api);
   // This sandbox gives the frame an origin of its own, which may keep nothing and run nothing.
   await page.setContent(
     `<iframe sandbox="allow-forms" src="${url}" width="380" height="800"></iframe>`,
@@ -109,7 +109,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
   }) => {
     const { session } = await addClassToday(api, { capacity: 3 });
     const { fields } = READY_MADE_INTAKE;
-    const { url } = await api(formApi.update, { id: (await publish(api)).id, body: { fields } });
+    const { url } = await api(formApi.update, {
+      id: (await publishForm(api)).id,
+      body: { fields },
+    });
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 320, height: 640 });
     const expectSound = async (): Promise<void> => {

@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 import { attendanceApi, bookingApi, clientApi, packApi, paymentApi } from '@studio/core';
 
-import { addClassToday } from '../testing/arrange';
+import { addClassToday, sellPack } from '../testing/arrange';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  button,
-  keptOnPhone,
-  loseSignal,
-  marksOn,
-  openRegister,
-  row,
-  sellPack,
-} from './support/register';
+import { keptOnPhone, loseSignal, marksOn, openRegister, row } from './support/register';
 
 const NAMES = ['Amy Adams', 'Ben Brook', 'Cara Clark'];
 const ALL_PRESENT = Object.fromEntries(NAMES.map((name) => [name, true]));

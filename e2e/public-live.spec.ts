@@ -2,10 +2,16 @@ import type { Page } from '@playwright/test';
 import { accountApi, bookingApi, classApi, sessionApi } from '@studio/core';
 
 import { addClass, addClassToday, addClients, TODAY } from '../testing/arrange';
+import { publish } from '../testing/signups';
 import { expect, test } from './support/fixtures';
-import { openLive, publish } from './support/publish';
 
 const firstRow = (page: Page) => page.getByRole('listitem').first();
+
+/** Opens a public page and waits until it is following changes. */
+async function openLive(page: Page, url: string): Promise<void> {
+  await page.goto(url);
+  await page.locator('html[data-live]').waitFor();
+}
 
 function countLoads(page: Page): () => number {
   let loads = 0;

@@ -6,9 +6,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { accentNames, embedSnippet, sessionApi } from '@studio/core';
 
 import { addActiveTerm, addClass, addClassToday } from '../testing/arrange';
+import { publish } from '../testing/signups';
 import { measureFirstLoad } from './support/first-load';
 import { expect, test } from './support/fixtures';
-import { publish } from './support/publish';
 
 test.describe('from Brazil', () => {
   test.use({ timezoneId: 'America/Sao_Paulo', locale: 'pt-BR' });

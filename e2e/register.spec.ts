@@ -8,17 +8,17 @@ import {
   sessionApi,
 } from '@studio/core';
 
-import { addClass, addClassToday, addClients, addDraftTerm, TODAY } from '../testing/arrange';
-import { expect, test } from './support/fixtures';
 import {
-  button,
-  keptOnPhone,
-  loseSignal,
-  marksOn,
-  openRegister,
-  row,
+  addClass,
+  addClassToday,
+  addClients,
+  addDraftTerm,
   sellPack,
-} from './support/register';
+  TODAY,
+} from '../testing/arrange';
+import { button } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { keptOnPhone, loseSignal, marksOn, openRegister, row } from './support/register';
 
 test('one tap marks present, absent or neither, and marks survive a reload', async ({
   page,

@@ -3,10 +3,10 @@ import { attendanceApi, classApi, classFields, clientApi, sessionApi, termApi } 
 
 import type { Api } from '../testing/api-caller';
 import { addClass, addClassToday, addDraftTerm, type ClassToday } from '../testing/arrange';
-import { press, textbox } from './support/controls';
+import { openTab, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openRegister, row } from './support/register';
-import { openClass, openSchedule, openTerm, previewOfferedMessage } from './support/schedule';
+import { openClass, openTerm, previewOfferedMessage } from './support/schedule';
 
 async function addClassWhoTakeTexts(api: Api): Promise<ClassToday> {
   const added = await addClassToday(api);
@@ -49,7 +49,7 @@ test('cancelling a day warns of marks made before the class', async ({ page, api
   for (const { id: client_id } of clients)
     await api(attendanceApi.mark, { body: { session_id: session.id, client_id, present: false } });
   await signIn();
-  await openSchedule(page);
+  await openTab(page, 'Schedule');
   await press(page, 'Cancel this day');
   await expect(page.getByText('1 mark on the register will be cleared.')).toBeVisible();
 });

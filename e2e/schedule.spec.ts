@@ -1,9 +1,9 @@
 import { attendanceApi, bookingApi, classApi, sessionApi, termApi } from '@studio/core';
 
 import { addClassToday, addClient, TODAY } from '../testing/arrange';
-import { press, textbox } from './support/controls';
+import { openTab, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openClass, openSchedule, openTerm } from './support/schedule';
+import { openClass, openTerm } from './support/schedule';
 
 const CLASS_ROW = /^Pilates, 18:00/;
 
@@ -69,7 +69,7 @@ test('cancelling a day refunds a drop-in and still offers to tell her', async ({
   const { id: client_id } = await addClient(api);
   await api(bookingApi.create, { body: { client_id, type: 'drop_in', session_id: session.id } });
   await signIn();
-  await openSchedule(page);
+  await openTab(page, 'Schedule');
   await press(page, 'Cancel this day');
   await expect(page.getByRole('dialog')).toContainText('1 credit comes back');
   await press(page, 'Cancel the day');

@@ -2,12 +2,9 @@ import type { Page } from '@playwright/test';
 import { accountApi } from '@studio/core';
 
 import { addClass, addClassToday, addDraftTerm } from '../testing/arrange';
+import { publish } from '../testing/signups';
+import { press } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { publish } from './support/publish';
-
-function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openSetting(page: Page, row: RegExp): Promise<void> {
   await press(page, 'Settings');

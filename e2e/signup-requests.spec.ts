@@ -1,12 +1,12 @@
-import { bookingApi, clientApi, packApi } from '@studio/core';
+import { bookingApi, clientApi } from '@studio/core';
 
-import { addClassToday } from '../testing/arrange';
+import { addClassToday, sellPack } from '../testing/arrange';
+import { fillIn, pendingRequests, publishForm } from '../testing/signups';
 import { expect, test } from './support/fixtures';
-import { fillIn, pendingRequests, publish } from '../testing/signups';
 
 test('one tap on Today accepts, then offers to tell the person', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api);
-  await fillIn(api, await publish(api), { session_id: session.id, sms_opt_in: true });
+  await fillIn(api, await publishForm(api), { session_id: session.id, sms_opt_in: true });
   await signIn();
   await page.getByRole('button', { name: 'Accept, Uses 1 credit, 16 left' }).click();
   await page
@@ -23,9 +23,9 @@ test('one tap on Today accepts, then offers to tell the person', async ({ page, 
 
 test('a pack holder can be accepted on their pack', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api);
-  await fillIn(api, await publish(api), { session_id: session.id });
+  await fillIn(api, await publishForm(api), { session_id: session.id });
   const client_id = String((await pendingRequests(api))[0]?.client_id);
-  await api(packApi.create, { body: { client_id, name: 'Five', sessions_total: 5, price: 40 } });
+  await sellPack(api, client_id, 5, { price: 40 });
   await signIn();
   await page.getByRole('button', { name: /^Accept on their pack/ }).click();
   await page.getByRole('button', { name: 'Not now' }).click();
@@ -38,7 +38,7 @@ test('a pack holder can be accepted on their pack', async ({ page, api, signIn }
 
 test('a freed place points to who has waited longest', async ({ page, api, signIn }) => {
   const { template, clients } = await addClassToday(api, { enrolled: 1, capacity: 1 });
-  const form = await publish(api);
+  const form = await publishForm(api);
   for (const first_name of ['Maya', 'Owen', 'Ruth'])
     await fillIn(api, form, { first_name, class_id: template.id });
   await api(clientApi.remove, { id: String(clients[0]?.id) });

@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 import { bookingApi, clientApi, revenueApi, sessionApi, termApi } from '@studio/core';
 
 import { addClass, addClients, TODAY } from '../testing/arrange';
-import { press, textbox } from './support/controls';
 import { balanceOf } from '../testing/credits';
+import { button, openTab, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button, keptOnPhone, marksOn, openRegister, row } from './support/register';
-import { openClass, openSchedule, previewOfferedMessage } from './support/schedule';
+import { keptOnPhone, marksOn, openRegister, row } from './support/register';
+import { openClass, previewOfferedMessage } from './support/schedule';
 
 const OTHER_CLASSES = [
   { name: 'Barre', weekday: 4, start_time: '10:00' },
@@ -136,7 +136,7 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
   });
 
   await test.step('cancel a snow day', async () => {
-    await openSchedule(page);
+    await openTab(page, 'Schedule');
     await page.getByRole('radio', { name: /^Thursday,? 11 February/ }).click();
     await press(page, 'Cancel this day');
     await press(page, 'Cancel the day');

@@ -7,6 +7,8 @@ import {
   clientApi,
   type Day,
   type Instant,
+  type Pack,
+  packApi,
   type Sent,
   type Session,
   sessionApi,
@@ -26,6 +28,7 @@ const LAST_NAMES = ['Adams', 'Brook', 'Clark', 'Dunn', 'Evans', 'Frost', 'Green'
 
 type TermFields = Partial<Sent<typeof termApi.create>['body']>;
 type ClassFields = Partial<Sent<typeof classApi.create>['body']>;
+type PackFields = Partial<Sent<typeof packApi.create>['body']>;
 
 export interface ScheduledClass {
   template: ClassTemplate;
@@ -93,6 +96,18 @@ export async function addClients(api: Api, count: number): Promise<Client[]> {
     clients.push(await api(clientApi.create, { body }));
   }
   return clients;
+}
+
+/** Free, unless given a price. */
+export function sellPack(
+  api: Api,
+  client_id: string,
+  sessions_total: number,
+  fields: PackFields = {},
+): Promise<Pack> {
+  return api(packApi.create, {
+    body: { client_id, name: 'Pack', sessions_total, price: 0, ...fields },
+  });
 }
 
 /** An active term with a class this evening. Each enrolled client costs one of the 20 credits. */

@@ -5,13 +5,20 @@ import {
   type Sent,
   signupApi,
   type SignupRequest,
+  type StudioChanges,
 } from '@studio/core';
 
 import type { Api } from './api-caller';
 
-/** Switches the schedule on, and gives the sign-up form that its buttons lead to. */
-export async function publish(api: Api): Promise<Form> {
-  await api(accountApi.updateStudio, { body: { public_enabled: true } });
+/** Switches the studio's schedule on, and gives its address. */
+export async function publish(api: Api, changes: StudioChanges = {}): Promise<string> {
+  const studio = await api(accountApi.updateStudio, { body: { public_enabled: true, ...changes } });
+  return studio.public_url;
+}
+
+/** Publishes the schedule, and gives the sign-up form that its buttons lead to. */
+export async function publishForm(api: Api): Promise<Form> {
+  await publish(api);
   const [form] = (await api(formApi.list, { query: {} })).items;
   if (!form) throw new Error('The studio has no sign-up form.');
   return form;

@@ -14,7 +14,7 @@ import { expect, test } from 'vitest';
 
 import type { Mark } from '../../app/src/data/queue/items';
 import { asDropIn, overCapacity, planRemoval } from '../../app/src/data/queue/plans';
-import { addClassToday, START, useTestServer } from '../../server/src/testing';
+import { addClassToday, sellPack, START, useTestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 
 const server = await useTestServer();
@@ -27,9 +27,7 @@ async function hall(capacity = 12) {
     capacity,
   });
   const dee = await api(clientApi.create, { body: { first_name: 'Dee' } });
-  const pack = await api(packApi.create, {
-    body: { client_id: dee.id, name: 'Two', sessions_total: 2, price: 0 },
-  });
+  const pack = await sellPack(api, dee.id, 2);
   const [first = session, second = session] = sessions;
   async function phone(skewMs = 0): Promise<Phone> {
     const opened = new Phone(server.url, token, () => Date.parse(server.services.clock()) + skewMs);

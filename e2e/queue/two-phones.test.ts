@@ -17,8 +17,14 @@ import { expect, test } from 'vitest';
 
 import type { QueueItem } from '../../app/src/data/queue/items';
 import { sendable } from '../../app/src/data/queue/order';
+import {
+  addClassToday,
+  addClients,
+  sellPack,
+  START,
+  useTestServer,
+} from '../../server/src/testing';
 import type { Api } from '../../testing/api-caller';
-import { addClassToday, addClients, START, useTestServer } from '../../server/src/testing';
 import { type Fault, faults, Phone } from './phone';
 
 const server = await useTestServer();
@@ -55,9 +61,7 @@ async function arrange(api: Api): Promise<{ sessions: Session[]; clients: Client
   const { sessions, clients: enrolled } = await addClassToday(api, { enrolled: 2, capacity: 5 });
   const others = await addClients(api, 3);
   for (const { id } of others.slice(0, 2)) {
-    await api(packApi.create, {
-      body: { client_id: id, name: 'One', sessions_total: 1, price: 0 },
-    });
+    await sellPack(api, id, 1);
   }
   return { sessions: sessions.slice(1, 3), clients: [...enrolled, ...others] };
 }

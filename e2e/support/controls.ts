@@ -1,5 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
+export function button(within: Page | Locator, name: string | RegExp): Locator {
+  return within.getByRole('button', { name });
+}
+
 export function press(within: Page | Locator, name: string | RegExp): Promise<void> {
   return within.getByRole('button', { name, exact: true }).click();
 }

@@ -4,8 +4,8 @@ import { test as base, type BrowserContext, expect, type Page } from '@playwrigh
 import { accountApi, type Instant } from '@studio/core';
 
 import type { Api } from '../../testing/api-caller';
-import { startStandIn } from '../../testing/server-process';
 import { START } from '../../testing/arrange';
+import { startStandIn } from '../../testing/server-process';
 import { ZONE } from './phone';
 import { signInAs } from './sign-in';
 import { type Account, StandIn } from './stand-in';

@@ -1,11 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { attendanceApi, fullName, type Pack, packApi, type Session } from '@studio/core';
+import { attendanceApi, fullName, type Session } from '@studio/core';
 
 import type { Api } from '../../testing/api-caller';
-
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name });
-}
 
 export function row(page: Page, name: string): Locator {
   return page.getByRole('checkbox', { name });
@@ -25,10 +21,6 @@ export async function openRegister(
 export async function marksOn(api: Api, { id }: Session): Promise<Record<string, boolean | null>> {
   const { entries } = await api(attendanceApi.register, { id });
   return Object.fromEntries(entries.map(({ client, present }) => [fullName(client), present]));
-}
-
-export function sellPack(api: Api, client_id: string, sessions_total: number): Promise<Pack> {
-  return api(packApi.create, { body: { client_id, name: 'Pack', sessions_total, price: '0' } });
 }
 
 /** Resolves once the phone's storage holds this session's register, and the clients and packs. */

@@ -1,19 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
-import { press } from './controls';
-
-export function openSchedule(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Schedule' }).click();
-}
+import { openTab, press } from './controls';
 
 export async function openTerm(page: Page, name = 'Spring'): Promise<void> {
-  await openSchedule(page);
+  await openTab(page, 'Schedule');
   await press(page, new RegExp(String.raw`^${name}, \d+ \w+`));
 }
 
 /** From the weekly timetable, which is below the day's sessions. */
 export async function openClass(page: Page, name = 'Pilates'): Promise<void> {
-  await openSchedule(page);
+  await openTab(page, 'Schedule');
   await expect(page.getByText('Weekly timetable')).toBeVisible();
   await page
     .getByRole('button', { name: new RegExp(String.raw`^${name}, \d\d:`) })

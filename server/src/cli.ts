@@ -2,8 +2,8 @@
 import { Command } from 'commander';
 
 import { description, name, version } from '../../package.json';
-import { addCreditCommands } from './commands/credits';
 import { addBackupCommands } from './commands/backup';
+import { addCreditCommands } from './commands/credits';
 import { addServeCommand } from './commands/serve';
 import { exitWith } from './process';
 import { SETTING_HELP } from './settings';

@@ -21,6 +21,7 @@ import {
   apiCaller,
   install,
   newDatabaseUrl,
+  sellPack,
   sendJson,
   signUp,
 } from '../testing';
@@ -93,10 +94,7 @@ it.each(['SIGKILL', 'SIGTERM'] as const)(
     const term = await addActiveTerm(api, { start_date: '2098-01-01', end_date: '2098-12-31' });
     const { sessions } = await addClass(api, term);
     const clients = await addClients(api, 8);
-    for (const { id } of clients)
-      await api(packApi.create, {
-        body: { client_id: id, name: 'Year', sessions_total: 60, price: 0 },
-      });
+    for (const { id } of clients) await sellPack(api, id, 60);
 
     const acknowledged: string[] = [];
     let stopped: Promise<void> | undefined;

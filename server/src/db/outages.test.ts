@@ -3,7 +3,15 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { startPostgres } from '../../../testing/postgres';
-import { addClient, apiCaller, install, onPostgres, signUp, useTestServer } from '../testing';
+import {
+  addClient,
+  apiCaller,
+  install,
+  onPostgres,
+  publish,
+  signUp,
+  useTestServer,
+} from '../testing';
 
 describe.skipIf(onPostgres)('a full disk', async () => {
   const logged: string[] = [];
@@ -41,7 +49,7 @@ describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
     const { api, token, studio } = await signUp(one, 'jo@example.com');
     const elsewhere = apiCaller(other.url, token);
     const before = await addClient(elsewhere, { first_name: 'Before' });
-    await api(accountApi.updateStudio, { body: { public_enabled: true } });
+    await publish(api);
     const publicPage = async (): Promise<string> =>
       (await fetch(`${other.url}/public/${studio.public_slug}`)).text();
     expect(await publicPage()).toContain(studio.name);

@@ -1,13 +1,12 @@
 import {
   accountApi,
   attendanceApi,
+  clientApi,
   type Endpoint,
+  formApi,
   mcpTokenApi,
   messageApi,
-  packApi,
   paymentApi,
-  clientApi,
-  formApi,
   publicApi,
 } from '@studio/core';
 import fc from 'fast-check';
@@ -19,7 +18,8 @@ import {
   addClient,
   fillIn,
   pendingRequests,
-  publish,
+  publishForm,
+  sellPack,
   type TestAccount,
   useTestServer,
 } from '../testing';
@@ -31,6 +31,7 @@ import {
   type Slot,
   slotsOf,
 } from '../testing/contract-samples';
+import { settled } from '../testing/messaging';
 
 const server = await useTestServer();
 
@@ -50,16 +51,14 @@ async function furnished(): Promise<TestAccount & { ids: Ids }> {
   const { api, studio } = account;
   const { term, template, session } = await addClassToday(api, { enrolled: 1 });
   const { id: client_id } = await addClient(api, { phone: '07700 900777', sms_opt_in: true });
-  const pack = await api(packApi.create, {
-    body: { client_id, name: 'Ten', sessions_total: 10, price: 50 },
-  });
+  const pack = await sellPack(api, client_id, 10, { price: 50 });
   const { booking_id } = await api(attendanceApi.mark, {
     body: { session_id: session.id, client_id, present: true, book_as: 'drop_in' },
   });
   const payment = await api(paymentApi.record, {
     body: { ref_id: booking_id, amount: 1, method: 'cash' },
   });
-  const form = await publish(api);
+  const form = await publishForm(api);
   await fillIn(api, form, { class_id: template.id });
   const batch = await api(messageApi.send, {
     body: { channel: 'sms', body: 'Hello', audience: { type: 'manual', client_ids: [client_id] } },
@@ -133,13 +132,8 @@ async function stored({ studio }: TestAccount): Promise<string[]> {
     .sort();
 }
 
-async function settled(account: TestAccount & { ids: Ids }): Promise<string[]> {
-  await expect
-    .poll(
-      async () =>
-        (await account.api(messageApi.get, { id: account.ids.batch ?? '' })).counts.queued,
-    )
-    .toBe(0);
+async function storedOnceSent(account: TestAccount & { ids: Ids }): Promise<string[]> {
+  await settled(account.api, { id: account.ids.batch ?? '' });
   return stored(account);
 }
 
@@ -166,7 +160,7 @@ it('answers 401 on every guarded route with no token, or a wrong one', async () 
 
 it("answers 404 to another studio's id in any path, query or body, and touches nothing", async () => {
   const [ours, theirs] = [await furnished(), await furnished()];
-  const before = [await settled(ours), await settled(theirs)];
+  const before = [await storedOnceSent(ours), await storedOnceSent(theirs)];
   const kindOf = invert(ours.ids);
   const wrong: string[] = [];
   let walked = 0;
@@ -196,7 +190,7 @@ it("answers 404 to another studio's id in any path, query or body, and touches n
 
 it("deleting an account leaves none of its rows, and all of another's", async () => {
   const [leaving, staying] = [await furnished(), await furnished()];
-  const before = await settled(staying);
+  const before = await storedOnceSent(staying);
   await leaving.api(accountApi.deleteStudio);
   expect(await stored(leaving)).toEqual([]);
   expect(await stored(staying)).toEqual(before);
@@ -253,7 +247,7 @@ describe('bad input never gives a 500 or a partial write', () => {
     '%s',
     async (_title, endpoint) => {
       const account = await furnished();
-      let before = await settled(account);
+      let before = await storedOnceSent(account);
       const cases = sampleRequests(endpoint, account.ids).flatMap((request) => {
         const slots: Slot[] = [...slotsOf(request), ['query', 'cursor'], ['body', 'id']];
         return slots.map((slot) => ({ request, slot }));

@@ -6,8 +6,8 @@ import { promisify } from 'node:util';
 
 import { onTestFinished } from 'vitest';
 
-import { type ServerProcess, startServerProcess } from '../../../testing/server-process';
 import { inProject } from '../../../scripts/setup/shell.mjs';
+import { type ServerProcess, startServerProcess } from '../../../testing/server-process';
 
 const COMMAND = inProject('dist/cli.js');
 

@@ -13,8 +13,8 @@ import {
 } from '@studio/core';
 import { afterAll, beforeEach, expect } from 'vitest';
 
-import { addClients } from '../../../testing/arrange';
 import type { Api } from '../../../testing/api-caller';
+import { addClients } from '../../../testing/arrange';
 import { gatewaysFrom } from '../gateways/gateways';
 import type { Environment } from '../services';
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { accountApi, type Instant, type Studio } from '@studio/core';
 import { afterAll, beforeEach } from 'vitest';
 
-import { START } from '../../../testing/arrange';
 import { type Api, apiCaller } from '../../../testing/api-caller';
+import { START } from '../../../testing/arrange';
 import { issueToken } from '../features/accounts/tokens';
 import { appendToLedger } from '../features/credits/ledger';
 import { type StandIn, type StandInOptions, startStandIn } from '../stand-in/stand-in';

@@ -15,6 +15,7 @@ import {
   addClient,
   type Api,
   type ClassToday,
+  sellPack,
   TODAY,
   useTestServer,
 } from '../testing';
@@ -138,9 +139,7 @@ describe('cancelling', () => {
       await addClient(api),
     ];
     const session_id = pilates.session.id;
-    const pack = await api(packApi.create, {
-      body: { client_id: packed.id, name: 'Five', sessions_total: 5, price: 0 },
-    });
+    const pack = await sellPack(api, packed.id, 5);
     await api(attendanceApi.mark, {
       body: { session_id, client_id: packed.id, present: true, book_as: 'pack' },
     });

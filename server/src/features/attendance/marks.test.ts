@@ -21,6 +21,7 @@ import {
   addClient,
   type Api,
   type ClassToday,
+  sellPack,
   START,
   useTestServer,
 } from '../../testing';
@@ -45,12 +46,6 @@ function mark(
   return api(attendanceApi.mark, { body: { session_id: session.id, client_id, present, ...more } });
 }
 
-function sellPack(sessions_total: number, expires_on: string | null = null): Promise<Pack> {
-  return api(packApi.create, {
-    body: { client_id, name: 'Pack', sessions_total, price: 40, expires_on },
-  });
-}
-
 async function left(...packs: Pack[]): Promise<number[]> {
   return Promise.all(packs.map(async ({ id }) => (await api(packApi.get, { id })).sessions_left));
 }
@@ -73,7 +68,7 @@ describe('marks', () => {
   });
 
   it('end at the latest intent, in whatever order they arrive', async () => {
-    const pack = await sellPack(5);
+    const pack = await sellPack(api, client_id, 5);
     await api(bookingApi.create, {
       body: { client_id, type: 'pack', session_id: pilates.session.id },
     });
@@ -130,7 +125,7 @@ describe('packs', () => {
   const unavailable = { status: 409, code: 'pack_unavailable' };
 
   it('acceptance check 5: the last session is used, and a second is blocked', async () => {
-    const pack = await sellPack(1);
+    const pack = await sellPack(api, client_id, 1);
     await mark(true, { book_as: 'pack' });
     expect(await left(pack)).toEqual([0]);
     await expect(mark(true, { book_as: 'pack' }, pilates.sessions[3])).rejects.toMatchObject(
@@ -140,7 +135,7 @@ describe('packs', () => {
   });
 
   it('get a session back once, however often the mark is cleared', async () => {
-    const pack = await sellPack(5);
+    const pack = await sellPack(api, client_id, 5);
     const seen = [];
     for (const present of [true, true, null, null, false]) {
       await mark(present, { book_as: 'pack' });
@@ -150,9 +145,12 @@ describe('packs', () => {
   });
 
   it('are used soonest-expiring first, and refilled where they were taken', async () => {
-    const packs = [await sellPack(2), await sellPack(2, '2027-04-01')];
+    const packs = [
+      await sellPack(api, client_id, 2),
+      await sellPack(api, client_id, 2, { expires_on: '2027-04-01' }),
+    ];
     await mark(true, { book_as: 'pack' });
-    packs.push(await sellPack(2, '2027-03-01'));
+    packs.push(await sellPack(api, client_id, 2, { expires_on: '2027-03-01' }));
     expect(await left(...packs)).toEqual([2, 1, 2]);
     const { booking_id } = await mark(true);
     await api(bookingApi.cancel, { id: booking_id });
@@ -164,7 +162,7 @@ describe('packs', () => {
     const term = await addActiveTerm(api, { start_date: '2027-06-30', end_date: '2027-07-31' });
     const lastDay = (await addClass(api, term, { weekday: 3, start_time: '23:00' })).sessions[0];
     const dayAfter = (await addClass(api, term, { weekday: 4, start_time: '00:30' })).sessions[0];
-    const pack = await sellPack(5, '2027-06-30');
+    const pack = await sellPack(api, client_id, 5, { expires_on: '2027-06-30' });
     await server.travelTo('2027-07-02T12:00:00.000Z');
     await mark(true, { book_as: 'pack' }, lastDay);
     await expect(mark(true, { book_as: 'pack' }, dayAfter)).rejects.toMatchObject(unavailable);
@@ -172,7 +170,7 @@ describe('packs', () => {
   });
 
   it('cannot be booked ahead past what is left, and become a drop-in only when asked', async () => {
-    await sellPack(1);
+    await sellPack(api, client_id, 1);
     const book = (session?: Session) =>
       api(bookingApi.create, { body: { client_id, type: 'pack', session_id: session?.id } });
     await book(pilates.session);
@@ -191,7 +189,7 @@ describe('packs', () => {
   });
 
   it('can be resized and repriced, but not below what is used, nor deleted then', async () => {
-    const { id } = await sellPack(5);
+    const { id } = await sellPack(api, client_id, 5);
     await mark(true, { book_as: 'pack' });
     await mark(true, { book_as: 'pack' }, pilates.sessions[1]);
     expect(

@@ -6,7 +6,6 @@ import {
   clientApi,
   creditApi,
   DAY_MS,
-  packApi,
   type Removal,
   sessionApi,
   termApi,
@@ -22,6 +21,7 @@ import {
   addDraftWithClients,
   type Api,
   balanceOf,
+  sellPack,
   START,
   TODAY,
   useTestServer,
@@ -95,7 +95,7 @@ test('at balance 0 a new walk-in leaves no trace, and a charged client is never 
 
   const { template } = await addClass(api, term, { name: 'Yoga', capacity: 30 });
   await api(bookingApi.enrol, { id: template.id, body: { client_ids: map(clients, 'id') } });
-  await api(packApi.create, { body: { client_id, name: 'Five', sessions_total: 5, price: '35' } });
+  await sellPack(api, client_id, 5, { price: '35' });
   expect(await balanceOf(api)).toBe(0);
 });
 

@@ -2,8 +2,8 @@ import { bookingApi, creditApi, termApi } from '@studio/core';
 import { countBy, range, sumBy } from 'lodash-es';
 import { afterAll, expect, test } from 'vitest';
 
-import { startServerProcess } from '../../../../testing/server-process';
 import { inProject } from '../../../../scripts/setup/shell.mjs';
+import { startServerProcess } from '../../../../testing/server-process';
 import {
   addClassToday,
   addClients,

@@ -11,7 +11,7 @@ import {
 } from '@studio/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { type Api, apiCaller, fillIn, publish, START, useTestServer } from '../../testing';
+import { type Api, apiCaller, fillIn, publishForm, START, useTestServer } from '../../testing';
 
 const server = await useTestServer();
 const stranger = apiCaller(server.url);
@@ -21,7 +21,7 @@ let api: Api;
 let form: Form;
 beforeEach(async () => {
   ({ api } = await server.signUp());
-  form = await publish(api);
+  form = await publishForm(api);
 });
 
 const clients = async (): Promise<Client[]> => (await api(clientApi.list, { query: {} })).items;

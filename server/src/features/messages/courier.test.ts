@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { countBy } from 'lodash-es';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { inProject } from '../../../../scripts/setup/shell.mjs';
 import { signUp } from '../../../../testing/console-sign-in';
 import { type ServerProcess, startServerProcess } from '../../../../testing/server-process';
-import { inProject } from '../../../../scripts/setup/shell.mjs';
 import { apiCaller, newDatabaseUrl, onPostgres } from '../../testing';
 import {
   addWillingClients,

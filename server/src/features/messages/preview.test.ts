@@ -1,5 +1,4 @@
 import {
-  accountApi,
   type Audience,
   bookingApi,
   clientApi,
@@ -10,7 +9,7 @@ import {
 } from '@studio/core';
 import { expect, test } from 'vitest';
 
-import { addClassToday, addClients, type Api, useTestServer } from '../../testing';
+import { addClassToday, addClients, type Api, publish, useTestServer } from '../../testing';
 import { addWillingClients, chosen, consentToAll } from '../../testing/messaging';
 
 const server = await useTestServer();
@@ -99,7 +98,7 @@ test('a link to a schedule that is switched off is flagged', async () => {
   const audience = chosen(await addClients(api, 1));
 
   expect((await preview(api, audience, { body: '{link}' })).link_is_off).toBe(true);
-  await api(accountApi.updateStudio, { body: { public_enabled: true } });
+  await publish(api);
   expect((await preview(api, audience, { body: '{link}' })).link_is_off).toBe(false);
 });
 

@@ -12,8 +12,8 @@ import {
 } from '@studio/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { startServerProcess } from '../../../../testing/server-process';
 import { inProject } from '../../../../scripts/setup/shell.mjs';
+import { startServerProcess } from '../../../../testing/server-process';
 import { startStandIn } from '../../stand-in/stand-in';
 import {
   addActiveTerm,
@@ -21,6 +21,7 @@ import {
   addClassToday,
   addClients,
   onPostgres,
+  publish,
   useTestServer,
 } from '../../testing';
 import { openStudio } from '../../workflows/studio';
@@ -63,7 +64,7 @@ test('acceptance check 9: an open stream hears of the switch going off, and on a
 
   await api(accountApi.updateStudio, { body: { public_enabled: false } });
   await expect.poll(() => events).toEqual(['off']);
-  await api(accountApi.updateStudio, { body: { public_enabled: true } });
+  await publish(api);
   await expect.poll(() => events).toEqual(['off', version]);
 });
 

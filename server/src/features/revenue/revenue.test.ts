@@ -4,8 +4,6 @@ import {
   bookingApi,
   type Client,
   clientApi,
-  type Pack,
-  packApi,
   paymentApi,
   type Period,
   type Purchase,
@@ -22,6 +20,7 @@ import {
   addDraftTerm,
   type Api,
   type ClassToday,
+  sellPack,
   useTestServer,
 } from '../../testing';
 import { blankDeletedClients } from '../../workflows/blanking';
@@ -51,10 +50,6 @@ function dropIn(client = zara): Promise<Booking> {
   });
 }
 
-function sellPack(price: string, name = 'Ten classes'): Promise<Pack> {
-  return api(packApi.create, { body: { client_id: zara.id, name, sessions_total: 10, price } });
-}
-
 function pay({ id }: { id: string }, amount: string, paid_at?: string): Promise<Purchase> {
   return api(paymentApi.record, { body: { ref_id: id, amount, method: 'cash', paid_at } });
 }
@@ -68,7 +63,7 @@ describe('totals', () => {
     const place = await enrol();
     await pay(place, '30.10', '2027-01-28T12:00:00Z');
     await pay(await dropIn(await addClient(api)), '8.50');
-    const pack = await sellPack('70');
+    const pack = await sellPack(api, zara.id, 10, { name: 'Ten classes', price: '70' });
     await pay(pack, '0.20');
 
     const { unpaid, ...totals } = await report();
@@ -116,11 +111,11 @@ describe('totals', () => {
   it('put a pack in the term running when it was sold, whenever it is paid', async () => {
     await addActiveTerm(api, { name: 'Late', start_date: '2027-02-08', end_date: '2027-02-20' });
     await addDraftTerm(api, { name: 'Draft', start_date: '2027-02-09', end_date: '2027-06-30' });
-    const duringBoth = await sellPack('10');
+    const duringBoth = await sellPack(api, zara.id, 10, { price: '10' });
     await server.travelTo('2027-02-21T00:00:00.000Z');
-    const duringSpring = await sellPack('20');
+    const duringSpring = await sellPack(api, zara.id, 10, { price: '20' });
     await server.travelTo('2027-04-20T23:00:00.000Z');
-    const afterSpring = await sellPack('40');
+    const afterSpring = await sellPack(api, zara.id, 10, { price: '40' });
     for (const pack of [duringBoth, duringSpring, afterSpring]) await pay(pack, pack.price);
 
     expect((await report()).by_term).toMatchObject([
@@ -131,7 +126,7 @@ describe('totals', () => {
   });
 
   it('keep a deleted client’s payments after the name is erased', async () => {
-    await pay(await sellPack('70'), '70');
+    await pay(await sellPack(api, zara.id, 10, { price: '70' }), '70');
     await api(clientApi.remove, { id: zara.id });
     await blankDeletedClients(server.services.store, '2027-03-20T09:00:00.000Z');
 
@@ -209,7 +204,11 @@ it('exports a period’s payments for a spreadsheet, with names as text', async 
   const place = await enrol(formula);
   await pay(place, '1', '2027-01-31T10:00:00Z');
   await pay(place, '30', '2027-01-31T11:00:00Z');
-  await pay(await sellPack('1200', '@home;-2'), '1200', '2027-02-02T12:00:00Z');
+  await pay(
+    await sellPack(api, zara.id, 10, { price: '1200', name: '@home;-2' }),
+    '1200',
+    '2027-02-02T12:00:00Z',
+  );
   await pay(await dropIn(), '8.50');
 
   const response = await fetch(`${server.url}/revenue/payments.csv?from=2027-02-01&to=2027-02-10`, {

@@ -5,7 +5,6 @@ import {
   clientApi,
   type Form,
   HOUR_MS,
-  packApi,
   sessionApi,
   signupApi,
   type SignupRequest,
@@ -18,10 +17,11 @@ import {
   addClassToday,
   addDraftTerm,
   type Api,
-  type Filling,
   fillIn,
+  type Filling,
   pendingRequests,
-  publish,
+  publishForm,
+  sellPack,
   START,
   TODAY,
   useTestServer,
@@ -33,7 +33,7 @@ let api: Api;
 let form: Form;
 beforeEach(async () => {
   ({ api } = await server.signUp());
-  form = await publish(api);
+  form = await publishForm(api);
 });
 
 async function ask(first_name: string, target: Filling): Promise<SignupRequest> {
@@ -130,9 +130,7 @@ describe('answering', () => {
     await expect(accept(request, { book_as: 'pack' })).rejects.toMatchObject({
       code: 'pack_unavailable',
     });
-    await api(packApi.create, {
-      body: { client_id: request.client_id, name: 'Five', sessions_total: 5, price: 40 },
-    });
+    await sellPack(api, request.client_id, 5, { price: 40 });
     await accept(request, { book_as: 'pack' });
     expect(await bookingsOf(request)).toMatchObject([{ type: 'pack' }]);
   });

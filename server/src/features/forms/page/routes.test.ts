@@ -1,7 +1,13 @@
 import { accountApi, clientApi, type Form, formApi, sessionApi } from '@studio/core';
 import { describe, expect, it } from 'vitest';
 
-import { addClassToday, fillIn, pendingRequests, publish, useTestServer } from '../../../testing';
+import {
+  addClassToday,
+  fillIn,
+  pendingRequests,
+  publishForm,
+  useTestServer,
+} from '../../../testing';
 import { HONEYPOT } from './posted';
 
 const server = await useTestServer();
@@ -19,7 +25,7 @@ const textAt = async (url: string): Promise<string> => (await fetch(url)).text()
 
 describe('the form page', () => {
   it('may be framed, sets no cookie and runs no script', async () => {
-    const response = await fetch((await publish((await server.signUp()).api)).url);
+    const response = await fetch((await publishForm((await server.signUp()).api)).url);
     expect(response.headers.get('content-security-policy')).not.toContain('frame-ancestors');
     expect([response.headers.get('x-frame-options'), response.headers.get('set-cookie')]).toEqual([
       null,
@@ -39,7 +45,7 @@ describe('the form page', () => {
   it('offers sessions only while the schedule is on', async () => {
     const { api } = await server.signUp();
     const { session } = await addClassToday(api);
-    const { url } = await publish(api);
+    const { url } = await publishForm(api);
     expect(await textAt(url)).toContain(session.id);
     await api(accountApi.updateStudio, { body: { public_enabled: false } });
     for (const page of [url, `${url}?session=${session.id}`, `${url}/sent?session=${session.id}`]) {
@@ -55,7 +61,7 @@ describe('the form page', () => {
     await api(accountApi.updateStudio, { body: { name: markup } });
     const fields = [{ key: 'note', label: markup, type: 'text' } as const];
     const form = await api(formApi.update, {
-      id: (await publish(api)).id,
+      id: (await publishForm(api)).id,
       body: { title: markup, fields },
     });
     const typed = {
@@ -79,7 +85,7 @@ describe('the form page', () => {
 
   it('shows nothing stored about a client, even by their personal link', async () => {
     const { api } = await server.signUp();
-    const form = await publish(api);
+    const form = await publishForm(api);
     const planted = { first_name: 'Quillon', last_name: 'Zebedee', email: 'quillon@example.com' };
     const client = await api(clientApi.create, { body: { ...planted, phone: '+447700900987' } });
     const { url } = await api(formApi.personalLink, {
@@ -96,7 +102,7 @@ describe('the form page', () => {
   it('keeps what was typed when the session or the personal link has gone', async () => {
     const { api } = await server.signUp();
     const { session } = await addClassToday(api);
-    const form = await publish(api);
+    const form = await publishForm(api);
     await api(sessionApi.cancel, { id: session.id });
     const cancelled = await (
       await post(form, { first_name: 'Maya', place: `session=${session.id}` })
@@ -117,7 +123,7 @@ describe('the form page', () => {
       session_id: session.id,
       class_id: '',
     };
-    expect(await (await post(await publish(api), typed)).text()).toContain('Request sent');
+    expect(await (await post(await publishForm(api), typed)).text()).toContain('Request sent');
     expect(await pendingRequests(api)).toMatchObject([{ session_id: session.id }]);
     expect((await api(clientApi.list, { query: {} })).items).toMatchObject([{ sms_opt_in: true }]);
   });
@@ -126,14 +132,17 @@ describe('the form page', () => {
 describe('guards', () => {
   it('thank whatever fills in the honeypot, and save nothing', async () => {
     const { api } = await server.signUp();
-    const response = await post(await publish(api), { first_name: 'Bot', [HONEYPOT]: 'Buy now' });
+    const response = await post(await publishForm(api), {
+      first_name: 'Bot',
+      [HONEYPOT]: 'Buy now',
+    });
     expect(await response.text()).toContain('Thank you');
     expect((await api(clientApi.list, { query: {} })).items).toEqual([]);
   });
 
   it('refuse a large body, and JSON that is no object', async () => {
     const { api } = await server.signUp();
-    const form = await publish(api);
+    const form = await publishForm(api);
     await expect(
       fillIn(api, form, { answers: { long: 'x'.repeat(70_000) } }),
     ).rejects.toMatchObject({ status: 413, limit: 65_536 });
@@ -150,7 +159,7 @@ describe('guards', () => {
 
   it('let 30 people on one address each try five times, then refuse', async () => {
     const { api } = await limited.signUp();
-    const form = await publish(api);
+    const form = await publishForm(api);
     for (let n = 0; n < 150; n++) {
       const last = n % 5 === 4;
       const { status } = await post(form, { first_name: `Person ${n}`, phone: last ? '' : '1' });
