@@ -30,7 +30,8 @@ async function writeCompressedCopies(file) {
  */
 async function exportWebApp() {
   const draft = inProject('app/dist/web');
-  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', draft], {
+  // By its path, because during a global install from git, npx looks only among global packages.
+  run(inProject('node_modules/.bin/expo'), ['export', '--platform', 'web', '--output-dir', draft], {
     cwd: inProject('app'),
     env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
