@@ -20,6 +20,7 @@ import { serveWebApp } from './http/web-app';
 import { answerErrorsWithPages } from './pages/send';
 import { apiRoutes, pageRoutes } from './routes';
 import type { Environment, Services } from './services';
+import { drainOnClose } from './shutdown';
 import { keepHouse } from './workflows/housekeeping';
 
 const BODY_LIMIT = 1024 * 1024;
@@ -86,7 +87,7 @@ export async function startServer(
   let url = '';
   const services = { ...environment, publicUrl: (): string => settings.PUBLIC_URL ?? url };
 
-  app.addHook('onClose', () => store.close());
+  drainOnClose(app, store.close);
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   acceptEmptyJson(app);
   answerErrors(app, log);
