@@ -7,7 +7,7 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { useAppearance } from './appearance';
-import { useLayers } from './layers';
+import { useCovered } from './layers';
 import { paperThemeFor } from './libraryThemes';
 import { LookContext, lookFor } from './look';
 
@@ -20,7 +20,7 @@ interface Props {
 export function LookProvider({ accentName = 'violet', children }: Props): ReactElement {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = useAppearance(({ appearance }) => (appearance === 'system' ? system : appearance));
-  const covered = useLayers(({ open }) => open.length > 0);
+  const covered = useCovered();
   const look = useMemo(() => lookFor(scheme, accentName), [scheme, accentName]);
   const paperTheme = useMemo(() => paperThemeFor(look), [look]);
   const backgroundColor = look.palette.background;

@@ -1,9 +1,11 @@
 export { appearances, useAppearance } from './appearance';
 export type { Appearance } from './appearance';
 export { useBundledFonts } from './fonts';
+export { useCovered } from './layers';
 export { useNavigationTheme } from './libraryThemes';
 export { useLook } from './look';
 export type { Ink, Tone } from './look';
 export { LookProvider } from './LookProvider';
 export { useArrival, usePressSpring } from './motion';
+export { mostGrowth, TEXT_SCALE, textSize, useTextRoom } from './textScale';
 export * from './tokens';

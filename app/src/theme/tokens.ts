@@ -25,7 +25,9 @@ export const typeScale = {
 
 export type TypeVariant = keyof typeof typeScale;
 
-/** Text in fixed chrome (titles, the dock, day numbers) grows this much at most. */
+/** Text in fixed chrome (headers, footers, day numbers) grows this much at most. */
 export const CHROME_FONT_SCALE = 1.3;
+
+export const FLOATING_SHADOW = '0 4px 20px rgba(0, 0, 0, 0.16)';
 
 export const SCRIM = 'rgba(9, 7, 16, 0.6)';

@@ -98,6 +98,11 @@ export function formatMinutes(count: number): string {
   return t('common.minutes', { count });
 }
 
+/** Lets an email address wrap at its @ and its dots, with a mark that must not reach the clipboard. */
+export function breakable(text: string): string {
+  return text.replace(/\S+@\S+/g, (address) => address.replace(/[@.]/g, '\u200B$&'));
+}
+
 /** A row's detail line. Missing parts are left out. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -14,7 +14,7 @@ import { OptionList } from './OptionList';
 import type { PillProps } from './Pill';
 import { SearchField } from './TextField';
 import { CheckRow } from './toggles';
-import { Txt } from './Txt';
+import { Chrome, Txt } from './Txt';
 
 export interface ChecklistOption extends Option {
   pill?: PillProps;
@@ -46,26 +46,28 @@ export function Checklist({ label, options, value, onChange, inset }: Props): Re
 
   return (
     <View style={[layout.fill, layout.column, inset && styles.inset]}>
-      <SearchField label={label} value={query} onChangeText={setQuery} />
-      <View style={styles.bulk}>
-        <Txt aria-live="polite" variant="detail" tone="secondary" style={styles.count}>
-          {t('common.selected', { count: value.length })}
-        </Txt>
-        <ActionButton
-          kind="quiet"
-          compact
-          label={t('common.selectAll')}
-          disabled={toTick.length === 0}
-          onPress={() => onChange(union(value, toTick))}
-        />
-        <ActionButton
-          kind="quiet"
-          compact
-          label={t('common.selectNone')}
-          disabled={toUntick.length === 0}
-          onPress={() => onChange(difference(value, toUntick))}
-        />
-      </View>
+      <Chrome>
+        <SearchField label={label} value={query} onChangeText={setQuery} />
+        <View style={styles.bulk}>
+          <Txt aria-live="polite" variant="detail" tone="secondary" style={styles.count}>
+            {t('common.selected', { count: value.length })}
+          </Txt>
+          <ActionButton
+            kind="quiet"
+            compact
+            label={t('common.selectAll')}
+            disabled={toTick.length === 0}
+            onPress={() => onChange(union(value, toTick))}
+          />
+          <ActionButton
+            kind="quiet"
+            compact
+            label={t('common.selectNone')}
+            disabled={toUntick.length === 0}
+            onPress={() => onChange(difference(value, toUntick))}
+          />
+        </View>
+      </Chrome>
       <OptionList
         options={matches}
         renderOption={(option) => (

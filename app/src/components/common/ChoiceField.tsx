@@ -1,4 +1,5 @@
 import { fold } from '@studio/core';
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,6 +60,9 @@ export function ChoiceSheet<Value>({
     />
   );
 
+  // In a long list the current choice would otherwise be out of sight.
+  const chosenFirst = sortBy(matches, (option) => option.value !== value);
+
   if (options.length <= SHORT_LIST && !onAdd) {
     return (
       <Sheet title={title} onClose={onClose}>
@@ -81,7 +85,7 @@ export function ChoiceSheet<Value>({
           }}
         />
       )}
-      <OptionList options={matches} renderOption={row} />
+      <OptionList options={chosenFirst} renderOption={row} />
     </Sheet>
   );
 }

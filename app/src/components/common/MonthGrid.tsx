@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars';
 
+import { CHROME_FONT_SCALE } from '../../theme';
 import { formatMonth, weekdayName, WEEKDAYS_FROM_MONDAY } from '../../utils/format';
 import { DayCell, WeekdayCaption, weekStyles } from './DayCell';
 import { GlyphButton } from './GlyphButton';
@@ -54,7 +55,13 @@ export function MonthGrid(props: Props): ReactElement {
           {...step(-12)}
         />
         <GlyphButton glyph="chevronLeft" label={t('common.previousMonth')} {...step(-1)} />
-        <Txt aria-live="polite" variant="strong" centred style={layout.fill}>
+        <Txt
+          aria-live="polite"
+          variant="strong"
+          maxFontSizeMultiplier={CHROME_FONT_SCALE}
+          centred
+          style={layout.fill}
+        >
           {formatMonth(shown)}
         </Txt>
         <GlyphButton glyph="chevronRight" label={t('common.nextMonth')} {...step(1)} />

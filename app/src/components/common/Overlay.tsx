@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useId, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useId, useRef, useSyncExternalStore } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -12,6 +12,7 @@ import { SCRIM, space, useArrival, useLook } from '../../theme';
 import { pushLayer, useLayers } from '../../theme/layers';
 import { layout } from './layout';
 import { useDismissKey } from './useDismissKey';
+import { useFocusTrap } from './useFocusTrap';
 
 interface Props {
   label: string;
@@ -54,6 +55,7 @@ export function Overlay(props: Props): ReactElement {
 function Layer(props: Props & { shown: boolean }): ReactElement {
   const { label, placement, onClose, panelStyle, children, shown } = props;
   const id = useId();
+  const panel = useRef<View>(null);
   const { palette } = useLook();
   const insets = useSafeAreaInsets();
   const onTop = useLayers(({ open }) => open.at(-1) === id);
@@ -62,6 +64,7 @@ function Layer(props: Props & { shown: boolean }): ReactElement {
 
   useEffect(() => (shown ? pushLayer(id) : undefined), [id, shown]);
   useDismissKey(onTop, onClose);
+  useFocusTrap(panel, onTop);
 
   return (
     <View aria-hidden={!onTop} style={[StyleSheet.absoluteFill, !shown && styles.aside]}>
@@ -71,6 +74,7 @@ function Layer(props: Props & { shown: boolean }): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.stage, styles[placement], { paddingTop: insets.top + space.xxl }]}>
           <Animated.View
+            ref={panel}
             role="dialog"
             aria-modal
             aria-label={label}

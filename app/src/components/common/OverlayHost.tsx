@@ -5,14 +5,14 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
-import { corner, size, space, useArrival, useLook } from '../../theme';
+import { corner, FLOATING_SHADOW, size, space, useArrival, useLook } from '../../theme';
 import { useDockLift } from '../navigation/dockRoom';
 import { ActionButton } from './ActionButton';
 import { dismissToast, useInterruptions } from './interruptions';
 import type { ToastContent } from './interruptions';
 import { layout } from './layout';
 import { Prompt } from './Prompt';
-import { Txt } from './Txt';
+import { Chrome, Txt } from './Txt';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 8000;
@@ -33,7 +33,9 @@ export function OverlayHost(): ReactElement {
       )}
       {toast && (
         <Portal key={toast.id}>
-          <Toast message={toast.message} action={toast.action} />
+          <Chrome>
+            <Toast message={toast.message} action={toast.action} />
+          </Chrome>
         </Portal>
       )}
     </>
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: corner.card,
     borderWidth: 1,
+    boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1, padding: space.md },
 });

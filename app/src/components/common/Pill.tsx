@@ -29,9 +29,11 @@ export function Pill({
   const pill = (
     <View style={[styles.pill, { backgroundColor: wash[tone] }]}>
       {glyph && <Glyph name={glyph} tone={tone} size={14} weight="bold" />}
-      <Txt variant="label" tone={tone} style={layout.shrink}>
-        {label}
-      </Txt>
+      {label !== '' && (
+        <Txt variant="label" tone={tone} style={layout.shrink}>
+          {label}
+        </Txt>
+      )}
     </View>
   );
   if (!onPress) return pill;
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: 10,

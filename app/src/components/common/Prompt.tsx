@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { corner, space } from '../../theme';
 import { ActionButton } from './ActionButton';
 import { Overlay } from './Overlay';
-import { Txt } from './Txt';
+import { Chrome, Txt } from './Txt';
 
 export interface Question {
   title: string;
@@ -46,7 +46,9 @@ export function Prompt({
         </Txt>
         {message ? <Txt tone="secondary">{message}</Txt> : null}
         {children}
-        <View style={styles.answers}>
+      </ScrollView>
+      <View style={styles.answers}>
+        <Chrome>
           <ActionButton
             kind={answers.danger ? 'danger' : 'filled'}
             label={answers.confirmLabel}
@@ -58,14 +60,14 @@ export function Prompt({
           {cancelLabel !== null && (
             <ActionButton kind="quiet" label={cancelLabel} onPress={onCancel} />
           )}
-        </View>
-      </ScrollView>
+        </Chrome>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { maxWidth: 400, borderRadius: corner.banner, borderWidth: 1 },
-  body: { gap: space.md, padding: space.xl },
-  answers: { gap: space.xs, marginTop: space.sm },
+  body: { gap: space.md, padding: space.xl, paddingBottom: space.md },
+  answers: { gap: space.xs, padding: space.xl, paddingTop: space.sm },
 });

@@ -13,6 +13,7 @@ import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { EndRoom, useScrolling } from './scrolling';
 import type { Refresh } from './scrolling';
+import { Chrome } from './Txt';
 
 interface Props extends Partial<ScreenHeaderProps> {
   /** Stays under the header while the body scrolls: a search field, a week strip. */
@@ -39,7 +40,11 @@ export function Screen(props: Props): ReactElement {
   return (
     <View style={[layout.fill, safeArea, { backgroundColor: palette.background }]}>
       {title !== undefined && <ScreenHeader title={title} {...header} />}
-      {pinned ? <View style={[layout.column, styles.pinned]}>{pinned}</View> : null}
+      {pinned ? (
+        <View style={[layout.column, styles.pinned]}>
+          <Chrome>{pinned}</Chrome>
+        </View>
+      ) : null}
       <EndRoom value={endRoom}>
         {scroll ? (
           <ScrollingBody
@@ -68,7 +73,7 @@ export function Screen(props: Props): ReactElement {
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[layout.column, styles.actions]}
           >
-            {footer}
+            <Chrome>{footer}</Chrome>
           </View>
         </KeyboardStickyView>
       ) : null}

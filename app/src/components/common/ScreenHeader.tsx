@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CHROME_FONT_SCALE, size, space } from '../../theme';
+import { size, space } from '../../theme';
 import { useOnTab } from '../navigation/dockRoom';
 import { GlyphButton } from './GlyphButton';
 import type { GlyphAction } from './GlyphButton';
 import { layout } from './layout';
 import { Sheet } from './Sheet';
-import { Txt } from './Txt';
+import { Chrome, Txt } from './Txt';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -40,24 +40,16 @@ export function ScreenHeader({
     <View style={[layout.column, styles.header]}>
       {goBack && <GlyphButton glyph="back" tone="text" label={t('common.back')} onPress={goBack} />}
       <View style={[styles.titles, !goBack && styles.inset]}>
-        <Txt
-          role="heading"
-          variant={goBack ? 'heading' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={CHROME_FONT_SCALE}
-        >
-          {title}
-        </Txt>
-        {subtitle ? (
-          <Txt
-            variant="detail"
-            tone="secondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={CHROME_FONT_SCALE}
-          >
-            {subtitle}
+        <Chrome>
+          <Txt role="heading" variant={goBack || subtitle ? 'heading' : 'title'} numberOfLines={2}>
+            {title}
           </Txt>
-        ) : null}
+          {subtitle ? (
+            <Txt variant="detail" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </Txt>
+          ) : null}
+        </Chrome>
       </View>
       {actions?.map((action) => (
         <GlyphButton key={action.label} {...action} />

@@ -7,7 +7,7 @@ import { corner, space } from '../../theme';
 import { GlyphButton } from './GlyphButton';
 import { layout } from './layout';
 import { Overlay } from './Overlay';
-import { Txt } from './Txt';
+import { Chrome, Txt } from './Txt';
 
 export interface SheetProps {
   /** Leave it out to show the sheet for as long as it is mounted. */
@@ -40,9 +40,11 @@ export function Sheet({
       panelStyle={[styles.panel, tall && layout.fill, { paddingBottom }]}
     >
       <View style={[layout.row, styles.head]}>
-        <Txt role="heading" variant="heading" numberOfLines={2} style={layout.fill}>
-          {title}
-        </Txt>
+        <Chrome>
+          <Txt role="heading" variant="heading" style={layout.fill}>
+            {title}
+          </Txt>
+        </Chrome>
         <GlyphButton glyph="close" tone="secondary" label={t('common.close')} onPress={onClose} />
       </View>
       {tall ? (
@@ -56,7 +58,11 @@ export function Sheet({
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <Chrome>{footer}</Chrome>
+        </View>
+      ) : null}
     </Overlay>
   );
 }

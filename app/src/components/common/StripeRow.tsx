@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { corner, size, space, useLook } from '../../theme';
+import { corner, size, space, useLook, useTextRoom } from '../../theme';
 import type { Ink } from '../../theme';
 import { layout } from './layout';
 import { Pill, PillRow } from './Pill';
@@ -30,6 +30,8 @@ interface Props {
   leading?: ReactNode;
   /** Outside the row's own target, so it may hold buttons. */
   trailing?: ReactNode;
+  /** `trailing` holds so much that on a small phone it goes under the row. */
+  crowded?: boolean;
   /** Under the row and outside its target, so it may hold buttons. */
   children?: ReactNode;
 }
@@ -40,53 +42,63 @@ const ROOMY_WIDTH = 350;
 export function StripeRow(props: Props): ReactElement {
   const { title, detail, stripe, pill, pills = [], value, valueTone, onPress, checked } = props;
   const { palette, wash, ink } = useLook();
-  const { width, fontScale } = useWindowDimensions();
-  const pillBeside = width / fontScale >= ROOMY_WIDTH;
+  const { width, cramped } = useTextRoom();
+  const pillBeside = pill !== undefined && width >= ROOMY_WIDTH;
+  const stacked = cramped || (props.crowded && width < ROOMY_WIDTH);
+  const valueBelow = cramped || (Boolean(props.trailing) && width < ROOMY_WIDTH);
   const allPills = pill ? [pill, ...pills] : pills;
   const pillsBelow = pillBeside ? pills : allPills;
   const ground = checked
     ? { backgroundColor: wash.good, borderColor: ink.good }
     : { backgroundColor: palette.surface, borderColor: palette.border };
 
+  const main = [layout.row, styles.main, stacked && styles.whole];
+  const figure = value ? (
+    <Txt variant="strong" tone={valueTone}>
+      {value}
+    </Txt>
+  ) : null;
+
   const content = (
     <>
       {stripe ? <View style={[styles.stripe, { backgroundColor: stripe }]} /> : null}
       {props.leading}
       <RowText label={title} detail={detail}>
+        {valueBelow && figure}
         {pillsBelow.length > 0 && (
           <View style={styles.pills}>
             <PillRow pills={pillsBelow} />
           </View>
         )}
       </RowText>
-      <View style={[styles.end, !value && !(pill && pillBeside) && styles.unused]}>
-        {value ? (
-          <Txt variant="strong" tone={valueTone}>
-            {value}
-          </Txt>
-        ) : null}
-        {pill && pillBeside && <Pill {...pill} />}
-      </View>
+      {!valueBelow && (figure || pillBeside) && (
+        <View style={styles.end}>
+          {figure}
+          {pillBeside && <Pill {...pill} />}
+        </View>
+      )}
     </>
   );
 
   return (
     <View style={[styles.card, ground]}>
-      <View style={styles.line}>
+      <View style={[styles.line, stacked && styles.wrapped]}>
         {onPress ? (
           <Touch
             role={checked === undefined ? 'button' : 'checkbox'}
             aria-checked={checked}
             label={spoken(title, detail, value, ...allPills.map(({ label }) => label))}
             onPress={onPress}
-            style={[layout.row, styles.main]}
+            style={main}
           >
             {content}
           </Touch>
         ) : (
-          <View style={[layout.row, styles.main]}>{content}</View>
+          <View style={main}>{content}</View>
         )}
-        {props.trailing ? <View style={styles.trailing}>{props.trailing}</View> : null}
+        {props.trailing ? (
+          <View style={stacked ? styles.under : styles.trailing}>{props.trailing}</View>
+        ) : null}
       </View>
       {props.children ? <View style={styles.below}>{props.children}</View> : null}
     </View>
@@ -96,11 +108,19 @@ export function StripeRow(props: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { borderRadius: corner.row, borderWidth: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  whole: { flexBasis: '100%' },
+  under: {
+    ...layout.wrap,
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    padding: space.sm,
+    paddingTop: 0,
+  },
   main: { flex: 1, minHeight: size.row, paddingHorizontal: 14, paddingVertical: space.md },
   stripe: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: 2 },
   pills: { marginTop: space.xs },
   end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '45%' },
-  unused: { display: 'none' },
   trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: space.sm },
   below: { gap: space.sm, paddingHorizontal: 14, paddingBottom: space.md },
 });

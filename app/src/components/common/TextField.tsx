@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
-import { size, space, typeScale, useLook } from '../../theme';
+import { size, space, textSize, typeScale, useLook } from '../../theme';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 import type { FieldProps } from './FieldFrame';
 import { Glyph } from './Glyph';
 import { GlyphButton } from './GlyphButton';
-import { Txt } from './Txt';
+import { Txt, useGrowth } from './Txt';
 
 interface InputProps extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'style' | 'hint'> {
   value: string;
@@ -33,6 +33,7 @@ function Input({
 }: InputProps & { leading?: ReactNode }): ReactElement {
   const { ink, scheme } = useLook();
   const [focused, setFocused] = useState(false);
+  const growth = useGrowth('body');
   const box = useFieldBox({ error, warning }, focused);
   return (
     <View style={box}>
@@ -43,6 +44,7 @@ function Input({
         placeholderTextColor={ink.muted}
         cursorColor={ink.accent}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={growth}
         {...input}
         onFocus={(event) => {
           setFocused(true);
@@ -55,7 +57,10 @@ function Input({
         style={[
           styles.input,
           input.multiline && styles.multiline,
-          { color: input.editable === false ? ink.muted : ink.text },
+          {
+            fontSize: textSize('body', growth).fontSize,
+            color: input.editable === false ? ink.muted : ink.text,
+          },
         ]}
       />
       {trailing}
@@ -114,7 +119,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
     // The box around the input shows focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { TextProps } from 'react-native';
 
-import { CHROME_FONT_SCALE, typeScale, useLook } from '../../theme';
+import { CHROME_FONT_SCALE, mostGrowth, textSize, typeScale, useLook } from '../../theme';
 import type { Ink, TypeVariant } from '../../theme';
 
 interface Props extends TextProps {
@@ -11,23 +12,35 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+const GrowthLimit = createContext(Infinity);
+
+/** Text that stays on screen while the rest scrolls grows only a little, to leave the rest room. */
+export function Chrome({ children }: { children: ReactNode }): ReactElement {
+  return <GrowthLimit value={CHROME_FONT_SCALE}>{children}</GrowthLimit>;
+}
+
+/** How many times its usual size this kind of text may grow here. */
+export function useGrowth(variant: TypeVariant): number {
+  return Math.min(useContext(GrowthLimit), mostGrowth(variant));
+}
+
 export function Txt({
   variant = 'body',
   tone = 'text',
   centred,
   style,
+  maxFontSizeMultiplier,
   ...text
 }: Props): ReactElement {
   const { ink } = useLook();
-  const alreadyLarge = variant === 'figure' || variant === 'title';
+  const growth = Math.min(useGrowth(variant), maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
-      maxFontSizeMultiplier={alreadyLarge ? CHROME_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={growth}
       {...text}
       style={[
         styles.text,
-        typeScale[variant],
-        { color: ink[tone] },
+        { ...typeScale[variant], ...textSize(variant, growth), color: ink[tone] },
         centred && styles.centred,
         style,
       ]}

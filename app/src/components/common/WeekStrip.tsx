@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
+import { CHROME_FONT_SCALE, space } from '../../theme';
 import { formatMonth, weekdayName } from '../../utils/format';
 import { DayCell, WeekdayCaption, weekStyles } from './DayCell';
 import { GlyphButton } from './GlyphButton';
@@ -30,7 +30,7 @@ export function WeekStrip({ value, onChange, today, dots }: Props): ReactElement
   return (
     <View style={weekStyles.wide}>
       <View style={styles.head}>
-        <Txt variant="strong" style={layout.fill}>
+        <Txt variant="strong" maxFontSizeMultiplier={CHROME_FONT_SCALE} style={layout.fill}>
           {formatMonth(value)}
         </Txt>
         {value !== today && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CHROME_FONT_SCALE, corner, size, useLook } from '../../theme';
+import { corner, size, useLook } from '../../theme';
 import { weekdayName, WEEKDAYS_FROM_MONDAY } from '../../utils/format';
 import { weekStyles } from './DayCell';
 import { FieldFrame } from './FieldFrame';
@@ -9,6 +9,9 @@ import type { FieldProps } from './FieldFrame';
 import { layout } from './layout';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
+
+/** Any larger, and seven names do not fit across a small phone. */
+const MOST_GROWTH = 1.15;
 
 export interface WeekdayFieldProps extends FieldProps {
   /** 0 is Sunday. */
@@ -40,8 +43,7 @@ export function WeekdayField({ value, onChange, ...field }: WeekdayFieldProps): 
                   variant="detail"
                   tone={chosen ? 'onAccent' : 'text'}
                   numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={CHROME_FONT_SCALE}
+                  maxFontSizeMultiplier={MOST_GROWTH}
                 >
                   {weekdayName(weekday, 'short')}
                 </Txt>

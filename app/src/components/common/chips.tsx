@@ -135,7 +135,7 @@ export function Segments<Value>({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { corner, space, useLook } from '../../theme';
+import { corner, space, useLook, useTextRoom } from '../../theme';
 import type { Ink, Tone } from '../../theme';
 import { AccentGradient } from './AccentGradient';
 import { Card } from './Card';
+import { layout } from './layout';
 import { spoken } from './RowText';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
@@ -15,6 +16,10 @@ interface Figure {
   value: string | number;
 }
 
+const BANNER_MARGINS = 2 * (space.lg + space.xl);
+const FIGURE_DIGIT_WIDTH = 24;
+
+/** Figures too long for the largest type, such as a year's takings, get the next size down. */
 export function SummaryBanner({
   title,
   figures,
@@ -22,14 +27,22 @@ export function SummaryBanner({
   title: string;
   figures: readonly Figure[];
 }): ReactElement {
+  const { width, scale, cramped } = useTextRoom();
+  const across = cramped ? 1 : figures.length;
+  const room = (width * scale - BANNER_MARGINS) / across;
+  const long = figures.some(({ value }) => String(value).length * FIGURE_DIGIT_WIDTH > room);
   return (
     <View style={styles.banner}>
       <AccentGradient radius={corner.banner} />
       <Txt tone="onAccent">{title}</Txt>
-      <View style={styles.figures}>
+      <View style={!cramped && styles.figures}>
         {figures.map(({ label, value }, index) => (
-          <View key={label} accessible style={[styles.big, index > 0 && styles.bigAfter]}>
-            <Txt variant="figure" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+          <View
+            key={label}
+            accessible
+            style={cramped ? styles.line : [styles.big, index > 0 && styles.bigAfter]}
+          >
+            <Txt variant={long ? 'title' : 'figure'} tone="onAccent">
               {value}
             </Txt>
             <Txt variant="label" tone="onAccent">
@@ -49,12 +62,17 @@ interface FigureStripProps {
 
 export function FigureStrip({ figures, onPress }: FigureStripProps): ReactElement {
   const { palette } = useLook();
+  const { cramped } = useTextRoom();
   const strip = (
-    <Card style={styles.strip}>
+    <Card style={!cramped && styles.strip}>
       {figures.map(({ label, value, tone }, index) => (
         <View
           key={label}
-          style={[styles.small, index > 0 && styles.smallAfter, { borderColor: palette.border }]}
+          style={
+            cramped
+              ? [styles.line, styles.spread]
+              : [styles.small, index > 0 && styles.smallAfter, { borderColor: palette.border }]
+          }
         >
           <Txt variant="detail" tone="secondary" centred>
             {label}
@@ -101,6 +119,8 @@ export function Meter({ label, share, tone = 'accent' }: MeterProps): ReactEleme
 const styles = StyleSheet.create({
   banner: { gap: space.sm, padding: space.xl },
   figures: { flexDirection: 'row', gap: space.lg },
+  line: { ...layout.wrap, alignItems: 'baseline' },
+  spread: { justifyContent: 'space-between' },
   big: { flex: 1 },
   bigAfter: { paddingLeft: space.lg, borderLeftWidth: 1, borderColor: 'rgba(255, 255, 255, 0.3)' },
   strip: {

@@ -49,7 +49,7 @@ export { TimeField } from './TimeField';
 export type { TimeFieldProps } from './timeFieldProps';
 export { CheckRow, SwitchRow } from './toggles';
 export { Touch } from './Touch';
-export { Txt } from './Txt';
+export { Chrome, Txt } from './Txt';
 export { WeekdayField } from './WeekdayField';
 export type { WeekdayFieldProps } from './WeekdayField';
 export { WeekStrip } from './WeekStrip';

@@ -1,9 +1,6 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { size, space } from '../../theme';
-
-/** Widths that hold text grow with it, so that a pair stacks when the text is large. */
-const TEXT_SCALE = Math.max(1, PixelRatio.getFontScale());
+import { size, space, TEXT_SCALE } from '../../theme';
 
 /** Arrangements that controls and screens share. */
 export const layout = StyleSheet.create({
@@ -12,6 +9,7 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  // Grows with the text, so that a pair stacks when the text is large.
   half: { flexGrow: 1, flexBasis: 140 * TEXT_SCALE },
   stack: { gap: space.md },
   centre: { alignItems: 'center', justifyContent: 'center' },

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { size, space } from '../../theme';
+import { size, space, useTextRoom } from '../../theme';
 import type { Ink } from '../../theme';
+import { breakable } from '../../utils/format';
 import { Glyph } from './Glyph';
 import type { GlyphName } from './glyphs';
 import { layout } from './layout';
@@ -33,31 +34,37 @@ export function IconRow({
   onPress,
   trailing,
 }: IconRowProps): ReactElement {
+  const { cramped } = useTextRoom();
+  const shownValue = value ? (
+    <Txt tone="secondary" style={!cramped && styles.value}>
+      {value}
+    </Txt>
+  ) : null;
   const content = (
     <>
-      {glyph && <Glyph name={glyph} tone={danger ? 'danger' : 'accent'} weight="duotone" />}
-      <RowText label={label} detail={detail} tone={danger ? 'danger' : 'text'} />
-      {value ? (
-        <Txt tone="secondary" style={styles.value}>
-          {value}
-        </Txt>
-      ) : null}
+      {glyph && !cramped && (
+        <Glyph name={glyph} tone={danger ? 'danger' : 'accent'} weight="duotone" />
+      )}
+      <RowText label={label} detail={detail} tone={danger ? 'danger' : 'text'}>
+        {cramped && shownValue}
+      </RowText>
+      {!cramped && shownValue}
       {onPress && trailing === undefined && <Glyph name="chevronRight" tone="muted" size={16} />}
     </>
   );
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, cramped && styles.tight]}>
       {onPress ? (
         <Touch
           label={spoken(label, detail, value)}
           disabled={disabled}
           onPress={onPress}
-          style={[layout.fill, rowStyles.row]}
+          style={[rowStyles.row, styles.main]}
         >
           {content}
         </Touch>
       ) : (
-        <View style={[layout.fill, rowStyles.row]}>{content}</View>
+        <View style={[rowStyles.row, styles.main]}>{content}</View>
       )}
       {trailing}
     </View>
@@ -72,14 +79,27 @@ interface ValueRowProps {
   onPress?: () => void;
 }
 
+/** In text sizes: the margins and label beside a value, and one letter of it. */
+const BESIDE_LABEL = 170;
+const LETTER_WIDTH = 8.5;
+const FEWEST_LETTERS = 12;
+
 export function ValueRow({ label, value, tone, onPress }: ValueRowProps): ReactElement {
+  const { width } = useTextRoom();
+  // A word too long for its column, such as an email address, gets the whole row.
+  const longestWord = Math.max(...value.split(/\s/).map((word) => word.length));
+  const beside = width - BESIDE_LABEL >= Math.max(longestWord, FEWEST_LETTERS) * LETTER_WIDTH;
   const row = (
-    <View style={[layout.row, styles.pair]}>
-      <Txt variant="detail" tone="muted" style={styles.name}>
+    <View style={[styles.pair, beside && styles.beside]}>
+      <Txt variant="detail" tone="muted" style={beside && styles.name}>
         {label}
       </Txt>
-      <Txt selectable={!onPress} tone={tone ?? (onPress ? 'accent' : 'text')} style={layout.fill}>
-        {value}
+      <Txt
+        selectable={!onPress}
+        tone={tone ?? (onPress ? 'accent' : 'text')}
+        style={beside && layout.fill}
+      >
+        {onPress ? breakable(value) : value}
       </Txt>
     </View>
   );
@@ -92,7 +112,10 @@ export function ValueRow({ label, value, tone, onPress }: ValueRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  main: { flex: 1, paddingVertical: space.md },
+  tight: { gap: 0 },
   value: { maxWidth: '40%', textAlign: 'right' },
-  pair: { minHeight: size.field, paddingVertical: space.md, alignItems: 'baseline' },
+  pair: { minHeight: size.field, paddingVertical: space.md },
+  beside: { ...layout.row, alignItems: 'baseline' },
   name: { width: '32%' },
 });

@@ -2,7 +2,7 @@ import { ON_ACCENT } from '@studio/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, useLook } from '../../theme';
+import { corner, useLook, useTextRoom } from '../../theme';
 import { Glyph } from './Glyph';
 import type { GlyphName } from './glyphs';
 import { PillRow } from './Pill';
@@ -27,6 +27,7 @@ export function SwitchRow({
   glyph,
 }: ToggleProps & { glyph?: GlyphName }): ReactElement {
   const { accent, outline } = useLook();
+  const { cramped } = useTextRoom();
   return (
     <Touch
       role="switch"
@@ -36,7 +37,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={rowStyles.row}
     >
-      {glyph && <Glyph name={glyph} tone="accent" weight="duotone" />}
+      {glyph && !cramped && <Glyph name={glyph} tone="accent" weight="duotone" />}
       <RowText label={label} detail={detail} />
       <View
         style={[

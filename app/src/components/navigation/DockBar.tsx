@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CHROME_FONT_SCALE, corner, size, space, useLook } from '../../theme';
+import { corner, FLOATING_SHADOW, size, space, useLook } from '../../theme';
 import { Glyph } from '../common/Glyph';
 import type { GlyphName } from '../common/glyphs';
 import { layout } from '../common/layout';
@@ -65,9 +65,8 @@ export function DockBar({ state, descriptors, navigation }: BottomTabBarProps): 
               <Txt
                 variant="label"
                 tone={focused ? 'accent' : 'secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={CHROME_FONT_SCALE}
+                // As in the phones' own tab bars, four labels have no room to grow.
+                maxFontSizeMultiplier={1}
                 style={styles.title}
               >
                 {title}
@@ -88,7 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.banner,
     borderWidth: 1,
     overflow: 'hidden',
-    boxShadow: '0 4px 20px rgba(0, 0, 0, 0.16)',
+    boxShadow: FLOATING_SHADOW,
   },
   // Keeps the labels readable over any content, and where the platform draws no blur.
   veil: { opacity: 0.88 },

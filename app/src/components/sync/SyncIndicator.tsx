@@ -8,8 +8,15 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { Pill } from '../common';
 import type { PillProps } from '../common/Pill';
 
-/** Says where the queue stands, and opens it. `always` also shows that all is sent. */
-export function SyncIndicator({ always }: { always?: boolean }): ReactElement | null {
+interface Props {
+  /** Also shows that all is sent. */
+  always?: boolean;
+  /** Only the icon and a count, where there is no room for words. */
+  brief?: boolean;
+}
+
+/** Says where the queue stands, and opens it. */
+export function SyncIndicator({ always, brief }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -34,5 +41,13 @@ export function SyncIndicator({ always }: { always?: boolean }): ReactElement | 
   }
 
   const pill = status();
-  return pill ? <Pill {...pill} onPress={() => navigation.navigate('NeedsAttention')} /> : null;
+  if (!pill) return null;
+  return (
+    <Pill
+      {...pill}
+      label={brief ? String(problems || count || '') : pill.label}
+      spokenLabel={pill.label}
+      onPress={() => navigation.navigate('NeedsAttention')}
+    />
+  );
 }

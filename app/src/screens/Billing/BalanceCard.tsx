@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, layout, Txt } from '../../components/common';
+import { useTextRoom } from '../../theme';
 
 export function BalanceCard({ balance }: { balance: number }): ReactElement {
   const { t } = useTranslation();
+  const { cramped } = useTextRoom();
   return (
     <Card>
-      <View accessible style={layout.row}>
+      <View accessible style={!cramped && layout.row}>
         <Txt variant="figure" tone={balance === 0 ? 'warning' : 'accent'}>
           {balance}
         </Txt>
-        <View style={layout.fill}>
+        <View style={!cramped && layout.fill}>
           <Txt variant="strong">{t('billing.balance', { count: balance })}</Txt>
           <Txt variant="detail" tone="secondary">
             {t('billing.promise')}

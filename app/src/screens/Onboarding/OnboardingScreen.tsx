@@ -9,6 +9,7 @@ import { useDismissKey } from '../../components/common/useDismissKey';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useStudio } from '../../data/session';
 import { useTerms } from '../../data/terms';
+import { useCovered } from '../../theme';
 import { ClientsStep } from './ClientsStep';
 import type { StepProps } from './StepScreen';
 import { isUntouched, StudioStep } from './StudioStep';
@@ -42,7 +43,8 @@ function Steps({ listed }: { listed: Term | undefined }): ReactElement {
     Keyboard.dismiss();
     setStep((current) => current - 1);
   }, []);
-  useDismissKey(useIsFocused() && step > 1, back);
+  const covered = useCovered();
+  useDismissKey(useIsFocused() && !covered && step > 1, back);
 
   const propsOf = (number: number): StepProps => ({
     step: number,

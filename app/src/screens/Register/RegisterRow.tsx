@@ -67,6 +67,7 @@ export const RegisterRow = memo(function RegisterRow({
       checked={present === true}
       leading={<MarkGlyph present={present} />}
       onPress={() => toggle(true)}
+      crowded={notes !== '' && Boolean(debt)}
       trailing={
         <>
           {notes !== '' && (

@@ -7,15 +7,15 @@ import { useStore } from 'zustand';
 import { layout, Meter, Txt } from '../../components/common';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
+import { CHROME_FONT_SCALE, TEXT_SCALE, useTextRoom } from '../../theme';
 import { dotted } from '../../utils/format';
 import type { Desk } from './desk';
-
-/** The rows must not move under a thumb as these texts change. */
-const oneLine = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 export function Tally({ desk }: { desk: Desk }): ReactElement {
   const { t } = useTranslation();
   const { lines = {}, session } = useStore(desk.store);
+  // The rows must not move under a thumb, so these texts are left room not to wrap.
+  const { cramped } = useTextRoom();
   const marks = Object.values(lines).map((line) => line.present);
   const present = marks.filter((mark) => mark === true).length;
   const absent = marks.filter((mark) => mark === false).length;
@@ -25,10 +25,10 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
     <>
       <View style={layout.row}>
         <View style={styles.count}>
-          <Txt variant="heading" aria-live="polite" {...oneLine}>
+          <Txt variant="heading" aria-live="polite">
             {count}
           </Txt>
-          <Txt variant="detail" tone="secondary" {...oneLine}>
+          <Txt variant="detail" tone="secondary">
             {dotted(
               absent > 0 && t('register.absentCount', { count: absent }),
               session && t('register.placesLeft', { count: spacesLeft(session) }),
@@ -36,7 +36,7 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
           </Txt>
         </View>
         <View style={layout.shrink}>
-          <SyncIndicator always />
+          <SyncIndicator always brief={cramped} />
         </View>
       </View>
       <Meter label={count} share={present / Math.max(marks.length, 1)} tone="good" />
@@ -45,4 +45,6 @@ export function Tally({ desk }: { desk: Desk }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ count: { flex: 1, minWidth: 160 } });
+const styles = StyleSheet.create({
+  count: { flex: 1, minWidth: 160 * Math.min(TEXT_SCALE, CHROME_FONT_SCALE) },
+});

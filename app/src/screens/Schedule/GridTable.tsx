@@ -1,12 +1,12 @@
 import { type Session } from '@studio/core';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { layout, Touch, Txt } from '../../components/common';
+import { Chrome, layout, Touch, Txt } from '../../components/common';
 import { useToday } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
-import { size, space, useLook } from '../../theme';
+import { CHROME_FONT_SCALE, size, space, useLook, useTextRoom } from '../../theme';
 import type { GridRow } from '../../utils/attendance-grid';
 import { shownName } from '../../utils/clients';
 import { formatDay, formatMonth } from '../../utils/format';
@@ -14,6 +14,9 @@ import { GridMark } from './GridMark';
 
 /** The grid opens with this many sessions before the next one in view. */
 const RECENT_SESSIONS = 4;
+
+/** Room for a name on two lines, over its count. */
+const ROW_HEIGHT = 60;
 
 interface Props {
   sessions: readonly Session[];
@@ -26,10 +29,10 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { palette, wash } = useLook();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = Math.min(useTextRoom().scale, CHROME_FONT_SCALE);
   const dates = useRef<ScrollView>(null);
   const weeks = useRef<ScrollView>(null);
-  const line = { height: size.row * scale, borderBottomWidth: 1, borderColor: palette.border };
+  const line = { height: ROW_HEIGHT * scale, borderBottomWidth: 1, borderColor: palette.border };
   const column = { width: size.target * scale };
   const names = [styles.names, { backgroundColor: palette.surface, borderColor: palette.border }];
   const past = sessions.filter(({ date }) => date < today).length;
@@ -37,7 +40,7 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
     sessions[index]?.date === today && { backgroundColor: wash.accent };
 
   return (
-    <View style={layout.fill}>
+    <Chrome>
       <View style={[styles.across, styles.head, line]}>
         <View style={[names, styles.name]}>
           <Txt variant="label" tone="secondary">
@@ -76,10 +79,10 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
               onPress={() => navigation.navigate('Client', { clientId: client.id })}
               style={[styles.name, line]}
             >
-              <Txt variant="detail" numberOfLines={1}>
+              <Txt variant="detail" numberOfLines={2}>
                 {shownName(client)}
               </Txt>
-              <Txt variant="caption" tone="muted" numberOfLines={1}>
+              <Txt variant="caption" tone="muted">
                 {t('classes.grid.attended', { attended, held })}
               </Txt>
             </Touch>
@@ -123,13 +126,13 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
           </View>
         </ScrollView>
       </ScrollView>
-    </View>
+    </Chrome>
   );
 }
 
 const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   head: { borderTopWidth: 1 },
-  names: { width: '38%', maxWidth: 240, borderRightWidth: 1 },
+  names: { width: '42%', maxWidth: 240, borderRightWidth: 1 },
   name: { justifyContent: 'center', paddingLeft: space.lg, paddingRight: space.xs },
 });

@@ -8,6 +8,7 @@ import { useField, useZodForm } from '../../components/form';
 import { useWrite } from '../../data/cache';
 import { startSession } from '../../data/session';
 import { corner, size, space, typeScale, useLook } from '../../theme';
+import { breakable } from '../../utils/format';
 import { Greeting } from './Greeting';
 
 interface Props {
@@ -48,7 +49,7 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactElement {
     <>
       <Greeting
         title={t('signIn.codeTitle')}
-        message={t('signIn.codeSent', { digits: CODE_LENGTH, email })}
+        message={t('signIn.codeSent', { digits: CODE_LENGTH, email: breakable(email) })}
       />
       <FieldFrame label={t('signIn.code')} error={error}>
         <OtpInput
