@@ -1,4 +1,5 @@
 import { LOW_CONFIDENCE } from '@studio/core';
+import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { type PaperLine, type PaperStyle, photoOfForm } from '../../testing/paper-form';
@@ -35,6 +36,19 @@ describe('the default reader', () => {
     expect(readings.get('phone')?.value.replace(' ', '')).toBe('07700900123');
     expect(CHOICES.map((key) => readings.get(key)?.value)).toEqual(['No', '', 'Yes']);
     expect(readings.get(CHOICES[0])?.confidence).toBeGreaterThanOrEqual(LOW_CONFIDENCE);
+  });
+
+  it('reads a photo cropped close to the answers', async () => {
+    const page = await photoOfForm([
+      { label: 'Name:', answer: 'Philippa Hill' },
+      { label: 'Phone:', answer: '07700 900111' },
+    ]);
+    const closeUp = sharp(page).extract({ left: 100, top: 220, width: 560, height: 220 });
+    const readings = await reader.read(await closeUp.toBuffer(), []);
+
+    expect(readings.get('first_name')?.value).toBe('Philippa');
+    expect(readings.get('last_name')?.value).toBe('Hill');
+    expect(readings.get('phone')?.value.replace(' ', '')).toBe('07700900111');
   });
 
   it('starts afresh after a failure, and finds nothing on a page with no questions', async () => {

@@ -12,6 +12,7 @@ interface Blob extends Box {
   indexes: number[];
 }
 
+const SMALLEST_LETTER = 10;
 const SMALLEST_BOX = 17;
 const LARGEST_MARK = 170;
 
@@ -121,6 +122,15 @@ function erase(page: Bitmap, blob: Blob): void {
 
 function sizeOf(blob: Blob): number {
   return Math.max(blob.x1 - blob.x0, blob.y1 - blob.y0);
+}
+
+/** The usual size of a letter, in pixels, whichever way up the page is. Zero if it has none. */
+export function letterSize(page: Bitmap): number {
+  const sizes = findBlobs(page)
+    .map(sizeOf)
+    .filter((size) => size >= SMALLEST_LETTER)
+    .sort((one, other) => one - other);
+  return sizes[Math.floor(sizes.length / 2)] ?? 0;
 }
 
 /** Specks in a row, unlike a full stop or the dot of an "i", which stand alone. */

@@ -5,7 +5,7 @@ import { sumBy } from 'lodash-es';
 import { type Engine, readWords, type Word } from './engine';
 import { liftMarks, type Mark } from './marks';
 import { eraseRules } from './rules';
-import { evenlyLit, levellingTurns, turned } from './straighten';
+import { atPageScale, evenlyLit, levellingTurns, turned } from './straighten';
 
 export interface PageContent {
   words: Word[];
@@ -23,7 +23,7 @@ function sureLetters(words: Word[]): number {
 
 /** Tries the page each way up until it reads. */
 export async function readPage(engine: Engine, photo: Buffer): Promise<PageContent> {
-  const lit = await evenlyLit(photo);
+  const lit = await atPageScale(await evenlyLit(photo));
   let best: PageContent = { words: [], marks: [] };
 
   await breathe();

@@ -3,6 +3,7 @@ import { maxBy, range } from 'lodash-es';
 import sharp from 'sharp';
 
 import { type Bitmap, isInk, PAPER, toBitmap, toImage } from './bitmap';
+import { letterSize } from './marks';
 
 const MAX_SKEW_DEGREES = 12;
 const SAMPLE_STEP = 7;
@@ -10,6 +11,10 @@ const MAX_SAMPLES = 20_000;
 
 /** A share of the page. Close print covers about a tenth. */
 const MOST_INK = 0.2;
+
+/** In pixels: letters in a photo of a whole page, and the largest that are left as they are. */
+const USUAL_LETTER = 24;
+const LARGEST_LETTER = 28;
 
 /** Divides each pixel by the paper around it, which takes out shadows and the table top. */
 export async function evenlyLit(photo: Buffer): Promise<Bitmap> {
@@ -24,6 +29,13 @@ export async function evenlyLit(photo: Buffer): Promise<Bitmap> {
     page.pixels[index] = PAPER * Math.min(1, Math.max(0, 1.15 - 1.7 * darkness));
   }
   return page;
+}
+
+/** Shrinks a close-up, whose tall letters would otherwise be rubbed out as lines and boxes. */
+export async function atPageScale(page: Bitmap): Promise<Bitmap> {
+  const size = letterSize(page);
+  if (size <= LARGEST_LETTER) return page;
+  return toBitmap(toImage(page).resize(Math.ceil((page.width * USUAL_LETTER) / size)));
 }
 
 /** Empty for a picture that is blank, or too busy to be paper. */
