@@ -38,5 +38,6 @@ export * from './rules/occurrences';
 export * from './rules/packs';
 export * from './rules/phones';
 export * from './rules/placeholders';
+export * from './rules/reach';
 export * from './rules/search';
 export * from './rules/written-dates';

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Audience } from '@studio/core';
+import type { Audience, Channel } from '@studio/core';
 
 export type TabParams = Record<'Today' | 'Schedule' | 'Clients' | 'Messages', undefined>;
 
@@ -30,12 +30,12 @@ interface Routes {
   ScanForm: undefined;
 
   Forms: undefined;
-  FormEditor: { formId?: string; readyMade?: boolean } | undefined;
+  FormEditor: { formId?: string; readyMade?: boolean; sendToClientId?: string } | undefined;
   FormShare: { formId: string };
   SignupRequests: undefined;
   PublicSchedule: undefined;
 
-  Compose: { audience?: Audience; body?: string } | undefined;
+  Compose: { audience?: Audience; channel?: Channel; body?: string } | undefined;
   Batch: { batchId: string };
 
   Revenue: undefined;

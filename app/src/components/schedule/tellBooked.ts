@@ -8,7 +8,7 @@ import { navigationRef } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';
 import { ask, toast } from '../common';
 
-interface Offer extends Required<NonNullable<StackParams['Compose']>> {
+interface Offer extends Required<Omit<NonNullable<StackParams['Compose']>, 'channel'>> {
   /** What has just happened. */
   title: string;
   count: number;

@@ -1,7 +1,8 @@
-import { type Acceptance, signupApi, type SignupRequest } from '@studio/core';
+import { type Acceptance, channelsTo, signupApi, type SignupRequest } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
+import { useClient } from '../../data/clients';
 import { useNavigation } from '../../navigation/use-navigation';
 import { haptic } from '../../services/haptics';
 import { ask } from '../common';
@@ -21,20 +22,28 @@ export function useAnswerRequest(request: SignupRequest): Answering {
   const accept = useWrite(signupApi.accept);
   const decline = useWrite(signupApi.decline);
   const { id, client_id, client_name } = request;
+  const client = useClient(client_id).data;
 
   async function offerToTell(status: 'accepted' | 'declined'): Promise<void> {
     haptic(status === 'accepted' ? 'success' : 'tick');
+    const [channel] = client ? channelsTo(client) : [];
+    const way = client && !channel ? 'inPerson' : 'byMessage';
     const wanted = await ask({
       title: t(`signups.tell.${status}`, { name: client_name }),
-      message: t('signups.tell.message'),
-      confirmLabel: t('signups.tell.confirm'),
+      message: t(`signups.tell.${way}.message`),
+      confirmLabel: t(`signups.tell.${way}.confirm`),
       cancelLabel: t('signups.tell.skip'),
     });
     if (!wanted) return;
-    navigation.navigate('Compose', {
-      audience: { type: 'manual', client_ids: [client_id] },
-      body: replyTo(request, status),
-    });
+    if (way === 'inPerson') {
+      navigation.navigate('Client', { clientId: client_id });
+    } else {
+      navigation.navigate('Compose', {
+        ...(channel && { channel }),
+        audience: { type: 'manual', client_ids: [client_id] },
+        body: replyTo(request, status),
+      });
+    }
   }
 
   return {

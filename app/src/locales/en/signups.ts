@@ -23,8 +23,14 @@ export const signups = {
   tell: {
     accepted: '{{name}} is booked',
     declined: 'Request from {{name}} declined',
-    message: 'They are waiting to hear from you. Send a message?',
-    confirm: 'Write message',
+    byMessage: {
+      message: 'They are waiting to hear from you. Send a message?',
+      confirm: 'Write message',
+    },
+    inPerson: {
+      message: 'They are waiting to hear from you, but have not agreed to messages.',
+      confirm: 'See their details',
+    },
     skip: 'Not now',
   },
   reply: {

@@ -40,6 +40,7 @@ export function AudienceField(props: Props): ReactElement {
     error: props.invalid ? t('messages.chooseAudience') : undefined,
     disabled: none,
   };
+  const only = chosen.length === 1 ? options.find((each) => each.value === chosen[0]) : undefined;
   const close = (): void => setPicking(false);
 
   return (
@@ -59,7 +60,10 @@ export function AudienceField(props: Props): ReactElement {
         <PickerBox
           {...frame}
           glyph="chevronDown"
-          text={chosen.length > 0 ? t('messages.clients', { count: chosen.length }) : undefined}
+          text={
+            only?.label ??
+            (chosen.length > 0 ? t('messages.clients', { count: chosen.length }) : undefined)
+          }
           placeholder={t('common.choose')}
           onPress={() => setPicking(true)}
         />

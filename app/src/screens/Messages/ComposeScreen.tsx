@@ -7,6 +7,7 @@ import {
   messageFields,
   type Placeholder,
   placeholdersFor,
+  widestChannel,
 } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,13 +18,22 @@ import { Chip, FieldFrame, layout, Screen, Segments } from '../../components/com
 import { OnlineButton } from '../../components/data';
 import { FormText, useField, useLeaveGuard, useZodForm } from '../../components/form';
 import { useWrite } from '../../data/cache';
+import { useClients } from '../../data/clients';
 import type { ScreenProps } from '../../navigation/routes';
 import { AudienceField } from './AudienceField';
 import { PreviewSheet } from './PreviewSheet';
 
+/** The channel to start on: the one that reaches most of the chosen clients, or of all of them. */
+function useLikelyChannel(audience: Audience | undefined): Channel {
+  const clients = useClients().data ?? [];
+  const chosen = audience?.type === 'manual' && new Set(audience.client_ids);
+  return widestChannel(chosen ? clients.filter(({ id }) => chosen.has(id)) : clients);
+}
+
 export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): ReactElement {
   const { t } = useTranslation();
-  const form = useZodForm(messageFields, { channel: 'sms', body: '', ...route.params });
+  const likely = useLikelyChannel(route.params?.audience);
+  const form = useZodForm(messageFields, { channel: likely, body: '', ...route.params });
   const { channel, body } = useWatch({ control: form.control });
   const audience = useField({ form, name: 'audience' });
   const [type, setType] = useState<Audience['type']>(route.params?.audience?.type ?? 'class');

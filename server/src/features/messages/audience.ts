@@ -1,4 +1,4 @@
-import type { Audience, Channel, Client, ExclusionReason, PlaceholderValues } from '@studio/core';
+import type { Audience, Client, ExclusionReason, PlaceholderValues } from '@studio/core';
 
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
@@ -79,18 +79,6 @@ export async function membersOf(scope: Scope, audience: Audience): Promise<Membe
       return { name: '', clients };
     }
   }
-}
-
-/** Where the client may be sent a message on this channel, or why they may not. */
-export function reach(
-  client: Client,
-  channel: Channel,
-): { to: string } | { reason: ExclusionReason } {
-  if (client.deleted_at !== null) return { reason: 'deleted' };
-  const detail = channel === 'email' ? 'email' : 'phone';
-  const to = client[detail];
-  if (to === null) return { reason: `no_${detail}` };
-  return client[`${channel}_opt_in`] ? { to } : { reason: 'no_consent' };
 }
 
 export const WHY_NOT_SENT: Record<ExclusionReason, string> = {

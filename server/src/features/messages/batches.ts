@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, DAY_MS, type MessageBatch, type NewBatch } from '@studio/core';
+import { addMs, DAY_MS, type MessageBatch, type NewBatch, reach } from '@studio/core';
 import { sumBy } from 'lodash-es';
 
 import { insertRows, isRepeat, requireRow } from '../../db/rows';
@@ -8,7 +8,7 @@ import type { Scope } from '../../db/store';
 import { conflict, invalid, rateLimited } from '../../refusal';
 import { newToken } from '../../secrets';
 import type { Services } from '../../services';
-import { reach, WHY_NOT_SENT } from './audience';
+import { WHY_NOT_SENT } from './audience';
 import { getBatch } from './history';
 import { previewMessage } from './preview';
 

@@ -1,10 +1,10 @@
-import { addMs, HOUR_MS, MINUTE_MS } from '@studio/core';
+import { addMs, HOUR_MS, MINUTE_MS, reach } from '@studio/core';
 import { random } from 'lodash-es';
 
 import type { DeliveryRow } from '../../db/tables/messages';
 import { SendFailure } from '../../gateways/messaging/gateway';
 import type { Services } from '../../services';
-import { reach, WHY_NOT_SENT } from './audience';
+import { WHY_NOT_SENT } from './audience';
 
 export const CALLBACK_PATH = '/messages/callback';
 export const UNSUBSCRIBE_PATH = '/unsubscribe';

@@ -7,6 +7,7 @@ import {
   type MessageDelivery,
   type Page,
   type PageQuery,
+  reach,
 } from '@studio/core';
 import { countBy, groupBy, keyBy } from 'lodash-es';
 
@@ -14,7 +15,7 @@ import { pageOf } from '../../db/pages';
 import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { DeliveryRow } from '../../db/tables/messages';
-import { reach, WHY_NOT_SENT } from './audience';
+import { WHY_NOT_SENT } from './audience';
 
 const NONE: Record<DeliveryStatus, number> = { queued: 0, sent: 0, delivered: 0, failed: 0 };
 

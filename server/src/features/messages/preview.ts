@@ -6,13 +6,14 @@ import {
   type MessagePreview,
   placeholdersIn,
   type PlaceholderValues,
+  reach,
 } from '@studio/core';
 
 import type { Scope } from '../../db/store';
 import { invalid } from '../../refusal';
 import type { Services } from '../../services';
 import { scheduleUrl } from '../accounts/studio';
-import { membersOf, reach } from './audience';
+import { membersOf } from './audience';
 
 function requireFillable({ body, audience }: Message, values: PlaceholderValues): void {
   const unfilled = placeholdersIn(body).find((name) => name !== 'first_name' && !values[name]);

@@ -1,4 +1,4 @@
-import { channels, field, fullName } from '@studio/core';
+import { channelsTo, field, fullName } from '@studio/core';
 import { pick } from 'lodash-es';
 import { z } from 'zod';
 
@@ -6,7 +6,6 @@ import { listAttendance } from '../../attendance/marks';
 import { registerOf } from '../../attendance/register';
 import { findClient } from '../../clients/clients';
 import { listClients } from '../../clients/search';
-import { reach } from '../../messages/audience';
 import { findSession } from '../../schedule/sessions';
 import { absentees, attendanceRates } from '../attendance';
 import { describeSession } from './schedule';
@@ -34,7 +33,7 @@ export const clientTools = [
         items: items.map((client) => ({
           ...pick(client, 'id', 'phone', 'email', 'tags'),
           name: fullName(client),
-          reachable_by: channels.filter((channel) => 'to' in reach(client, channel)),
+          reachable_by: channelsTo(client),
         })),
         next_cursor,
       };

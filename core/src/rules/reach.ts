@@ -1,0 +1,29 @@
+import { type Channel, channels, type Client } from '../contracts/clients';
+import type { ExclusionReason } from '../contracts/messages';
+
+/** Where the client may be sent a message on this channel, or why they may not. */
+export function reach(
+  client: Client,
+  channel: Channel,
+): { to: string } | { reason: ExclusionReason } {
+  if (client.deleted_at !== null) return { reason: 'deleted' };
+  const detail = detailFor(channel);
+  const to = client[detail];
+  if (to === null) return { reason: `no_${detail}` };
+  return client[`${channel}_opt_in`] ? { to } : { reason: 'no_consent' };
+}
+
+export function detailFor(channel: Channel): 'email' | 'phone' {
+  return channel === 'email' ? 'email' : 'phone';
+}
+
+export function channelsTo(client: Client): Channel[] {
+  return channels.filter((channel) => 'to' in reach(client, channel));
+}
+
+/** The channel that reaches most of these clients. SMS wins a tie. */
+export function widestChannel(clients: readonly Client[]): Channel {
+  const reached = (channel: Channel): number =>
+    clients.filter((client) => 'to' in reach(client, channel)).length;
+  return channels.reduce((best, channel) => (reached(channel) > reached(best) ? channel : best));
+}
