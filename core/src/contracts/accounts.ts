@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { accentNames } from '../colours';
 import { zoneNamed } from '../rules/calendar';
 import { isCountry } from '../rules/phones';
+import { fold } from '../rules/search';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
@@ -56,8 +57,11 @@ export const studioChanges = z
     onboarded: field.flag,
     public_slug: field
       .line(48)
-      .toLowerCase()
-      .overwrite((slug) => slug.replaceAll(' ', '-'))
+      .overwrite((typed) =>
+        fold(typed)
+          .replaceAll("'", '')
+          .replace(/[\s&_-]+/g, '-'),
+      )
       .regex(/^[a-z0-9][a-z0-9-]+[a-z0-9]$/, 'Use 3 to 48 letters (a to z), digits and hyphens.'),
     public_enabled: field.flag,
   })

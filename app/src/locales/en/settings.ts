@@ -1,10 +1,8 @@
 export const settings = {
   title: 'Settings',
   saved: 'Saved',
-  on: 'On',
-  off: 'Off',
   version: 'Version {{version}}',
-  groups: { studio: 'Studio', appearance: 'Appearance', account: 'Account' },
+  groups: { studio: 'Studio', online: 'Online', appearance: 'Appearance', account: 'Account' },
   billing: 'Billing',
   credits_one: '{{count}} credit',
   credits_other: '{{count}} credits',

@@ -1,35 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupHeading, Notice, RowGroup, Screen, SwitchRow, toast } from '../../components/common';
+import { GroupHeading, Notice, RowGroup, Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
+import { PublishSwitch } from '../../components/publishing/PublishSwitch';
+import { usePublishing } from '../../components/publishing/usePublishing';
 import { LinkCard } from '../../components/sharing/LinkCard';
-import { useOnline } from '../../data/connection';
-import { endPublishInvite } from '../../data/nudges';
 import { useStudio } from '../../data/session';
-import { useUpdateStudio } from '../../data/studio';
 import { EmptyPageNotice } from './EmptyPageNotice';
 import { PageDetails } from './PageDetails';
 import { SharingRows } from './SharingRows';
 
 export function PublicScheduleScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, name, public_url, public_enabled: live } = useStudio();
-  const online = useOnline();
-  const update = useUpdateStudio();
-  const state = t(live ? 'publishing.isOn' : 'publishing.isOff');
-
-  async function turn(on: boolean): Promise<void> {
-    if (!(await update.run({ body: { public_enabled: on } }))) return;
-    endPublishInvite(id);
-    if (on) toast({ message: t('publishing.published') });
-  }
+  const { name, public_url, public_enabled: live } = useStudio();
+  const { turn, busy } = usePublishing();
 
   const publishButton = (
     <OnlineButton
       kind="main"
       label={t('publishing.publish')}
-      busy={update.busy}
+      busy={busy}
       onPress={() => void turn(true)}
     />
   );
@@ -41,14 +32,7 @@ export function PublicScheduleScreen(): ReactElement {
       footer={live ? undefined : publishButton}
     >
       <RowGroup>
-        <SwitchRow
-          glyph="globe"
-          label={t('publishing.toggle')}
-          detail={online ? state : t('shell.needsConnection')}
-          value={live}
-          disabled={!online || update.busy}
-          onChange={(on) => void turn(on)}
-        />
+        <PublishSwitch />
       </RowGroup>
       <EmptyPageNotice />
       {live ? (

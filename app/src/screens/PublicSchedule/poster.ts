@@ -3,6 +3,8 @@ import i18next from 'i18next';
 import escape from 'lodash/escape';
 import { toString as drawQr } from 'qrcode';
 
+import { bareAddress } from '../../utils/links';
+
 const LONG_NAME = 28;
 
 /** Sized to fit both A4 and Letter. The code is black on white, so it survives a photocopier. */
@@ -48,7 +50,7 @@ export async function posterHtml(studio: Studio): Promise<string> {
   <figure>${code}</figure>
   <h2>${i18next.t('publishing.poster.headline')}</h2>
   <p class="promise">${i18next.t('publishing.poster.promise')}</p>
-  <p class="address">${escape(studio.public_url.replace(/^https?:\/\//, ''))}</p>
+  <p class="address">${escape(bareAddress(studio.public_url))}</p>
 </body>
 </html>`;
 }

@@ -1,5 +1,4 @@
 import { FIRST_STUDIO_DETAILS, fold, type Studio, studioChanges } from '@studio/core';
-import trim from 'lodash/trim';
 
 const RANDOM_SLUG = /^studio-[0-9a-f]{12}$/;
 const SHORT_ENOUGH = 40;
@@ -10,9 +9,6 @@ export function suggestSlug({
   public_slug,
 }: Pick<Studio, 'name' | 'public_slug'>): string | undefined {
   if (!RANDOM_SLUG.test(public_slug) || name === FIRST_STUDIO_DETAILS.name) return undefined;
-  const words = fold(name)
-    .replaceAll("'", '')
-    .replace(/[^a-z0-9]+/g, '-');
-  const slug = trim(words.slice(0, SHORT_ENOUGH), '-');
-  return studioChanges.shape.public_slug.safeParse(slug).data;
+  const words = fold(name).replace(/[^a-z0-9']+/g, ' ');
+  return studioChanges.shape.public_slug.safeParse(words.slice(0, SHORT_ENOUGH)).data;
 }

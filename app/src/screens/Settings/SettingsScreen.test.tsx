@@ -5,6 +5,7 @@ import { currentAccountId } from '../../data/session';
 import { readToken } from '../../services/token-storage';
 import { failure, fakeServer } from '../../testing/fake-server';
 import { renderScreen, TOKEN } from '../../testing/render';
+import { aStudio } from '../../testing/samples';
 import { SettingsScreen } from './SettingsScreen';
 import { StudioDetailsScreen } from './StudioDetailsScreen';
 
@@ -45,4 +46,17 @@ test('a refused change shows beside its field, and keeps the typing', async () =
   fireEvent.press(screen.getByText('Save'));
   await screen.findByText(fields.currency);
   expect(screen.getByDisplayValue('Harbour Yoga')).toBeTruthy();
+});
+
+test("the public schedule's link and switch are on Settings itself", async () => {
+  const studio = aStudio();
+  const sent = fakeServer().on(accountApi.updateStudio, () => ({
+    ...studio,
+    public_enabled: false,
+  }));
+  await renderScreen(<SettingsScreen />, studio);
+  expect(screen.getByText('example.com/public/riverside')).toBeTruthy();
+  fireEvent.press(screen.getByRole('switch'));
+  await screen.findByText('Hidden from everyone');
+  expect(sent).toMatchObject([{ body: { public_enabled: false } }]);
 });

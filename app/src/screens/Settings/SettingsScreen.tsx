@@ -13,11 +13,13 @@ import {
   Segments,
   Txt,
 } from '../../components/common';
+import { PublishSwitch } from '../../components/publishing/PublishSwitch';
 import { AccentPicker } from '../../components/studio/AccentPicker';
 import { signOut, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { appVersion } from '../../services/app-config';
 import { appearances, space, useAppearance } from '../../theme';
+import { bareAddress } from '../../utils/links';
 import { DeleteAccountPrompt } from './DeleteAccountPrompt';
 
 function StudioRows(): ReactElement {
@@ -31,12 +33,6 @@ function StudioRows(): ReactElement {
         label={t('settings.studio.title')}
         detail={studio.name}
         onPress={() => navigation.navigate('StudioDetails')}
-      />
-      <IconRow
-        glyph="globe"
-        label={t('publishing.title')}
-        value={t(studio.public_enabled ? 'settings.on' : 'settings.off')}
-        onPress={() => navigation.navigate('PublicSchedule')}
       />
       <IconRow
         glyph="credits"
@@ -55,6 +51,23 @@ function StudioRows(): ReactElement {
         label={t('settings.connections')}
         detail={t('settings.connectionsDetail')}
         onPress={() => navigation.navigate('Connections')}
+      />
+    </RowGroup>
+  );
+}
+
+function PublishingRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { public_url } = useStudio();
+  return (
+    <RowGroup>
+      <PublishSwitch />
+      <IconRow
+        glyph="link"
+        label={t('publishing.title')}
+        detail={bareAddress(public_url)}
+        onPress={() => navigation.navigate('PublicSchedule')}
       />
     </RowGroup>
   );
@@ -117,6 +130,8 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('settings.title')}>
       <GroupHeading title={t('settings.groups.studio')} />
       <StudioRows />
+      <GroupHeading title={t('settings.groups.online')} />
+      <PublishingRows />
       <GroupHeading title={t('settings.groups.appearance')} />
       <AppearanceCard />
       <GroupHeading title={t('settings.groups.account')} />

@@ -71,6 +71,12 @@ it('keeps typed figures when the currency changes, until the first payment', asy
   });
 });
 
+it("turns a studio's name, typed as the link, into one", async () => {
+  const { api } = await server.signUp();
+  const body = { public_slug: ' Zoë’s Pilates & Barre ' };
+  expect((await api(accountApi.updateStudio, { body })).public_slug).toBe('zoes-pilates-barre');
+});
+
 it('never passes a slug to another studio, even after its account is deleted', async () => {
   const [first, second] = [await server.signUp(), await server.signUp()];
   const take = (api: typeof first.api, public_slug: string): Promise<unknown> =>
