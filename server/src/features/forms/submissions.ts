@@ -29,13 +29,15 @@ const DOUBLE_SUBMIT_MS = 10 * MINUTE_MS;
 
 export const LINK_EXPIRED = 'Your personal link has expired.';
 
+type Problems = Record<string, string>;
+
 interface Filled extends Pick<Submission, 'session_id' | 'class_id' | 'token' | 'visit'> {
   person: Person;
   answers: Answers;
 }
 
 /** Finds every problem at once, so that the page can show them together. */
-function readSubmission(scope: Scope, form: FormRow, body: unknown): Filled {
+function readSubmission(scope: Scope, form: FormRow, body: unknown, found: Problems): Filled {
   const details = submission.safeParse(body);
   const typed = z
     .object({ phone: z.unknown(), answers: z.unknown() })
@@ -45,6 +47,7 @@ function readSubmission(scope: Scope, form: FormRow, body: unknown): Filled {
   const typedPhone = submission.shape.phone.safeParse(typed?.phone).data ?? '';
   const phone = normalisePhone(typedPhone, scope.studio.country);
   const problems = {
+    ...found,
     ...(fold(typedPhone) !== '' && phone === null && { phone: PHONE_PROBLEM }),
     ...problemsIn(answers.error, 'answers'),
     ...problemsIn(details.error),
@@ -85,9 +88,17 @@ async function remember(scope: Scope, clientId: string, fingerprint: string): Pr
     .execute();
 }
 
-/** Gives nothing back, and refuses nothing, that depends on whether the person is known. */
-export async function submitForm(scope: Scope, form: FormRow, body: unknown): Promise<void> {
-  const filled = readSubmission(scope, form, body);
+/**
+ * Gives nothing back, and refuses nothing, that depends on whether the person is known. `found`
+ * holds problems that the caller has already found.
+ */
+export async function submitForm(
+  scope: Scope,
+  form: FormRow,
+  body: unknown,
+  found: Problems = {},
+): Promise<void> {
+  const filled = readSubmission(scope, form, body, found);
   const holder = filled.token ? await linkHolder(scope, form, filled.token) : undefined;
   if (filled.token && !holder) throw invalid({ token: LINK_EXPIRED });
   const offer = hasWish(filled) ? await requireOffer(scope, filled) : undefined;

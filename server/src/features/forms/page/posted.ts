@@ -1,5 +1,5 @@
-import { channels, field } from '@studio/core';
-import { isString, pickBy } from 'lodash-es';
+import { channels, detailFor, field } from '@studio/core';
+import { isString, pick, pickBy } from 'lodash-es';
 
 import type { Target, Wish } from '../../signups/offers';
 
@@ -37,6 +37,20 @@ export function postedWish({ place, session_id, class_id }: Posted): Wish {
 
 export function isTicked(value: string | undefined): boolean {
   return field.queryFlag.safeParse(value).data === true;
+}
+
+const DETAIL_WANTED = {
+  phone: 'Add your mobile number, or untick text message and WhatsApp below.',
+  email: 'Add your email, or untick email below.',
+};
+
+/** Someone who ticks a box expects to hear back. A personal link's holder has details on file. */
+export function detailsWanted(posted: Posted): Record<string, string> {
+  const wanted = channels
+    .filter((channel) => posted.token === undefined && isTicked(posted[`${channel}_opt_in`]))
+    .map(detailFor)
+    .filter((detail) => !posted[detail]?.trim());
+  return pick(DETAIL_WANTED, wanted);
 }
 
 /** The same body that a program would send as JSON. */

@@ -42,6 +42,23 @@ describe('the form page', () => {
     ]);
   });
 
+  it('asks for the detail that a ticked box needs, unless the link is personal', async () => {
+    const { api } = await server.signUp();
+    const form = await publish(api);
+    const typed = { first_name: 'Priya', email: ' ', email_opt_in: 'yes' };
+    const refused = await post(form, typed);
+    expect([refused.status, await refused.text()]).toEqual([
+      422,
+      expect.stringContaining('Add your email'),
+    ]);
+    expect((await api(clientApi.list, { query: {} })).items).toEqual([]);
+
+    const { id: client_id } = await api(clientApi.create, { body: { first_name: 'Priya' } });
+    const { url } = await api(formApi.personalLink, { id: form.id, body: { client_id } });
+    const token = String(new URL(url).searchParams.get('token'));
+    expect((await post(form, { ...typed, token })).status).toBe(200);
+  });
+
   it('offers sessions only while the schedule is on', async () => {
     const { api } = await server.signUp();
     const { session } = await addClassToday(api);

@@ -11,7 +11,14 @@ import { notFound, Refusal } from '../../../refusal';
 import { findForm, formAt, type HostedForm } from '../forms';
 import { submitForm } from '../submissions';
 import { missingFormPage } from './form-page';
-import { HONEYPOT, type Posted, postedIn, postedWish, submissionFrom } from './posted';
+import {
+  detailsWanted,
+  HONEYPOT,
+  type Posted,
+  postedIn,
+  postedWish,
+  submissionFrom,
+} from './posted';
 import { blankForm, refusedForm, sentForm, type Visit, visitTo } from './visit';
 
 const MAX_SUBMISSION_BYTES = 64 * 1024;
@@ -58,11 +65,12 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
     request: FormRequest,
     { studio, form }: HostedForm,
     body: unknown,
+    found?: Record<string, string>,
   ): Promise<void> {
     await countSubmission(request);
     if (postedIn(body)[HONEYPOT]) return;
     await store.write(studio.id, async (scope) =>
-      submitForm(scope, await findForm(scope, form.id), body),
+      submitForm(scope, await findForm(scope, form.id), body, found),
     );
   }
 
@@ -73,7 +81,7 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
   ): Promise<FastifyReply> {
     const posted = postedIn(request.body);
     try {
-      await submit(request, hosted, submissionFrom(posted));
+      await submit(request, hosted, submissionFrom(posted), detailsWanted(posted));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const visit = await visitTo(store.scope(hosted.studio), hosted.form, request);
