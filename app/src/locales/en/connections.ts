@@ -18,6 +18,7 @@ export const connections = {
     classes: 'Add a weekly class and its sessions.',
     messages: 'After confirming the number of recipients.',
   },
+  withoutRead: 'Without Read, it cannot look up your terms, classes or clients.',
   create: 'Create token',
   issuedTitle: 'Your token',
   shownOnce: 'Copy it now. It is shown only this once.',

@@ -1,4 +1,5 @@
 import { type IssuedMcpToken, type McpToken, mcpTokenApi } from '@studio/core';
+import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -64,7 +65,7 @@ export function ConnectionsScreen(): ReactElement {
       <QueryView read={connections}>
         {(tokens) => (
           <RowList
-            items={tokens}
+            items={sortBy(tokens, 'revoked')}
             keyOf={(token) => token.id}
             renderRow={(token) => <ConnectionRow {...token} />}
             onRefresh={connections.refetch}

@@ -46,7 +46,13 @@ export function NewConnectionSheet({ onIssued, onClose }: Props): ReactElement {
         label={t('connections.label')}
         hint={t('connections.labelHint')}
       />
-      <FieldFrame label={t('connections.allow')} error={error}>
+      <FieldFrame
+        label={t('connections.allow')}
+        error={error}
+        warning={
+          scopes.length > 0 && !scopes.includes('read') ? t('connections.withoutRead') : undefined
+        }
+      >
         {mcpScopes.map((scope) => (
           <CheckRow
             key={scope}
