@@ -7,6 +7,12 @@ export function useForms(): Read<Form[]> {
   return useReadAll(formApi.list, { query: {} });
 }
 
+const intakeOnly = (forms: Form[]): Form[] => forms.filter(({ kind }) => kind === 'intake');
+
+export function useIntakeForms(): Read<Form[]> {
+  return useReadAll(formApi.list, { query: {} }, { select: intakeOnly });
+}
+
 export function useSavedForm(formId: string | undefined): Read<Form> {
   return useEntity(formApi, formId);
 }

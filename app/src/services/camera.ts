@@ -5,38 +5,39 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
+import { areaOf, type Crop, type Size } from '../utils/crop';
 import { discardPhoto } from './photo-upload';
 
 export type PhotoSource = 'camera' | 'library';
 
-async function shrink(uri: string): Promise<string> {
-  const editor = ImageManipulator.manipulate(uri);
-  const { width, height } = await editor.renderAsync();
-  if (Math.max(width, height) > SCAN_SIDE) {
-    editor.resize(width > height ? { width: SCAN_SIDE } : { height: SCAN_SIDE });
+export interface Photo extends Size {
+  uri: string;
+}
+
+/** A temporary copy, which the caller discards. The picker's own cropping is square on iOS. */
+export async function pickPhoto(source: PhotoSource): Promise<Photo | 'denied' | 'cancelled'> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const uri = (await launch({ mediaTypes: 'images' })).assets?.[0]?.uri;
+  if (uri === undefined) return 'cancelled';
+  try {
+    const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+    return { uri, width, height };
+  } catch (error) {
+    discardPhoto(uri);
+    throw error;
+  }
+}
+
+/** A temporary JPEG of the cropped part, no larger than a scan needs. The caller discards it. */
+export async function cutOut(photo: Photo, crop: Crop): Promise<string> {
+  const area = areaOf(crop, photo);
+  const editor = ImageManipulator.manipulate(photo.uri);
+  editor.crop(area);
+  if (Math.max(area.width, area.height) > SCAN_SIDE) {
+    editor.resize(area.width > area.height ? { width: SCAN_SIDE } : { height: SCAN_SIDE });
   }
   const image = await editor.renderAsync();
   return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 })).uri;
-}
-
-/** A temporary JPEG no larger than a scan needs. The caller discards it. */
-export async function pickPhoto(
-  source: PhotoSource,
-): Promise<{ uri: string } | 'denied' | 'cancelled'> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  // iOS crops only to a square, which would cut off part of a page.
-  const { assets } = await launch({
-    mediaTypes: 'images',
-    allowsEditing: Platform.OS === 'android',
-  });
-  const copy = assets?.[0];
-  if (!copy) return 'cancelled';
-  try {
-    return { uri: await shrink(copy.uri) };
-  } finally {
-    discardPhoto(copy.uri);
-  }
 }

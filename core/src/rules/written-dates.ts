@@ -31,3 +31,8 @@ export function daysMeant(written: string, monthFirst = false): Day[] {
   });
   return [...new Set(days)];
 }
+
+/** `3 April 1990`, which `daysMeant` reads back as that day alone. */
+export function spellOut(day: Day): string {
+  return moment.utc(day).locale('en').format('D MMMM YYYY');
+}

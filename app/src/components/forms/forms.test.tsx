@@ -30,9 +30,14 @@ describe('sending the intake form', () => {
   const client = aClient();
 
   function Sender(): ReactElement {
-    const { send } = useSendIntakeForm();
+    const { send, chooser } = useSendIntakeForm(client);
     const label = useForms().data ? 'Send' : 'Loading';
-    return <ActionButton label={label} onPress={() => void send(client)} />;
+    return (
+      <>
+        <ActionButton label={label} onPress={() => void send()} />
+        {chooser}
+      </>
+    );
   }
 
   it("opens the phone's share sheet with the client's personal link", async () => {
@@ -46,6 +51,20 @@ describe('sending the intake form', () => {
 
     await waitFor(() => expect(share.mock.calls[0]?.[0].message).toContain(url));
     expect(asked).toMatchObject([{ id: INTAKE.id, body: { client_id: client.id } }]);
+  });
+
+  it('asks which form when the studio has several', async () => {
+    const server = fakeServer();
+    const antenatal = { ...INTAKE, id: 'antenatal', title: 'Antenatal' };
+    const signup = { ...INTAKE, id: 'signup', title: 'Sign up', kind: 'signup' } as const;
+    server.on(formApi.list, () => onePage([signup, INTAKE, antenatal]));
+    const asked = server.on(formApi.personalLink, () => ({ url: antenatal.url, expires_at: '' }));
+    await renderScreen(<Sender />);
+    fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
+
+    expect(await screen.findAllByRole('radio')).toHaveLength(2);
+    fireEvent.press(screen.getByText('Antenatal'));
+    await waitFor(() => expect(asked).toMatchObject([{ id: antenatal.id }]));
   });
 
   it('offers to make one when there is none', async () => {

@@ -6,7 +6,7 @@ export const forms = {
   questions_zero: 'Contact details only',
   questions_one: '{{count}} question',
   questions_other: '{{count}} questions',
-  inUse: { signup: 'On your schedule', intake: 'Sent to clients' },
+  onSchedule: 'On your schedule',
   start: {
     readyMade: 'Ready-made intake form',
     readyMadeDetail: 'Health questions that you can change',
@@ -58,6 +58,8 @@ export const forms = {
     noneTitle: 'No intake form yet',
     noneMessage: 'Start from the ready-made health questions, and change what you like.',
     make: 'Make one',
+    saveAndSend: 'Save and send',
+    which: 'Which form?',
   },
   link: {
     code: 'QR code for {{title}}',

@@ -34,6 +34,11 @@ export const intake = {
       'Lay it flat in good light, with the whole page in view. You check every field before anything is saved, and the photo is not kept.',
     camera: 'Take a photo',
     library: 'Choose a photo',
+    cropTitle: 'Crop to the form',
+    cropHint: 'Drag the corners',
+    photo: 'Your photo of the form',
+    retake: 'Another photo',
+    read: 'Read the form',
     reading: 'Reading the form…',
     denied:
       'The camera is switched off for this app. Allow it in settings, or enter the details here.',
@@ -43,5 +48,6 @@ export const intake = {
     unsure: 'Check this against the form',
     unread: 'Nothing was read here. Check the form',
     confirm: 'Confirm and save',
+    addAnswers: 'Add the answers to {{name}}',
   },
 } as const;

@@ -2,20 +2,17 @@ import {
   channels,
   type Client,
   clientApi,
-  clientFields,
   type Form,
   formApi,
-  formatPhone,
   fullName,
   LOW_CONFIDENCE,
   type ScanDraft,
 } from '@studio/core';
-import mapValues from 'lodash/mapValues';
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import {
   GroupHeading,
@@ -31,8 +28,7 @@ import { AnswerField } from '../../components/forms/AnswerField';
 import { useWrite } from '../../data/cache';
 import { useDuplicate, useTags } from '../../data/clients';
 import { useStudio } from '../../data/session';
-
-const fields = clientFields.extend({ answers: z.record(z.string(), z.unknown()) });
+import { clientValues, startingValues } from './clientValues';
 
 interface Props {
   title: string;
@@ -58,27 +54,26 @@ export function ClientForm({
   const { t } = useTranslation();
   const { country } = useStudio();
   const tags = useTags();
-  const scanned: Partial<Record<string, string>> = mapValues(draft, ({ value }) => value);
-  const form = useZodForm(fields, {
-    first_name: client?.first_name ?? scanned.first_name ?? '',
-    last_name: client?.last_name ?? scanned.last_name ?? '',
-    phone: formatPhone(client?.phone ?? scanned.phone ?? '', country),
-    email: client?.email ?? scanned.email ?? '',
-    sms_opt_in: client?.sms_opt_in ?? false,
-    email_opt_in: client?.email_opt_in ?? false,
-    whatsapp_opt_in: client?.whatsapp_opt_in ?? false,
-    tags: client?.tags ?? [],
-    notes: client?.notes ?? '',
-    answers: Object.fromEntries(paper?.fields.map(({ key }) => [key, scanned[key] ?? '']) ?? []),
-  });
+  const start = { country, client, questions: paper?.fields ?? [] };
+  const form = useZodForm(clientValues, startingValues(start));
   const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
   const sharer = useDuplicate({ phones: [phone ?? ''], emails: [email ?? ''] }, client?.id);
   const create = useWrite(clientApi.create, { form });
   const createAnswered = useWrite(formApi.addClientWithAnswers, { form });
   const update = useWrite(clientApi.update, { form });
+  const addAnswers = useWrite(formApi.saveResponse, { form });
   useLeaveGuard(form);
 
-  function send({ answers, ...details }: z.output<typeof fields>): Promise<Client | undefined> {
+  // A draft goes in as unsaved typing, so that leaving it asks first.
+  const [scanned] = useState(() => draft && startingValues({ ...start, draft }));
+  useLayoutEffect(() => {
+    if (scanned) form.reset(scanned, { keepDefaultValues: true });
+  }, [form, scanned]);
+
+  function send({
+    answers,
+    ...details
+  }: z.output<typeof clientValues>): Promise<Client | undefined> {
     if (client) return update.run({ id: client.id, body: details });
     const body = { ...details, source: draft ? 'scan' : 'manual' } as const;
     const answered = Object.values(answers).some((answer) => answer !== null);
@@ -92,9 +87,14 @@ export function ClientForm({
     if (saved) onSaved(saved);
   });
 
+  const saveAnswersTo = (known: Client, form_id: string): (() => void) =>
+    form.submit(async ({ answers }) => {
+      if (await addAnswers.run({ body: { client_id: known.id, form_id, answers } })) onSaved(known);
+    });
+
   function doubt(key: string): string | undefined {
     if ((draft?.[key]?.confidence ?? 1) >= LOW_CONFIDENCE) return undefined;
-    return t(scanned[key] ? 'intake.scan.unsure' : 'intake.scan.unread');
+    return t(draft?.[key]?.value ? 'intake.scan.unsure' : 'intake.scan.unread');
   }
 
   const detail = (
@@ -114,7 +114,7 @@ export function ClientForm({
     <OnlineButton
       kind="main"
       label={t(draft ? 'intake.scan.confirm' : 'common.save')}
-      busy={create.busy || createAnswered.busy || update.busy}
+      busy={create.busy || createAnswered.busy || update.busy || addAnswers.busy}
       onPress={save}
     />
   );
@@ -129,7 +129,16 @@ export function ClientForm({
       {detail('phone', { inputMode: 'tel' })}
       {detail('email', { inputMode: 'email', autoCapitalize: 'none' })}
       {sharer && (
-        <Notice tone="warning" message={t('clients.duplicate', { name: fullName(sharer) })} />
+        <Notice
+          tone="warning"
+          message={t('clients.duplicate', { name: fullName(sharer) })}
+          action={
+            paper && {
+              label: t('intake.scan.addAnswers', { name: fullName(sharer) }),
+              onPress: saveAnswersTo(sharer, paper.id),
+            }
+          }
+        />
       )}
       {paper && <GroupHeading title={paper.title} />}
       {paper?.fields.map((question) => (

@@ -25,7 +25,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const intakeForm = useSendIntakeForm();
+  const intakeForm = useSendIntakeForm(client);
   const removal = useWrite(clientApi.remove);
   const [sheet, setSheet] = useState<'menu' | 'enrol' | 'book'>();
   const close = (): void => setSheet(undefined);
@@ -73,6 +73,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
       <ClientPurchases clientId={id} />
       <ClientAnswers clientId={id} />
       <ClientAttendance clientId={id} />
+      {intakeForm.chooser}
       {sheet === 'enrol' && <EnrolSheet client={client} onClose={close} />}
       {sheet === 'book' && <BookSessionSheet client={client} onClose={close} />}
       {sheet === 'menu' && (
@@ -94,7 +95,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
             {
               glyph: 'form',
               label: t('clients.page.intake'),
-              onPress: () => void intakeForm.send(client),
+              onPress: () => void intakeForm.send(),
             },
             {
               glyph: 'delete',

@@ -1,11 +1,12 @@
-import { clientApi, formApi, SCAN_SIDE, scanApi } from '@studio/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { clientApi, type Form, formApi, SCAN_SIDE, scanApi, type ScanDraft } from '@studio/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { discardPhoto } from '../../services/photo-upload';
 import { failure, fakeServer, onePage } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
+import { aClient } from '../../testing/samples';
 import { ScanFormScreen } from './ScanFormScreen';
 
 jest.mock('expo-image-picker', () => ({
@@ -17,35 +18,95 @@ jest.mock('../../services/photo-upload', () => ({
   discardPhoto: jest.fn(),
 }));
 
-const resize = jest.fn();
+const HEALTH: Form = {
+  id: 'health',
+  studio_id: 'studio',
+  title: 'Health',
+  kind: 'intake',
+  fields: [],
+  slug: 'abc',
+  url: 'https://example.com/f/abc',
+};
+const ANTENATAL: Form = {
+  ...HEALTH,
+  id: 'antenatal',
+  title: 'Antenatal',
+  fields: [{ key: 'due', label: 'Due date', type: 'date', required: false }],
+};
+const KNOWN = aClient({ first_name: 'Hannah', last_name: 'Clarke', phone: '+447700900456' });
+const DRAFT: ScanDraft = {
+  form_id: ANTENATAL.id,
+  fields: {
+    first_name: { value: 'Hannah', confidence: 1 },
+    last_name: { value: 'Clarke', confidence: 1 },
+    phone: { value: '+447700900456', confidence: 1 },
+    email: { value: '', confidence: 0 },
+    due: { value: '2027-04-03', confidence: 0.4 },
+  },
+};
 
-async function takePhoto(granted: boolean): Promise<void> {
+const editor = { crop: jest.fn(), resize: jest.fn() };
+const replace = jest.fn();
+
+async function openScan(granted = true): Promise<ReturnType<typeof fakeServer>> {
+  jest.clearAllMocks();
   const image = { width: 3000, height: 4000, saveAsync: () => Promise.resolve({ uri: 'small' }) };
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
   jest.mocked(launchCameraAsync).mockResolvedValue({ assets: [{ uri: 'large' }] } as never);
   jest
     .spyOn(ImageManipulator, 'manipulate')
-    .mockReturnValue({ resize, renderAsync: () => Promise.resolve(image) } as never);
+    .mockReturnValue({ ...editor, renderAsync: () => Promise.resolve(image) } as never);
   const server = fakeServer();
-  server.on(formApi.list, () => onePage([]));
-  server.on(clientApi.list, () => onePage([]));
-  server.on(scanApi.read, () => {
-    throw failure.refusal(502, { code: 'scan_failed', message: 'The form could not be read.' });
-  });
-  await renderScreen(<ScanFormScreen navigation={{ replace: jest.fn() } as never} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
+  server.on(formApi.list, () => onePage([HEALTH, ANTENATAL]));
+  server.on(clientApi.list, () => onePage([KNOWN]));
+  await renderScreen(<ScanFormScreen navigation={{ replace } as never} />);
+  return server;
+}
+
+async function pressEach(...labels: string[]): Promise<void> {
+  for (const label of labels) fireEvent.press(await screen.findByText(label));
 }
 
 it('falls back to the manual form when the camera is denied', async () => {
-  await takePhoto(false);
+  await openScan(false);
+  await pressEach('Take a photo');
   expect(await screen.findByText('Open settings')).toBeTruthy();
   expect(screen.getByLabelText('First name')).toBeTruthy();
 });
 
-it('shrinks the photo, and deletes both copies even when the read fails', async () => {
-  await takePhoto(true);
-  expect(await screen.findByText('Scan again')).toBeTruthy();
-  expect(screen.getByLabelText('First name')).toBeTruthy();
-  expect(resize).toHaveBeenCalledWith({ height: SCAN_SIDE });
-  expect(jest.mocked(discardPhoto).mock.calls).toEqual([['large'], ['small']]);
+it('shrinks the photo, keeps it for a retry, and deletes every copy on leaving', async () => {
+  const sent = (await openScan()).on(scanApi.read, () => {
+    throw failure.refusal(502, { code: 'scan_failed', message: 'The form could not be read.' });
+  });
+  await pressEach('Take a photo', 'Read the form', 'Scan again', 'Read the form');
+  expect(await screen.findByLabelText('First name')).toBeTruthy();
+  expect(sent).toHaveLength(2);
+  expect(editor.crop).toHaveBeenCalledWith({ originX: 0, originY: 0, width: 3000, height: 4000 });
+  expect(editor.resize).toHaveBeenCalledWith({ height: SCAN_SIDE });
+
+  screen.unmount();
+  expect(jest.mocked(discardPhoto).mock.calls).toEqual([['small'], ['small'], ['large']]);
+});
+
+it('reads the chosen form, and can add its answers to a client already on the list', async () => {
+  const server = await openScan();
+  const scans = server.on(scanApi.read, () => DRAFT);
+  const saved = server.on(formApi.saveResponse, () => ({}) as never);
+  await pressEach('Health', 'Antenatal', 'Take a photo', 'Read the form');
+  expect(await screen.findByDisplayValue('3 April 2027')).toBeTruthy();
+  expect(scans).toMatchObject([{ query: { form_id: ANTENATAL.id } }]);
+
+  await pressEach('Add the answers to Hannah Clarke');
+  await waitFor(() => expect(replace).toHaveBeenCalledWith('Client', { clientId: KNOWN.id }));
+  expect(saved).toMatchObject([
+    { body: { client_id: KNOWN.id, form_id: ANTENATAL.id, answers: { due: '2027-04-03' } } },
+  ]);
+});
+
+it('asks before an unsaved draft is left', async () => {
+  (await openScan()).on(scanApi.read, () => DRAFT);
+  await pressEach('Take a photo', 'Read the form');
+  await screen.findByDisplayValue('Hannah');
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(await screen.findByText('Keep editing')).toBeTruthy();
 });

@@ -1,87 +1,123 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Loading, NothingYet, Notice, Screen } from '../../components/common';
+import { ActionButton, ChoiceField, NothingYet, Notice, Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
+import { formOption } from '../../components/forms/formOption';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
-import { useForms } from '../../data/forms';
+import { useIntakeForms } from '../../data/forms';
 import type { ScreenProps } from '../../navigation/routes';
 import { openSystemSettings } from '../../services/system-settings';
 import { ClientForm } from './ClientForm';
-import { useScan } from './useScan';
+import { CropStep } from './CropStep';
+import { type ScanOutcome, useScan } from './useScan';
+
+function OutcomeNotice({
+  outcome,
+  onRetry,
+}: {
+  outcome: ScanOutcome;
+  onRetry: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  switch (outcome.step) {
+    case 'read':
+      return <Notice message={t('intake.scan.review')} />;
+    case 'failed':
+      return (
+        <Notice
+          tone="warning"
+          message={outcome.reason}
+          action={{ label: t('intake.scan.again'), onPress: onRetry }}
+        />
+      );
+    case 'denied':
+      return (
+        <Notice
+          tone="warning"
+          message={t('intake.scan.denied')}
+          action={{ label: t('intake.openSettings'), onPress: () => void openSystemSettings() }}
+        />
+      );
+  }
+}
 
 export function ScanFormScreen({
   navigation,
 }: Pick<ScreenProps<'ScanForm'>, 'navigation'>): ReactElement {
   const { t } = useTranslation();
-  const forms = useForms();
-  const { state, start, reset } = useScan();
+  const forms = useIntakeForms();
+  const { photo, reading, outcome, pick, read, dropPhoto, tryAgain } = useScan();
+  const [chosenId, setChosenId] = useState<string>();
+  const options = forms.data?.map(formOption) ?? [];
+  const formId = chosenId ?? options[0]?.value;
   const title = t('intake.scan.title');
 
-  if (state.step === 'start' || state.step === 'reading') {
-    const buttons = (
-      <>
-        <OnlineButton
-          kind="main"
-          glyph="camera"
-          label={t('intake.scan.camera')}
-          onPress={() => void start('camera')}
+  if (outcome) {
+    const draft = outcome.step === 'read' ? outcome.draft : undefined;
+    return (
+      <ReadScreen title={title} read={forms}>
+        {(all) => (
+          <ClientForm
+            title={title}
+            draft={draft?.fields}
+            paper={all.find(({ id }) => id === (draft ? draft.form_id : formId))}
+            onSaved={({ id }) => navigation.replace('Client', { clientId: id })}
+          >
+            <OutcomeNotice outcome={outcome} onRetry={tryAgain} />
+          </ClientForm>
+        )}
+      </ReadScreen>
+    );
+  }
+  if (photo) {
+    return (
+      <CropStep
+        photo={photo}
+        reading={reading}
+        onRead={(crop) => void read(photo, crop, formId)}
+        onRetake={dropPhoto}
+      />
+    );
+  }
+
+  const buttons = (
+    <>
+      <OnlineButton
+        kind="main"
+        glyph="camera"
+        label={t('intake.scan.camera')}
+        onPress={() => void pick('camera')}
+      />
+      <OnlineButton
+        kind="outlined"
+        glyph="image"
+        label={t('intake.scan.library')}
+        onPress={() => void pick('library')}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} footer={buttons}>
+      {options.length > 1 && (
+        <ChoiceField
+          label={t('forms.intake.which')}
+          options={options}
+          value={formId ?? null}
+          onChange={setChosenId}
         />
-        <OnlineButton
-          kind="outlined"
-          glyph="image"
-          label={t('intake.scan.library')}
-          onPress={() => void start('library')}
-        />
+      )}
+      <NothingYet
+        glyph="scan"
+        title={t('intake.scan.introTitle')}
+        message={t('intake.scan.introMessage')}
+      >
         <ActionButton
           kind="quiet"
           label={t('intake.byHand')}
           onPress={() => navigation.replace('ClientEditor')}
         />
-      </>
-    );
-    return state.step === 'reading' ? (
-      <Screen title={title} subtitle={t('intake.scan.reading')}>
-        <Loading />
-      </Screen>
-    ) : (
-      <Screen title={title} footer={buttons}>
-        <NothingYet
-          glyph="scan"
-          title={t('intake.scan.introTitle')}
-          message={t('intake.scan.introMessage')}
-        />
-      </Screen>
-    );
-  }
-
-  const draft = state.step === 'read' ? state.draft : undefined;
-  return (
-    <ReadScreen title={title} read={forms}>
-      {(all) => (
-        <ClientForm
-          title={title}
-          draft={draft?.fields}
-          paper={all.find(({ id, kind }) => (draft ? id === draft.form_id : kind === 'intake'))}
-          onSaved={({ id }) => navigation.replace('Client', { clientId: id })}
-        >
-          {draft && <Notice message={t('intake.scan.review')} />}
-          {state.step === 'failed' && (
-            <Notice
-              tone="warning"
-              message={state.reason}
-              action={{ label: t('intake.scan.again'), onPress: reset }}
-            />
-          )}
-          {state.step === 'denied' && (
-            <Notice
-              tone="warning"
-              message={t('intake.scan.denied')}
-              action={{ label: t('intake.openSettings'), onPress: () => void openSystemSettings() }}
-            />
-          )}
-        </ClientForm>
-      )}
-    </ReadScreen>
+      </NothingYet>
+    </Screen>
   );
 }

@@ -1,49 +1,63 @@
 import { scanApi, type ScanDraft } from '@studio/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, call } from '../../data/api';
-import { type PhotoSource, pickPhoto } from '../../services/camera';
+import { cutOut, type Photo, type PhotoSource, pickPhoto } from '../../services/camera';
 import { discardPhoto, photoUpload } from '../../services/photo-upload';
+import type { Crop } from '../../utils/crop';
 
-type ScanState =
-  | { step: 'start' | 'reading' | 'denied' }
-  | { step: 'failed'; reason: string }
-  | { step: 'read'; draft: ScanDraft };
+export type ScanOutcome =
+  { step: 'denied' } | { step: 'failed'; reason: string } | { step: 'read'; draft: ScanDraft };
 
 interface Scan {
-  state: ScanState;
-  start: (source: PhotoSource) => Promise<void>;
-  reset: () => void;
+  /** Kept until the screen closes, so that a failed read can be tried again. */
+  photo: Photo | undefined;
+  reading: boolean;
+  outcome: ScanOutcome | undefined;
+  pick: (source: PhotoSource) => Promise<void>;
+  read: (photo: Photo, crop: Crop, formId: string | undefined) => Promise<void>;
+  dropPhoto: () => void;
+  tryAgain: () => void;
+}
+
+async function draftFrom(photo: Photo, crop: Crop, form_id?: string): Promise<ScanDraft> {
+  const uri = await cutOut(photo, crop);
+  try {
+    return await call(scanApi.read, { query: { form_id } }, { multipart: await photoUpload(uri) });
+  } finally {
+    discardPhoto(uri);
+  }
 }
 
 export function useScan(): Scan {
   const { t } = useTranslation();
-  const [state, setState] = useState<ScanState>({ step: 'start' });
+  const [photo, setPhoto] = useState<Photo>();
+  const [reading, setReading] = useState(false);
+  const [outcome, setOutcome] = useState<ScanOutcome>();
+  useEffect(() => photo && (() => discardPhoto(photo.uri)), [photo]);
 
-  async function read(source: PhotoSource): Promise<ScanState> {
-    const photo = await pickPhoto(source);
-    if (typeof photo === 'string') return { step: photo === 'denied' ? 'denied' : 'start' };
-    setState({ step: 'reading' });
-    try {
-      const multipart = await photoUpload(photo.uri);
-      return { step: 'read', draft: await call(scanApi.read, { query: {} }, { multipart }) };
-    } finally {
-      discardPhoto(photo.uri);
-    }
+  function fail(error: unknown): void {
+    const reason =
+      error instanceof ApiError ? (error.fields.image ?? error.message) : t('intake.scan.unopened');
+    setOutcome({ step: 'failed', reason });
   }
 
-  async function start(source: PhotoSource): Promise<void> {
-    try {
-      setState(await read(source));
-    } catch (error) {
-      const reason =
-        error instanceof ApiError
-          ? (error.fields.image ?? error.message)
-          : t('intake.scan.unopened');
-      setState({ step: 'failed', reason });
-    }
-  }
-
-  return { state, start, reset: () => setState({ step: 'start' }) };
+  return {
+    photo,
+    reading,
+    outcome,
+    pick: (source) =>
+      pickPhoto(source).then((picked) => {
+        if (picked === 'denied') setOutcome({ step: 'denied' });
+        else if (picked !== 'cancelled') setPhoto(picked);
+      }, fail),
+    async read(...scanned) {
+      setReading(true);
+      await draftFrom(...scanned).then((draft) => setOutcome({ step: 'read', draft }), fail);
+      setReading(false);
+    },
+    dropPhoto: () => setPhoto(undefined),
+    tryAgain: () => setOutcome(undefined),
+  };
 }

@@ -18,9 +18,12 @@ import {
   Segments,
   Txt,
 } from '../../components/common';
-import { OnlineButton, QueryView } from '../../components/data';
+import { OnlineButton } from '../../components/data';
 import { FormText, useLeaveGuard, useZodForm } from '../../components/form';
+import { useShareLink } from '../../components/forms/useShareLink';
+import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useWrite } from '../../data/cache';
+import { useClient } from '../../data/clients';
 import { useSavedForm } from '../../data/forms';
 import type { ScreenProps } from '../../navigation/routes';
 import { newId } from '../../services/ids';
@@ -34,10 +37,16 @@ interface BuilderProps {
   start: Design;
   /** Left out for a new form. */
   formId?: string;
+  saveLabel?: string;
   onSaved: (form: Form) => void;
 }
 
-function Builder({ start: { title, kind, fields }, formId, onSaved }: BuilderProps): ReactElement {
+function Builder({
+  start: { title, kind, fields },
+  formId,
+  saveLabel,
+  onSaved,
+}: BuilderProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(formFields, { title, kind, fields });
   const questions = useFieldArray({ control: form.control, name: 'fields' });
@@ -70,7 +79,7 @@ function Builder({ start: { title, kind, fields }, formId, onSaved }: BuilderPro
       footer={
         <OnlineButton
           kind="main"
-          label={t('common.save')}
+          label={saveLabel ?? t('common.save')}
           busy={create.busy || update.busy}
           onPress={save}
         />
@@ -112,19 +121,33 @@ function Builder({ start: { title, kind, fields }, formId, onSaved }: BuilderPro
 }
 
 export function FormEditorScreen({ route, navigation }: ScreenProps<'FormEditor'>): ReactElement {
-  const { formId, readyMade } = route.params ?? {};
+  const { t } = useTranslation();
+  const { formId, readyMade, sendToClientId } = route.params ?? {};
   const saved = useSavedForm(formId);
+  const recipient = useClient(sendToClientId).data;
+  const share = useShareLink();
+
+  function created({ id }: Form): void {
+    if (recipient) {
+      navigation.goBack();
+      void share(id, recipient);
+    } else {
+      navigation.replace('FormShare', { formId: id });
+    }
+  }
+
   if (formId === undefined) {
     return (
       <Builder
         start={readyMade ? READY_MADE_INTAKE : BLANK}
-        onSaved={({ id }) => navigation.replace('FormShare', { formId: id })}
+        saveLabel={recipient && t('forms.intake.saveAndSend')}
+        onSaved={created}
       />
     );
   }
   return (
-    <QueryView read={saved} quiet>
+    <ReadScreen title={t('forms.editor.edit')} read={saved}>
       {(form) => <Builder start={form} formId={formId} onSaved={() => navigation.goBack()} />}
-    </QueryView>
+    </ReadScreen>
   );
 }

@@ -8,8 +8,8 @@ import { useForms } from '../../data/forms';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dotted } from '../../utils/format';
 
-/** `inUse` is the oldest of its kind, which the schedule or "Send intake form" leads to. */
-function FormRow({ form, inUse }: { form: Form; inUse: boolean }): ReactElement {
+/** The public schedule leads to the oldest sign-up form. */
+function FormRow({ form, onSchedule }: { form: Form; onSchedule: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -19,7 +19,7 @@ function FormRow({ form, inUse }: { form: Form; inUse: boolean }): ReactElement 
         t(`forms.kinds.${form.kind}`),
         t('forms.questions', { count: form.fields.length }),
       )}
-      pills={inUse ? [{ label: t(`forms.inUse.${form.kind}`), tone: 'accent' }] : []}
+      pills={onSchedule ? [{ label: t('forms.onSchedule'), tone: 'accent' }] : []}
       leading={<Glyph name="qr" tone="accent" weight="duotone" size={28} />}
       onPress={() => navigation.navigate('FormShare', { formId: form.id })}
     />
@@ -44,7 +44,10 @@ export function FormsScreen(): ReactElement {
             items={all}
             keyOf={({ id }) => id}
             renderRow={(form) => (
-              <FormRow form={form} inUse={all.find(({ kind }) => kind === form.kind) === form} />
+              <FormRow
+                form={form}
+                onSchedule={all.find(({ kind }) => kind === 'signup') === form}
+              />
             )}
             onRefresh={forms.refetch}
           />
