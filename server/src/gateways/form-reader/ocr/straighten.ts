@@ -12,8 +12,8 @@ const MAX_SAMPLES = 20_000;
 /** A share of the page. Close print covers about a tenth. */
 const MOST_INK = 0.2;
 
-/** In pixels: letters in a photo of a whole page, and the largest that are left as they are. */
-const USUAL_LETTER = 24;
+/** In pixels: letters too small to be taken for tick boxes, and the largest that are left alone. */
+const SAFE_LETTER = 20;
 const LARGEST_LETTER = 28;
 
 /** Divides each pixel by the paper around it, which takes out shadows and the table top. */
@@ -35,7 +35,7 @@ export async function evenlyLit(photo: Buffer): Promise<Bitmap> {
 export async function atPageScale(page: Bitmap): Promise<Bitmap> {
   const size = letterSize(page);
   if (size <= LARGEST_LETTER) return page;
-  return toBitmap(toImage(page).resize(Math.ceil((page.width * USUAL_LETTER) / size)));
+  return toBitmap(toImage(page).resize(Math.ceil((page.width * SAFE_LETTER) / size)));
 }
 
 /** Empty for a picture that is blank, or too busy to be paper. */
