@@ -104,15 +104,25 @@ test('acceptance check 10: a scan gives an editable draft, saved only when confi
     { label: 'Last name', answer: 'Clarke' },
     { label: 'Phone', answer: '07700 900456' },
     { label: 'Injuries', answer: 'Sore knee' },
+    ...['Notes', 'Goals', 'Hobbies', 'Job', 'Town'].map((label) => ({ label, answer: '' })),
+    { label: 'Email', answer: 'cropped@example.com' },
   ]);
   await signIn();
   await openTab(page, 'Clients');
   const chooser = page.waitForEvent('filechooser');
   await pressEach(page, 'Scan form', 'Choose a photo');
   await (await chooser).setFiles({ name: 'form.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByTestId('crop-bottom-right').hover();
+  const photo = await page.getByLabel('Your photo of the form').boundingBox();
+  if (!photo) throw new Error('The photo is not shown.');
+  await page.mouse.down();
+  await page.mouse.move(photo.x + photo.width, photo.y + photo.height * 0.4);
+  await page.mouse.up();
+  await pressEach(page, 'Read the form');
 
   await expect(page.getByLabel('First name')).toHaveValue('Hannah', { timeout: 30_000 });
   await expect(page.getByLabel('Phone')).toHaveValue('07700 900456');
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue('');
   await expect(page.getByText('Nothing was read here. Check the form').first()).toBeVisible();
   await page.getByLabel('Last name').fill('Clark');
   expect((await api(clientApi.list, { query: {} })).items).toEqual([]);

@@ -4,6 +4,7 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 
 import { addClients } from '../testing/arrange';
+import { openTab, pressEach } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function openForms(page: Page): Promise<void> {
@@ -91,4 +92,18 @@ test('answers sent by a personal link show on the client, and outlive the form',
     page.getByRole('button', { name: 'Health questionnaire, 10 Feb 2027' }),
   ).toBeVisible();
   await expect(page.getByText('23 Apr 1990')).toBeVisible();
+});
+
+test("a studio's first intake form goes to the client it was made for", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClients(api, 1);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn();
+  await openTab(page, 'Clients');
+  await pressEach(page, /^Amy Adams/, 'More', 'Send intake form', 'Make one', 'Save and send');
+  await expect(page.getByRole('heading', { name: 'Amy Adams' })).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('Paste it into a message to Amy');
 });

@@ -2,11 +2,16 @@ import { bookingApi, clientApi } from '@studio/core';
 
 import { addClassToday, sellPack } from '../testing/arrange';
 import { fillIn, pendingRequests, publishForm } from '../testing/signups';
+import { pressEach } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('one tap on Today accepts, then offers to tell the person', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api);
-  await fillIn(api, await publishForm(api), { session_id: session.id, sms_opt_in: true });
+  await fillIn(api, await publishForm(api), {
+    session_id: session.id,
+    email: 'zoe@example.com',
+    email_opt_in: true,
+  });
   await signIn();
   await page.getByRole('button', { name: 'Accept, Uses 1 credit, 16 left' }).click();
   await page
@@ -14,11 +19,21 @@ test('one tap on Today accepts, then offers to tell the person', async ({ page, 
     .getByRole('button', { name: 'Write message' })
     .click();
 
+  await expect(page.getByRole('radio', { name: 'Email' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Clients, Zoë Marsden' })).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveValue(
     /^Hi \{first_name\}, you are booked for Pilates on Wed 10 Feb at 18:00/,
   );
   const { items } = await api(bookingApi.list, { query: { session_id: session.id } });
   expect(items).toMatchObject([{ type: 'drop_in' }]);
+});
+
+test('someone who has not agreed to messages is opened instead', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api);
+  await fillIn(api, await publishForm(api), { session_id: session.id });
+  await signIn();
+  await pressEach(page, /^Accept/, 'See their details');
+  await expect(page.getByRole('button', { name: 'Phone, 07700 900123' })).toBeVisible();
 });
 
 test('a pack holder can be accepted on their pack', async ({ page, api, signIn }) => {

@@ -44,7 +44,7 @@ describe('the form page', () => {
 
   it('asks for the detail that a ticked box needs, unless the link is personal', async () => {
     const { api } = await server.signUp();
-    const form = await publish(api);
+    const form = await publishForm(api);
     const typed = { first_name: 'Priya', email: ' ', email_opt_in: 'yes' };
     const refused = await post(form, typed);
     expect([refused.status, await refused.text()]).toEqual([
