@@ -1,8 +1,23 @@
 import type { Page } from '@playwright/test';
-import { attendanceApi, classApi, classFields, clientApi, sessionApi, termApi } from '@studio/core';
+import {
+  attendanceApi,
+  bookingApi,
+  classApi,
+  classFields,
+  clientApi,
+  paymentApi,
+  sessionApi,
+  termApi,
+} from '@studio/core';
 
 import type { Api } from '../testing/api-caller';
-import { addClass, addClassToday, addDraftTerm, type ClassToday } from '../testing/arrange';
+import {
+  addClass,
+  addClassToday,
+  addClient,
+  addDraftTerm,
+  type ClassToday,
+} from '../testing/arrange';
 import { openTab, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openRegister, row } from './support/register';
@@ -130,4 +145,36 @@ test('a draft generates its sessions once, and it and its class can be deleted',
   await confirm(page, 'Delete Spring?', 'Delete term');
   await expect(page.getByText('No terms yet')).toBeVisible();
   expect((await api(termApi.list, { query: {} })).items).toEqual([]);
+});
+
+test('a new weekday that loses a paid drop-in asks first, then tells her too', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { term, sessions, session: today } = await addClassToday(api);
+  const session_id = String(sessions[sessions.indexOf(today) + 1]?.id);
+  await api(termApi.update, { id: term.id, body: { exclusion_dates: ['2027-02-19'] } });
+  const { id: client_id } = await addClient(api);
+  const booking = await api(bookingApi.create, {
+    body: { client_id, type: 'drop_in', session_id },
+  });
+  await api(paymentApi.record, { body: { ref_id: booking.id, amount: '8.50', method: 'cash' } });
+  await signIn();
+  await openClass(page);
+  await press(page, 'Edit class');
+  await page.getByRole('radio', { name: 'Friday' }).click();
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText(
+    /Wed,? 17 Feb cannot move.*to refund or move.*1 credit comes back/s,
+  );
+  await press(page, 'Keep it');
+  expect(await api(sessionApi.get, { id: session_id })).toMatchObject({ status: 'scheduled' });
+
+  await press(page, 'Save');
+  await press(page, 'Save and remove');
+  await expect(page.getByText('Message the 4 clients who were booked?')).toBeVisible();
+  await press(page, 'Write message');
+  await expect(page.getByRole('textbox').last()).toHaveValue(/on Friday.*no class on Wed,? 17 Feb/);
+  expect(await api(sessionApi.get, { id: session_id })).toMatchObject({ status: 'cancelled' });
 });

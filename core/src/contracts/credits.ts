@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { termStatuses } from '../rules/occurrences';
+import { classChanges } from './classes';
 import { client } from './clients';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
@@ -93,14 +94,15 @@ const removal = z.union(
     z.strictObject({ session_id: field.id }),
     z.strictObject({ date: field.day }),
     z.strictObject({ class_id: field.id, action: field.choice(['delete', 'end']) }),
+    z.strictObject({ class_id: field.id, changes: classChanges }),
     z.strictObject({ term_id: field.id, changes: termChanges.optional() }),
   ],
   {
     error:
-      'Give one of booking_id, client_id, session_id, date, term_id, or class_id with an action (delete or end).',
+      'Give one of booking_id, client_id, session_id, date, term_id, or class_id with changes or an action (delete or end).',
   },
 );
-/** Cancels a booking, session or day; deletes a client; deletes or ends a class; closes or changes a term. */
+/** Cancels a booking, session or day; deletes a client; deletes, ends or changes a class; closes or changes a term. */
 export type Removal = z.output<typeof removal>;
 
 /** Each figure counts a client once for each active term in which they lose a booking. */

@@ -1,4 +1,13 @@
-import { addDays, type Day, daysBetween, daysFromMonday, mondayOf } from './calendar';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  daysFromMonday,
+  type Instant,
+  instantAt,
+  mondayOf,
+  type WallTime,
+} from './calendar';
 
 export const MAX_TERM_DAYS = 366;
 
@@ -23,6 +32,26 @@ export function occurrences(term: TermDates, weekday: number): Day[] {
     if (isTeachingDay(term, day)) days.push(day);
   }
   return days;
+}
+
+export interface Timing {
+  date: Day;
+  start_time: WallTime;
+  starts_at: Instant;
+}
+
+/** Where a class puts a session within its week, unless it was moved or that is in the past. */
+export function plannedTiming(
+  session: Timing & { moved: boolean },
+  { weekday, start_time }: { weekday: number; start_time: WallTime },
+  zone: string,
+  now: Instant,
+): Timing {
+  const date = addDays(mondayOf(session.date), daysFromMonday(weekday));
+  const starts_at = instantAt(date, start_time, zone);
+  return session.moved || starts_at <= now
+    ? { date: session.date, start_time: session.start_time, starts_at: session.starts_at }
+    : { date, start_time, starts_at };
 }
 
 /** The days a class will really meet: its sessions once it has any, else its plan. */

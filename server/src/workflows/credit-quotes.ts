@@ -17,7 +17,7 @@ import { getTerm } from '../features/schedule/terms';
 import { deleteClass, deleteClient } from './deletion';
 import { cancelDay, cancelSession } from './sessions';
 import { closeTerm } from './terms';
-import { editTerm, endClass } from './timetable';
+import { editClass, editTerm, endClass } from './timetable';
 
 const IDS_PER_QUERY = 5000;
 
@@ -63,6 +63,7 @@ function carryOut(scope: Scope, removal: Removal): Promise<unknown> {
   if ('session_id' in removal) return cancelSession(scope, removal.session_id);
   if ('date' in removal) return cancelDay(scope, removal.date);
   if ('class_id' in removal) {
+    if ('changes' in removal) return editClass(scope, removal.class_id, removal.changes);
     return (removal.action === 'end' ? endClass : deleteClass)(scope, removal.class_id);
   }
   const { term_id, changes } = removal;

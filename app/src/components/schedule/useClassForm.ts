@@ -8,7 +8,7 @@ import { newId } from '../../services/ids';
 import type { ClassPlan } from '../../utils/classes';
 import { useZodForm, type ZodForm } from '../form';
 
-type ClassValues = z.output<typeof classFields>;
+export type ClassValues = z.output<typeof classFields>;
 
 export interface ClassEditing {
   id: string;

@@ -25,7 +25,14 @@ export const classes = {
   added: '{{name}} added',
   saved: 'Class saved',
   changedBody:
-    'Hi {first_name}, from now on {{name}} is on {{weekday}} at {{time}}{{place}}. {studio}',
+    'Hi {first_name}, from now on {{name}} is on {{weekday}} at {{time}}{{place}}.{{lost}} {studio}',
+  lose: {
+    message_one:
+      'The session on {{days}} cannot move: that week’s {{weekday}} is a day off or outside the term.',
+    message_other:
+      'The sessions on {{days}} cannot move: those weeks’ {{weekday}}s are days off or outside the term.',
+    told: ' There is no class on {{days}}.',
+  },
   clientsTab: 'Clients',
   sessionsTab: 'Sessions',
   show: 'Show',

@@ -25,6 +25,7 @@ export const schedule = {
     action: 'Cancel this session',
     title: 'Cancel {{name}} on {{day}}?',
     message: 'Drop-ins are cancelled and pack sessions go back. This cannot be undone.',
+    paidDropIns: 'Any drop-in already paid is listed in Revenue, to refund or move.',
     marks_one: '{{count}} mark on the register will be cleared.',
     marks_other: '{{count}} marks on the register will be cleared.',
     confirm: 'Cancel session',

@@ -62,7 +62,10 @@ function TermForm({ term, sessions = [] }: { term?: Term; sessions?: Session[] }
         { term_id: saved.id, changes },
         {
           title: t('terms.lose.title', { count: lost.length }),
-          effects: [t('terms.lose.message', { days: listDays(lost) })],
+          effects: [
+            t('terms.lose.message', { days: listDays(lost) }),
+            t('schedule.cancel.paidDropIns'),
+          ],
           confirmLabel: t('terms.lose.confirm'),
         },
       ));

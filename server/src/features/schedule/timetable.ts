@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  addDays,
   type Day,
-  daysFromMonday,
   instantAt,
   isTeachingDay,
   mondayOf,
   occurrences,
+  plannedTiming,
   type Term,
+  type Timing,
 } from '@studio/core';
 import { pick } from 'lodash-es';
 
@@ -18,24 +18,11 @@ import type { ClassRow, SessionRow } from '../../db/tables/schedule';
 import { storeClass } from './classes';
 import { reviseSession, sessionsWhere } from './sessions';
 
-type Timing = Pick<SessionRow, 'date' | 'start_time' | 'starts_at'>;
-
 const INHERITED = ['name', 'duration_min', 'capacity', 'drop_in_price'] as const;
 
 function timingOn(scope: Scope, template: ClassRow, date: Day): Timing {
   const { start_time } = template;
   return { date, start_time, starts_at: instantAt(date, start_time, scope.studio.timezone) };
-}
-
-/** Where the class puts the session within its week, unless it was moved or that is in the past. */
-function plannedTiming(scope: Scope, template: ClassRow, session: SessionRow): Timing {
-  const planned = timingOn(
-    scope,
-    template,
-    addDays(session.week, daysFromMonday(template.weekday)),
-  );
-  const stays = session.moved_from !== null || planned.starts_at <= scope.now;
-  return stays ? pick(session, 'date', 'start_time', 'starts_at') : planned;
 }
 
 async function addMissing(
@@ -81,7 +68,8 @@ export async function layOutSessions(
   const existing = await sessionsWhere(scope, { class_id: template.id });
   const strays: SessionRow[] = [];
   for (const session of existing.filter(({ starts_at }) => starts_at > scope.now)) {
-    const timing = plannedTiming(scope, template, session);
+    const moved = session.moved_from !== null;
+    const timing = plannedTiming({ ...session, moved }, template, scope.studio.timezone, scope.now);
     if (isTeachingDay(term, timing.date)) {
       await reviseSession(scope, session, {
         ...timing,
