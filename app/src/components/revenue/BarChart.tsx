@@ -16,8 +16,8 @@ export function BarChart({ title, lines }: Breakdown): ReactElement {
       <View role="list" aria-label={title} style={layout.stack}>
         {lines.map(({ label, total }, index) => (
           <View key={index} role="listitem" accessible style={styles.line}>
-            <View style={layout.row}>
-              <Txt tone="secondary" style={layout.fill}>
+            <View style={[layout.wrap, styles.words]}>
+              <Txt tone="secondary" style={layout.shrink}>
                 {label}
               </Txt>
               <Txt variant="strong">{money(total)}</Txt>
@@ -39,5 +39,6 @@ export function BarChart({ title, lines }: Breakdown): ReactElement {
 
 const styles = StyleSheet.create({
   line: { gap: space.xs },
+  words: { justifyContent: 'space-between' },
   bar: { height: 10, borderRadius: corner.round },
 });
