@@ -1,7 +1,15 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  realpathSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -18,13 +26,15 @@ export interface Postgres {
   stop: () => Promise<void>;
   /** Starts again on the same port. */
   start: () => Promise<void>;
+  /** The `postgres` database as SQL that any client can run. */
+  dump: () => Promise<string>;
   /** Stops and deletes the cluster. */
   remove: () => Promise<void>;
 }
 
 function programFolder(): string {
   const onPath = findOnPath('initdb');
-  if (onPath) return dirname(onPath);
+  if (onPath) return dirname(realpathSync(onPath));
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).map(Number) : [];
   const folder = join(DEBIAN_HOME, String(Math.max(...versions)), 'bin');
   if (existsSync(join(folder, 'initdb'))) return folder;
@@ -78,6 +88,16 @@ export async function startPostgres({ durable = false } = {}): Promise<Postgres>
     rmSync(folder, { recursive: true, force: true });
   }
 
+  const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  async function dump(): Promise<string> {
+    const args = ['--no-owner', '--no-privileges', '--rows-per-insert=500', url];
+    const { stdout } = await promisify(execFile)(join(programs, 'pg_dump'), args, {
+      maxBuffer: Infinity,
+    });
+    // Only psql understands these lines.
+    return stdout.replace(/^\\(un)?restrict .*$/gm, '');
+  }
+
   await start();
-  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };
+  return { url, start, stop, dump, remove };
 }

@@ -12,14 +12,17 @@ const adminUrl = process.env.TEST_DATABASE_URL;
 /** `npm run test:postgres` runs the same tests with this set. */
 export const onPostgres = adminUrl !== undefined;
 
+export async function runOnPostgres(url: string, script: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(script).finally(() => client.end());
+}
+
 /** The address of a new, empty PostgreSQL database, or undefined when testing on SQLite. */
 export async function newDatabaseUrl(): Promise<string | undefined> {
   if (adminUrl === undefined) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(adminUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
+  await runOnPostgres(adminUrl, `create database ${name}`);
   return new URL(`/${name}`, adminUrl).href;
 }
 
