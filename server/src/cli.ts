@@ -19,4 +19,6 @@ addServeCommand(program);
 addCreditCommands(program);
 addBackupCommands(program);
 
-await program.parseAsync().catch(exitWith);
+// Commander's own default command would take a mistyped one for its argument.
+const typed = process.argv.slice(2);
+await program.parseAsync(typed.length > 0 ? typed : ['serve'], { from: 'user' }).catch(exitWith);

@@ -1,10 +1,14 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+
 import { field } from '@studio/core';
 import { type Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
-import type { Store } from '../db/store';
+import { databaseFile, type Store } from '../db/store';
 import { studioOwnedBy } from '../features/accounts/studio';
 import { appendToLedger } from '../features/credits/ledger';
+import { readSettings } from '../settings';
 import { auditStudio } from '../workflows/credit-audit';
 import { openEnvironment } from './environment';
 
@@ -25,6 +29,11 @@ function readAs<Value>(schema: z.ZodType<Value>): (typed: string) => Value {
 }
 
 async function withStore(work: (store: Store) => Promise<void>): Promise<void> {
+  const settings = readSettings(process.env);
+  // Opening would make an empty database, which passes any audit.
+  if (settings.DATABASE_URL === undefined && !existsSync(databaseFile(settings))) {
+    throw new Error(`Check DATA_DIR: there is no database in ${resolve(settings.DATA_DIR)}.`);
+  }
   const { store } = await openEnvironment();
   await work(store).finally(store.close);
 }

@@ -32,6 +32,14 @@ it('lists its commands and every setting in --help', async () => {
     expect(help).toContain(word);
 });
 
+it('suggests the command that was meant', async () => {
+  await expect(install().run(['bakup', 'monday.db'])).rejects.toThrow('Did you mean backup?');
+});
+
+it('does not pass an audit of a folder that holds no database', async () => {
+  await expect(install().run(['audit'])).rejects.toThrow('Check DATA_DIR: there is no database');
+});
+
 it.each([
   { PORT: 'eighty' },
   { DATA_DIR: '/dev/null/data' },
@@ -40,6 +48,7 @@ it.each([
   { SMTP_URL: 'mail.example.com' },
   { TRUST_PROXY: 'yes' },
   { LOCAL_BILLING: 'maybe' },
+  { PLAY_LICENCE_KEY: 'abcd', PLAY_PACKAGE_NAME: 'app.example' },
 ])('stops and names the setting for %j', async (setting) => {
   const [name = ''] = Object.keys(setting);
   await expect(install().run([], setting)).rejects.toMatchObject({

@@ -6,8 +6,8 @@ import { openEnvironment } from './environment';
 
 export function addServeCommand(program: Command): void {
   program
-    .command('serve', { isDefault: true })
-    .description('start the server with the web app')
+    .command('serve')
+    .description('start the server with the web app (the default)')
     .action(async () => {
       const environment = await openEnvironment();
       runUntilSignalled(await blaming('HOST and PORT', () => startServer(environment)));

@@ -31,7 +31,7 @@ function readLicenceKey(licenceKey: string): KeyObject {
     createPublicKey({ key: Buffer.from(licenceKey, 'base64'), format: 'der', type: 'spki' }),
   );
   if (isError(key) || key.asymmetricKeyType !== 'rsa') {
-    throw new Error('The Play licence key must be the base64 RSA public key from Play Console.');
+    throw new Error('PLAY_LICENCE_KEY must be the base64 RSA public key from Play Console.');
   }
   return key;
 }

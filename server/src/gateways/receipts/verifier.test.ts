@@ -55,7 +55,7 @@ describe('configuration', () => {
 
   it('stops at once on a licence key that is not one', () => {
     const play = { ...google.config, licenceKey: 'paste key here' };
-    expect(() => createReceiptVerifier({ local: false, play })).toThrow(/licence key/);
+    expect(() => createReceiptVerifier({ local: false, play })).toThrow(/PLAY_LICENCE_KEY/);
   });
 });
 
