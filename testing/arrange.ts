@@ -30,7 +30,7 @@ type TermFields = Partial<Sent<typeof termApi.create>['body']>;
 type ClassFields = Partial<Sent<typeof classApi.create>['body']>;
 type PackFields = Partial<Sent<typeof packApi.create>['body']>;
 
-export interface ScheduledClass {
+interface ScheduledClass {
   template: ClassTemplate;
   sessions: Session[];
 }

@@ -19,7 +19,7 @@ import { findOnPath } from '../scripts/setup/shell.mjs';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
-export interface Postgres {
+interface Postgres {
   /** The superuser's connection to the `postgres` database. */
   url: string;
   /** Drops every connection and stops, keeping the data. */

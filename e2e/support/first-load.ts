@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface FirstLoad {
+interface FirstLoad {
   /** Every address asked for, the event stream included. */
   requests: string[];
   htmlBytes: number;

@@ -3,7 +3,7 @@ import { accountApi, CODE_LENGTH, type Instant, type Studio } from '@studio/core
 
 import { type Api, apiCaller, sendJson } from '../../testing/api-caller';
 
-export interface SentMessage {
+interface SentMessage {
   channel: string;
   to: string;
   body: string;

@@ -18,7 +18,7 @@ export interface GridRow {
   held: number;
 }
 
-export interface ClassRecord {
+interface ClassRecord {
   sessions: Session[];
   bookings: Booking[];
   marks: Attendance[];

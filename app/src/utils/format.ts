@@ -73,7 +73,7 @@ export function wallTimeIn(instant: Instant, zone: string): WallTime {
   return withOffset(instant, zone).slice(11, 16);
 }
 
-export function formatTimeIn(instant: Instant, zone: string): string {
+function formatTimeIn(instant: Instant, zone: string): string {
   return formatWallTime(wallTimeIn(instant, zone));
 }
 

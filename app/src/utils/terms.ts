@@ -11,7 +11,7 @@ import maxBy from 'lodash/maxBy';
 
 import { formatMonth } from './format';
 
-export type TermPlan = Pick<Term, 'name' | 'start_date' | 'end_date' | 'exclusion_dates'>;
+type TermPlan = Pick<Term, 'name' | 'start_date' | 'end_date' | 'exclusion_dates'>;
 
 const USUAL_TERM_DAYS = 12 * 7;
 const NUDGE_DAYS = 21;

@@ -27,7 +27,7 @@ const attendanceRecord = attendance.extend({
 });
 export type AttendanceRecord = z.output<typeof attendanceRecord>;
 
-export const newMark = placeOptions.extend({
+const newMark = placeOptions.extend({
   session_id: field.id,
   client_id: field.id,
   present: z.boolean({ error: 'Give true, false, or null to clear the mark.' }).nullable(),

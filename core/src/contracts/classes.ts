@@ -4,7 +4,7 @@ import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
 
-export const classTemplate = z.object({
+const classTemplate = z.object({
   id: shape.id,
   term_id: shape.id,
   name: z.string(),
@@ -36,10 +36,10 @@ export const classFields = z.object({
   location: locationField.optional(),
 });
 
-export const newClass = classFields.extend({ id: field.id.optional(), term_id: field.id });
+const newClass = classFields.extend({ id: field.id.optional(), term_id: field.id });
 export type NewClass = z.output<typeof newClass>;
 
-export const classChanges = classFields.partial();
+const classChanges = classFields.partial();
 export type ClassChanges = z.output<typeof classChanges>;
 
 const classQuery = field.pageQuery.extend({ term_id: field.id.optional() });

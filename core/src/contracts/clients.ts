@@ -58,7 +58,7 @@ export const newClient = clientFields.extend({
 });
 export type NewClient = z.output<typeof newClient>;
 
-export const clientChanges = clientFields.partial();
+const clientChanges = clientFields.partial();
 export type ClientChanges = z.output<typeof clientChanges>;
 
 const clientQuery = field.pageQuery.extend({

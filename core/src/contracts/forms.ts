@@ -35,7 +35,7 @@ const answers = z.record(z.string(), z.union([z.string(), z.number(), z.boolean(
 export type Answers = z.output<typeof answers>;
 
 /** Carries the title and questions as they were, so it outlives edits to the form. */
-export const formResponse = z.object({
+const formResponse = z.object({
   id: shape.id,
   form_id: shape.id,
   client_id: shape.id,

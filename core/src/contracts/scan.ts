@@ -18,7 +18,7 @@ export const SCAN_SIDE = 2000;
  * yes/no as `yes` or `no`. What fails its check comes as written, with low confidence. What was
  * blank or not found is `''`, with confidence 0.
  */
-export const scannedField = z.object({ value: z.string(), confidence: z.number().min(0).max(1) });
+const scannedField = z.object({ value: z.string(), confidence: z.number().min(0).max(1) });
 export type ScannedField = z.output<typeof scannedField>;
 
 export const scanDraft = z.object({

@@ -7,7 +7,7 @@ import * as shape from './shapes';
 
 const signupStatuses = ['pending', 'accepted', 'declined'] as const;
 
-export const signupRequest = z.object({
+const signupRequest = z.object({
   id: shape.id,
   client_id: shape.id,
   client_name: z.string(),

@@ -33,7 +33,7 @@ export type NewTerm = z.output<typeof newTerm>;
 export const termChanges = termFields.partial();
 export type TermChanges = z.output<typeof termChanges>;
 
-export const termCopy = newTerm.extend({ client_ids: field.clientIds });
+const termCopy = newTerm.extend({ client_ids: field.clientIds });
 export type TermCopy = z.output<typeof termCopy>;
 
 export const termApi = {

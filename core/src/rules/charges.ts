@@ -1,7 +1,7 @@
 import { addMs, HOUR_MS, type Instant } from './calendar';
 
 export const SIGNUP_CREDITS = 20;
-export const REFUND_HOURS = 168;
+const REFUND_HOURS = 168;
 
 /** One client's position in an active term. */
 export interface Standing {
@@ -12,7 +12,7 @@ export interface Standing {
   charged_at: Instant | null;
 }
 
-export interface ChargePlan {
+interface ChargePlan {
   charge: string[];
   refund: string[];
 }

@@ -3,7 +3,7 @@ import { ambiguousFigure, closedUp, splitFigure } from './figures';
 /** Money is held as an integer in the currency's minor unit and travels as a decimal string. */
 export const MAX_AMOUNT = 1_000_000_000;
 
-export type MoneyReading = { minor: number } | { problem: string };
+type MoneyReading = { minor: number } | { problem: string };
 
 const digitsByCurrency = new Map<string, number>();
 

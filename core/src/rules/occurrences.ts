@@ -14,7 +14,7 @@ export const MAX_TERM_DAYS = 366;
 export const termStatuses = ['draft', 'active', 'closed'] as const;
 export type TermStatus = (typeof termStatuses)[number];
 
-export interface TermDates {
+interface TermDates {
   start_date: Day;
   end_date: Day;
   exclusion_dates: readonly Day[];

@@ -14,7 +14,7 @@ const SIGNED_IN_RATE = {
   by: (request: FastifyRequest): string => request.getDecorator<Scope>('scope').studio.id,
 };
 
-export interface Exchange {
+interface Exchange {
   request: FastifyRequest;
   reply: FastifyReply;
 }

@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 
 import type { Api } from '../../../testing/api-caller';
 
-export interface Assistant {
+interface Assistant {
   client: Client;
   issued: IssuedMcpToken;
   /** Gives the tool's result, and throws its text when it is an error. */

@@ -2,7 +2,7 @@
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-export interface ModelTerm {
+interface ModelTerm {
   id: string;
   status: 'draft' | 'active' | 'closed';
   lastDay: string;

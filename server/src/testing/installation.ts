@@ -11,7 +11,7 @@ import { type ServerProcess, startServerProcess } from '../../../testing/server-
 
 const COMMAND = inProject('dist/cli.js');
 
-export interface Installation {
+interface Installation {
   folder: string;
   start: () => Promise<ServerProcess>;
   /** Resolves to what the command printed, and rejects with its `code` and `stderr`. */

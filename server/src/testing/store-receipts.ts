@@ -56,7 +56,7 @@ async function issue(name: string, issuer: Link | null, traits: LinkTraits): Pro
   return { certificate, keys };
 }
 
-export interface TestAppStore {
+interface TestAppStore {
   config: Required<AppStoreConfig>;
   /** A new purchase of `credits_50`. `claims` and `header` replace parts of what is signed. */
   receipt(studioId: string, claims?: Claims, header?: Claims): Promise<ReceiptFrom<'app_store'>>;
@@ -103,7 +103,7 @@ export async function createTestAppStore(flaws: ChainFlaws = {}): Promise<TestAp
   };
 }
 
-export interface TestPlayStore {
+interface TestPlayStore {
   config: PlayConfig;
   /** A new purchase of `credits_50`. `claims` replace parts of what is signed. */
   receipt(studioId: string, claims?: Claims): ReceiptFrom<'play'>;

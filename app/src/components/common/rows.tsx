@@ -11,7 +11,7 @@ import { rowStyles, RowText, spoken } from './RowText';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
-export interface IconRowProps {
+interface IconRowProps {
   label: string;
   glyph?: GlyphName;
   detail?: string;

@@ -7,7 +7,7 @@ import { useTerm } from '../../data/terms';
 import { formatCredits } from '../../utils/credits';
 import { costNote } from './costNote';
 
-export interface CreditCost {
+interface CreditCost {
   /** For the `note` of a button or confirmation. */
   note: string;
   needed: number;

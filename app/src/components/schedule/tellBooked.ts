@@ -30,7 +30,7 @@ export async function offerMessage({ title, count, audience, body }: Offer): Pro
 }
 
 /** Who is on each session's register. */
-export type BookedOn = Map<string, RegisterEntry[]>;
+type BookedOn = Map<string, RegisterEntry[]>;
 
 /** Read before cancelling, which takes drop-ins off the register. Says so if it cannot be read. */
 export async function readBookedOn(sessions: readonly Session[]): Promise<BookedOn | undefined> {

@@ -3,7 +3,7 @@ import type { SignupRequest } from '@studio/core';
 const STANDINGS = ['freed', 'open', 'waiting'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
-export function standingOf({ place_freed, waiting }: SignupRequest): Standing {
+function standingOf({ place_freed, waiting }: SignupRequest): Standing {
   if (place_freed) return 'freed';
   return waiting ? 'waiting' : 'open';
 }

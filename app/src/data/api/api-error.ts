@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import i18next from 'i18next';
 
 /** Only `refused` is sure to have changed nothing; the others are worth another try. */
-export type FailureKind = 'unreachable' | 'timeout' | 'refused' | 'server';
+type FailureKind = 'unreachable' | 'timeout' | 'refused' | 'server';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

@@ -8,7 +8,7 @@ import { endSession, useSessionStore } from '../session/store';
 import { toApiError } from './api-error';
 import { http } from './http';
 
-export interface CallOptions {
+interface CallOptions {
   /** Pass the same key again to repeat a write safely. A write without one gets a new key. */
   idempotencyKey?: string;
   /** Sent in place of a JSON body. */
@@ -29,7 +29,7 @@ export function onCallFailed(listener: (failed: FailedCall) => void): () => void
   return () => failureListeners.delete(listener);
 }
 
-export interface RequestParts {
+interface RequestParts {
   id?: string;
   slug?: string;
   query?: object;

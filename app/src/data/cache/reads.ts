@@ -15,7 +15,7 @@ export interface Read<Data> {
   refetch: () => Promise<unknown>;
 }
 
-export interface ReadOptions<Fetched, Data = Fetched> {
+interface ReadOptions<Fetched, Data = Fetched> {
   enabled?: boolean;
   select?: (fetched: Fetched) => Data;
   /** Read again this often, in milliseconds, or as the data so far suggests. */

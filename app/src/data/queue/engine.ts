@@ -19,7 +19,7 @@ export interface QueueState extends Saved {
   failures: number;
 }
 
-export interface QueueParts {
+interface QueueParts {
   storage: QueueStorage;
   call: Caller;
   /** The phone's clock, in milliseconds. */

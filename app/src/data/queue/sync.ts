@@ -10,7 +10,7 @@ const LONGEST_RETRY_MS = 30_000;
 /** The lull after which a run of taps is read back, once. */
 const LULL_MS = 2000;
 
-export interface SyncParts {
+interface SyncParts {
   /** Reads again what these items touched. Resolves to whether it all arrived. */
   readBack: (sent: QueueItem[]) => Promise<boolean>;
   /** `wasHeldUp`: the items had been waiting for a connection or a working server. */

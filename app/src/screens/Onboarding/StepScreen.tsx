@@ -6,7 +6,7 @@ import { ActionButton, layout, Meter, Pill, Screen } from '../../components/comm
 import { useStudio } from '../../data/session';
 import { formatCredits } from '../../utils/credits';
 
-export const STEP_COUNT = 4;
+const STEP_COUNT = 4;
 
 export interface StepProps {
   /** From 1. */

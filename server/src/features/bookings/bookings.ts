@@ -13,7 +13,7 @@ import { notFound } from '../../refusal';
 import { debtView } from '../payments/amounts';
 import { owedOn } from '../payments/purchases';
 
-export type DescribedBooking = BookingRow &
+type DescribedBooking = BookingRow &
   Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & { owed: number | null };
 
 export function describedBookings(

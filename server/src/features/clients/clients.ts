@@ -35,7 +35,7 @@ function lookupColumns(
 }
 
 /** E.164 by the studio's country. Blank reads as null. */
-export function phoneNumber(scope: Scope, typed: string | null | undefined): string | null {
+function phoneNumber(scope: Scope, typed: string | null | undefined): string | null {
   if (!typed) return null;
   const phone = normalisePhone(typed, scope.studio.country);
   if (phone === null) throw invalid({ phone: PHONE_PROBLEM });

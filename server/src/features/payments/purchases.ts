@@ -12,7 +12,7 @@ import type { PurchaseRow } from '../../db/tables/bookings';
 import { notFound } from '../../refusal';
 import { decimal } from './amounts';
 
-export type Sale = Pick<PurchaseRow, 'client_id' | 'type' | 'ref_id' | 'term_id' | 'amount'>;
+type Sale = Pick<PurchaseRow, 'client_id' | 'type' | 'ref_id' | 'term_id' | 'amount'>;
 
 export type NamedPurchase = PurchaseRow & Pick<Purchase, 'name' | 'term_name' | 'session_date'>;
 

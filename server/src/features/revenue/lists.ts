@@ -8,8 +8,7 @@ import type { ClientRow } from '../../db/tables/clients';
 import { type NamedPurchase, namedPurchases, purchaseView } from '../payments/purchases';
 import { paidWithin } from './days';
 
-export type ClientPurchaseRow = NamedPurchase &
-  Pick<ClientRow, 'first_name' | 'last_name' | 'deleted_at'>;
+type ClientPurchaseRow = NamedPurchase & Pick<ClientRow, 'first_name' | 'last_name' | 'deleted_at'>;
 
 /** Purchases with what each was for and who made it, deleted clients included. */
 export function clientPurchases(

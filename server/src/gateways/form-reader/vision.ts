@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { CLIENT_DETAILS, type FormReader, type Question, READ_TIMEOUT_MS } from './reader';
 
-export interface VisionConfig {
+interface VisionConfig {
   /** The base of an OpenAI-compatible API, such as `http://127.0.0.1:11434/v1`. */
   url: string;
   model: string;

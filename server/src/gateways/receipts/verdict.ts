@@ -20,7 +20,7 @@ const REFUSALS = {
   revoked: 'The purchase was cancelled or refunded.',
 } as const;
 
-export type ReceiptProblem = keyof typeof REFUSALS;
+type ReceiptProblem = keyof typeof REFUSALS;
 
 export type Verdict =
   | { ok: true; purchase: VerifiedPurchase }

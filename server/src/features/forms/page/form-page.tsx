@@ -19,7 +19,7 @@ export interface FormSetting {
   back: { href: string; target?: string } | undefined;
 }
 
-export interface FormState extends Entries {
+interface FormState extends Entries {
   choice: PlaceChoice;
   /** About the form as a whole. */
   notice?: string;

@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 
 import type { TestAccount, TestServer } from '../../../testing';
 
-export interface PublishedStudio extends TestAccount {
+interface PublishedStudio extends TestAccount {
   /** The schedule's address. */
   url: string;
   /** The body of the schedule, or of a path under it. */
@@ -43,7 +43,7 @@ export function versionOf(html: string): string | undefined {
   return /data-version="(\w+)"/.exec(html)?.[1];
 }
 
-export interface Watcher {
+interface Watcher {
   response: IncomingMessage;
   /** The data of each event so far. */
   events: string[];

@@ -63,7 +63,7 @@ export function labelsFor(questions: readonly Question[]): Label[] {
   return [...asked, ...common];
 }
 
-export interface LabelMatch {
+interface LabelMatch {
   meaning: Label['meaning'];
   wordCount: number;
   score: number;
