@@ -39,7 +39,7 @@ export const classFields = z.object({
 const newClass = classFields.extend({ id: field.id.optional(), term_id: field.id });
 export type NewClass = z.output<typeof newClass>;
 
-const classChanges = classFields.partial();
+export const classChanges = classFields.partial();
 export type ClassChanges = z.output<typeof classChanges>;
 
 const classQuery = field.pageQuery.extend({ term_id: field.id.optional() });
