@@ -26,6 +26,10 @@ test('one tap on Today accepts, then offers to tell the person', async ({ page, 
   );
   const { items } = await api(bookingApi.list, { query: { session_id: session.id } });
   expect(items).toMatchObject([{ type: 'drop_in' }]);
+
+  await pressEach(page, 'Preview', 'Send to 1 client');
+  await expect(page.getByRole('heading', { name: 'Zoë Marsden' })).toBeVisible();
+  await expect(page.getByText(/^Hi Zoë, you are booked/)).toBeVisible();
 });
 
 test('someone who has not agreed to messages is opened instead', async ({ page, api, signIn }) => {

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import { bookingApi, clientApi, paymentApi } from '@studio/core';
+import { bookingApi, classApi, clientApi, paymentApi } from '@studio/core';
 
 import type { Api } from '../testing/api-caller';
 import { addClassToday } from '../testing/arrange';
+import { fillIn, publishForm } from '../testing/signups';
 import { openTab, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { loseSignal, row } from './support/register';
@@ -72,6 +73,30 @@ for (const scale of [1, 2]) {
       await visit(page, ['Close', 'Continue'], 'Step 3 of 4');
       await visit(page, ['Skip'], 'Step 4 of 4');
       await visit(page, ['Skip'], 'No classes today');
+    });
+
+    test('forms, requests, payments and settings fit', async ({ page, api, signIn }) => {
+      await addWordyStudio(api);
+      const class_id = (await api(classApi.list, { query: {} })).items[0]?.id;
+      const form = await publishForm(api);
+      for (const first_name of ['Maya', 'Owen']) await fillIn(api, form, { first_name, class_id });
+      await signIn();
+      await visit(page, ['See all 2'], 'To answer');
+
+      await pressEach(page, 'Back', 'Revenue');
+      await page.getByRole('radio', { name: 'Unpaid' }).click();
+      await visit(page, [], '2 unpaid');
+      await page.getByRole('radio', { name: 'Payments' }).click();
+      await page.getByRole('radio', { name: 'Choose dates' }).click();
+      await visit(page, [], 'Ben Brook');
+
+      await visit(page, ['Back', 'Settings', /^Studio details/], 'Time zone');
+      await visit(page, ['Back', /^Password/], 'New password');
+      await visit(page, ['Back', /^Public schedule/], 'Save QR');
+      await visit(page, ['Back', /^Connections/, 'New connection'], 'Allow it to');
+      await visit(page, ['Close', 'Back', /^Forms/], 'On your schedule');
+      await visit(page, ['New form', /^Ready-made/], 'Question 7');
+      await visit(page, ['Save'], 'Delete form');
     });
 
     test('the main screens fit', async ({ page, api, signIn }) => {

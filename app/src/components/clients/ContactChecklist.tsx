@@ -8,7 +8,7 @@ import { useStudio } from '../../data/session';
 import type { PhoneContact } from '../../services/contacts.types';
 import { type Candidate, candidatesFrom } from '../../utils/contacts';
 import { dotted } from '../../utils/format';
-import { Checklist } from '../common';
+import { Checklist, Chrome } from '../common';
 import { OnlineButton } from '../data';
 
 type Row = ComponentProps<typeof Checklist>['options'][number];
@@ -59,17 +59,19 @@ export function ContactChecklist({ contacts, clients, onImported }: Props): Reac
         value={ticked}
         onChange={setTicked}
       />
-      <OnlineButton
-        label={t('intake.contacts.import', { count: ticked.length })}
-        note={
-          tooMany
-            ? t('intake.contacts.tooMany', { count: field.MAX_CLIENTS_AT_ONCE })
-            : t('intake.contacts.privacy')
-        }
-        disabled={ticked.length === 0 || tooMany}
-        busy={importing.busy}
-        onPress={() => void send()}
-      />
+      <Chrome>
+        <OnlineButton
+          label={t('intake.contacts.import', { count: ticked.length })}
+          note={
+            tooMany
+              ? t('intake.contacts.tooMany', { count: field.MAX_CLIENTS_AT_ONCE })
+              : t('intake.contacts.privacy')
+          }
+          disabled={ticked.length === 0 || tooMany}
+          busy={importing.busy}
+          onPress={() => void send()}
+        />
+      </Chrome>
     </>
   );
 }

@@ -68,7 +68,7 @@ it('lets a duplicate be ticked by hand, also with limited access', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: /Twin/ }));
 
   expect(screen.getByRole('button', { name: /Import 1 contact/ })).toBeTruthy();
-  expect(screen.getByText(/contacts you have shared/)).toBeTruthy();
+  expect(screen.getByText('Share more contacts')).toBeTruthy();
 });
 
 it('draws only a screenful of 5,000 contacts, and selects them all', async () => {

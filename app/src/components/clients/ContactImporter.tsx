@@ -7,7 +7,7 @@ import { useClients } from '../../data/clients';
 import { useNavigation } from '../../navigation/use-navigation';
 import { openSystemSettings } from '../../services/system-settings';
 import { space } from '../../theme';
-import { ActionButton, layout, LoadFailed, Loading, NothingYet, Notice } from '../common';
+import { ActionButton, Chrome, layout, LinkRow, LoadFailed, Loading, NothingYet } from '../common';
 import { QueryView } from '../data';
 import { ContactChecklist } from './ContactChecklist';
 import { ImportSummary } from './ImportSummary';
@@ -57,11 +57,15 @@ export function ContactImporter({ onDone }: { onDone?: () => void }): ReactEleme
   }
   return (
     <View style={[layout.fill, layout.column, styles.page]}>
-      {access === 'limited' && <Notice message={t('intake.contacts.limited')} action={settings} />}
+      <Chrome>
+        {access === 'limited' && <LinkRow {...settings} label={t('intake.contacts.limited')} />}
+      </Chrome>
       <QueryView read={clients} quiet>
         {(known) => <ContactChecklist contacts={contacts} clients={known} onImported={setResult} />}
       </QueryView>
-      <ActionButton kind="quiet" compact {...byHand} />
+      <Chrome>
+        <ActionButton kind="quiet" compact {...byHand} />
+      </Chrome>
     </View>
   );
 }

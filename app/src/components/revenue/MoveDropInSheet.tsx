@@ -49,11 +49,7 @@ export function MoveDropInSheet({ dropIn, onClose }: Props): ReactElement {
     />
   );
   return (
-    <Sheet
-      title={t('revenue.lost.moveTitle', { name: shownName(dropIn.client_name) })}
-      onClose={onClose}
-      footer={button}
-    >
+    <Sheet title={t('revenue.lost.moveTitle')} onClose={onClose} footer={button}>
       <QueryView read={read} quiet>
         {({ sessions, held }) => {
           const open = sessions.filter(
@@ -68,7 +64,7 @@ export function MoveDropInSheet({ dropIn, onClose }: Props): ReactElement {
           return (
             <ChoiceField
               label={t('revenue.lost.session')}
-              hint={t('revenue.lost.moveHint')}
+              hint={t('revenue.lost.moveHint', { name: shownName(dropIn.client_name) })}
               options={open.map(({ id, name, date, start_time, booked_count, capacity }) => ({
                 value: id,
                 label: dotted(name, formatDay(date)),

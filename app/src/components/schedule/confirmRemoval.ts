@@ -9,6 +9,7 @@ interface Wording {
   /** Sentences about what goes. Missing ones are left out. */
   effects: (string | false)[];
   confirmLabel: string;
+  cancelLabel?: string;
 }
 
 /** An effect, for cancelling sessions whose registers hold this many marks. */
@@ -22,9 +23,9 @@ export async function confirmRemoval(
   { effects, ...wording }: Wording,
 ): Promise<boolean> {
   return ask({
+    cancelLabel: t('schedule.cancel.keep'),
     ...wording,
     message: `${effects.filter(Boolean).join(' ')}\n\n${await refundNote(removal)}`,
-    cancelLabel: t('schedule.cancel.keep'),
     danger: true,
   });
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { copyText } from '../../services/clipboard';
 import { openWebLink } from '../../services/links';
 import { shareFile, shareText } from '../../services/sharing';
-import { space } from '../../theme';
+import { space, TEXT_SCALE } from '../../theme';
 import { ActionButton, Card, type QrHandle, QrView, toast, Txt } from '../common';
 
 function LinkAction({
@@ -18,7 +18,7 @@ function LinkAction({
   const press = (): void => {
     run().catch(() => toast({ message: t('forms.link.failed') }));
   };
-  return <ActionButton kind="outlined" {...button} style={styles.action} onPress={press} />;
+  return <ActionButton compact kind="outlined" {...button} style={styles.action} onPress={press} />;
 }
 
 interface Props {
@@ -69,5 +69,5 @@ export function LinkCard({ url, title }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1, flexBasis: '45%', minWidth: 124 },
+  action: { flexGrow: 1, flexBasis: 116 * TEXT_SCALE },
 });

@@ -8,7 +8,7 @@ import { useOnline } from '../../data/connection';
 import { usePacks } from '../../data/packs';
 import { useMoney, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
-import { space } from '../../theme';
+import { space, TEXT_SCALE } from '../../theme';
 import { formatShortDate } from '../../utils/format';
 import { ActionButton, StripeRow } from '../common';
 import type { PillProps } from '../common/Pill';
@@ -76,6 +76,7 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
           label={t('signups.decline')}
           busy={declining}
           disabled={accepting || !online}
+          style={styles.decline}
           onPress={() => void decline()}
         />
         <OnlineButton
@@ -92,5 +93,7 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
 
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  accept: { flexGrow: 1, flexBasis: 160 },
+  // Side by side, Accept takes the spare room. Stacked, each takes its whole line.
+  decline: { flexGrow: 1 },
+  accept: { flexGrow: 100, flexBasis: 160 * TEXT_SCALE },
 });

@@ -54,6 +54,7 @@ export const clients = {
     removeTitle: 'Delete {{name}}?',
     removeMessage:
       'Their bookings are cancelled. Purchases stay in your revenue, and their details are erased after 30 days.',
+    keep: 'Keep client',
     removed: '{{name}} deleted',
     offline: 'You are offline. Bookings, purchases and attendance may be missing or out of date.',
     showMore: 'Show more',

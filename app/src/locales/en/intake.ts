@@ -13,7 +13,7 @@ export const intake = {
     emptyTitle: 'No contacts to show',
     emptyMessage: 'There is nobody here that the app can see. Add clients by hand instead.',
     failed: 'Your contacts could not be read.',
-    limited: 'Only the contacts you have shared with the app are shown.',
+    limited: 'Share more contacts',
     duplicate: 'Duplicate',
     matches: 'Matches {{name}}',
     checkNumber: 'Check number',

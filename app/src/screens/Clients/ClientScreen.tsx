@@ -39,6 +39,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
         title: t('clients.page.removeTitle', { name }),
         effects: [t('clients.page.removeMessage')],
         confirmLabel: t('common.delete'),
+        cancelLabel: t('clients.page.keep'),
       },
     );
     if (!agreed || !(await removal.run({ id }))) return;

@@ -5,7 +5,14 @@ import { View } from 'react-native';
 
 import { ActionButton, ask, layout, Sheet } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormDate, FormMoney, FormNumber, FormText, useZodForm } from '../../components/form';
+import {
+  FormDate,
+  FormMoney,
+  FormNumber,
+  FormText,
+  useGuardedClose,
+  useZodForm,
+} from '../../components/form';
 import { useWrite } from '../../data/cache';
 import { usePacks } from '../../data/packs';
 
@@ -26,6 +33,7 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
     price: model?.price ?? '',
     expires_on: pack?.expires_on ?? null,
   });
+  const close = useGuardedClose(form, onClose);
   const sale = useWrite(packApi.create, { form });
   const change = useWrite(packApi.update, { form });
   const removal = useWrite(packApi.remove);
@@ -68,7 +76,7 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={t(pack ? 'clients.packs.edit' : 'clients.packs.sell')}
-      onClose={onClose}
+      onClose={close}
       footer={buttons}
     >
       <FormText form={form} name="name" label={t('clients.packs.name')} />

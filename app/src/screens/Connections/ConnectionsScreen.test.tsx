@@ -26,3 +26,13 @@ test('a token that may write but not read is warned of', async () => {
   fireEvent.press(screen.getByText('Read'));
   expect(await screen.findByText(/^Without Read/)).toBeTruthy();
 });
+
+test('closing the sheet asks before a typed name is lost', async () => {
+  fakeServer().on(mcpTokenApi.list, () => onePage([]));
+  await renderScreen(<ConnectionsScreen />);
+  fireEvent.press(await screen.findByText('Connect an assistant'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Laptop');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  fireEvent.press(await screen.findByText('Keep editing'));
+  expect(screen.getByDisplayValue('Laptop')).toBeTruthy();
+});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckRow, FieldFrame, Sheet, toggled } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useField, useZodForm } from '../../components/form';
+import { FormText, useField, useGuardedClose, useZodForm } from '../../components/form';
 import { useWrite } from '../../data/cache';
 import { SCOPE_KEYS } from './scopes';
 
@@ -19,6 +19,7 @@ export function NewConnectionSheet({ onIssued, onClose }: Props): ReactElement {
   const form = useZodForm(newMcpToken, { label: '', scopes: ['read'] });
   const scopes = useWatch({ control: form.control, name: 'scopes' });
   const { onChange, error } = useField({ form, name: 'scopes' });
+  const close = useGuardedClose(form, onClose);
   const create = useWrite(mcpTokenApi.create, { form });
   const save = form.submit(async (body) => {
     const issued = await create.run({ body });
@@ -30,7 +31,7 @@ export function NewConnectionSheet({ onIssued, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={t('connections.add')}
-      onClose={onClose}
+      onClose={close}
       footer={
         <OnlineButton
           kind="main"

@@ -52,8 +52,10 @@ export function FormShareScreen({ route }: ScreenProps<'FormShare'>): ReactEleme
       <QueryView read={saved} quiet>
         {(form) => (
           <>
-            <Txt tone="secondary">{t('forms.shareHint')}</Txt>
             <LinkCard url={form.url} title={form.title} />
+            <Txt variant="detail" tone="muted">
+              {t('forms.shareHint')}
+            </Txt>
             <FormActions form={form} />
           </>
         )}

@@ -6,12 +6,14 @@ import { Glyph, MenuSheet, RowList, Screen, StripeRow } from '../../components/c
 import { QueryView } from '../../components/data';
 import { useForms } from '../../data/forms';
 import { useNavigation } from '../../navigation/use-navigation';
+import { useTextRoom } from '../../theme';
 import { dotted } from '../../utils/format';
 
 /** The public schedule leads to the oldest sign-up form. */
 function FormRow({ form, onSchedule }: { form: Form; onSchedule: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { cramped } = useTextRoom();
   return (
     <StripeRow
       title={form.title}
@@ -20,7 +22,7 @@ function FormRow({ form, onSchedule }: { form: Form; onSchedule: boolean }): Rea
         t('forms.questions', { count: form.fields.length }),
       )}
       pills={onSchedule ? [{ label: t('forms.onSchedule'), tone: 'accent' }] : []}
-      leading={<Glyph name="qr" tone="accent" weight="duotone" size={28} />}
+      leading={!cramped && <Glyph name="qr" tone="accent" weight="duotone" size={28} />}
       onPress={() => navigation.navigate('FormShare', { formId: form.id })}
     />
   );

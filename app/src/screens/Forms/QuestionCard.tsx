@@ -6,7 +6,7 @@ import type { z } from 'zod';
 
 import { Card, GlyphButton, layout } from '../../components/common';
 import { FormChoice, FormSwitch, FormText, type ZodForm } from '../../components/form';
-import { space } from '../../theme';
+import { space, TEXT_SCALE } from '../../theme';
 
 interface Props {
   form: ZodForm<z.input<typeof formFields>, z.output<typeof formFields>>;
@@ -25,6 +25,8 @@ export function QuestionCard({ form, index, last, onMove, onRemove }: Props): Re
         form={form}
         name={`fields.${index}.label`}
         label={t('forms.editor.question', { number })}
+        multiline
+        submitBehavior="blurAndSubmit"
       />
       <FormChoice
         form={form}
@@ -74,6 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: -space.sm,
   },
-  required: { minWidth: 132 },
-  tools: { gap: 0, marginRight: -space.sm },
+  required: { flexBasis: 152 * TEXT_SCALE, flexShrink: 1 },
+  tools: { gap: 0, marginLeft: 'auto', marginRight: -space.sm },
 });

@@ -13,6 +13,7 @@ import {
   Txt,
 } from '../../components/common';
 import { QueryView } from '../../components/data';
+import { useClients } from '../../data/clients';
 import { useBatch, useBatches } from '../../data/messages';
 import { useStudio } from '../../data/session';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +26,7 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
   const { t } = useTranslation();
   const { country, timezone } = useStudio();
   const read = useBatch(route.params.batchId);
+  const clients = useClients().data;
   const byPhone = read.data?.route === 'phone' ? read.data : undefined;
   const next = byPhone?.deliveries.find(({ status }) => status === 'queued');
 
@@ -52,14 +54,16 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
             header={
               <View style={layout.stack}>
                 <TitleCard
-                  title={audienceLabel(batch)}
+                  title={audienceLabel(batch, clients)}
                   detail={dotted(
                     t(`messages.channels.${batch.channel}`),
                     formatInstant(batch.created_at, timezone),
                   )}
                   pills={talliesOf(batch)}
                 >
-                  <Txt>{batch.body}</Txt>
+                  <Txt selectable>
+                    {batch.recipient_count === 1 ? batch.deliveries[0]?.body : batch.body}
+                  </Txt>
                 </TitleCard>
                 <GroupHeading title={t('messages.deliveries')} count={batch.recipient_count} />
               </View>

@@ -1,28 +1,31 @@
-import type { MessageBatch } from '@studio/core';
+import type { BatchSummary } from '@studio/core';
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Glyph, NothingYet, RowList, Screen, StripeRow } from '../../components/common';
 import { QueryView } from '../../components/data';
+import { useClients } from '../../data/clients';
 import { useBatches } from '../../data/messages';
 import { useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
+import { useTextRoom } from '../../theme';
 import { dotted, formatInstant } from '../../utils/format';
 import { audienceLabel, talliesOf } from './tallies';
 
 const EXCERPT = { length: 80, separator: ' ', omission: '…' };
 
-function BatchRow({ batch }: { batch: Omit<MessageBatch, 'deliveries'> }): ReactElement {
+function BatchRow({ batch, title }: { batch: BatchSummary; title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timezone } = useStudio();
+  const { cramped } = useTextRoom();
   const { id, channel, created_at, body } = batch;
   const sent = dotted(t(`messages.channels.${channel}`), formatInstant(created_at, timezone));
   return (
     <StripeRow
-      leading={<Glyph name={channel} tone="accent" />}
-      title={audienceLabel(batch)}
+      leading={!cramped && <Glyph name={channel} tone="accent" />}
+      title={title}
       detail={`${sent}\n${truncate(body.replace(/\s+/g, ' '), EXCERPT)}`}
       pills={talliesOf(batch)}
       onPress={() => navigation.navigate('Batch', { batchId: id })}
@@ -34,6 +37,7 @@ export function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const batches = useBatches();
+  const clients = useClients().data;
   const compose = { label: t('messages.compose'), onPress: () => navigation.navigate('Compose') };
 
   return (
@@ -53,7 +57,7 @@ export function MessagesScreen(): ReactElement {
                 action={{ ...compose, label: t('messages.writeFirst') }}
               />
             }
-            renderRow={(batch) => <BatchRow batch={batch} />}
+            renderRow={(batch) => <BatchRow batch={batch} title={audienceLabel(batch, clients)} />}
           />
         )}
       </QueryView>

@@ -1,4 +1,10 @@
-import { type BatchSummary, type DeliveryStatus, deliveryStatuses } from '@studio/core';
+import {
+  type BatchSummary,
+  type Client,
+  type DeliveryStatus,
+  deliveryStatuses,
+  fullName,
+} from '@studio/core';
 import i18next from 'i18next';
 
 import type { Tone } from '../../theme';
@@ -20,6 +26,11 @@ export function talliesOf({ counts, route }: BatchSummary): { label: string; ton
     });
 }
 
-export function audienceLabel({ audience_name, recipient_count }: BatchSummary): string {
+/** Names the group, or the one client who was chosen while they are still on the list. */
+export function audienceLabel(batch: BatchSummary, clients: readonly Client[] = []): string {
+  const { audience, audience_name, recipient_count } = batch;
+  const [id, another] = audience.type === 'manual' ? audience.client_ids : [];
+  const only = id && !another ? clients.find((client) => client.id === id) : undefined;
+  if (only) return fullName(only);
   return audience_name || i18next.t('messages.clients', { count: recipient_count });
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, GroupHeading, IconRow, RowGroup } from '../../components/common';
 import { AccentPicker } from '../../components/studio/AccentPicker';
 import { useStudio } from '../../data/session';
+import { useTextRoom } from '../../theme';
 import { PageTextSheet } from './PageTextSheet';
 import { suggestSlug } from './suggestSlug';
 
@@ -12,6 +13,7 @@ export function PageDetails(): ReactElement {
   const { t } = useTranslation();
   const studio = useStudio();
   const [editing, setEditing] = useState<'link' | 'about' | null>(null);
+  const { cramped } = useTextRoom();
   const suggestion = suggestSlug(studio);
   const close = (): void => setEditing(null);
 
@@ -45,7 +47,7 @@ export function PageDetails(): ReactElement {
           title={t('publishing.link.title')}
           label={t('publishing.link.field')}
           hint={t('publishing.link.hint')}
-          prefix={t('publishing.link.prefix')}
+          prefix={cramped ? undefined : t('publishing.link.prefix')}
           initial={suggestion ?? studio.public_slug}
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,12 +1,10 @@
 import { studioChanges } from '@studio/core';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, type TextFieldProps } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useZodForm } from '../../components/form';
-import { askToDiscard } from '../../components/form/use-leave-guard';
+import { FormText, useGuardedClose, useZodForm } from '../../components/form';
 import { useUpdateStudio } from '../../data/studio';
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
@@ -20,21 +18,17 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
 export function PageTextSheet({ title, name, initial, onClose, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(studioChanges, { [name]: initial });
-  const { isDirty } = useFormState({ control: form.control });
+  const close = useGuardedClose(form, onClose);
   const update = useUpdateStudio({ form });
 
   const save = form.submit(async (body) => {
     if (await update.run({ body })) onClose();
   });
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await askToDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={() => void close()}
+      onClose={close}
       footer={<OnlineButton label={t('common.save')} busy={update.busy} onPress={save} />}
     >
       <FormText

@@ -1,5 +1,5 @@
 import type { Period } from '@studio/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlyphButton, Loading, RowList, StripeRow } from '../../components/common';
@@ -13,7 +13,13 @@ import { shownName } from '../../utils/clients';
 import { dotted, formatDateIn } from '../../utils/format';
 import { NoPayments } from './NoPayments';
 
-export function PaymentList({ period }: { period: Period }): ReactElement {
+export function PaymentList({
+  period,
+  header,
+}: {
+  period: Period;
+  header: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { timezone } = useStudio();
@@ -27,6 +33,7 @@ export function PaymentList({ period }: { period: Period }): ReactElement {
         <RowList
           items={payments}
           keyOf={({ id }) => id}
+          header={header}
           empty={<NoPayments />}
           footer={read.loadingMore && <Loading />}
           onRefresh={read.refetch}

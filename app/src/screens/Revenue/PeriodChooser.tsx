@@ -10,9 +10,9 @@ import { type Preset, presetPeriod, PRESETS } from '../../utils/periods';
 /** A preset follows the calendar; chosen dates stay put. */
 export type PeriodChoice = Preset | Period;
 
-interface Props {
-  value: PeriodChoice;
-  onChange: (choice: PeriodChoice) => void;
+interface Props<Choice = PeriodChoice> {
+  value: Choice;
+  onChange: (choice: Choice) => void;
 }
 
 export function PeriodChooser({ value, onChange }: Props): ReactElement {
@@ -20,32 +20,35 @@ export function PeriodChooser({ value, onChange }: Props): ReactElement {
   const today = useToday();
   const dates = typeof value === 'string' ? undefined : value;
   return (
-    <>
-      <FilterChips<Preset | 'dates'>
-        label={t('revenue.period.label')}
-        options={[...PRESETS, 'dates' as const].map((option) => ({
-          value: option,
-          label: t(`revenue.period.${option}`),
-        }))}
-        value={typeof value === 'string' ? value : 'dates'}
-        onChange={(option) =>
-          onChange(option === 'dates' ? (dates ?? presetPeriod('thisMonth', today)) : option)
-        }
-      />
-      {dates && (
-        <View style={layout.pair}>
-          {(['from', 'to'] as const).map((end) => (
-            <DateField
-              key={end}
-              label={t(`revenue.period.${end}`)}
-              value={dates[end] ?? null}
-              {...(end === 'from' ? { max: dates.to } : { min: dates.from })}
-              onChange={(day) => day && onChange({ ...dates, [end]: day })}
-              style={layout.half}
-            />
-          ))}
-        </View>
-      )}
-    </>
+    <FilterChips<Preset | 'dates'>
+      label={t('revenue.period.label')}
+      options={[...PRESETS, 'dates' as const].map((option) => ({
+        value: option,
+        label: t(`revenue.period.${option}`),
+      }))}
+      value={typeof value === 'string' ? value : 'dates'}
+      onChange={(option) =>
+        onChange(option === 'dates' ? (dates ?? presetPeriod('thisMonth', today)) : option)
+      }
+    />
+  );
+}
+
+/** The chosen dates, apart from the chips so that they can scroll away. */
+export function PeriodDates({ value, onChange }: Props<Period>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.pair}>
+      {(['from', 'to'] as const).map((end) => (
+        <DateField
+          key={end}
+          label={t(`revenue.period.${end}`)}
+          value={value[end] ?? null}
+          {...(end === 'from' ? { max: value.to } : { min: value.from })}
+          onChange={(day) => day && onChange({ ...value, [end]: day })}
+          style={layout.half}
+        />
+      ))}
+    </View>
   );
 }

@@ -9,7 +9,7 @@ import { useRevenue } from '../../data/revenue';
 import { useToday } from '../../data/session';
 import { presetPeriod } from '../../utils/periods';
 import { PaymentList } from './PaymentList';
-import { type PeriodChoice, PeriodChooser } from './PeriodChooser';
+import { type PeriodChoice, PeriodChooser, PeriodDates } from './PeriodChooser';
 import { Summary } from './Summary';
 import { UnpaidList } from './UnpaidList';
 
@@ -24,6 +24,7 @@ export function RevenueScreen(): ReactElement {
   const read = useRevenue(period);
   const { print, shareCsv, sharing } = useRevenueExports(period);
 
+  const dates = typeof choice !== 'string' && <PeriodDates value={choice} onChange={setChoice} />;
   const pinned = (
     <>
       <Segments
@@ -52,8 +53,9 @@ export function RevenueScreen(): ReactElement {
       scroll={view === 'summary'}
       onRefresh={refreshReads}
     >
+      {view === 'summary' && dates}
       {view === 'payments' ? (
-        <PaymentList period={period} />
+        <PaymentList period={period} header={dates} />
       ) : (
         <QueryView read={read}>
           {(revenue) =>

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ask, GroupHeading, layout, StripeRow, toast } from '../../components/common';
 import { OnlineButton } from '../../components/data';
@@ -11,6 +11,7 @@ import { MoveDropInSheet } from '../../components/revenue/MoveDropInSheet';
 import { boughtIn } from '../../components/revenue/wording';
 import { useWrite } from '../../data/cache';
 import { useMoney, useStudio } from '../../data/session';
+import { TEXT_SCALE } from '../../theme';
 import { shownName } from '../../utils/clients';
 
 interface RowProps {
@@ -40,7 +41,7 @@ function LostDropIn({ dropIn, payments, onMove }: RowProps): ReactElement {
     toast({ message: t('revenue.lost.refunded', { amount }) });
   }
 
-  const button = { kind: 'outlined', compact: true, style: layout.half } as const;
+  const button = { kind: 'outlined', compact: true, style: styles.button } as const;
   return (
     <StripeRow title={shownName(dropIn.client_name)} detail={boughtIn(dropIn)} value={amount}>
       <View style={layout.pair}>
@@ -77,3 +78,5 @@ export function ToRefund({ payments }: { payments: ClientPurchase[] }): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 100 * TEXT_SCALE } });
