@@ -51,7 +51,7 @@ export async function deleteClient(scope: Scope, id: string): Promise<void> {
   );
   const live = await bookingsWhere(scope, { client_id: id, status: 'booked' });
   const bookings = live.filter(({ term_id }) => open.has(term_id));
-  await withdraw(scope, bookings);
+  await withdraw(scope, bookings, { keepMarks: true });
   await settleBookings(scope, bookings);
   await storeClient(scope, client, { deleted_at: scope.now });
 }

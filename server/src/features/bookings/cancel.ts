@@ -50,15 +50,12 @@ async function dropUnattendedDebts(scope: Scope, bookingIds: readonly string[]):
 export async function withdraw(
   scope: Scope,
   bookings: readonly BookingRow[],
-  { lostSession = false } = {},
+  { lostSession = false, keepMarks = false } = {},
 ): Promise<void> {
   if (bookings.length === 0) return;
   const ids = bookings.map(({ id }) => id);
-  await clearMarks(
-    scope,
-    'booking_id',
-    bookings.filter(({ type }) => type === 'pack').map(({ id }) => id),
-  );
+  const onPacks = bookings.filter(({ type }) => type === 'pack').map(({ id }) => id);
+  if (!keepMarks) await clearMarks(scope, 'booking_id', onPacks);
   await dropUnattendedDebts(scope, ids);
   await scope.db
     .updateTable('bookings')
