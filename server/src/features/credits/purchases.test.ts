@@ -120,6 +120,7 @@ describe('local receipts', () => {
     [{ HOST: '0.0.0.0' }, false],
     [{ HOST: '127.example.com' }, false],
     [{ PUBLIC_URL: 'https://example.com' }, false],
+    [{ TRUST_PROXY: 'loopback' }, false],
     [{ LOCAL_BILLING: 'off' }, false],
     [{ HOST: '0.0.0.0', PUBLIC_URL: 'https://example.com', LOCAL_BILLING: 'on' }, true],
   ])('with %o are taken: %s', (env, taken) => {
