@@ -43,7 +43,8 @@ export function instantAt(day: Day, time: WallTime, zone: string): Instant {
 }
 
 export function dayIn(instant: Instant, zone: string): Day {
-  return moment.tz(Date.parse(instant), zone).format('YYYY-MM-DD');
+  const minutesBehind = moment.tz.zone(zone)?.utcOffset(Date.parse(instant)) ?? 0;
+  return addMs(instant, -minutesBehind * MINUTE_MS).slice(0, 10);
 }
 
 /** The instant with the zone's offset, `2027-03-29T18:00:00+01:00`. */

@@ -1,7 +1,8 @@
 import type { Insertable, Kysely, SelectQueryBuilder } from 'kysely';
-import { chunk, isMatch, isUndefined, omitBy } from 'lodash-es';
+import { chunk, isMatch, isUndefined, memoize, omitBy } from 'lodash-es';
 
 import { conflict, notFound, Refusal } from '../refusal';
+import { studioQuery } from './compiled-query';
 import type { Scope } from './store';
 import type { Row, Tables } from './tables';
 
@@ -10,9 +11,13 @@ type EntityTable = {
 }[keyof Tables];
 
 /** Kysely cannot type a query on a table chosen by the caller; this is the part they all share. */
-function anyTable(scope: Scope): Kysely<Record<string, { id: string }>> {
-  return scope.db as unknown as Kysely<Record<string, { id: string }>>;
-}
+type AnyTable = Kysely<Record<string, { id: string }>>;
+
+const byIdIn = memoize((table: string) =>
+  studioQuery((db, { id }: { id: string }) =>
+    (db as unknown as AnyTable).selectFrom(table).selectAll().where('id', '=', id),
+  ),
+);
 
 const ROWS_PER_INSERT = 500;
 
@@ -21,12 +26,7 @@ export async function rowById<Table extends EntityTable>(
   table: Table,
   id: string,
 ): Promise<Row<Table> | undefined> {
-  const name: string = table;
-  const row = await anyTable(scope)
-    .selectFrom(name)
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [row] = await byIdIn(table)(scope, { id });
   return row as Row<Table> | undefined;
 }
 

@@ -9,6 +9,7 @@ import { unauthorized } from '../refusal';
 import type { Clock } from '../services';
 import type { Settings } from '../settings';
 import { ChangeFeed } from './change-feed';
+import { compiledQuery } from './compiled-query';
 import { decodeRows } from './decode-rows';
 import type { Engine, Transact } from './engine';
 import { migrate } from './migrate';
@@ -28,6 +29,14 @@ export interface Scope {
   now: Instant;
   today: Day;
 }
+
+const lockStudio = compiledQuery((transaction, { studioId }: { studioId: string }) =>
+  transaction
+    .updateTable('studios')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', studioId)
+    .returningAll(),
+);
 
 export class Store {
   private readonly transact: Transact;
@@ -53,12 +62,8 @@ export class Store {
   /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */
   async write<Result>(studioId: string, work: (scope: Scope) => Promise<Result>): Promise<Result> {
     const result = await this.transact(async (transaction) => {
-      const studio = await transaction
-        .updateTable('studios')
-        .set((eb) => ({ revision: eb('revision', '+', 1) }))
-        .where('id', '=', studioId)
-        .returningAll()
-        .executeTakeFirstOrThrow(() => unauthorized('This account has been deleted.'));
+      const [studio] = await lockStudio(transaction, { studioId });
+      if (!studio) throw unauthorized('This account has been deleted.');
       const done = await work(this.scope(studio, transaction));
       await this.engine.announce?.(transaction, studioId);
       return done;

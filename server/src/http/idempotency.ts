@@ -1,13 +1,22 @@
 import { addMs, DAY_MS, type Instant } from '@studio/core';
 import type { FastifyRequest } from 'fastify';
 
+import { studioQuery } from '../db/compiled-query';
 import type { Scope } from '../db/store';
-import type { Db } from '../db/tables';
+import type { Db, Row } from '../db/tables';
 import { invalid } from '../refusal';
 import { sha256 } from '../secrets';
 
 const KEPT_MS = 30 * DAY_MS;
 const MAX_KEY_LENGTH = 255;
+
+const firstUse = studioQuery((db, { key }: { key: string }) =>
+  db.selectFrom('idempotency_keys').select(['fingerprint', 'reply']).where('key', '=', key),
+);
+
+const keep = studioQuery((db, use: Omit<Row<'idempotency_keys'>, 'studio_id'>) =>
+  db.insertInto('idempotency_keys').values(use),
+);
 
 /** Runs inside the write's transaction, so the key is kept exactly when the work is. */
 export async function oncePerKey(
@@ -21,20 +30,13 @@ export async function oncePerKey(
     throw invalid({ 'Idempotency-Key': `Use at most ${MAX_KEY_LENGTH} characters.` });
   }
   const fingerprint = sha256(JSON.stringify([request.method, request.url, request.body]));
-  const first = await scope.db
-    .selectFrom('idempotency_keys')
-    .select(['fingerprint', 'reply'])
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [first] = await firstUse(scope, { key });
   if (first) {
     if (first.fingerprint === fingerprint) return JSON.parse(first.reply);
     throw invalid({ 'Idempotency-Key': 'This key was used for a different request.' });
   }
   const reply = await work();
-  await scope.db
-    .insertInto('idempotency_keys')
-    .values({ key, fingerprint, reply: JSON.stringify(reply), created_at: scope.now })
-    .execute();
+  await keep(scope, { key, fingerprint, reply: JSON.stringify(reply), created_at: scope.now });
   return reply;
 }
 

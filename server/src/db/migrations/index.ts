@@ -7,6 +7,7 @@ import { storeTransactions } from './006-store-transactions';
 import { signups } from './007-signups';
 import { messages } from './008-messages';
 import { assistants } from './009-assistants';
+import { sessionsToCome } from './010-sessions-to-come';
 
 /** SQL that both engines take, run in order of name. A released script never changes. */
 export const migrations: Record<string, string> = {
@@ -19,4 +20,5 @@ export const migrations: Record<string, string> = {
   '007-signups': signups,
   '008-messages': messages,
   '009-assistants': assistants,
+  '010-sessions-to-come': sessionsToCome,
 };

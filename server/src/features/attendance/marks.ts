@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Attendance, AttendanceQuery, AttendanceRecord, NewMark, Page } from '@studio/core';
 
+import { studioQuery } from '../../db/compiled-query';
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/pages';
 import { requireRow, rowById } from '../../db/rows';
@@ -15,6 +16,14 @@ import { returnPackSession, takePackSession } from '../bookings/packs';
 import type { Place } from '../bookings/places';
 import { findSession, requireRunning } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
+
+const standingMark = studioQuery(
+  (db, { session_id, client_id }: Pick<AttendanceRow, 'session_id' | 'client_id'>) =>
+    db
+      .selectFrom('attendance')
+      .selectAll()
+      .where((eb) => eb.and({ session_id, client_id })),
+);
 
 /** The booking a mark goes on, made here if the mark brings a walk-in. */
 async function bookingFor(
@@ -57,11 +66,7 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
     throw conflict('term_not_active', `Activate ${term.name} before taking its registers.`);
   }
 
-  const standing = await scope.db
-    .selectFrom('attendance')
-    .selectAll()
-    .where((eb) => eb.and({ session_id, client_id }))
-    .executeTakeFirst();
+  const [standing] = await standingMark(scope, { session_id, client_id });
   const marked_at =
     mark.marked_at !== undefined && mark.marked_at < scope.now ? mark.marked_at : scope.now;
   if (standing && standing.marked_at > marked_at) return standing;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Form, FormChanges, NewForm, Page, PageQuery } from '@studio/core';
 
+import { studioQuery } from '../../db/compiled-query';
 import { pageOf } from '../../db/pages';
 import { hasRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -16,6 +17,16 @@ const MAX_FORMS = 100;
 export function formView(form: FormRow, publicUrl: string): Form {
   return { ...form, url: `${publicUrl}/f/${form.slug}` };
 }
+
+const oldestOfKind = studioQuery((db, { kind }: Pick<Form, 'kind'>) =>
+  db
+    .selectFrom('forms')
+    .selectAll()
+    .where('kind', '=', kind)
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(1),
+);
 
 export function findForm(scope: Scope, id: string): Promise<FormRow> {
   return requireRow(scope, 'forms', id, 'form');
@@ -45,15 +56,9 @@ export async function formAt(shared: Db, typedSlug: string): Promise<HostedForm 
   return studio && { studio, form };
 }
 
-export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
-  return scope.db
-    .selectFrom('forms')
-    .selectAll()
-    .where('kind', '=', kind)
-    .orderBy('created_at')
-    .orderBy('id')
-    .limit(1)
-    .executeTakeFirst();
+export async function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
+  const [form] = await oldestOfKind(scope, { kind });
+  return form;
 }
 
 export function listForms(scope: Scope, query: PageQuery, publicUrl: string): Promise<Page<Form>> {

@@ -1,11 +1,11 @@
 import { addDays, type Instant, instantAt } from '@studio/core';
 import { LRUCache } from 'lru-cache';
 
+import { compiledQuery } from '../../db/compiled-query';
 import type { Scope, Store } from '../../db/store';
 import type { StudioRow } from '../../db/tables/accounts';
 import { sha256 } from '../../secrets';
 import type { Clock } from '../../services';
-import { compiledQuery } from './compiled-query';
 import { type Listing, publicListing } from './listing';
 
 const MAX_STUDIOS = 5000;
@@ -24,6 +24,13 @@ const studioAtSlug = compiledQuery((shared, { slug }: { slug: string }) =>
     .selectAll('studios')
     .where('public_slugs.slug', '=', slug),
 );
+
+/** When a day ends in a zone, which is slow to work out and the same for most studios. */
+const midnights = new LRUCache<string, Instant, Listing>({
+  max: 100,
+  memoMethod: (_key, _stale, { context: { today, studio } }) =>
+    instantAt(addDays(today, 1), '00:00', studio.timezone),
+});
 
 /** A studio's listing as it stands from `scope.now` until the clock alone changes it. */
 export interface Edition {
@@ -113,7 +120,9 @@ export class Editions {
     if (!listing) return { edition: null, size: 1 };
 
     const content = JSON.stringify(listing);
-    const midnight = instantAt(addDays(listing.today, 1), '00:00', listing.studio.timezone);
+    const midnight = midnights.memo(`${listing.today} ${listing.studio.timezone}`, {
+      context: listing,
+    });
     const until = listing.sessions.reduce(
       (soonest, { starts_at }) => (starts_at < soonest ? starts_at : soonest),
       midnight,

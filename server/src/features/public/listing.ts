@@ -9,13 +9,12 @@ import {
   type WallTime,
   weekdayOf,
 } from '@studio/core';
-import { keyBy, min, pick, uniq } from 'lodash-es';
+import { compact, keyBy, memoize, min, pick, uniq } from 'lodash-es';
 
+import { studioQuery } from '../../db/compiled-query';
 import type { Scope } from '../../db/store';
-import { studioFilter } from '../../db/studio-filter';
 import { oldestForm } from '../forms/forms';
 import { decimal } from '../payments/amounts';
-import { compiledQuery } from './compiled-query';
 
 export interface ListedSession extends PublicSession {
   date: Day;
@@ -65,9 +64,8 @@ type Timetabled = Omit<ListedClass, 'term_price' | 'term' | 'sessions_left' | 'f
     later_start: Day | null;
   };
 
-/** Whose sessions are listed, from when and until when. */
+/** From when and until when sessions are listed. */
 interface Stretch {
-  studioId: string;
   now: Instant;
   today: Day;
   lastDay: Day;
@@ -76,42 +74,31 @@ interface Stretch {
 type SessionFacts = Awaited<ReturnType<typeof sessionsIn>>[number];
 
 /** Each active class with a session yet to start, cancelled or not. */
-const timetable = compiledQuery<Stretch, Timetabled>(
-  (shared, { studioId, now, today, lastDay }) => {
-    const db = shared.withPlugin(studioFilter(studioId));
-    const toCome = db
-      .selectFrom('sessions')
-      .select(({ eb, fn }) => {
-        const runs = eb('cancelled_by', 'is', null);
-        const room = eb('capacity', '-', eb.ref('booked_count'));
-        return [
-          'class_id',
-          fn.countAll<number>().filterWhere(runs).as('sessions_left'),
-          fn.min<number | null>(room).filterWhere(runs).as('least_room'),
-          fn
-            .min<Day | null>('date')
-            .filterWhere(runs.and('date', '>', lastDay))
-            .as('later_start'),
-        ];
-      })
-      .where('date', '>=', today)
-      .where('starts_at', '>', now)
-      .groupBy('class_id');
-    return db
-      .selectFrom(toCome.as('s'))
-      .innerJoin('classes as c', 'c.id', 's.class_id')
-      .innerJoin('terms as t', 't.id', 'c.term_id')
-      .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
-      .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
-      .select(['s.sessions_left', 's.least_room', 's.later_start'])
-      .where('t.status', '=', 'active')
-      .orderBy('c.id');
-  },
+const timetable = studioQuery<Stretch, Timetabled>((db, { now, lastDay }) =>
+  db
+    .selectFrom('classes as c')
+    .innerJoin('terms as t', 't.id', 'c.term_id')
+    .innerJoin('sessions as s', 's.class_id', 'c.id')
+    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
+    .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
+    .select(({ eb, fn }) => {
+      const runs = eb('s.cancelled_by', 'is', null);
+      const room = eb('s.capacity', '-', eb.ref('s.booked_count'));
+      const later = runs.and('s.date', '>', lastDay);
+      return [
+        fn.countAll<number>().filterWhere(runs).as('sessions_left'),
+        fn.min<number | null>(room).filterWhere(runs).as('least_room'),
+        fn.min<Day | null>('s.date').filterWhere(later).as('later_start'),
+      ];
+    })
+    .where('t.status', '=', 'active')
+    .where('s.starts_at', '>', now)
+    .groupBy(['c.studio_id', 'c.id', 't.studio_id', 't.id'])
+    .orderBy('c.id'),
 );
 
-const sessionsIn = compiledQuery((shared, { studioId, now, today, lastDay }: Stretch) =>
-  shared
-    .withPlugin(studioFilter(studioId))
+const sessionsIn = studioQuery((db, { now, today, lastDay }: Stretch) =>
+  db
     .selectFrom('sessions')
     .select(['id', 'class_id', 'name', 'date', 'start_time', 'starts_at', 'duration_min'])
     .select(['location', 'capacity', 'booked_count', 'drop_in_price'])
@@ -130,9 +117,10 @@ function listedSessions(
   rows: SessionFacts[],
 ): ListedSession[] {
   const classById: Partial<Record<string, Timetabled>> = keyBy(classes, 'id');
-  return rows.flatMap((row) => {
+  const price = memoize((minor: number) => decimal(scope, minor));
+  const sessions = rows.map((row): ListedSession | undefined => {
     const template = classById[row.class_id];
-    if (!template) return [];
+    if (!template) return undefined;
     return {
       id: row.id,
       class_id: row.class_id,
@@ -142,14 +130,15 @@ function listedSessions(
       location: row.location,
       status: row.cancelled_by === null ? 'scheduled' : 'cancelled',
       spaces_left: spacesLeft(row),
-      drop_in_price: decimal(scope, row.drop_in_price),
-      term_price: decimal(scope, template.term_price),
+      drop_in_price: price(row.drop_in_price),
+      term_price: price(template.term_price),
       date: row.date,
       start_time: row.start_time,
       moved_from: row.moved_from,
       relocated: row.relocated && row.location !== template.location,
     };
   });
+  return compact(sessions);
 }
 
 function listedClass(scope: Scope, row: Timetabled): ListedClass {
@@ -183,14 +172,14 @@ function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
 
 /** Null while the schedule is switched off. */
 export async function publicListing(scope: Scope): Promise<Listing | null> {
-  const { shared, studio, now, today } = scope;
+  const { studio, now, today } = scope;
   if (!studio.public_enabled) return null;
   const last_day = addDays(today, SCHEDULE_DAYS - 1);
-  const stretch = { studioId: studio.id, now, today, lastDay: last_day };
+  const stretch = { now, today, lastDay: last_day };
   const [form, classes, sessions] = await Promise.all([
     oldestForm(scope, 'signup'),
-    timetable(shared, stretch),
-    sessionsIn(shared, stretch),
+    timetable(scope, stretch),
+    sessionsIn(scope, stretch),
   ]);
   if (!form) return null;
   return {

@@ -1,0 +1,48 @@
+import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
+
+import { studioFilter } from './studio-filter';
+import type { Db } from './tables';
+
+type Texts<Values> = Record<keyof Values, string>;
+
+/** The parts of a `Scope` that say where to run and for whom. */
+interface InStudio {
+  shared: Db;
+  studio: { id: string };
+}
+
+/**
+ * For the busiest paths: a query that is built once, since building one costs more than running it.
+ * `build` is given a placeholder for each value, so it can pass values on but not read them.
+ */
+export function compiledQuery<Values extends Texts<Values>, Row>(
+  build: (shared: Db, values: Values) => Compilable<Row>,
+): (shared: Db, values: Values) => Promise<Row[]> {
+  const built = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
+  return async (shared, values) => {
+    const byPlaceholder = new Map<unknown, string>(
+      Object.entries<string>(values).map(([name, value]) => [`:${name}`, value]),
+    );
+    const { adapter } = shared.getExecutor();
+    let query = built.get(adapter);
+    if (!query) {
+      const placeholders = Object.fromEntries(
+        Object.keys(values).map((name) => [name, `:${name}`]),
+      );
+      built.set(adapter, (query = build(shared, placeholders as Values).compile()));
+    }
+    const parameters = query.parameters.map((fixed) => byPlaceholder.get(fixed) ?? fixed);
+    const { rows } = await shared.executeQuery<Row>({ ...query, parameters });
+    return rows;
+  };
+}
+
+/** A compiled query that, like `scope.db`, sees and writes only the scope's studio. */
+export function studioQuery<Values extends Texts<Values>, Row>(
+  build: (db: Db, values: Values) => Compilable<Row>,
+): (scope: InStudio, values: Values) => Promise<Row[]> {
+  const run = compiledQuery<Values & { studioId: string }, Row>((shared, { studioId, ...values }) =>
+    build(shared.withPlugin(studioFilter(studioId)), values as unknown as Values),
+  );
+  return ({ shared, studio }, values) => run(shared, { ...values, studioId: studio.id });
+}
