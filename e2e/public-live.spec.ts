@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { accountApi, bookingApi, classApi, sessionApi } from '@studio/core';
 
-import { addClass, addClassToday, addClients, TODAY } from '../testing/arrange';
+import { addActiveTerm, addClass, addClassToday, addClients, TODAY } from '../testing/arrange';
 import { publish } from '../testing/signups';
 import { expect, test } from './support/fixtures';
 
@@ -106,6 +106,57 @@ test('changes keep the scroll position, the focus and the filter', async ({ page
   await expect(page.getByRole('heading', { name: 'Yoga' })).toHaveCount(0);
   await expect(page.getByRole('link', { name: '22 Feb' })).toHaveAttribute('aria-current', 'true');
   expect(loads()).toBe(0);
+});
+
+for (const path of ['', '/embed', '?class=Pilates']) {
+  test(`bookings change the schedule${path} with no download, just as a reload would`, async ({
+    page,
+    api,
+  }) => {
+    const { term, template, session } = await addClassToday(api, { enrolled: 0, capacity: 2 });
+    const yoga = await addClass(api, term, { name: 'Yoga <b>&', capacity: 1 });
+    const summer = await addActiveTerm(api, { start_date: '2027-05-03', end_date: '2027-05-30' });
+    const later = await addClass(api, summer, { capacity: 1 });
+    const [regular = '', visitor = ''] = (await addClients(api, 2)).map(({ id }) => id);
+    await openLive(page, (await publish(api)) + path);
+    const requests: string[] = [];
+    page.on('request', (request) => requests.push(request.url()));
+
+    for (const { id } of [template, yoga.template]) {
+      await api(bookingApi.enrol, { id, body: { client_ids: [regular] } });
+    }
+    await api(bookingApi.create, {
+      body: { client_id: visitor, type: 'drop_in', session_id: session.id },
+    });
+    await api(bookingApi.enrol, { id: later.template.id, body: { client_ids: [regular] } });
+
+    await expect(page.locator('#later')).toContainText('Full');
+    await expect(firstRow(page)).toContainText('Join waiting list');
+    expect(requests).toEqual([]);
+    const updated = await page.locator('#live').innerHTML();
+    await page.reload();
+    expect(updated).toBe(await page.locator('#live').innerHTML());
+  });
+}
+
+test('a booking is not undone by an older download that ends after it', async ({ page, api }) => {
+  const { session } = await addClassToday(api, { enrolled: 0, capacity: 1 });
+  const [client] = await addClients(api, 1);
+  const url = await publish(api);
+  await openLive(page, url);
+  const held = new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
+  await publish(api, { about: 'New mats' });
+  const download = await held;
+  const response = await download.fetch();
+
+  await api(bookingApi.create, {
+    body: { client_id: String(client?.id), type: 'drop_in', session_id: session.id },
+  });
+  await expect(firstRow(page)).toContainText('Full');
+  await download.fulfill({ response });
+
+  await expect(page.getByText('New mats')).toBeVisible();
+  await expect(firstRow(page)).toContainText('Full');
 });
 
 test('a page catches up after losing its connection', async ({ page, api, context }) => {

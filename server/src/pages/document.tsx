@@ -6,6 +6,7 @@ import type { ComponentChildren } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 
 import { assetPath, browserAsset, fonts } from './assets';
+import { markup } from './markup';
 import { themeCss } from './theme';
 
 export interface PageOptions {
@@ -61,6 +62,19 @@ function tabIcon(accent: AccentName): string {
   return `data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Crect width='16' height='16' rx='5' fill='${fill}'/%3E%3Cpath d='M4.5 8.5 7 11l4.5-5.5' fill='none' stroke='white' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'/%3E%3C/svg%3E`;
 }
 
+/** The browser's colours, the tab's icon and the fonts. */
+const chromeIn = memoize((accent: AccentName) => {
+  const colours = Object.entries(palettes).map(
+    ([scheme, { background }]) =>
+      markup`<meta name="theme-color" media="(prefers-color-scheme:${scheme})" content="${background}"/>`,
+  );
+  const preloads = fonts.map(
+    ({ file }) =>
+      markup`<link rel="preload" as="font" href="${assetPath(file)}" crossorigin="anonymous"/>`,
+  );
+  return markup`${colours}<link rel="icon" href="${tabIcon(accent)}"/>${preloads}`;
+});
+
 /** A whole page in one response. Its policy allows only its own style and script: no `style=`. */
 export function renderPage(options: PageOptions, content: ComponentChildren): RenderedPage {
   const { title, accent = 'violet', frameable = false, indexed = false, head } = options;
@@ -74,17 +88,7 @@ export function renderPage(options: PageOptions, content: ComponentChildren): Re
         <title>{title}</title>
         {!indexed && <meta name="robots" content="noindex" />}
         {head}
-        {Object.entries(palettes).map(([scheme, { background }]) => (
-          <meta
-            name="theme-color"
-            media={`(prefers-color-scheme:${scheme})`}
-            content={background}
-          />
-        ))}
-        <link rel="icon" href={tabIcon(accent)} />
-        {fonts.map(({ file }) => (
-          <link rel="preload" as="font" href={assetPath(file)} crossorigin="anonymous" />
-        ))}
+        {chromeIn(accent)}
         <style dangerouslySetInnerHTML={{ __html: style.text }} />
       </head>
       <body>

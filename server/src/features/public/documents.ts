@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -9,15 +10,17 @@ import type { RenderedPage } from '../../pages/document';
 
 const MAX_DOCUMENT_BYTES = 16_000_000;
 
-/** A fifth of the work of quality 5 for a sixth more bytes, and too brief to hand to a thread. */
+/** A fifth of the work of quality 5 for a sixth more bytes. */
 const QUICK_BROTLI = {
   params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 17 },
 };
 
+const [brotli, gzipped] = [promisify(brotliCompress), promisify(gzip)];
+
 const encoders = {
-  br: (body: Buffer) => brotliCompressSync(body, QUICK_BROTLI),
-  gzip: (body: Buffer) => gzipSync(body, { level: 4 }),
-  identity: (body: Buffer) => body,
+  br: (body: Buffer) => brotli(body, QUICK_BROTLI),
+  gzip: (body: Buffer) => gzipped(body, { level: 4 }),
+  identity: (body: Buffer) => Promise.resolve(body),
 };
 type Encoding = keyof typeof encoders;
 
@@ -37,7 +40,7 @@ export class PreparedDocument {
   private readonly contentHeaders: RenderedPage['headers'];
   private readonly tag: string;
   private readonly cacheHeaders: OutgoingHttpHeaders;
-  private readonly encoded: Partial<Record<Encoding, Encoded>> = {};
+  private readonly encoded: Partial<Record<Encoding, Promise<Encoded>>> = {};
 
   constructor({ body, headers }: RenderedPage) {
     this.body = Buffer.from(body);
@@ -51,7 +54,7 @@ export class PreparedDocument {
   }
 
   /** Writes straight to the socket: this is the server's busiest path. */
-  send(reply: FastifyReply): void {
+  async send(reply: FastifyReply): Promise<void> {
     const { headers: asked } = reply.request;
     if (asked['if-none-match']?.includes(this.tag)) {
       reply
@@ -61,12 +64,12 @@ export class PreparedDocument {
       return;
     }
     const encoding = encodingFor(asked['accept-encoding']);
-    const { body, headers } = (this.encoded[encoding] ??= this.encode(encoding));
+    const { body, headers } = await (this.encoded[encoding] ??= this.encode(encoding));
     reply.hijack().raw.writeHead(200, headers).end(body);
   }
 
-  private encode(encoding: Encoding): Encoded {
-    const body = encoders[encoding](this.body);
+  private async encode(encoding: Encoding): Promise<Encoded> {
+    const body = await encoders[encoding](this.body);
     const headers = {
       ...this.contentHeaders,
       ...this.cacheHeaders,

@@ -13,6 +13,7 @@ import { type Edition, Editions } from './editions';
 import { schedulePath } from './links';
 import type { ListedSession } from './listing';
 import { previewImage, previewPath } from './preview-image';
+import { ROW_LAYOUTS } from './protocol';
 import { Viewers } from './viewers';
 import { NOT_AVAILABLE, sessionGonePage, unavailablePage } from './views/notices';
 import { schedulePage } from './views/schedule-page';
@@ -93,15 +94,15 @@ export const publicRoutes: PageRoutes = (app, services) => {
     { scope, version }: Pick<Edition, 'scope' | 'version'>,
     name: string,
     render: () => RenderedPage,
-  ): void {
-    documents.get(`${scope.studio.id} ${name}`, version, render).send(reply);
+  ): Promise<void> {
+    return documents.get(`${scope.studio.id} ${name}`, version, render).send(reply);
   }
 
   const schedule =
     (embedded: boolean): Answer =>
     (edition, { query }, reply) => {
       const only = classNamed(edition.listing, query.class);
-      send(reply, edition, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
+      return send(reply, edition, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
         schedulePage(edition, { origin: services.publicUrl(), embedded, only }),
       );
     };
@@ -116,7 +117,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
       kind: id === undefined ? 'feed' : 'file',
     };
     const version = sha256(JSON.stringify(calendar));
-    send(reply, { scope, version }, `calendar ${id ?? ''}`, () => calendarDocument(calendar));
+    await send(reply, { scope, version }, `calendar ${id ?? ''}`, () => calendarDocument(calendar));
   }
 
   serve('/public/:slug', schedule(false));
@@ -125,11 +126,8 @@ export const publicRoutes: PageRoutes = (app, services) => {
 
   serve('/public/:slug/sessions/:id', (edition, { params }, reply) => {
     const session = listedSession(edition, params.id);
-    if (!session) {
-      sendPage(reply, sessionGonePage(edition), 404);
-      return;
-    }
-    send(reply, edition, `session ${session.id}`, () =>
+    if (!session) return sendPage(reply, sessionGonePage(edition), 404);
+    return send(reply, edition, `session ${session.id}`, () =>
       sessionPage(edition, session, services.publicUrl()),
     );
   });
@@ -144,8 +142,9 @@ export const publicRoutes: PageRoutes = (app, services) => {
 
   serve('/public/:slug/events', ({ scope, version }, { method, query }, reply) => {
     const known = typeof query.since === 'string' ? query.since : version;
+    const rows = ROW_LAYOUTS.find((layout) => layout === query.rows);
     if (method === 'HEAD') reply.hijack().raw.writeHead(200).end();
-    else viewers.admit(reply, scope.studio.id, known);
+    else viewers.admit(reply, scope.studio.id, { version: known, rows });
   });
 
   const { path, summary, reply: feed } = publicApi.schedule;

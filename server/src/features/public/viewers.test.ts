@@ -6,6 +6,7 @@ import {
   addMs,
   attendanceApi,
   bookingApi,
+  clientApi,
   dayIn,
   sessionApi,
   weekdayOf,
@@ -19,6 +20,7 @@ import {
   addActiveTerm,
   addClass,
   addClassToday,
+  addClient,
   addClients,
   onPostgres,
   publish,
@@ -47,6 +49,42 @@ test('a viewer hears of a change, and not of a mark or of another studio', async
 
   const version = versionOf(await read());
   await expect.poll(() => events).toEqual([version]);
+});
+
+test('a viewer who asks for rows is sent those that a booking changed', async () => {
+  const { api, url, read } = await publishStudio(server);
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  const [client] = await addClients(api, 1);
+  const from = versionOf(await read());
+  const { events } = await watch(`${url}/events?rows=page`);
+  const { events: versions } = await watch(`${url}/events`);
+
+  await api(bookingApi.create, {
+    body: { client_id: String(client?.id), type: 'drop_in', session_id: session.id },
+  });
+
+  const page = await read();
+  const [html] = new RegExp(`<li id="session-${session.id}".*?</li>`).exec(page) ?? [];
+  expect(html).toContain('11 left');
+  await expect.poll(() => events).toEqual([JSON.stringify({ from, to: versionOf(page), html })]);
+  await expect.poll(() => versions).toEqual([versionOf(page)]);
+});
+
+test('more rows than a download weighs are not sent, and nor is any other change', async () => {
+  const { api, url, read } = await publishStudio(server);
+  const { term, session } = await addClassToday(api, { enrolled: 0 });
+  const id = (await addClient(api)).id;
+  for (const weekday of [0, 1, 2, 4, 5]) {
+    const { template } = await addClass(api, term, { weekday });
+    await api(bookingApi.enrol, { id: template.id, body: { client_ids: [id] } });
+  }
+  const { events } = await watch(`${url}/events?rows=page`);
+
+  await api(clientApi.remove, { id });
+  const freed = versionOf(await read());
+  await api(sessionApi.cancel, { id: session.id });
+
+  await expect.poll(() => events).toEqual([freed, versionOf(await read())]);
 });
 
 test('a viewer who comes back with an old version hears at once', async () => {

@@ -1,15 +1,18 @@
 import type { ServerResponse } from 'node:http';
 
 import type { FastifyReply } from 'fastify';
+import { memoize } from 'lodash-es';
 
 import { rateLimited } from '../../refusal';
 import type { Services } from '../../services';
-import type { Editions } from './editions';
-import { SWITCHED_OFF } from './protocol';
+import type { Edition, Editions } from './editions';
+import { rowsEvent, versionEvent } from './events';
+import { type RowLayout, SWITCHED_OFF } from './protocol';
 
 const MAX_VIEWERS = 10_000;
 export const MAX_VIEWERS_PER_ADDRESS = 200;
 const HEARTBEAT_MS = 20_000;
+const HEARTBEAT = Buffer.from(':\n\n');
 
 /** A proxy on this machine, which stands for all of its visitors unless TRUST_PROXY is set. */
 const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
@@ -21,10 +24,17 @@ const STREAM_HEADERS = {
   'access-control-allow-origin': '*',
 };
 
+interface Viewer {
+  /** The version that it is known to have. */
+  version: string;
+  rows?: RowLayout;
+}
+
 /** Everyone watching one studio. */
 interface Audience {
-  /** The version that each viewer is known to have. */
-  versions: Map<ServerResponse, string>;
+  viewers: Map<ServerResponse, Viewer>;
+  /** What they were last told of. */
+  edition: Edition | null;
   /** Fires when the clock will have changed the schedule. */
   alarm?: NodeJS.Timeout;
   checking: boolean;
@@ -32,8 +42,8 @@ interface Audience {
 }
 
 /** A viewer who has stopped reading is dropped instead of being buffered for. */
-function tell(stream: ServerResponse, text: string): void {
-  if (!stream.writableEnded && !stream.write(text)) stream.destroy();
+function tell(stream: ServerResponse, event: Buffer): void {
+  if (!stream.writableEnded && !stream.write(event)) stream.destroy();
 }
 
 /** The open event streams. A viewer hears only of a version other than the one it has. */
@@ -52,7 +62,7 @@ export class Viewers {
     services.store.changes.on('gap', () => this.checkAll());
   }
 
-  admit(reply: FastifyReply, studioId: string, version: string): void {
+  admit(reply: FastifyReply, studioId: string, viewer: Viewer): void {
     const address = reply.request.ip;
     this.requireRoom(address);
     const stream = reply.hijack().raw;
@@ -61,20 +71,21 @@ export class Viewers {
       stream.destroy();
       return;
     }
-    stream.writeHead(200, STREAM_HEADERS).write(':\n\n');
+    stream.writeHead(200, STREAM_HEADERS).write(HEARTBEAT);
 
     const audience: Audience = this.audiences.get(studioId) ?? {
-      versions: new Map(),
+      viewers: new Map(),
+      edition: null,
       checking: false,
       checkAgain: false,
     };
     this.audiences.set(studioId, audience);
-    audience.versions.set(stream, version);
+    audience.viewers.set(stream, viewer);
     this.tally(address, 1);
     stream.once('close', () => {
       this.tally(address, -1);
-      audience.versions.delete(stream);
-      if (audience.versions.size > 0) return;
+      audience.viewers.delete(stream);
+      if (audience.viewers.size > 0) return;
       clearTimeout(audience.alarm);
       this.audiences.delete(studioId);
     });
@@ -85,8 +96,8 @@ export class Viewers {
   close(): void {
     this.closed = true;
     clearInterval(this.heartbeat);
-    for (const { versions } of this.audiences.values()) {
-      for (const stream of versions.keys()) stream.end().socket?.destroy();
+    for (const { viewers } of this.audiences.values()) {
+      for (const stream of viewers.keys()) stream.end().socket?.destroy();
     }
   }
 
@@ -108,8 +119,8 @@ export class Viewers {
   }
 
   private beat(): void {
-    for (const { versions } of this.audiences.values()) {
-      for (const stream of versions.keys()) tell(stream, ':\n\n');
+    for (const { viewers } of this.audiences.values()) {
+      for (const stream of viewers.keys()) tell(stream, HEARTBEAT);
     }
     if (!this.services.store.changes.live) this.checkAll();
   }
@@ -135,18 +146,24 @@ export class Viewers {
     }
     audience.checking = false;
     clearTimeout(audience.alarm);
-    if (wakeInMs === null || audience.versions.size === 0) return;
+    if (wakeInMs === null || audience.viewers.size === 0) return;
     audience.alarm = setTimeout(() => void this.check(studioId), wakeInMs).unref();
   }
 
   /** Returns how long the clock will leave the schedule as it is. */
-  private async announce(studioId: string, { versions }: Audience): Promise<number | null> {
-    const edition = await this.editions.of(studioId);
+  private async announce(studioId: string, audience: Audience): Promise<number | null> {
+    const [before, edition] = [audience.edition, await this.editions.of(studioId)];
+    audience.edition = edition;
     const version = edition?.version ?? SWITCHED_OFF;
-    for (const [stream, known] of versions) {
-      if (known === version) continue;
-      versions.set(stream, version);
-      tell(stream, `data: ${version}\n\n`);
+    const notice = versionEvent(version);
+    const rowsFor = memoize((rows?: RowLayout) =>
+      rows && before && edition ? rowsEvent(before, edition, rows) : null,
+    );
+    for (const [stream, viewer] of audience.viewers) {
+      if (viewer.version === version) continue;
+      const rows = viewer.version === before?.version ? rowsFor(viewer.rows) : null;
+      viewer.version = version;
+      tell(stream, rows ?? notice);
     }
     return edition && Date.parse(edition.until) - Date.parse(this.services.clock());
   }

@@ -1,12 +1,18 @@
+import type { RowsChange } from '../protocol';
 import { morph } from './morph';
 import { markCurrentWeek } from './week-jumps';
 
 const TIMEOUT_MS = 15_000;
 
+/** The download under way, if there is one. */
 let latest: AbortController | undefined;
 
 export function shownVersion(): string {
   return document.getElementById('live')?.dataset.version ?? '';
+}
+
+function parse(html: string): Document {
+  return new DOMParser().parseFromString(html, 'text/html');
 }
 
 function pulse(changed: Node): void {
@@ -51,6 +57,20 @@ function show(next: Document): void {
   markCurrentWeek();
 }
 
+/** False if the page is not the version that the rows belong to, or is about to be replaced. */
+export function showRows({ from, to, html }: RowsChange): boolean {
+  const live = document.getElementById('live');
+  if (latest || live?.dataset.version !== from) return false;
+  const putBack = holdPlace();
+  for (const row of parse(html).querySelectorAll('.row')) {
+    const shown = document.getElementById(row.id);
+    if (shown) morph(shown, row, pulse);
+  }
+  live.dataset.version = to;
+  putBack();
+  return true;
+}
+
 /** Brings the page up to date in place. False if it failed and no later refresh has taken over. */
 export async function refresh(): Promise<boolean> {
   latest?.abort();
@@ -58,9 +78,11 @@ export async function refresh(): Promise<boolean> {
   setTimeout(() => attempt.abort(), TIMEOUT_MS);
   try {
     const response = await fetch(location.href, { signal: attempt.signal });
-    show(new DOMParser().parseFromString(await response.text(), 'text/html'));
+    show(parse(await response.text()));
     return true;
   } catch {
     return attempt !== latest;
+  } finally {
+    if (attempt === latest) latest = undefined;
   }
 }

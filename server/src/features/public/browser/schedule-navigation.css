@@ -13,7 +13,7 @@
   flex: none;
   align-items: center;
   gap: 8px;
-  max-width: 100%;
+  max-width: min(100%, 15rem);
   min-height: 44px;
   padding: 4px 14px;
   border: 1px solid var(--border);

@@ -1,5 +1,5 @@
-import { SWITCHED_OFF } from '../protocol';
-import { refresh, shownVersion } from './refresh';
+import { ROWS_EVENT, type RowsChange, SWITCHED_OFF } from '../protocol';
+import { refresh, showRows, shownVersion } from './refresh';
 
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 30_000;
@@ -33,18 +33,24 @@ function retryLater(): void {
   retryMs = Math.min(retryMs * 2, SLOWEST_RETRY_MS);
 }
 
+async function download(): Promise<void> {
+  if (!(await refresh())) retryLater();
+}
+
 /** The server answers at once if the version shown is out of date, which is how a page catches up. */
 function connect(): void {
   disconnect();
   // Phones kill background streams, and a browser has only six connections for all its tabs.
   if (document.hidden) return;
-  const schedule = location.pathname.split('/', 3).join('/');
-  stream = new EventSource(`${schedule}/events?since=${shownVersion()}`);
+  const [slug = '', under = ''] = location.pathname.split('/').slice(2);
+  const rows = under === 'sessions' ? '' : `&rows=${under || 'page'}`;
+  stream = new EventSource(`/public/${slug}/events?since=${shownVersion()}${rows}`);
   openedAt = Date.now();
   stream.onopen = () => showLive(true);
-  stream.onmessage = async () => {
-    if (!(await refresh())) retryLater();
-  };
+  stream.onmessage = download;
+  stream.addEventListener(ROWS_EVENT, ({ data }: MessageEvent<string>) => {
+    if (!showRows(JSON.parse(data) as RowsChange)) void download();
+  });
   stream.onerror = () => {
     retryLater();
     // The stream may be refused because the schedule is now off, or because the server is full.

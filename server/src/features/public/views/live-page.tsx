@@ -2,6 +2,7 @@ import type { ComponentChildren, JSX } from 'preact';
 
 import { type PageOptions, type RenderedPage, renderPage } from '../../../pages/document';
 import { type Formats, formatsFor } from '../../../pages/formats';
+import { markup } from '../../../pages/markup';
 import type { Listing } from '../listing';
 import { PREVIEW_SIZE, previewPath } from '../preview-image';
 
@@ -43,18 +44,15 @@ interface PreviewProps {
 /** What search engines and chat apps show for the link. */
 export function LinkPreview({ view, title, description, path }: PreviewProps): JSX.Element {
   const { origin, listing } = view;
-  return (
-    <>
-      <meta name="description" content={description} />
-      <link rel="canonical" href={origin + path} />
-      <meta property="og:type" content="website" />
-      <meta property="og:title" content={title} />
-      <meta property="og:description" content={description} />
-      <meta property="og:url" content={origin + path} />
-      <meta property="og:image" content={origin + previewPath(listing.studio.accent)} />
-      <meta property="og:image:width" content={String(PREVIEW_SIZE.width)} />
-      <meta property="og:image:height" content={String(PREVIEW_SIZE.height)} />
-      <meta name="twitter:card" content="summary_large_image" />
-    </>
-  );
+  return markup`
+    <meta name="description" content="${description}"/>
+    <link rel="canonical" href="${origin + path}"/>
+    <meta property="og:type" content="website"/>
+    <meta property="og:title" content="${title}"/>
+    <meta property="og:description" content="${description}"/>
+    <meta property="og:url" content="${origin + path}"/>
+    <meta property="og:image" content="${origin + previewPath(listing.studio.accent)}"/>
+    <meta property="og:image:width" content="${PREVIEW_SIZE.width}"/>
+    <meta property="og:image:height" content="${PREVIEW_SIZE.height}"/>
+    <meta name="twitter:card" content="summary_large_image"/>`;
 }

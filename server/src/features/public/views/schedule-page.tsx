@@ -8,9 +8,9 @@ import type { Edition } from '../editions';
 import { schedulePath, sessionPath, signupPath } from '../links';
 import { isNamed, runs, weeksOf } from '../weeks';
 import { LinkPreview, livePage, type View, viewOf } from './live-page';
-import { ClassFilter, WeekJumps } from './navigation';
-import { LaterClassRow } from './rows';
-import { nearDay, WeekSection } from './week-section';
+import { classFilter, weekJumps } from './navigation';
+import { laterClassRow } from './rows';
+import { nearDay, weekSection } from './week-section';
 
 interface PartProps {
   view: View;
@@ -87,11 +87,7 @@ function LaterClasses({ view, only }: PartProps): JSX.Element | null {
       <h2>
         Further ahead <span class="muted">Term places</span>
       </h2>
-      <ul>
-        {later.map((each) => (
-          <LaterClassRow view={view} later={each} />
-        ))}
-      </ul>
+      <ul>{later.map((each) => laterClassRow(view, each))}</ul>
     </section>
   );
 }
@@ -125,8 +121,8 @@ function Schedule({ view, only }: PartProps): JSX.Element {
       {!embedded && <StudioBanner view={view} only={only} />}
       {!isEmpty && (
         <div id="tools">
-          <ClassFilter view={view} only={only} />
-          <WeekJumps view={view} weeks={weeks} />
+          {classFilter(view, only)}
+          {weekJumps(view, weeks)}
         </div>
       )}
       <main id="sessions">
@@ -137,9 +133,7 @@ function Schedule({ view, only }: PartProps): JSX.Element {
             <Icon name="clock" /> All times are {formats.zone}
           </p>
         )}
-        {weeks.map((week, ahead) => (
-          <WeekSection view={view} week={week} ahead={ahead} only={only} />
-        ))}
+        {weeks.map((week, ahead) => weekSection(view, week, { ahead, only }))}
         <LaterClasses view={view} only={only} />
       </main>
       <Subscriptions view={view} />

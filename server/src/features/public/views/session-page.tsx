@@ -9,10 +9,15 @@ import { schedulePath, sessionPath, signupPath } from '../links';
 import type { ListedSession } from '../listing';
 import { isNamed, runs } from '../weeks';
 import { eventJson } from './event-json';
-import { LinkPreview, livePage, viewOf } from './live-page';
-import { changesTo, type SessionProps, signupLabel, Spaces } from './rows';
+import { LinkPreview, livePage, type View, viewOf } from './live-page';
+import { changesTo, signupLabel, spacesPill } from './rows';
 
 const OTHER_DATES = 6;
+
+interface SessionProps {
+  view: View;
+  session: ListedSession;
+}
 
 function Fact({ label, children }: { label: string; children: ComponentChildren }): JSX.Element {
   return (
@@ -29,9 +34,7 @@ function Facts({ view, session }: SessionProps): JSX.Element {
   const whole = listing.classes.find(({ id }) => id === session.class_id);
   return (
     <dl class="card facts">
-      <Fact label={runs(session) ? 'Spaces' : 'Status'}>
-        <Spaces session={session} />
-      </Fact>
+      <Fact label={runs(session) ? 'Spaces' : 'Status'}>{spacesPill(session)}</Fact>
       {changes.length > 0 && <Fact label="Changed">{changes}</Fact>}
       <Fact label="Length">{session.duration_min} min</Fact>
       {session.location && <Fact label="Place">{session.location}</Fact>}
@@ -93,7 +96,7 @@ function OtherDates({ view, session }: SessionProps): JSX.Element | null {
         {others.map((other) => (
           <li id={`session-${other.id}`}>
             <a href={sessionPath(listing, other.id)}>
-              {formats.day(other.date)}, {formats.time(other.start_time)} <Spaces session={other} />
+              {formats.day(other.date)}, {formats.time(other.start_time)} {spacesPill(other)}
             </a>
           </li>
         ))}
