@@ -60,7 +60,7 @@ async function bookingFor(
 export async function markAttendance(scope: Scope, mark: NewMark): Promise<Attendance> {
   const { session_id, client_id, present } = mark;
   const session = await findSession(scope, session_id);
-  requireRunning(session);
+  requireRunning(scope, session);
   const term = await getTerm(scope, session.term_id);
   if (term.status === 'draft') {
     throw conflict('term_not_active', `Activate ${term.name} before taking its registers.`);

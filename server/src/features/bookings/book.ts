@@ -18,7 +18,7 @@ import type { BookingRow } from '../../db/tables/bookings';
 import type { SessionRow } from '../../db/tables/schedule';
 import { conflict, invalid } from '../../refusal';
 import { findClient } from '../clients/clients';
-import { findSession, requireRunning } from '../schedule/sessions';
+import { findSession, requireRunning, sessionLabel } from '../schedule/sessions';
 import { findBooking, getBooking, mayCover } from './bookings';
 import { withdraw } from './cancel';
 import { enrol } from './enrol';
@@ -82,7 +82,7 @@ export async function bookSession(
 ): Promise<Place> {
   const { id, client_id, type, replaces } = wanted;
   await findClient(scope, client_id);
-  requireRunning(session);
+  requireRunning(scope, session);
   const price = type === 'pack' ? 0 : priceFrom(scope, wanted, session.drop_in_price);
   if (replaces?.status === 'booked') await withdraw(scope, [replaces]);
   if (await coveringBooking(scope, session, client_id)) {
@@ -91,7 +91,7 @@ export async function bookSession(
   if (type === 'pack') await requirePack(scope, session, wanted);
   const holdsPlace = replaces?.session_id === session.id && replaces.status === 'booked';
   if (spacesLeft(session) === 0 && !wanted.override_capacity && !holdsPlace) {
-    throw classFull(`${session.name} on ${session.date}`, session.booked_count, session.capacity);
+    throw classFull(sessionLabel(scope, session), session.booked_count, session.capacity);
   }
   const { term_id, class_id } = session;
   const place = newPlace(scope, { id, client_id, type, term_id, class_id, session_id: session.id });

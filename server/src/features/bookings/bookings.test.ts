@@ -60,6 +60,9 @@ describe('capacity', () => {
     } as const;
     await expect(api(bookingApi.create, { body: place })).rejects.toMatchObject({
       code: 'class_full',
+      message: expect.stringMatching(
+        /Pilates on Wed,? 10 Feb has 2 of 2 places taken\.$/,
+      ) as string,
     });
     await api(bookingApi.create, { body: { ...place, starts_on: '2027-02-11' } });
     await api(bookingApi.create, {
@@ -85,6 +88,9 @@ describe('capacity', () => {
     const client_ids = (await addClients(api, 3)).map((client) => client.id);
     await expect(api(bookingApi.enrol, { id, body: { client_ids } })).rejects.toMatchObject({
       code: 'class_full',
+      message: expect.stringContaining(
+        'Yoga has 0 of 2 places taken. This would make it 3.',
+      ) as string,
     });
     await api(bookingApi.enrol, { id, body: { client_ids: client_ids.slice(0, 1) } });
     const { items } = await api(bookingApi.enrol, {

@@ -10,11 +10,12 @@ import {
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { ClassRow, SessionRow } from '../../db/tables/schedule';
+import { formatsFor } from '../../pages/formats';
 import { conflict, invalid } from '../../refusal';
 import { requireClients } from '../clients/clients';
 import { paidByRef } from '../payments/purchases';
 import { findClass } from '../schedule/classes';
-import { isYetToStart, sessionsWhere, sessionView } from '../schedule/sessions';
+import { isYetToStart, sessionLabel, sessionsWhere, sessionView } from '../schedule/sessions';
 import { getTerm, requireOpen } from '../schedule/terms';
 import { bookingsWhere, getBookings } from './bookings';
 import { withdraw } from './cancel';
@@ -33,12 +34,12 @@ function requireSpace(
   places: Place[],
 ): void {
   if (sessions.length === 0 && live.length + places.length > template.capacity) {
-    throw classFull(template.name, live.length, template.capacity);
+    throw classFull(template.name, live.length, template.capacity, live.length + places.length);
   }
   for (const session of sessions.filter((each) => isYetToStart(each, scope.now))) {
     const after = bookingsByClient<Place>([...live, ...places], session).size;
     if (after > session.capacity && after > session.booked_count) {
-      throw classFull(`${session.name} on ${session.date}`, session.booked_count, session.capacity);
+      throw classFull(sessionLabel(scope, session), session.booked_count, session.capacity, after);
     }
   }
 }
@@ -86,7 +87,7 @@ export async function enrol(
   const { starts_on = null } = enrolment;
   if (starts_on !== null && starts_on > term.end_date) {
     throw invalid({
-      starts_on: `Choose a day on or before ${term.end_date}, when ${term.name} ends.`,
+      starts_on: `Choose a day on or before ${formatsFor(scope.studio).day(term.end_date)}, when ${term.name} ends.`,
     });
   }
 

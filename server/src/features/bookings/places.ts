@@ -51,6 +51,12 @@ export async function savePlaces(
   );
 }
 
-export function classFull(what: string, taken: number, capacity: number): Refusal {
-  return conflict('class_full', `${what} has ${taken} of ${capacity} places taken.`);
+export function classFull(
+  what: string,
+  taken: number,
+  capacity: number,
+  after = taken + 1,
+): Refusal {
+  const group = after > taken + 1 ? ` This would make it ${after}.` : '';
+  return conflict('class_full', `${what} has ${taken} of ${capacity} places taken.${group}`);
 }

@@ -16,6 +16,7 @@ import { pageOf } from '../../db/pages';
 import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
+import { formatsFor } from '../../pages/formats';
 import { conflict, invalid } from '../../refusal';
 import { decimal } from '../payments/amounts';
 import { getTerm, requireOpen } from './terms';
@@ -58,9 +59,14 @@ export async function getSession(scope: Scope, id: string): Promise<Session> {
   return sessionView(scope, await findSession(scope, id));
 }
 
-export function requireRunning(session: SessionRow): void {
+/** `Pilates on Wed 10 Feb`, for a message that an instructor reads. */
+export function sessionLabel(scope: Scope, { name, date }: SessionRow): string {
+  return `${name} on ${formatsFor(scope.studio).day(date)}`;
+}
+
+export function requireRunning(scope: Scope, session: SessionRow): void {
   if (session.cancelled_by !== null) {
-    throw conflict('session_cancelled', `${session.name} on ${session.date} was cancelled.`);
+    throw conflict('session_cancelled', `${sessionLabel(scope, session)} was cancelled.`);
   }
 }
 
@@ -106,7 +112,7 @@ export async function moveSession(
   session: SessionRow,
   changes: SessionChanges,
 ): Promise<void> {
-  requireRunning(session);
+  requireRunning(scope, session);
   const {
     date = session.date,
     start_time = session.start_time,
