@@ -1,6 +1,8 @@
-/** Browsers offer `randomUUID` only on https, but name every object URL with a random UUID. */
+/** A version 4 UUID. Browsers offer `randomUUID` only on https, and a studio's Wi-Fi has none. */
 export function newId(): string {
-  const url = URL.createObjectURL(new Blob());
-  URL.revokeObjectURL(url);
-  return url.slice(url.lastIndexOf('/') + 1);
+  const random = crypto.getRandomValues(new Uint8Array(36));
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (kind, index: number) => {
+    const digit = Number(random[index]) % 16;
+    return (kind === 'x' ? digit : 8 + (digit % 4)).toString(16);
+  });
 }

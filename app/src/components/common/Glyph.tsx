@@ -1,5 +1,5 @@
 import type { IconWeight } from 'phosphor-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLook } from '../../theme';
@@ -15,7 +15,12 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Glyph({ name, size = 22, tone = 'secondary', weight }: Props): ReactElement {
+export const Glyph = memo(function Glyph({
+  name,
+  size = 22,
+  tone = 'secondary',
+  weight,
+}: Props): ReactElement {
   const Icon = glyphs[name];
   const { ink } = useLook();
   return (
@@ -23,4 +28,4 @@ export function Glyph({ name, size = 22, tone = 'secondary', weight }: Props): R
       <Icon size={size} color={ink[tone]} weight={weight} />
     </View>
   );
-}
+});

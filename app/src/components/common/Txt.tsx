@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { TextProps } from 'react-native';
@@ -24,7 +24,7 @@ export function useGrowth(variant: TypeVariant): number {
   return Math.min(useContext(GrowthLimit), mostGrowth(variant));
 }
 
-export function Txt({
+export const Txt = memo(function Txt({
   variant = 'body',
   tone = 'text',
   centred,
@@ -46,7 +46,7 @@ export function Txt({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Lets a long word, such as an email address, wrap inside a row in the browser.
