@@ -179,3 +179,20 @@ test('the client list counts a pack session and a newcomer that are not sent yet
   await button(page, /^Zoë/).click();
   await expect(page.getByRole('heading', { name: 'Zoë' }).first()).toBeVisible();
 });
+
+test('after a restart with no signal, Billing shows what it last knew and sells nothing', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClassToday(api);
+  await signIn();
+  await button(page, 'Open Billing').click();
+  await expect(page.getByText('Free signup credits')).toBeVisible();
+  await loseSignal(page);
+  await page.reload();
+  await button(page, 'Open Billing').click();
+  await expect(page.getByText('Buying credits needs a connection.')).toBeVisible();
+  await expect(button(page, 'Buy 50')).toBeDisabled();
+  await expect(page.getByText('Free signup credits')).toBeVisible();
+});

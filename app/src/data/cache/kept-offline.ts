@@ -21,5 +21,7 @@ export const keptOffline: Endpoint[] = [
   clientApi.list,
   packApi.list,
   creditApi.standings,
+  creditApi.billing,
+  creditApi.actions,
   revenueApi.glance,
 ];

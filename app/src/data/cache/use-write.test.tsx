@@ -105,6 +105,16 @@ test.each([
   },
 );
 
+test('a 402 with no figures still opens Buy credits', async () => {
+  await open(failure.refusal(402, { code: 'insufficient_credits', message: 'Buy credits' }));
+  await press('Enrol');
+  await waitFor(() => expect(useCreditShortfall.getState().pending).not.toBeNull());
+  const { needed, balance, resolve } = useCreditShortfall.getState().pending ?? {};
+  expect(needed).toBe(Number(balance) + 1);
+  act(() => resolve?.(false));
+  await waitFor(() => expect(done).toHaveBeenCalledWith(undefined));
+});
+
 test("any other refusal shows the server's message", async () => {
   await open(failure.refusal(409, { code: 'term_closed', message: 'Spring is closed.' }));
   await press('Enrol');

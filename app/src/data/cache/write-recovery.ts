@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { ask } from '../../components/common';
 import type { ApiError } from '../api';
 import { askToBuyCredits } from '../credit-shortfall';
+import { useSessionStore } from '../session/store';
 
 export interface FormTarget {
   /** Puts messages beside their fields, and returns those that have no field on screen. */
@@ -36,7 +37,7 @@ export async function recover(
   endpoint: Endpoint,
   form: FormTarget | undefined,
 ): Promise<NextStep> {
-  const { kind, status, code, message, needed, balance } = error;
+  const { kind, status, code, message } = error;
   if (kind !== 'refused') {
     const retry = await ask({
       title: i18next.t('shell.write.retryTitle'),
@@ -50,7 +51,10 @@ export async function recover(
     if (endpoint === accountApi.verify) form?.showProblems({ code: message, password: message });
     return 'stop';
   }
-  if (status === 402 && needed !== undefined && balance !== undefined) {
+  if (status === 402) {
+    // A refusal without its figures still means that at least one more credit is needed.
+    const { balance = useSessionStore.getState().studio?.credit_balance ?? 0 } = error;
+    const { needed = balance + 1 } = error;
     return (await askToBuyCredits({ needed, balance })) ? 'again' : 'stop';
   }
   if (code === 'class_full' && takesOverride(endpoint)) {

@@ -1,11 +1,11 @@
 import type { CreditPack } from '@studio/core';
+import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ask, toast } from '../../components/common';
 import { billingFor } from '../../services/billing';
 import { type Read, refreshReads } from '../cache';
-import { useCached } from '../cache/reads';
 import { useOnline } from '../connection';
 import { useBilling } from '../credits';
 import { useStudio } from '../session';
@@ -29,7 +29,12 @@ export function useShop(): Shop {
   const { t } = useTranslation();
   const { id: accountId } = useStudio();
   const service = billingFor(accountId);
-  const packs = useCached(['store packs'], service.listPacks);
+  // The store lists its packs without our server, so they still show, switched off, when it is away.
+  const packs = useQuery({
+    queryKey: ['store packs'],
+    queryFn: service.listPacks,
+    networkMode: 'always',
+  });
   const stores = useBilling().data?.stores;
   const receipts = receiptsOf(accountId, useSavedReceipts());
   const online = useOnline();
