@@ -28,6 +28,10 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   await press(page, 'Save and add another');
   await expect(page.getByRole('button', { name: 'Remove Pilates' })).toBeVisible();
 
+  await expect(page.getByText('This overlaps Pilates')).toBeHidden();
+  await textbox(page, 'Class name').fill('Barre');
+  await expect(page.getByText('This overlaps Pilates')).toBeVisible();
+
   await page.goto('/app/');
   await expect(page.getByRole('button', { name: 'Remove Pilates' })).toBeVisible();
   await textbox(page, 'Class name').fill('Barre');

@@ -19,9 +19,9 @@ interface Props {
 
 export function ClassFields({ editing: { id, form }, term }: Props): ReactElement {
   const { t } = useTranslation();
-  const [weekday, start_time, duration_min] = useWatch({
+  const [name, weekday, start_time, duration_min] = useWatch({
     control: form.control,
-    name: ['weekday', 'start_time', 'duration_min'],
+    name: ['name', 'weekday', 'start_time', 'duration_min'],
   });
   const clash = useClasses().data?.find(
     (other) =>
@@ -47,7 +47,8 @@ export function ClassFields({ editing: { id, form }, term }: Props): ReactElemen
         <FormTime {...half} name="start_time" label={t('classes.startTime')} />
         <FormNumber {...half} name="duration_min" label={t('classes.duration')} />
       </View>
-      {clash && (
+      {/* A blank form starts from the class before it, which is no clash yet. */}
+      {clash && name !== '' && (
         <Notice
           tone="warning"
           message={t('classes.clash', { name: clash.name, time: formatWallTime(clash.start_time) })}

@@ -80,7 +80,7 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
     const kept = bookings.filter(({ class_id }) => copied.some((each) => each.id === class_id));
     const byClient = groupBy(kept, 'client_id');
     return clients.flatMap((client) => {
-      const names = byClient[client.id]?.map(({ class_name }) => class_name);
+      const names = byClient[client.id]?.map(({ class_name }) => class_name).sort();
       return names ? [{ value: client.id, label: fullName(client), detail: dotted(...names) }] : [];
     });
   }, [bookings, clients, copied]);
