@@ -73,7 +73,7 @@ export function calendarDocument({
     }),
   });
   return {
-    body: `${calendar.toString()}\r\n`,
+    body: Buffer.from(`${calendar.toString()}\r\n`),
     headers: {
       'content-type': 'text/calendar; charset=utf-8',
       'x-content-type-options': 'nosniff',

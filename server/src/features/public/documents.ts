@@ -43,7 +43,7 @@ export class PreparedDocument {
   private readonly encoded: Partial<Record<Encoding, Promise<Encoded>>> = {};
 
   constructor({ body, headers }: RenderedPage) {
-    this.body = Buffer.from(body);
+    this.body = body;
     this.contentHeaders = headers;
     this.tag = `"${createHash('sha256').update(this.body).digest('base64url').slice(0, 20)}"`;
     this.cacheHeaders = {

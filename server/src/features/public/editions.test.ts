@@ -87,7 +87,7 @@ test('nothing is kept while the change feed is lost, or from before it came back
 
 test('a document is rendered once per version, and the oldest make way for the newest', () => {
   const documents = new Documents();
-  const render = vi.fn(() => ({ body: 'x'.repeat(1_000_000), headers: {} }));
+  const render = vi.fn(() => ({ body: Buffer.from('x'.repeat(1_000_000)), headers: {} }));
   for (const version of ['1', '1', '2', '2']) documents.get('first', version, render);
   expect(render).toHaveBeenCalledTimes(2);
 

@@ -48,7 +48,7 @@ function listedSession({ listing }: Edition, id = ''): ListedSession | undefined
 
 function serveAssets(app: FastifyInstance): void {
   const embedScript = new PreparedDocument({
-    body: browserAsset('embed.js'),
+    body: Buffer.from(browserAsset('embed.js')),
     headers: { 'content-type': 'text/javascript; charset=utf-8' },
   });
   app.get(EMBED_SCRIPT_PATH, { schema: HIDDEN }, (_request, reply) => embedScript.send(reply));
@@ -152,7 +152,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
     path,
     (edition, _request, reply) =>
       send(reply, edition, 'json', () => ({
-        body: JSON.stringify(feed.parse(edition.listing)),
+        body: Buffer.from(JSON.stringify(feed.parse(edition.listing))),
         headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
       })),
     {

@@ -2,8 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { type AccentName, accents, palettes } from '@studio/core';
 import { memoize } from 'lodash-es';
-import type { ComponentChildren } from 'preact';
-import { renderToString } from 'preact-render-to-string';
+import type { JSX } from 'preact';
 
 import { assetPath, browserAsset, fonts } from './assets';
 import { markup } from './markup';
@@ -20,29 +19,38 @@ export interface PageOptions {
   frameable?: boolean;
   /** Lets search engines list the page. */
   indexed?: boolean;
-  head?: ComponentChildren;
+  head?: JSX.Element;
 }
 
 export interface RenderedPage {
-  body: string;
+  body: Buffer;
   headers: Record<string, string>;
 }
 
 interface Inlined {
-  text: string;
+  /** Encoded once, as it is a third of a page. */
+  element: Buffer;
   /** How a content security policy names it. */
   source: string;
 }
 
-function inlined(text: string): Inlined {
-  return { text, source: `'sha256-${createHash('sha256').update(text).digest('base64')}'` };
+const CLOSING = Buffer.from('</body></html>');
+
+function inlined(tag: 'style' | 'script', text: string): Inlined {
+  return {
+    element: Buffer.from(`<${tag}>${text}</${tag}>`),
+    source: `'sha256-${createHash('sha256').update(text).digest('base64')}'`,
+  };
 }
 
 const styleWith = memoize((own: string | undefined) =>
-  inlined(themeCss + browserAsset('pages.css') + (own === undefined ? '' : browserAsset(own))),
+  inlined(
+    'style',
+    themeCss + browserAsset('pages.css') + (own === undefined ? '' : browserAsset(own)),
+  ),
 );
 
-const scriptNamed = memoize((file: string) => inlined(browserAsset(file)));
+const scriptNamed = memoize((file: string) => inlined('script', browserAsset(file)));
 
 function policy(style: Inlined, script: Inlined | null, frameable: boolean): string {
   return [
@@ -76,29 +84,29 @@ const chromeIn = memoize((accent: AccentName) => {
 });
 
 /** A whole page in one response. Its policy allows only its own style and script: no `style=`. */
-export function renderPage(options: PageOptions, content: ComponentChildren): RenderedPage {
+export function renderPage(options: PageOptions, content: JSX.Element): RenderedPage {
   const { title, accent = 'violet', frameable = false, indexed = false, head } = options;
   const style = styleWith(options.style);
   const script = options.script === undefined ? null : scriptNamed(options.script);
-  const html = renderToString(
-    <html lang="en" data-accent={accent}>
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width,initial-scale=1" />
-        <title>{title}</title>
-        {!indexed && <meta name="robots" content="noindex" />}
-        {head}
-        {chromeIn(accent)}
-        <style dangerouslySetInnerHTML={{ __html: style.text }} />
-      </head>
-      <body>
-        {content}
-        {script && <script dangerouslySetInnerHTML={{ __html: script.text }} />}
-      </body>
-    </html>,
-  );
+  const opening = markup`
+    <!doctype html>
+    <html lang="en" data-accent="${accent}">
+    <head>
+      <meta charset="utf-8"/>
+      <meta name="viewport" content="width=device-width,initial-scale=1"/>
+      <title>${title}</title>
+      ${!indexed && markup`<meta name="robots" content="noindex"/>`}
+      ${head}
+      ${chromeIn(accent)}`;
+  const body = markup`</head><body>${content}`;
   return {
-    body: `<!doctype html>${html}`,
+    body: Buffer.concat([
+      Buffer.from(opening.html),
+      style.element,
+      Buffer.from(body.html),
+      ...(script ? [script.element] : []),
+      CLOSING,
+    ]),
     headers: {
       'content-type': 'text/html; charset=utf-8',
       'content-security-policy': policy(style, script, frameable),
