@@ -86,8 +86,8 @@ const FEWEST_LETTERS = 12;
 
 export function ValueRow({ label, value, tone, onPress }: ValueRowProps): ReactElement {
   const { width } = useTextRoom();
-  // A word too long for its column, such as an email address, gets the whole row.
-  const longestWord = Math.max(...value.split(/\s/).map((word) => word.length));
+  // A word too long for its column gets the whole row. A link also wraps at its @.
+  const longestWord = Math.max(...value.split(onPress ? /[\s@]/ : /\s/).map((word) => word.length));
   const beside = width - BESIDE_LABEL >= Math.max(longestWord, FEWEST_LETTERS) * LETTER_WIDTH;
   const row = (
     <View style={[styles.pair, beside && styles.beside]}>

@@ -13,7 +13,7 @@ export const signIn = {
   submit: 'Sign in',
   ended: 'You were signed out. Nothing on this phone is lost.',
   codeTitle: 'Check your email',
-  codeSent: 'Enter the {{digits}}-digit code sent to {{email}}',
+  codeSent: 'Enter the {{digits}}-digit code sent to\n{{email}}',
   code: 'Sign-in code',
   resend: 'Send a new code',
   resent: 'A new code is on its way.',
