@@ -3,7 +3,7 @@ import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 import { studioFilter } from './studio-filter';
 import type { Db } from './tables';
 
-type Texts<Values> = Record<keyof Values, string>;
+export type Plain<Values> = Record<keyof Values, string | boolean | null>;
 
 /** The parts of a `Scope` that say where to run and for whom. */
 interface InStudio {
@@ -11,17 +11,22 @@ interface InStudio {
   studio: { id: string };
 }
 
+/** SQLite takes no booleans, and both engines take these for them. */
+function asParameter(value: unknown): unknown {
+  return typeof value === 'boolean' ? Number(value) : value;
+}
+
 /**
  * For the busiest paths: a query that is built once, since building one costs more than running it.
  * `build` is given a placeholder for each value, so it can pass values on but not read them.
  */
-export function compiledQuery<Values extends Texts<Values>, Row>(
+export function compiledQuery<Values extends Plain<Values>, Row>(
   build: (shared: Db, values: Values) => Compilable<Row>,
 ): (shared: Db, values: Values) => Promise<Row[]> {
   const built = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
   return async (shared, values) => {
-    const byPlaceholder = new Map<unknown, string>(
-      Object.entries<string>(values).map(([name, value]) => [`:${name}`, value]),
+    const byPlaceholder = new Map<unknown, unknown>(
+      Object.entries(values).map(([name, value]) => [`:${name}`, value]),
     );
     const { adapter } = shared.getExecutor();
     let query = built.get(adapter);
@@ -31,14 +36,16 @@ export function compiledQuery<Values extends Texts<Values>, Row>(
       );
       built.set(adapter, (query = build(shared, placeholders as Values).compile()));
     }
-    const parameters = query.parameters.map((fixed) => byPlaceholder.get(fixed) ?? fixed);
+    const parameters = query.parameters.map((fixed) =>
+      byPlaceholder.has(fixed) ? asParameter(byPlaceholder.get(fixed)) : fixed,
+    );
     const { rows } = await shared.executeQuery<Row>({ ...query, parameters });
     return rows;
   };
 }
 
 /** A compiled query that, like `scope.db`, sees and writes only the scope's studio. */
-export function studioQuery<Values extends Texts<Values>, Row>(
+export function studioQuery<Values extends Plain<Values>, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (scope: InStudio, values: Values) => Promise<Row[]> {
   const run = compiledQuery<Values & { studioId: string }, Row>((shared, { studioId, ...values }) =>

@@ -1,4 +1,4 @@
-import type { Dialect } from 'kysely';
+import type { Dialect, RawBuilder } from 'kysely';
 
 import type { ChangeFeed } from './change-feed';
 import type { Db } from './tables';
@@ -13,8 +13,8 @@ export interface Engine {
   transactions: (db: Db) => Transact;
   /** Starts passing other processes' changes to the feed, and returns how to stop. */
   follow: (feed: ChangeFeed) => Promise<() => Promise<void> | void>;
-  /** Tells other processes of a change once the transaction commits. */
-  announce?: (transaction: Db, studioId: string) => Promise<void>;
+  /** Evaluated on a studio's row, tells other processes of a change once the transaction commits. */
+  announcement: RawBuilder<unknown>;
 }
 
 /** Both engines hold lists and objects as JSON text. */

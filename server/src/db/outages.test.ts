@@ -38,6 +38,15 @@ describe.skipIf(onPostgres)('a full disk', async () => {
       saved.sort(),
     );
   });
+
+  it('is named as the cause when it ends the whole transaction', async () => {
+    const { studio } = await server.signUp();
+    const write = server.services.store.write(studio.id, async ({ shared }) => {
+      await sql`rollback`.execute(shared);
+      throw new Error('database or disk is full');
+    });
+    await expect(write).rejects.toThrow('database or disk is full');
+  });
 });
 
 describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {

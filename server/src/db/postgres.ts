@@ -56,9 +56,7 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
       },
     }),
     transactions: (db) => (work) => db.transaction().execute(work),
-    async announce(transaction, studioId) {
-      await sql`select pg_notify(${CHANNEL}, ${`${processId} ${studioId}`})`.execute(transaction);
-    },
+    announcement: sql`pg_notify(${CHANNEL}, ${processId} || ' ' || studios.id)`,
     follow: (feed) =>
       listen(config, CHANNEL, {
         onLive: (live) => {

@@ -1,7 +1,11 @@
 import Database from 'better-sqlite3';
 import {
+  type DatabaseConnection,
+  sql,
   SqliteAdapter,
   SqliteDialect,
+  type SqliteDialectConfig,
+  SqliteDriver,
   SqliteQueryCompiler,
   type SqliteStatement,
   type UnknownRow,
@@ -28,7 +32,28 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+type Config = SqliteDialectConfig & { inTransaction: () => boolean };
+
+class Driver extends SqliteDriver {
+  constructor(private readonly config: Config) {
+    super(config);
+  }
+
+  /** A full disk ends the transaction itself, and a failed rollback would hide that cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.config.inTransaction()) await super.rollbackTransaction(connection);
+  }
+}
+
 class Dialect extends SqliteDialect {
+  constructor(private readonly config: Config) {
+    super(config);
+  }
+
+  override createDriver(): Driver {
+    return new Driver(this.config);
+  }
+
   override createQueryCompiler(): Compiler {
     return new Compiler();
   }
@@ -53,8 +78,8 @@ function watchOtherProcesses(connection: Database.Database, feed: ChangeFeed): (
 }
 
 /** Building rows here takes about half the time that the native driver needs for them. */
-function prepare(connection: Database.Database, sql: string): SqliteStatement {
-  const statement = connection.prepare<[readonly unknown[]], unknown[]>(sql);
+function prepare(connection: Database.Database, text: string): SqliteStatement {
+  const statement = connection.prepare<[readonly unknown[]], unknown[]>(text);
   const names = statement.reader
     ? statement
         .raw()
@@ -85,17 +110,19 @@ export function sqliteEngine(file: string): Engine {
   connection.pragma('secure_delete = ON');
   const statements = new LRUCache<string, SqliteStatement>({
     maxSize: CACHED_SQL_CHARACTERS,
-    sizeCalculation: (_, sql) => sql.length,
-    memoMethod: (sql) => prepare(connection, sql),
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: (text) => prepare(connection, text),
   });
   const database = {
-    prepare: (sql: string): SqliteStatement => statements.memo(sql),
+    prepare: (text: string): SqliteStatement => statements.memo(text),
     close: (): void => void connection.close(),
   };
   return {
     name: 'sqlite',
-    dialect: new Dialect({ database }),
+    dialect: new Dialect({ database, inTransaction: () => connection.inTransaction }),
     transactions: groupCommits,
+    // Other processes notice the commit by themselves.
+    announcement: sql`null`,
     follow: (feed) => Promise.resolve(watchOtherProcesses(connection, feed)),
   };
 }

@@ -30,26 +30,34 @@ export interface Scope {
   today: Day;
 }
 
-const lockStudio = compiledQuery((transaction, { studioId }: { studioId: string }) =>
-  transaction
-    .updateTable('studios')
-    .set((eb) => ({ revision: eb('revision', '+', 1) }))
-    .where('id', '=', studioId)
-    .returningAll(),
-);
+type Lock = (transaction: Db, values: { studioId: string }) => Promise<StudioRow[]>;
+
+/** The announcement rides on the lock, which saves each write a round trip. */
+function studioLock({ announcement }: Engine): Lock {
+  return compiledQuery((transaction, { studioId }: { studioId: string }) =>
+    transaction
+      .updateTable('studios')
+      .set((eb) => ({ revision: eb('revision', '+', 1) }))
+      .where('id', '=', studioId)
+      .returningAll()
+      .returning(announcement.as('announced')),
+  );
+}
 
 export class Store {
   private readonly transact: Transact;
+  private readonly lock: Lock;
 
   constructor(
     /** Unfiltered, and never for use inside `write`: SQLite has one connection. */
     readonly shared: Db,
     readonly changes: ChangeFeed,
-    private readonly engine: Engine,
+    engine: Engine,
     private readonly clock: Clock,
     readonly close: () => Promise<void>,
   ) {
     this.transact = engine.transactions(shared);
+    this.lock = studioLock(engine);
   }
 
   /** For reading. Pass a transaction only to fill a studio that it has just inserted. */
@@ -62,11 +70,9 @@ export class Store {
   /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */
   async write<Result>(studioId: string, work: (scope: Scope) => Promise<Result>): Promise<Result> {
     const result = await this.transact(async (transaction) => {
-      const [studio] = await lockStudio(transaction, { studioId });
+      const [studio] = await this.lock(transaction, { studioId });
       if (!studio) throw unauthorized('This account has been deleted.');
-      const done = await work(this.scope(studio, transaction));
-      await this.engine.announce?.(transaction, studioId);
-      return done;
+      return work(this.scope(studio, transaction));
     });
     this.changes.emit('changed', studioId);
     return result;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Attendance, AttendanceQuery, AttendanceRecord, NewMark, Page } from '@studio/core';
+import { pick } from 'lodash-es';
 
 import { studioQuery } from '../../db/compiled-query';
 import { matching, requireReferences } from '../../db/filters';
@@ -23,6 +24,17 @@ const standingMark = studioQuery(
       .selectFrom('attendance')
       .selectAll()
       .where((eb) => eb.and({ session_id, client_id })),
+);
+
+const saveMark = studioQuery((db, row: Omit<AttendanceRow, 'studio_id'>) =>
+  db
+    .insertInto('attendance')
+    .values(row)
+    .onConflict((clash) =>
+      clash
+        .columns(['studio_id', 'session_id', 'client_id'])
+        .doUpdateSet(pick(row, 'present', 'marked_at', 'booking_id', 'pack_id')),
+    ),
 );
 
 /** The booking a mark goes on, made here if the mark brings a walk-in. */
@@ -82,15 +94,9 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
         : null;
   }
 
-  const value = { present, marked_at, booking_id, pack_id };
-  const row = { id: standing?.id ?? randomUUID(), session_id, client_id, ...value };
-  await scope.db
-    .insertInto('attendance')
-    .values(row)
-    .onConflict((clash) =>
-      clash.columns(['studio_id', 'session_id', 'client_id']).doUpdateSet(value),
-    )
-    .execute();
+  const id = standing?.id ?? randomUUID();
+  const row = { id, session_id, client_id, present, marked_at, booking_id, pack_id };
+  await saveMark(scope, row);
   return row;
 }
 

@@ -83,7 +83,7 @@ export async function listBookings(scope: Scope, query: BookingQuery): Promise<P
 }
 
 /** The bookings that could cover a session: its own and its class's term bookings. */
-export function mayCover(session: SessionRow): Expression<boolean> {
+export function mayCover(session: Pick<SessionRow, 'id' | 'class_id'>): Expression<boolean> {
   return sql`bookings.class_id = ${session.class_id} and (bookings.session_id is null or bookings.session_id = ${session.id})`;
 }
 
