@@ -67,7 +67,11 @@ export async function buildServer() {
   await buildBrowserAssets();
   await buildIfChanged({ name: 'server', inputs: INPUTS, output: 'dist/cli.js' }, () =>
     bundleInto('dist', {
-      entryPoints: { cli: 'server/src/cli.ts', 'stand-in': 'server/src/stand-in/main.ts' },
+      entryPoints: {
+        cli: 'server/src/cli.ts',
+        'stand-in': 'server/src/stand-in/main.ts',
+        'schedule-job': 'server/src/features/public/schedule-job.ts',
+      },
       platform: 'node',
       format: 'esm',
       target: 'node20',

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Form, FormChanges, NewForm, Page, PageQuery } from '@studio/core';
+import type { SelectQueryBuilder } from 'kysely';
 
-import { studioQuery } from '../../db/compiled-query';
 import { pageOf } from '../../db/pages';
 import { hasRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import type { Db } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 import type { StudioRow } from '../../db/tables/accounts';
 import type { FormRow } from '../../db/tables/clients';
 import { conflict } from '../../refusal';
@@ -17,16 +17,6 @@ const MAX_FORMS = 100;
 export function formView(form: FormRow, publicUrl: string): Form {
   return { ...form, url: `${publicUrl}/f/${form.slug}` };
 }
-
-const oldestOfKind = studioQuery((db, { kind }: Pick<Form, 'kind'>) =>
-  db
-    .selectFrom('forms')
-    .selectAll()
-    .where('kind', '=', kind)
-    .orderBy('created_at')
-    .orderBy('id')
-    .limit(1),
-);
 
 export function findForm(scope: Scope, id: string): Promise<FormRow> {
   return requireRow(scope, 'forms', id, 'form');
@@ -56,9 +46,20 @@ export async function formAt(shared: Db, typedSlug: string): Promise<HostedForm 
   return studio && { studio, form };
 }
 
-export async function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
-  const [form] = await oldestOfKind(scope, { kind });
-  return form;
+export function oldestOfKind(
+  db: Db,
+  kind: Form['kind'],
+): SelectQueryBuilder<Tables, 'forms', object> {
+  return db
+    .selectFrom('forms')
+    .where('kind', '=', kind)
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(1);
+}
+
+export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
+  return oldestOfKind(scope.db, kind).selectAll().executeTakeFirst();
 }
 
 export function listForms(scope: Scope, query: PageQuery, publicUrl: string): Promise<Page<Form>> {

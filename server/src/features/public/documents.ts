@@ -1,28 +1,19 @@
-import { createHash } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliDecompressSync, gzipSync } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
-import type { RenderedPage } from '../../pages/document';
+import type { Packed } from './packing';
 
 const MAX_DOCUMENT_BYTES = 16_000_000;
 
-/** A fifth of the work of quality 5 for a sixth more bytes. */
-const QUICK_BROTLI = {
-  params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 17 },
+const fromBrotli = {
+  br: (brotli: Uint8Array) => brotli,
+  gzip: (brotli: Uint8Array) => gzipSync(brotliDecompressSync(brotli)),
+  identity: (brotli: Uint8Array) => brotliDecompressSync(brotli),
 };
-
-const [brotli, gzipped] = [promisify(brotliCompress), promisify(gzip)];
-
-const encoders = {
-  br: (body: Buffer) => brotli(body, QUICK_BROTLI),
-  gzip: (body: Buffer) => gzipped(body, { level: 4 }),
-  identity: (body: Buffer) => Promise.resolve(body),
-};
-type Encoding = keyof typeof encoders;
+type Encoding = keyof typeof fromBrotli;
 
 function encodingFor(accepted = ''): Encoding {
   if (/\bbr\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(accepted)) return 'br';
@@ -30,23 +21,20 @@ function encodingFor(accepted = ''): Encoding {
 }
 
 interface Encoded {
-  body: Buffer;
+  body: Uint8Array;
   headers: OutgoingHttpHeaders;
 }
 
 /** A response that is rendered once, compressed once per encoding and sent many times. */
 export class PreparedDocument {
-  readonly body: Buffer;
-  private readonly contentHeaders: RenderedPage['headers'];
   private readonly tag: string;
-  private readonly cacheHeaders: OutgoingHttpHeaders;
-  private readonly encoded: Partial<Record<Encoding, Promise<Encoded>>> = {};
+  private readonly headers: OutgoingHttpHeaders;
+  private readonly encoded: Partial<Record<Encoding, Encoded>> = {};
 
-  constructor({ body, headers }: RenderedPage) {
-    this.body = body;
-    this.contentHeaders = headers;
-    this.tag = `"${createHash('sha256').update(this.body).digest('base64url').slice(0, 20)}"`;
-    this.cacheHeaders = {
+  constructor(readonly packed: Packed) {
+    this.tag = `"${packed.hash}"`;
+    this.headers = {
+      ...packed.headers,
       etag: `W/${this.tag}`,
       'cache-control': 'no-cache',
       vary: 'accept-encoding',
@@ -54,25 +42,21 @@ export class PreparedDocument {
   }
 
   /** Writes straight to the socket: this is the server's busiest path. */
-  async send(reply: FastifyReply): Promise<void> {
+  send(reply: FastifyReply): void {
     const { headers: asked } = reply.request;
     if (asked['if-none-match']?.includes(this.tag)) {
-      reply
-        .hijack()
-        .raw.writeHead(304, { ...this.contentHeaders, ...this.cacheHeaders })
-        .end();
+      reply.hijack().raw.writeHead(304, this.headers).end();
       return;
     }
     const encoding = encodingFor(asked['accept-encoding']);
-    const { body, headers } = await (this.encoded[encoding] ??= this.encode(encoding));
+    const { body, headers } = (this.encoded[encoding] ??= this.encode(encoding));
     reply.hijack().raw.writeHead(200, headers).end(body);
   }
 
-  private async encode(encoding: Encoding): Promise<Encoded> {
-    const body = await encoders[encoding](this.body);
+  private encode(encoding: Encoding): Encoded {
+    const body = fromBrotli[encoding](this.packed.brotli);
     const headers = {
-      ...this.contentHeaders,
-      ...this.cacheHeaders,
+      ...this.headers,
       ...(encoding !== 'identity' && { 'content-encoding': encoding }),
       'content-length': body.length,
     };
@@ -80,18 +64,20 @@ export class PreparedDocument {
   }
 }
 
-/** Keeps the latest version of each document, so a write that changes nothing public costs no render. */
+export type Make = () => Packed | Promise<Packed>;
+
+/** Keeps documents by version, so a write that changes nothing public costs no render. */
 export class Documents {
-  private readonly kept = new LRUCache<string, { version: string; document: PreparedDocument }>({
+  private readonly kept = new LRUCache<string, PreparedDocument, Make>({
     maxSize: MAX_DOCUMENT_BYTES,
-    sizeCalculation: ({ document }) => document.body.length,
+    sizeCalculation: ({ packed }) => packed.length,
+    fetchMethod: async (_key, _stale, { context: make }) => new PreparedDocument(await make()),
+    // One that is dropped while it is being made still reaches those who are waiting.
+    ignoreFetchAbort: true,
   });
 
-  get(name: string, version: string, render: () => RenderedPage): PreparedDocument {
-    const kept = this.kept.get(name);
-    if (kept?.version === version) return kept.document;
-    const document = new PreparedDocument(render());
-    this.kept.set(name, { version, document });
-    return document;
+  /** Everyone who asks while it is being made shares that one render. */
+  get(name: string, version: string, make: Make): Promise<PreparedDocument> {
+    return this.kept.forceFetch(`${name} ${version}`, { context: make });
   }
 }

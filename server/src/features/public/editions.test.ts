@@ -1,10 +1,13 @@
 import { addMs, type Instant } from '@studio/core';
-import { afterEach, expect, test, vi } from 'vitest';
+import { range } from 'lodash-es';
+import { afterEach, assert, expect, onTestFinished, test, vi } from 'vitest';
 
 import { addClassToday, START, useTestServer } from '../../testing';
 import { Documents } from './documents';
 import { Editions } from './editions';
 import * as listings from './listing';
+import { pack } from './packing';
+import { MOST_ON_MAIN_THREAD, SchedulePress } from './schedule-press';
 import { publishStudio } from './testing/visitor';
 
 const server = await useTestServer();
@@ -85,15 +88,44 @@ test('nothing is kept while the change feed is lost, or from before it came back
   expect(await name()).toBe('Third');
 });
 
-test('a document is rendered once per version, and the oldest make way for the newest', () => {
+test('a document is rendered once per version, and the oldest make way for the newest', async () => {
   const documents = new Documents();
-  const render = vi.fn(() => ({ body: Buffer.from('x'.repeat(1_000_000)), headers: {} }));
-  for (const version of ['1', '1', '2', '2']) documents.get('first', version, render);
+  const packed = pack({ body: Buffer.alloc(1_000_000), headers: {} });
+  const render = vi.fn(() => Promise.resolve(packed));
+  await Promise.all(['1', '1', '2', '2'].map((version) => documents.get('first', version, render)));
   expect(render).toHaveBeenCalledTimes(2);
 
-  for (let other = 0; other < 20; other++) documents.get(String(other), '1', render);
+  const crowd = range(40).map((other) => documents.get(String(other), '1', render));
+  expect(await Promise.all(crowd)).toMatchObject(Array(40).fill({ packed }));
+  await documents.get('newest', '1', render);
   render.mockClear();
-  documents.get('19', '1', render);
-  documents.get('first', '2', render);
+  await documents.get('newest', '1', render);
+  await documents.get('first', '2', render);
   expect(render).toHaveBeenCalledTimes(1);
+});
+
+test('a render that fails is tried again by the next visitor', async () => {
+  const documents = new Documents();
+  const failing = documents.get('page', '1', () => Promise.reject(new Error('No memory')));
+  await expect(failing).rejects.toThrow('No memory');
+  const packed = pack({ body: Buffer.from('page'), headers: {} });
+  expect(await documents.get('page', '1', () => packed)).toMatchObject({ packed });
+});
+
+test('a rush of pages goes to a worker thread, which makes the same bytes', async () => {
+  const { editions, id } = await arrange();
+  const edition = await editions.of(id);
+  assert(edition);
+  const { listing, version } = edition;
+  const press = new SchedulePress();
+  onTestFinished(() => press.close());
+  vi.spyOn(performance, 'now').mockReturnValue(0);
+
+  const pages = range(MOST_ON_MAIN_THREAD + 1).map(() =>
+    press.print({ listing, version, origin: 'https://example.com', embedded: false }),
+  );
+
+  expect(pages.filter((page) => page instanceof Promise)).toHaveLength(1);
+  const [first, last] = [await pages[0], await pages.at(-1)];
+  expect(last).toEqual({ ...first, brotli: new Uint8Array(first?.brotli ?? []) });
 });

@@ -11,10 +11,9 @@ import {
 } from '@studio/core';
 import { compact, keyBy, memoize, min, pick, uniq } from 'lodash-es';
 
-import { studioQuery } from '../../db/compiled-query';
 import type { Scope } from '../../db/store';
-import { oldestForm } from '../forms/forms';
 import { decimal } from '../payments/amounts';
+import { listingFacts, type SessionFacts, type Timetabled } from './listing-facts';
 
 export interface ListedSession extends PublicSession {
   date: Day;
@@ -53,63 +52,6 @@ export interface Listing {
   /** The first day with a session after the listed ones. */
   next_start: Day | null;
 }
-
-type Timetabled = Omit<ListedClass, 'term_price' | 'term' | 'sessions_left' | 'full'> &
-  Omit<ListedClass['term'], 'name'> & {
-    term_name: string;
-    term_price: number;
-    exclusion_dates: Day[];
-    sessions_left: number;
-    least_room: number | null;
-    later_start: Day | null;
-  };
-
-/** From when and until when sessions are listed. */
-interface Stretch {
-  now: Instant;
-  today: Day;
-  lastDay: Day;
-}
-
-type SessionFacts = Awaited<ReturnType<typeof sessionsIn>>[number];
-
-/** Each active class with a session yet to start, cancelled or not. */
-const timetable = studioQuery<Stretch, Timetabled>((db, { now, lastDay }) =>
-  db
-    .selectFrom('classes as c')
-    .innerJoin('terms as t', 't.id', 'c.term_id')
-    .innerJoin('sessions as s', 's.class_id', 'c.id')
-    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
-    .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
-    .select(({ eb, fn }) => {
-      const runs = eb('s.cancelled_by', 'is', null);
-      const room = eb('s.capacity', '-', eb.ref('s.booked_count'));
-      const later = runs.and('s.date', '>', lastDay);
-      return [
-        fn.countAll<number>().filterWhere(runs).as('sessions_left'),
-        fn.min<number | null>(room).filterWhere(runs).as('least_room'),
-        fn.min<Day | null>('s.date').filterWhere(later).as('later_start'),
-      ];
-    })
-    .where('t.status', '=', 'active')
-    .where('s.starts_at', '>', now)
-    .groupBy(['c.studio_id', 'c.id', 't.studio_id', 't.id'])
-    .orderBy('c.id'),
-);
-
-const sessionsIn = studioQuery((db, { now, today, lastDay }: Stretch) =>
-  db
-    .selectFrom('sessions')
-    .select(['id', 'class_id', 'name', 'date', 'start_time', 'starts_at', 'duration_min'])
-    .select(['location', 'capacity', 'booked_count', 'drop_in_price'])
-    .select(['cancelled_by', 'moved_from', 'relocated'])
-    .where('date', '>=', today)
-    .where('date', '<=', lastDay)
-    .where('starts_at', '>', now)
-    .orderBy('date')
-    .orderBy('start_time')
-    .orderBy('id'),
-);
 
 function listedSessions(
   scope: Scope,
@@ -175,12 +117,8 @@ export async function publicListing(scope: Scope): Promise<Listing | null> {
   const { studio, now, today } = scope;
   if (!studio.public_enabled) return null;
   const last_day = addDays(today, SCHEDULE_DAYS - 1);
-  const stretch = { now, today, lastDay: last_day };
-  const [form, classes, sessions] = await Promise.all([
-    oldestForm(scope, 'signup'),
-    timetable(scope, stretch),
-    sessionsIn(scope, stretch),
-  ]);
+  const { forms, classes, sessions } = await listingFacts(scope, { now, today, lastDay: last_day });
+  const [form] = forms;
   if (!form) return null;
   return {
     studio: pick(

@@ -3,20 +3,20 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod';
 
 import { browserAsset } from '../../pages/assets';
-import type { RenderedPage } from '../../pages/document';
 import type { PageRoutes } from '../../pages/routes';
 import { sendPage } from '../../pages/send';
 import { sha256 } from '../../secrets';
 import { type Calendar, calendarDocument, calendarEntries } from './calendar';
-import { Documents, PreparedDocument } from './documents';
+import { Documents, type Make, PreparedDocument } from './documents';
 import { type Edition, Editions } from './editions';
 import { schedulePath } from './links';
 import type { ListedSession } from './listing';
+import { pack } from './packing';
 import { previewImage, previewPath } from './preview-image';
 import { ROW_LAYOUTS } from './protocol';
+import { SchedulePress } from './schedule-press';
 import { Viewers } from './viewers';
 import { NOT_AVAILABLE, sessionGonePage, unavailablePage } from './views/notices';
-import { schedulePage } from './views/schedule-page';
 import { sessionPage } from './views/session-page';
 import { classNamed } from './weeks';
 
@@ -47,10 +47,12 @@ function listedSession({ listing }: Edition, id = ''): ListedSession | undefined
 }
 
 function serveAssets(app: FastifyInstance): void {
-  const embedScript = new PreparedDocument({
-    body: Buffer.from(browserAsset('embed.js')),
-    headers: { 'content-type': 'text/javascript; charset=utf-8' },
-  });
+  const embedScript = new PreparedDocument(
+    pack({
+      body: Buffer.from(browserAsset('embed.js')),
+      headers: { 'content-type': 'text/javascript; charset=utf-8' },
+    }),
+  );
   app.get(EMBED_SCRIPT_PATH, { schema: HIDDEN }, (_request, reply) => embedScript.send(reply));
   for (const accent of accentNames) {
     app.get(previewPath(accent), { schema: HIDDEN }, async (_request, reply) => {
@@ -63,11 +65,13 @@ function serveAssets(app: FastifyInstance): void {
 export const publicRoutes: PageRoutes = (app, services) => {
   const editions = new Editions(services.store, services.clock);
   const documents = new Documents();
+  const press = new SchedulePress();
   const viewers = new Viewers(editions, services);
   app.addHook('preClose', (done) => {
     viewers.close();
     done();
   });
+  app.addHook('onClose', () => press.close());
 
   /** Answers only for a schedule that is on, at its current slug. */
   function serve(
@@ -89,21 +93,23 @@ export const publicRoutes: PageRoutes = (app, services) => {
     });
   }
 
-  function send(
+  async function send(
     reply: FastifyReply,
     { scope, version }: Pick<Edition, 'scope' | 'version'>,
     name: string,
-    render: () => RenderedPage,
+    make: Make,
   ): Promise<void> {
-    return documents.get(`${scope.studio.id} ${name}`, version, render).send(reply);
+    const document = await documents.get(`${scope.studio.id} ${name}`, version, make);
+    document.send(reply);
   }
 
   const schedule =
     (embedded: boolean): Answer =>
     (edition, { query }, reply) => {
-      const only = classNamed(edition.listing, query.class);
+      const { listing, version } = edition;
+      const only = classNamed(listing, query.class);
       return send(reply, edition, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
-        schedulePage(edition, { origin: services.publicUrl(), embedded, only }),
+        press.print({ listing, version, origin: services.publicUrl(), embedded, only }),
       );
     };
 
@@ -117,7 +123,9 @@ export const publicRoutes: PageRoutes = (app, services) => {
       kind: id === undefined ? 'feed' : 'file',
     };
     const version = sha256(JSON.stringify(calendar));
-    await send(reply, { scope, version }, `calendar ${id ?? ''}`, () => calendarDocument(calendar));
+    await send(reply, { scope, version }, `calendar ${id ?? ''}`, () =>
+      pack(calendarDocument(calendar)),
+    );
   }
 
   serve('/public/:slug', schedule(false));
@@ -128,7 +136,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
     const session = listedSession(edition, params.id);
     if (!session) return sendPage(reply, sessionGonePage(edition), 404);
     return send(reply, edition, `session ${session.id}`, () =>
-      sessionPage(edition, session, services.publicUrl()),
+      pack(sessionPage(edition, session, services.publicUrl())),
     );
   });
 
@@ -151,10 +159,12 @@ export const publicRoutes: PageRoutes = (app, services) => {
   serve(
     path,
     (edition, _request, reply) =>
-      send(reply, edition, 'json', () => ({
-        body: Buffer.from(JSON.stringify(feed.parse(edition.listing))),
-        headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
-      })),
+      send(reply, edition, 'json', () =>
+        pack({
+          body: Buffer.from(JSON.stringify(feed.parse(edition.listing))),
+          headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
+        }),
+      ),
     {
       refuse: refuseWithJson,
       schema: {

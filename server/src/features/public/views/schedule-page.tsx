@@ -141,10 +141,14 @@ function Schedule({ view, only }: PartProps): JSX.Element {
   );
 }
 
-export function schedulePage(
-  { listing, version }: Edition,
-  { origin, embedded, only }: { origin: string; embedded: boolean; only?: string },
-): RenderedPage {
+export interface ScheduleRequest extends Pick<Edition, 'listing' | 'version'> {
+  origin: string;
+  embedded: boolean;
+  only?: string;
+}
+
+export function schedulePage(request: ScheduleRequest): RenderedPage {
+  const { listing, version, origin, embedded, only } = request;
   const view = viewOf(listing, origin, embedded);
   const { name, about, accent } = listing.studio;
   const title = `${name} · ${only ?? 'Class schedule'}`;
