@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import {
+  addDays,
   attendanceApi,
   bookingApi,
   clientApi,
@@ -155,6 +156,26 @@ test('an empty pack is caught on the phone, and becomes a drop-in only when aske
   await expect(button(page, 'All sent')).toBeVisible();
   const { entries } = await api(attendanceApi.register, { id: session.id });
   expect(entries).toMatchObject([{ present: true, booking: { type: 'drop_in', owed: '8.50' } }]);
+});
+
+test('a pack pays on its last day and not after it', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  const lastDays = { Amy: TODAY, Ben: addDays(TODAY, -1) };
+  for (const [first_name, expires_on] of Object.entries(lastDays)) {
+    const { id: client_id } = await api(clientApi.create, { body: { first_name } });
+    const pack = await sellPack(api, client_id, 5);
+    await api(bookingApi.create, { body: { client_id, type: 'pack', session_id: session.id } });
+    await api(packApi.update, { id: pack.id, body: { expires_on } });
+  }
+  await signIn();
+  await openRegister(page);
+  await row(page, 'Amy, Pack · 5 left').click();
+  await expect(row(page, 'Amy, Pack · 4 left')).toBeChecked();
+  await row(page, 'Ben, Pack · 0 left').click();
+  await expect(page.getByText('Ben has no pack session left')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'All sent')).toBeVisible();
+  expect(await marksOn(api, session)).toEqual({ Amy: true, Ben: null });
 });
 
 test("a draft term's register offers Activate, and a cancelled one says so", async ({
