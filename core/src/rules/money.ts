@@ -5,13 +5,22 @@ export const MAX_AMOUNT = 1_000_000_000;
 
 type MoneyReading = { minor: number } | { problem: string };
 
+const formats = new Map<string, Intl.NumberFormat>();
+
+/** Made once, as making a format costs far more than using it. */
+function formatOf(currency: string, locale?: string): Intl.NumberFormat {
+  const key = `${currency} ${locale}`;
+  const format = formats.get(key) ?? new Intl.NumberFormat(locale, { style: 'currency', currency });
+  formats.set(key, format);
+  return format;
+}
+
 const digitsByCurrency = new Map<string, number>();
 
 export function currencyDigits(currency: string): number {
   let digits = digitsByCurrency.get(currency);
   if (digits === undefined) {
-    const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-    digits = format.resolvedOptions().maximumFractionDigits ?? 2;
+    digits = formatOf(currency, 'en').resolvedOptions().maximumFractionDigits ?? 2;
     digitsByCurrency.set(currency, digits);
   }
   return digits;
@@ -29,7 +38,7 @@ export function fromDecimal(decimal: string, currency: string): number {
 }
 
 export function formatMoney(decimal: string, currency: string, locale?: string): string {
-  return new Intl.NumberFormat(locale, { style: 'currency', currency }).format(Number(decimal));
+  return formatOf(currency, locale).format(Number(decimal));
 }
 
 const UNIT = String.raw`[a-z]{0,3}\p{Sc}|\p{L}{1,3}[./]?`;
