@@ -52,20 +52,22 @@ export function Checklist({ label, options, value, onChange, inset }: Props): Re
           <Txt aria-live="polite" variant="detail" tone="secondary" style={styles.count}>
             {t('common.selected', { count: value.length })}
           </Txt>
-          <ActionButton
-            kind="quiet"
-            compact
-            label={t('common.selectAll')}
-            disabled={toTick.length === 0}
-            onPress={() => onChange(union(value, toTick))}
-          />
-          <ActionButton
-            kind="quiet"
-            compact
-            label={t('common.selectNone')}
-            disabled={toUntick.length === 0}
-            onPress={() => onChange(difference(value, toUntick))}
-          />
+          <View style={styles.actions}>
+            <ActionButton
+              kind="quiet"
+              compact
+              label={t('common.selectAll')}
+              disabled={toTick.length === 0}
+              onPress={() => onChange(union(value, toTick))}
+            />
+            <ActionButton
+              kind="quiet"
+              compact
+              label={t('common.selectNone')}
+              disabled={toUntick.length === 0}
+              onPress={() => onChange(difference(value, toUntick))}
+            />
+          </View>
         </View>
       </Chrome>
       <OptionList
@@ -87,6 +89,8 @@ export function Checklist({ label, options, value, onChange, inset }: Props): Re
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  bulk: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -space.md },
+  bulk: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   count: { flexGrow: 1 },
+  // With large text the two move to the next line together.
+  actions: { flexDirection: 'row', marginHorizontal: -space.md },
 });
