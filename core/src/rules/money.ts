@@ -9,7 +9,7 @@ const formats = new Map<string, Intl.NumberFormat>();
 
 /** Made once, as making a format costs far more than using it. */
 function formatOf(currency: string, locale?: string): Intl.NumberFormat {
-  const key = `${currency} ${locale}`;
+  const key = [currency, locale].join();
   const format = formats.get(key) ?? new Intl.NumberFormat(locale, { style: 'currency', currency });
   formats.set(key, format);
   return format;
