@@ -58,6 +58,6 @@ export async function startServerProcess(
   return { url, pid: Number(child.pid), printed, stop };
 }
 
-export function startStandIn(...args: string[]): Promise<ServerProcess> {
-  return startServerProcess(inProject('dist/stand-in.js'), { args });
+export function startStandIn(): Promise<ServerProcess> {
+  return startServerProcess(inProject('dist/stand-in.js'));
 }
