@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { accountApi, bookingApi, classApi, sessionApi } from '@studio/core';
 
 import { addActiveTerm, addClass, addClassToday, addClients, TODAY } from '../testing/arrange';
@@ -144,16 +144,23 @@ test('a booking is not undone by an older download that ends after it', async ({
   const [client] = await addClients(api, 1);
   const url = await publish(api);
   await openLive(page, url);
-  const held = new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
+  const heldDownloads: (() => Promise<void>)[] = [];
+  let holding = true;
+  await page.route(url, async (download) => {
+    const response = await download.fetch();
+    const finish = () => download.fulfill({ response });
+    if (holding) heldDownloads.push(finish);
+    else await finish();
+  });
   await publish(api, { about: 'New mats' });
-  const download = await held;
-  const response = await download.fetch();
+  await expect.poll(() => heldDownloads).toHaveLength(1);
+  holding = false;
 
   await api(bookingApi.create, {
     body: { client_id: String(client?.id), type: 'drop_in', session_id: session.id },
   });
   await expect(firstRow(page)).toContainText('Full');
-  await download.fulfill({ response });
+  for (const finish of heldDownloads) await finish();
 
   await expect(page.getByText('New mats')).toBeVisible();
   await expect(firstRow(page)).toContainText('Full');
