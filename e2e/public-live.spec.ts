@@ -13,6 +13,10 @@ async function openLive(page: Page, url: string): Promise<void> {
   await page.locator('html[data-live]').waitFor();
 }
 
+function filterBy(page: Page, name: string): Promise<void> {
+  return page.getByRole('navigation', { name: 'Filter by class' }).getByText(name).click();
+}
+
 function countLoads(page: Page): () => number {
   let loads = 0;
   page.on('domcontentloaded', () => loads++);
@@ -85,7 +89,7 @@ test('changes keep the scroll position, the focus and the filter', async ({ page
   await addClass(api, term, { weekday: 5 });
   await openLive(page, await publish(api));
   const loads = countLoads(page);
-  await page.getByRole('navigation', { name: 'Filter by class' }).getByText('Pilates').click();
+  await filterBy(page, 'Pilates');
   await expect(page.getByRole('heading', { name: 'Yoga' })).toHaveCount(0);
   // Safari has no scroll anchoring of its own, so Chromium's is taken out of the test.
   await page.evaluate(() => (document.body.style.overflowAnchor = 'none'));
@@ -140,29 +144,27 @@ for (const path of ['', '/embed', '?class=Pilates']) {
 }
 
 test('a booking is not undone by an older download that ends after it', async ({ page, api }) => {
-  const { session } = await addClassToday(api, { enrolled: 0, capacity: 1 });
+  const { term, session } = await addClassToday(api, { enrolled: 0, capacity: 1 });
+  await addClass(api, term, { name: 'Yoga' });
   const [client] = await addClients(api, 1);
-  const url = await publish(api);
-  await openLive(page, url);
-  const heldDownloads: (() => Promise<void>)[] = [];
-  let holding = true;
-  await page.route(url, async (download) => {
+  await openLive(page, await publish(api));
+  const slowDownloads: (() => Promise<void>)[] = [];
+  await page.route(/class=Pilates/, async (download) => {
     const response = await download.fetch();
     const finish = () => download.fulfill({ response });
-    if (holding) heldDownloads.push(finish);
+    if (slowDownloads.length === 0) slowDownloads.push(finish);
     else await finish();
   });
-  await publish(api, { about: 'New mats' });
-  await expect.poll(() => heldDownloads).toHaveLength(1);
-  holding = false;
+  await filterBy(page, 'Pilates');
+  await expect.poll(() => slowDownloads).toHaveLength(1);
 
   await api(bookingApi.create, {
     body: { client_id: String(client?.id), type: 'drop_in', session_id: session.id },
   });
   await expect(firstRow(page)).toContainText('Full');
-  for (const finish of heldDownloads) await finish();
+  for (const finish of slowDownloads) await finish();
 
-  await expect(page.getByText('New mats')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Yoga' })).toHaveCount(0);
   await expect(firstRow(page)).toContainText('Full');
 });
 
