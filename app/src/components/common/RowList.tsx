@@ -8,6 +8,8 @@ import type { Refresh } from './scrolling';
 
 /** Only the first screenful fades in; rows reached by scrolling are simply there. */
 const FIRST_SCREENFUL = 12;
+/** Two screens of rows either side of the one in view. Each mounted row slows a tap. */
+const MOUNTED_SCREENS = 5;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -46,7 +48,7 @@ export function RowList<Item>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       initialNumToRender={FIRST_SCREENFUL}
-      windowSize={11}
+      windowSize={MOUNTED_SCREENS}
       {...listKeyboard}
     />
   );
