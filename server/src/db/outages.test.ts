@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { startPostgres } from '../../../testing/postgres';
+import { versionOf, watch } from '../features/public/testing/visitor';
 import {
   addClient,
   apiCaller,
@@ -50,7 +51,7 @@ describe.skipIf(onPostgres)('a full disk', async () => {
 });
 
 describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
-  it('migrate together, share sign-ins, and recover when it restarts', async () => {
+  it('migrate together, share sign-ins, and still push changes after it restarts', async () => {
     const postgres = await startPostgres();
     onTestFinished(postgres.remove);
     const { start } = install({ DATABASE_URL: postgres.url });
@@ -59,9 +60,10 @@ describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
     const elsewhere = apiCaller(other.url, token);
     const before = await addClient(elsewhere, { first_name: 'Before' });
     await publish(api);
-    const publicPage = async (): Promise<string> =>
-      (await fetch(`${other.url}/public/${studio.public_slug}`)).text();
+    const pageUrl = `${other.url}/public/${studio.public_slug}`;
+    const publicPage = async (): Promise<string> => (await fetch(pageUrl)).text();
     expect(await publicPage()).toContain(studio.name);
+    const { events } = await watch(`${pageUrl}/events`);
 
     await postgres.stop();
     await expect(addClient(api)).rejects.toMatchObject({ status: 500 });
@@ -73,6 +75,7 @@ describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
     for (const name of ['Renamed at once', 'Renamed again']) {
       await api(accountApi.updateStudio, { body: { name } });
       await expect.poll(publicPage).toContain(name);
+      await expect.poll(() => events).toContain(versionOf(await publicPage()));
     }
   });
 });
