@@ -1,4 +1,5 @@
-import type { Listing } from './listing';
+import type { ListedSession, Listing } from './listing';
+import { waysSold } from './ways-sold';
 
 export function schedulePath({ studio }: Listing): string {
   return `/public/${studio.public_slug}`;
@@ -8,14 +9,17 @@ export function sessionPath(listing: Listing, sessionId: string): string {
   return `${schedulePath(listing)}/sessions/${sessionId}`;
 }
 
-/** The form offers a session together with its whole term, or a class's term place alone. */
-export function signupPath(
-  listing: Listing,
-  target?: { session: string } | { class: string },
-): string {
-  const form = `/f/${listing.signup_form_slug}`;
-  if (!target) return form;
-  return 'session' in target
-    ? `${form}?session=${target.session}`
-    : `${form}?class=${target.class}`;
+export function signupPath(listing: Listing): string {
+  return `/f/${listing.signup_form_slug}`;
+}
+
+export function termSignupPath(listing: Listing, classId: string): string {
+  return `${signupPath(listing)}?class=${classId}`;
+}
+
+/** The form offers a session together with its whole term. */
+export function sessionSignupPath(listing: Listing, session: ListedSession): string {
+  return waysSold(session).bySession
+    ? `${signupPath(listing)}?session=${session.id}`
+    : termSignupPath(listing, session.class_id);
 }

@@ -18,7 +18,8 @@ export const listingFacts = readsTogether((db, { now, today, lastDay }: Stretch)
     .selectFrom('classes as c')
     .innerJoin('terms as t', 't.id', 'c.term_id')
     .innerJoin('sessions as s', 's.class_id', 'c.id')
-    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location', 'c.term_price'])
+    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location'])
+    .select(['c.drop_in_price', 'c.term_price'])
     .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
     .select(({ eb, fn }) => {
       const runs = eb('s.cancelled_by', 'is', null);

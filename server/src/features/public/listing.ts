@@ -31,6 +31,7 @@ export interface ListedClass {
   weekday: number;
   start_time: WallTime;
   location: string;
+  drop_in_price: string;
   term_price: string;
   term: { name: string; start_date: Day; end_date: Day };
   sessions_left: number;
@@ -91,6 +92,7 @@ function listedClass(scope: Scope, row: Timetabled): ListedClass {
     weekday,
     start_time,
     location,
+    drop_in_price: decimal(scope, row.drop_in_price),
     term_price: decimal(scope, row.term_price),
     term: { name: row.term_name, start_date: row.start_date, end_date: row.end_date },
     sessions_left,

@@ -1,9 +1,10 @@
 import type { Day, WallTime } from '@studio/core';
-import { sortBy } from 'lodash-es';
+import { pick, sortBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import { decimal } from '../payments/amounts';
 import type { Listing } from '../public/listing';
+import { waysSold } from '../public/ways-sold';
 import { termPlaces } from './places';
 
 /** One session, or with no `session_id` the class's whole term. */
@@ -20,31 +21,30 @@ export interface Offer extends Target {
   start_time: WallTime;
   location: string;
   price: string;
+  /** False when the class is not sold this way. No page offers it, but a program may ask. */
+  advertised: boolean;
   spaces_left: number;
   term: { name: string; weekday: number; sessions_left: number; begun: boolean } | null;
 }
 
-/** Exactly what the public schedule shows: nothing while it is off. Sessions first, by time. */
+/** The places in the public schedule: none while it is off. Sessions first, by time. */
 export async function offersIn(scope: Scope, listing: Listing | null): Promise<Offer[]> {
   if (!listing) return [];
   const sessions = listing.sessions
     .filter(({ status }) => status === 'scheduled')
-    .map(({ id, class_id, name, date, start_time, location, drop_in_price, spaces_left }) => ({
-      class_id,
-      session_id: id,
-      name,
-      date,
-      start_time,
-      location,
-      price: drop_in_price,
-      spaces_left,
+    .map((session) => ({
+      ...pick(session, 'class_id', 'name', 'date', 'start_time', 'location', 'spaces_left'),
+      session_id: session.id,
+      price: session.drop_in_price,
+      advertised: waysSold(session).bySession,
       term: null,
     }));
   const places = await termPlaces(
     scope,
     listing.classes.map(({ id }) => id),
   );
-  const terms = listing.classes.flatMap(({ id, name, weekday, start_time, location, term }) => {
+  const terms = listing.classes.flatMap((listed) => {
+    const { id, name, weekday, start_time, location, term } = listed;
     const place = places.find(({ template }) => template.id === id);
     const first = place?.ahead[0];
     if (!first) return [];
@@ -56,6 +56,7 @@ export async function offersIn(scope: Scope, listing: Listing | null): Promise<O
       start_time,
       location,
       price: decimal(scope, place.price),
+      advertised: waysSold(listed).byTerm,
       spaces_left: place.room,
       term: {
         name: term.name,

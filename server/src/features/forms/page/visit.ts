@@ -34,7 +34,7 @@ export async function visitTo(
     scope,
     form,
     studio: scope.studio,
-    offers: await offersIn(scope, listing),
+    offers: (await offersIn(scope, listing)).filter(({ advertised }) => advertised),
     back:
       path === undefined
         ? undefined

@@ -1,9 +1,10 @@
 import { withOffset } from '@studio/core';
 
 import { endOf } from '../../schedule/sessions';
-import { schedulePath, sessionPath, signupPath } from '../links';
+import { schedulePath, sessionPath, sessionSignupPath } from '../links';
 import type { ListedSession } from '../listing';
 import { previewPath } from '../preview-image';
+import { waysSold } from '../ways-sold';
 import { runs } from '../weeks';
 import type { View } from './live-page';
 
@@ -46,10 +47,10 @@ export function eventJson(
     organizer: { '@type': 'Organization', name: studio.name, url: origin + schedulePath(listing) },
     offers: {
       '@type': 'Offer',
-      price: session.drop_in_price,
+      price: waysSold(session).bySession ? session.drop_in_price : session.term_price,
       priceCurrency: studio.currency,
       availability: `${SCHEMA}/${open ? 'InStock' : 'SoldOut'}`,
-      url: origin + signupPath(listing, { session: session.id }),
+      url: origin + sessionSignupPath(listing, session),
     },
   };
   return JSON.stringify(event).replaceAll('<', '\\u003c');

@@ -16,11 +16,34 @@ describe('the schedule page', () => {
     const { session } = await addClassToday(api, { capacity: 5 });
     const html = await read();
     expect(wordsOf(html)).toContain(
-      'Today Wed 10 Feb 18:00 60 min Pilates Village Hall 2 left Drop-in £8.50 Term £84.00 Sign up',
+      'Today Wed 10 Feb 18:00 60 min Pilates Village Hall 2 left Drop-in £8.50 Whole term £84.00 Sign up',
     );
     expect(wordsOf(html)).toContain('All times are London time');
     expect(html).toContain(`href="/f/${(await feed()).signup_form_slug}?session=${session.id}"`);
   });
+
+  test.each([
+    ['10', '0', 'left Drop-in £10.00 Sign up', ['One session £10.00']],
+    ['0', '84', 'left Whole term £84.00 Sign up', ['Rest of term £70.00']],
+    [
+      '0',
+      '0',
+      'left Drop-in Free Whole term Free Sign up',
+      ['One session Free', 'Rest of term Free'],
+    ],
+  ])(
+    'offers a class priced %s and %s as it is sold',
+    async (drop_in_price, term_price, row, places) => {
+      const { api, read } = await publishStudio(server);
+      const { session } = await addClassToday(api, { drop_in_price, term_price });
+      const html = await read();
+      expect(wordsOf(html)).toContain(row);
+      expect((await read(`/sessions/${session.id}`)).includes('Free')).toBe(row.includes('Free'));
+
+      const form = await fetch(server.url + String(/href="(\/f\/.*?)"/.exec(html)?.[1]));
+      expect(wordsOf(await form.text()).match(/(One session|Rest of term) \S+/g)).toEqual(places);
+    },
+  );
 
   test('marks full, cancelled, moved and relocated sessions', async () => {
     const { api, read } = await publishStudio(server);
@@ -31,7 +54,7 @@ describe('the schedule page', () => {
     await api(sessionApi.update, { id: moved, body: { date: '2027-03-04' } });
 
     const words = wordsOf(await read());
-    expect(words).toContain('Village Hall Full Drop-in £8.50 Term £84.00 Join waiting list');
+    expect(words).toContain('Village Hall Full Drop-in £8.50 Whole term £84.00 Join waiting list');
     expect(words).toContain('17 Feb 18:00 60 min Pilates Village Hall Cancelled In 2 weeks');
     expect(words).toContain('19:00 60 min Pilates Park Different venue Moved from 18:00');
     expect(words).toContain(
@@ -70,7 +93,7 @@ describe('the schedule page', () => {
     const { template } = await addClass(api, term);
     const html = await read();
     expect(wordsOf(html)).toContain('The next class is on Wednesday 7 April.');
-    expect(wordsOf(html)).toContain('Spring · 5 Apr – 2 May Sessions 4 Term £84.00 Sign up');
+    expect(wordsOf(html)).toContain('Spring · 5 Apr – 2 May Sessions 4 Whole term £84.00 Sign up');
     expect(html).toContain(`?class=${template.id}"`);
   });
 

@@ -1,8 +1,9 @@
 import { classColour, withOffset } from '@studio/core';
 
 import { type Markup, markup } from '../../../pages/markup';
-import { sessionPath, signupPath } from '../links';
+import { sessionPath, sessionSignupPath, termSignupPath } from '../links';
 import type { ListedClass, ListedSession } from '../listing';
+import { waysSold } from '../ways-sold';
 import { runs } from '../weeks';
 import type { View } from './live-page';
 
@@ -72,14 +73,20 @@ function signupButton({ target }: View, { href, full, what }: Signup): Markup {
     </a>`;
 }
 
+/** The form gives the lower price of what is left of a running term. */
+function termPrice({ formats }: View, { term_price }: ListedSession | ListedClass): Markup {
+  return markup`<p>Whole term <b>${formats.price(term_price)}</b></p>`;
+}
+
 function offer(view: View, session: ListedSession): Markup {
   const { listing, formats } = view;
+  const { bySession, byTerm } = waysSold(session);
   return markup`
     <div class="offer">
-      <p>Drop-in <b>${formats.price(session.drop_in_price)}</b></p>
-      <p>Term <b>${formats.price(session.term_price)}</b></p>
+      ${bySession && markup`<p>Drop-in <b>${formats.price(session.drop_in_price)}</b></p>`}
+      ${byTerm && termPrice(view, session)}
       ${signupButton(view, {
-        href: signupPath(listing, { session: session.id }),
+        href: sessionSignupPath(listing, session),
         full: session.spaces_left === 0,
         what: `${session.name}, ${formats.day(session.date)}, ${formats.time(session.start_time)}`,
       })}
@@ -120,9 +127,9 @@ export function laterClassRow(view: View, later: ListedClass): Markup {
       ${full && FULL}
       <div class="offer">
         <p>Sessions <b>${later.sessions_left}</b></p>
-        <p>Term <b>${formats.price(later.term_price)}</b></p>
+        ${termPrice(view, later)}
         ${signupButton(view, {
-          href: signupPath(listing, { class: id }),
+          href: termSignupPath(listing, id),
           full,
           what: `${name}, ${weekday}s, ${term.name}`,
         })}

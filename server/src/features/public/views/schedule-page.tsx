@@ -6,6 +6,7 @@ import type { RenderedPage } from '../../../pages/document';
 import { Icon } from '../../../pages/icons';
 import type { Edition } from '../editions';
 import { schedulePath, sessionPath, signupPath } from '../links';
+import { waysSold } from '../ways-sold';
 import { isNamed, runs, weeksOf } from '../weeks';
 import { LinkPreview, livePage, type View, viewOf } from './live-page';
 import { classFilter, weekJumps } from './navigation';
@@ -78,7 +79,9 @@ function LaterClasses({ view, only }: PartProps): JSX.Element | null {
   const { classes, sessions } = view.listing;
   const listed = new Set(sessions.map(({ class_id }) => class_id));
   const later = sortBy(
-    classes.filter((each) => !listed.has(each.id) && (!only || isNamed(each, only))),
+    classes.filter(
+      (each) => !listed.has(each.id) && waysSold(each).byTerm && (!only || isNamed(each, only)),
+    ),
     [({ term }) => term.start_date, ({ weekday }) => daysFromMonday(weekday), 'start_time'],
   );
   if (later.length === 0) return null;

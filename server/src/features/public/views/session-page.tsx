@@ -5,8 +5,9 @@ import type { RenderedPage } from '../../../pages/document';
 import { Icon } from '../../../pages/icons';
 import { endOf } from '../../schedule/sessions';
 import type { Edition } from '../editions';
-import { schedulePath, sessionPath, signupPath } from '../links';
+import { schedulePath, sessionPath, sessionSignupPath } from '../links';
 import type { ListedSession } from '../listing';
+import { waysSold } from '../ways-sold';
 import { isNamed, runs } from '../weeks';
 import { eventJson } from './event-json';
 import { LinkPreview, livePage, type View, viewOf } from './live-page';
@@ -28,28 +29,37 @@ function Fact({ label, children }: { label: string; children: ComponentChildren 
   );
 }
 
-function Facts({ view, session }: SessionProps): JSX.Element {
-  const { listing, formats } = view;
-  const changes = changesTo(view, session);
+function TermFact({ view: { listing, formats }, session }: SessionProps): JSX.Element {
   const whole = listing.classes.find(({ id }) => id === session.class_id);
+  return (
+    <Fact label="Term">
+      <b>{formats.price(session.term_price)}</b>
+      {whole && (
+        <p class="muted">
+          {whole.term.name}, until {formats.date(whole.term.end_date)}
+          {whole.full && ' · Waiting list only'}
+        </p>
+      )}
+      {Number(session.term_price) > 0 && <p class="muted">Less if you join part-way through</p>}
+    </Fact>
+  );
+}
+
+function Facts({ view, session }: SessionProps): JSX.Element {
+  const changes = changesTo(view, session);
+  const { bySession, byTerm } = waysSold(session);
   return (
     <dl class="card facts">
       <Fact label={runs(session) ? 'Spaces' : 'Status'}>{spacesPill(session)}</Fact>
       {changes.length > 0 && <Fact label="Changed">{changes}</Fact>}
       <Fact label="Length">{session.duration_min} min</Fact>
       {session.location && <Fact label="Place">{session.location}</Fact>}
-      <Fact label="Drop-in">
-        <b>{formats.price(session.drop_in_price)}</b>
-      </Fact>
-      <Fact label="Term">
-        <b>{formats.price(session.term_price)}</b>
-        {whole && (
-          <p class="muted">
-            {whole.term.name}, until {formats.date(whole.term.end_date)}
-            {whole.full && ' · Waiting list only'}
-          </p>
-        )}
-      </Fact>
+      {bySession && (
+        <Fact label="Drop-in">
+          <b>{view.formats.price(session.drop_in_price)}</b>
+        </Fact>
+      )}
+      {byTerm && <TermFact view={view} session={session} />}
     </dl>
   );
 }
@@ -70,7 +80,7 @@ function Actions(props: SessionProps): JSX.Element {
   const { view, session } = props;
   return (
     <div id="actions" class="actions">
-      <a class="button main" href={signupPath(view.listing, { session: session.id })}>
+      <a class="button main" href={sessionSignupPath(view.listing, session)}>
         {signupLabel(session.spaces_left === 0)}
       </a>
       <a class="button plain" href={`${sessionPath(view.listing, session.id)}/calendar.ics`}>
@@ -145,7 +155,7 @@ export function sessionPage(
     name,
     session.location,
     `${session.duration_min} min`,
-    `Drop-in ${formats.price(session.drop_in_price)}`,
+    waysSold(session).bySession && `Drop-in ${formats.price(session.drop_in_price)}`,
   ]
     .filter(Boolean)
     .join(' · ');
