@@ -1,8 +1,11 @@
 import { Contact, ContactField, requestPermissionsAsync, getPermissionsAsync } from 'expo-contacts';
+import sortBy from 'lodash/sortBy';
 
 import type { AddressBook } from './contacts.types';
 
-/** Reads names, numbers and addresses, asking for permission first if `mayAsk`. */
+const MOBILE_LABEL = /mobile|iphone/i;
+
+/** Reads names, numbers (mobiles first) and addresses, asking for permission first if `mayAsk`. */
 export async function readAddressBook(mayAsk: boolean): Promise<AddressBook> {
   const permission = await (mayAsk ? requestPermissionsAsync() : getPermissionsAsync());
   if (!permission.granted) return { access: 'denied', contacts: [] };
@@ -19,7 +22,9 @@ export async function readAddressBook(mayAsk: boolean): Promise<AddressBook> {
       id,
       first_name: [givenName, familyName].some(Boolean) ? (givenName ?? '') : (company ?? ''),
       last_name: familyName ?? '',
-      phones: phones.flatMap(({ number }) => number ?? []),
+      phones: sortBy(phones, ({ label }) => !MOBILE_LABEL.test(label ?? '')).flatMap(
+        ({ number }) => number ?? [],
+      ),
       emails: emails.flatMap(({ address }) => address ?? []),
     })),
   };

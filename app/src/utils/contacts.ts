@@ -4,6 +4,7 @@ import {
   fold,
   fullName,
   type ImportedContact,
+  isLandline,
   normaliseEmail,
   normalisePhone,
 } from '@studio/core';
@@ -20,7 +21,16 @@ export interface Candidate {
   duplicateOf: Client | undefined;
 }
 
-/** The address book by name, each person with their first usable number and address. */
+/** The first usable number, passing over a landline, which takes no messages. */
+function bestPhone(phones: readonly string[], country: string): string | undefined {
+  const usable = phones.flatMap((typed) => {
+    const stored = normalisePhone(typed, country);
+    return stored === null ? [] : { typed, landline: isLandline(stored) };
+  });
+  return sortBy(usable, 'landline')[0]?.typed;
+}
+
+/** The address book by name, each person with one number and one address. */
 export function candidatesFrom(
   contacts: readonly PhoneContact[],
   clients: readonly Client[],
@@ -29,7 +39,7 @@ export function candidatesFrom(
   const findDuplicate = duplicateFinder(clients, country);
   const candidates = contacts.map((contact) => {
     const { id, first_name, last_name, phones, emails } = contact;
-    const usable = phones.find((typed) => normalisePhone(typed, country) !== null);
+    const usable = bestPhone(phones, country);
     const phone = usable ?? phones[0];
     const email = emails.find((typed) => normaliseEmail(typed) !== null) ?? emails[0];
     return {

@@ -23,6 +23,11 @@ export function normalisePhone(typed: string, country: string): string | null {
   return phone?.isPossible() ? phone.number : null;
 }
 
+/** False too where the country's numbers do not tell. */
+export function isLandline(stored: string): boolean {
+  return parsePhoneNumberFromString(stored)?.getType() === 'FIXED_LINE';
+}
+
 /**
  * An E.164 number as people write it, without the code of the studio's own country. It always
  * reads back as the same number. Any other text, such as an email address, is left as it is.

@@ -63,6 +63,20 @@ it('acceptance check 4: a contact with a known number is flagged and left untick
   );
 });
 
+it('takes the mobile, by its digits or else by its label', async () => {
+  const labelled = [
+    { label: 'home', number: '+1 202 555 0101' },
+    { label: 'mobile', number: '+1 202 555 0102' },
+  ];
+  await openWith({ granted: true }, [
+    person('Ann', '01422 555124', '07700 900777'),
+    { ...person('Bea'), phones: labelled },
+    person('Cy', '01422 555125'),
+  ]);
+  for (const name of [/Ann.*900777/, /Bea.*0102/, /Cy.*555125$/])
+    expect(await screen.findByRole('checkbox', { name })).toBeTruthy();
+});
+
 it('lets a duplicate be ticked by hand, also with limited access', async () => {
   await openWith({ granted: true, accessPrivileges: 'limited' }, [person('Twin', '07700900123')]);
   fireEvent.press(await screen.findByRole('checkbox', { name: /Twin/ }));
