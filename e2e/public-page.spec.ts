@@ -3,12 +3,13 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { accentNames, embedSnippet, sessionApi } from '@studio/core';
+import { accentNames, embedSnippet, formApi, sessionApi } from '@studio/core';
 
 import { addActiveTerm, addClass, addClassToday } from '../testing/arrange';
-import { publish } from '../testing/signups';
+import { publish, publishForm } from '../testing/signups';
 import { measureFirstLoad } from './support/first-load';
 import { expect, test } from './support/fixtures';
+import { setTextScale, textFaults } from './support/text-faults';
 
 test.describe('from Brazil', () => {
   test.use({ timezoneId: 'America/Sao_Paulo', locale: 'pt-BR' });
@@ -89,6 +90,30 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
     for (const path of ['/embed', `/sessions/${session.id}`, '/sessions/gone', '-unknown']) {
       await check(url + path, 320);
+    }
+  });
+}
+
+for (const scale of [1, 1.5, 2]) {
+  test(`the pages fit a 320-point phone with text at ${scale * 100}%`, async ({ page, api }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await setTextScale(page, scale);
+    const { term, session } = await addClassToday(api, { capacity: 3, term_price: '1234' });
+    await addClass(api, term, { name: 'Postnatal Pilates' });
+    const form = await api(formApi.update, {
+      id: (await publishForm(api)).id,
+      body: { title: 'Registration', fields: [{ key: 'hurt', label: 'Injured?', type: 'yes_no' }] },
+    });
+    for (const country of ['GB', 'US']) {
+      const url = await publish(api, { country });
+      for (const address of [
+        url,
+        `${url}/sessions/${session.id}`,
+        `${form.url}?session=${session.id}`,
+      ]) {
+        await page.goto(address);
+        await expect.poll(() => textFaults(page), { message: address }).toEqual([]);
+      }
     }
   });
 }

@@ -40,7 +40,7 @@ function findTextFaults(): string[] {
       // A table's heading is scrolled by the app, and ignores touches.
       scrollsAcross ||= overflowX === 'auto' || touchAction === 'none';
       scrollsDown ||= overflowY === 'auto';
-      const floats = box.matches('[role=status]');
+      const floats = box.matches('[role=status], #weeks');
       if (scrollsAcross || scrollsDown || floats) scroller ??= box;
       const { left, right, top, bottom, height } = box.getBoundingClientRect();
       const holds = overflowX !== 'visible' || box.matches('button, [tabindex]');
@@ -60,7 +60,8 @@ function findTextFaults(): string[] {
   while (walker.nextNode()) {
     const node = walker.currentNode as Text;
     const { parentElement: parent, data: text } = node;
-    if (!parent?.checkVisibility() || parent.closest('[aria-hidden="true"], textarea')) continue;
+    if (!parent?.checkVisibility() || parent.closest('[aria-hidden="true"], textarea, .unseen'))
+      continue;
 
     for (const { 0: word, index } of text.matchAll(WORD))
       if (linesOf(node, index, index + word.length).length > 1) faults.add(`word split: ${word}`);

@@ -25,7 +25,7 @@ body {
 }
 
 h1 {
-  font: 700 1.5rem/1.25 var(--display);
+  font: 700 min(1.5rem, 10vw) / 1.25 var(--display);
 }
 
 h2 {

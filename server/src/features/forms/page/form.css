@@ -115,7 +115,8 @@ select {
 }
 
 .pair {
-  display: flex;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
   gap: 8px;
 }
 
@@ -142,10 +143,19 @@ select {
 }
 
 .offer {
-  display: grid;
-  grid-template-columns: auto minmax(0, 1fr) auto;
-  gap: 2px 12px;
+  flex-wrap: wrap;
+  row-gap: 2px;
+  padding-left: 46px;
   border-radius: 12px;
+}
+
+.offer input {
+  margin-left: -34px;
+}
+
+/* With large text the price moves to a line of its own. */
+.offer input + b {
+  flex: 1 1 5rem;
 }
 
 .offer + .offer {
@@ -154,8 +164,8 @@ select {
 
 .offer .detail {
   display: flex;
+  flex-basis: 100%;
   flex-wrap: wrap;
-  grid-column: 2 / -1;
   align-items: center;
   gap: 4px 8px;
   color: var(--secondary);
@@ -172,6 +182,9 @@ select {
 }
 
 .notice a {
+  display: block;
+  width: fit-content;
+  margin-bottom: -9px;
   padding-block: 11px;
 }
 

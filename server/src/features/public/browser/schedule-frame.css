@@ -29,7 +29,7 @@
 
 #live .banner h1 {
   margin-block: 16px 6px;
-  font-size: clamp(1.75rem, 1rem + 4.6vw, 3.25rem);
+  font-size: min(1rem + 4.6vw, 3.25rem, 12vw);
   line-height: 1.12;
   letter-spacing: -0.02em;
 }

@@ -97,6 +97,8 @@
     gap: 6px;
     min-height: 52px;
     border-radius: 18px;
+    /* Five share the screen's width, however large the text is set. */
+    font-size: min(0.75rem, 4.5vw);
     text-align: center;
   }
 

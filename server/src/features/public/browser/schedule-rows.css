@@ -191,9 +191,11 @@
     row-gap: 4px;
   }
 
-  .when strong {
-    display: inline;
-    margin-right: 4px;
+  .when {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    column-gap: 8px;
   }
 
   .what {
@@ -206,6 +208,7 @@
   }
 
   .offer .button {
+    width: min-content;
     padding-inline: 8px;
     font-size: 0.75rem;
   }

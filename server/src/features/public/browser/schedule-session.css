@@ -23,8 +23,8 @@
 }
 
 .facts div {
-  display: grid;
-  grid-template-columns: 5rem minmax(0, 1fr);
+  display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   padding-block: 12px;
 }
@@ -34,7 +34,12 @@
   border-top: 1px solid var(--border);
 }
 
+.facts dd {
+  flex: 1 1 8rem;
+}
+
 .facts dt {
+  width: 5rem;
   color: var(--muted);
   font-size: 0.875rem;
 }
