@@ -130,7 +130,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await expectSound();
     }
     await page.evaluate('document.forms[0].submit()');
-    await expect(page.getByText('Choose yes or no.')).toBeVisible();
+    await expect(page.getByRole('alert')).toContainText('Choose yes or no.');
     await expectSound();
   });
 }

@@ -56,7 +56,9 @@ function Problems({ form, problems, notice }: FormSetting & FormState): JSX.Elem
       {notice !== undefined && <p>{notice}</p>}
       {wrong.length > 0 && <b>Not sent yet. Please check:</b>}
       {wrong.map(({ name, label }) => (
-        <a href={`#${name}`}>{label}</a>
+        <p>
+          <a href={`#${name}`}>{label}</a> {problems[name]}
+        </p>
       ))}
     </div>
   );

@@ -1,7 +1,7 @@
 import { channels, detailFor, field } from '@studio/core';
 import { isString, pick, pickBy } from 'lodash-es';
 
-import type { Target, Wish } from '../../signups/offers';
+import { hasWish, type Target, type Wish } from '../../signups/offers';
 
 /** A browser's form post: each input's text, by the input's name. */
 export type Posted = Partial<Record<string, string>>;
@@ -44,13 +44,19 @@ const DETAIL_WANTED = {
   email: 'Add your email, or untick email below.',
 };
 
-/** Someone who ticks a box expects to hear back. A personal link's holder has details on file. */
+const EITHER_WANTED = { phone: 'Add a mobile number or an email, to hear about your place.' };
+
+/** Someone who ticks a box or asks for a place expects to hear back. */
 export function detailsWanted(posted: Posted): Record<string, string> {
+  // A personal link's holder has details on file.
+  if (posted.token !== undefined) return {};
+  const isBlank = (detail: string): boolean => !posted[detail]?.trim();
   const wanted = channels
-    .filter((channel) => posted.token === undefined && isTicked(posted[`${channel}_opt_in`]))
+    .filter((channel) => isTicked(posted[`${channel}_opt_in`]))
     .map(detailFor)
-    .filter((detail) => !posted[detail]?.trim());
-  return pick(DETAIL_WANTED, wanted);
+    .filter(isBlank);
+  if (wanted.length > 0) return pick(DETAIL_WANTED, wanted);
+  return hasWish(postedWish(posted)) && isBlank('phone') && isBlank('email') ? EITHER_WANTED : {};
 }
 
 /** The same body that a program would send as JSON. */

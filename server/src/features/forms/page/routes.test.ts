@@ -59,6 +59,18 @@ describe('the form page', () => {
     expect((await post(form, { ...typed, token })).status).toBe(200);
   });
 
+  it('asks for a way to reply to a request for a place', async () => {
+    const { api } = await server.signUp();
+    const { session } = await addClassToday(api);
+    const form = await publishForm(api);
+    const typed = { first_name: 'Priya', phone: ' ', place: `session=${session.id}` };
+    expect(await (await post(form, typed)).text()).toContain('to hear about your place');
+    expect(await pendingRequests(api)).toEqual([]);
+
+    await post(form, { ...typed, email: 'priya@example.com' });
+    expect(await pendingRequests(api)).toHaveLength(1);
+  });
+
   it('offers sessions only while the schedule is on', async () => {
     const { api } = await server.signUp();
     const { session } = await addClassToday(api);
@@ -122,7 +134,7 @@ describe('the form page', () => {
     const form = await publishForm(api);
     await api(sessionApi.cancel, { id: session.id });
     const cancelled = await (
-      await post(form, { first_name: 'Maya', place: `session=${session.id}` })
+      await post(form, { first_name: 'Maya', phone: '07700900123', place: `session=${session.id}` })
     ).text();
     expect(cancelled).toMatch(/has been cancelled.*value="Maya"/s);
     const expired = await (await post(form, { first_name: 'Maya', token: 'stale-token' })).text();
