@@ -1,11 +1,4 @@
-import {
-  type Client,
-  clientApi,
-  duplicateFinder,
-  filterBySearch,
-  fold,
-  type Reachable,
-} from '@studio/core';
+import { type Client, clientApi, duplicateFinder, filterBySearch, fold } from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useCallback, useMemo } from 'react';
@@ -36,13 +29,16 @@ export function useTags(): string[] {
   return sortBy(uniqBy(tags, fold), fold);
 }
 
-/** The client, other than `ownId`, who has the phone or email that is being typed. */
-export function useDuplicate(typed: Reachable, ownId?: string): Client | undefined {
+/** The client, other than `ownId`, who has this phone or email, however it is typed. */
+export function useDuplicate(
+  { phone, email }: Partial<Pick<Client, 'phone' | 'email'>>,
+  ownId?: string,
+): Client | undefined {
   const { country } = useStudio();
   const clients = useClients().data;
   const find = useMemo(
     () => duplicateFinder(clients?.filter(({ id }) => id !== ownId) ?? [], country),
     [clients, ownId, country],
   );
-  return find(typed);
+  return find({ phones: [phone ?? ''], emails: [email ?? ''] });
 }

@@ -3,7 +3,7 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 import { askToDiscard } from './use-leave-guard';
 import type { ZodForm } from './use-zod-form';
 
-/** A sheet's `onClose` that asks first when its form holds unsaved typing. */
+/** An `onClose` that asks first when its form holds unsaved typing. */
 export function useGuardedClose<Input extends FieldValues, Output>(
   form: ZodForm<Input, Output>,
   onClose: () => void,

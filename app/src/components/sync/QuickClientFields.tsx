@@ -47,7 +47,7 @@ interface Props {
 export function QuickClientFields({ form, clientId }: Props): ReactElement {
   const { t } = useTranslation();
   const phone = useWatch({ control: form.control, name: 'phone' }) ?? '';
-  const sharer = useDuplicate({ phones: [phone], emails: [] }, clientId);
+  const sharer = useDuplicate({ phone }, clientId);
   const name = { form, style: layout.half, autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <>

@@ -25,7 +25,7 @@ export const intake = {
     done_one: '{{count}} client added',
     done_other: '{{count}} clients added',
     consent: 'Nobody gets a message until you record that they agreed to it.',
-    flagged: 'Check these clients. Any unusable detail is in their notes: {{names}}',
+    flagged: 'Check {{names}}. Any number or email that could not be used is in their notes.',
   },
   scan: {
     title: 'Scan form',
@@ -48,6 +48,13 @@ export const intake = {
     unsure: 'Check this against the form',
     unread: 'Nothing was read here. Check the form',
     confirm: 'Confirm and save',
-    addAnswers: 'Add the answers to {{name}}',
+    addTo: 'Add this form to {{name}}',
+    replace: {
+      phone: 'Replace the number for {{name}}?',
+      email: 'Replace the email for {{name}}?',
+      message: 'You have {{kept}}. The form says {{read}}.',
+      confirm: 'Replace',
+      keep: 'Keep the old one',
+    },
   },
 } as const;

@@ -12,7 +12,6 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 're
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { z } from 'zod';
 
 import {
   GroupHeading,
@@ -28,7 +27,14 @@ import { AnswerField } from '../../components/forms/AnswerField';
 import { useWrite } from '../../data/cache';
 import { useDuplicate, useTags } from '../../data/clients';
 import { useStudio } from '../../data/session';
-import { clientValues, startingValues } from './clientValues';
+import {
+  type ClientValues,
+  clientValues,
+  type ClientValuesForm,
+  hasAnswers,
+  startingValues,
+} from './clientValues';
+import { useAddToClient } from './useAddToClient';
 
 interface Props {
   title: string;
@@ -40,7 +46,7 @@ interface Props {
   paper?: Form;
   onSaved: (client: Client) => void;
   /** Goes above the fields. */
-  children?: ReactNode;
+  children?: (form: ClientValuesForm) => ReactNode;
 }
 
 export function ClientForm({
@@ -57,11 +63,11 @@ export function ClientForm({
   const start = { country, client, questions: paper?.fields ?? [] };
   const form = useZodForm(clientValues, startingValues(start));
   const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
-  const sharer = useDuplicate({ phones: [phone ?? ''], emails: [email ?? ''] }, client?.id);
+  const sharer = useDuplicate({ phone, email }, client?.id);
   const create = useWrite(clientApi.create, { form });
   const createAnswered = useWrite(formApi.addClientWithAnswers, { form });
   const update = useWrite(clientApi.update, { form });
-  const addAnswers = useWrite(formApi.saveResponse, { form });
+  const addTo = useAddToClient(form, paper);
   useLeaveGuard(form);
 
   // A draft goes in as unsaved typing, so that leaving it asks first.
@@ -70,14 +76,11 @@ export function ClientForm({
     if (scanned) form.reset(scanned, { keepDefaultValues: true });
   }, [form, scanned]);
 
-  function send({
-    answers,
-    ...details
-  }: z.output<typeof clientValues>): Promise<Client | undefined> {
+  function send(values: ClientValues): Promise<Client | undefined> {
+    const { answers, ...details } = values;
     if (client) return update.run({ id: client.id, body: details });
     const body = { ...details, source: draft ? 'scan' : 'manual' } as const;
-    const answered = Object.values(answers).some((answer) => answer !== null);
-    return paper && answered
+    return paper && hasAnswers(values)
       ? createAnswered.run({ body: { ...body, form_id: paper.id, answers } })
       : create.run({ body });
   }
@@ -87,9 +90,9 @@ export function ClientForm({
     if (saved) onSaved(saved);
   });
 
-  const saveAnswersTo = (known: Client, form_id: string): (() => void) =>
-    form.submit(async ({ answers }) => {
-      if (await addAnswers.run({ body: { client_id: known.id, form_id, answers } })) onSaved(known);
+  const saveTo = (known: Client): (() => void) =>
+    form.submit(async (values) => {
+      if (await addTo.run(known, values)) onSaved(known);
     });
 
   function doubt(key: string): string | undefined {
@@ -114,14 +117,14 @@ export function ClientForm({
     <OnlineButton
       kind="main"
       label={t(draft ? 'intake.scan.confirm' : 'common.save')}
-      busy={create.busy || createAnswered.busy || update.busy || addAnswers.busy}
+      busy={create.busy || createAnswered.busy || update.busy || addTo.busy}
       onPress={save}
     />
   );
 
   return (
     <Screen title={title} footer={button}>
-      {children}
+      {children?.(form)}
       <View style={layout.pair}>
         {detail('first_name', { style: layout.half, autoCapitalize: 'words' })}
         {detail('last_name', { style: layout.half, autoCapitalize: 'words' })}
@@ -133,9 +136,9 @@ export function ClientForm({
           tone="warning"
           message={t('clients.duplicate', { name: fullName(sharer) })}
           action={
-            paper && {
-              label: t('intake.scan.addAnswers', { name: fullName(sharer) }),
-              onPress: saveAnswersTo(sharer, paper.id),
+            (paper ?? draft) && {
+              label: t('intake.scan.addTo', { name: fullName(sharer) }),
+              onPress: saveTo(sharer),
             }
           }
         />

@@ -33,7 +33,14 @@ const ANTENATAL: Form = {
   title: 'Antenatal',
   fields: [{ key: 'due', label: 'Due date', type: 'date', required: false }],
 };
-const KNOWN = aClient({ first_name: 'Hannah', last_name: 'Clarke', phone: '+447700900456' });
+const KNOWN = aClient({
+  first_name: 'Hannah',
+  last_name: 'Clarke',
+  phone: '+447700900456',
+  email: 'old@example.com',
+  notes: 'Bad knee',
+  email_opt_in: true,
+});
 const DRAFT: ScanDraft = {
   form_id: ANTENATAL.id,
   fields: {
@@ -63,6 +70,10 @@ async function openScan(granted = true): Promise<ReturnType<typeof fakeServer>> 
   return server;
 }
 
+function unreadable(): never {
+  throw failure.refusal(502, { code: 'scan_failed', message: 'The form could not be read.' });
+}
+
 async function pressEach(...labels: string[]): Promise<void> {
   for (const label of labels) fireEvent.press(await screen.findByText(label));
 }
@@ -75,9 +86,7 @@ it('falls back to the manual form when the camera is denied', async () => {
 });
 
 it('shrinks the photo, keeps it for a retry, and deletes every copy on leaving', async () => {
-  const sent = (await openScan()).on(scanApi.read, () => {
-    throw failure.refusal(502, { code: 'scan_failed', message: 'The form could not be read.' });
-  });
+  const sent = (await openScan()).on(scanApi.read, unreadable);
   await pressEach('Take a photo', 'Read the form', 'Scan again', 'Read the form');
   expect(await screen.findByLabelText('First name')).toBeTruthy();
   expect(sent).toHaveLength(2);
@@ -96,11 +105,42 @@ it('reads the chosen form, and can add its answers to a client already on the li
   expect(await screen.findByDisplayValue('3 April 2027')).toBeTruthy();
   expect(scans).toMatchObject([{ query: { form_id: ANTENATAL.id } }]);
 
-  await pressEach('Add the answers to Hannah Clarke');
+  await pressEach('Add this form to Hannah Clarke');
   await waitFor(() => expect(replace).toHaveBeenCalledWith('Client', { clientId: KNOWN.id }));
   expect(saved).toMatchObject([
     { body: { client_id: KNOWN.id, form_id: ANTENATAL.id, answers: { due: '2027-04-03' } } },
   ]);
+});
+
+it.each([
+  ['Replace', { email: 'new@example.com' }],
+  ['Keep the old one', {}],
+])(
+  'adds what was typed to a known client, and asks about a new email: %s',
+  async (answer, email) => {
+    const server = await openScan();
+    const misread = { value: 'misread@example.com', confidence: 0.4 };
+    server.on(scanApi.read, () => ({ ...DRAFT, fields: { ...DRAFT.fields, email: misread } }));
+    server.on(formApi.saveResponse, () => ({}) as never);
+    const updates = server.on(clientApi.update, () => KNOWN);
+    await pressEach('Take a photo', 'Read the form');
+    fireEvent.changeText(await screen.findByLabelText('Notes'), 'Avoid flexion');
+    fireEvent.changeText(screen.getByDisplayValue('misread@example.com'), 'New@example.com ');
+    await pressEach('SMS', 'Add this form to Hannah Clarke', answer);
+
+    await waitFor(() => expect(replace).toHaveBeenCalled());
+    expect(updates.map(({ body }) => body)).toEqual([
+      { ...email, sms_opt_in: true, notes: 'Bad knee\nAvoid flexion' },
+    ]);
+  },
+);
+
+it('asks before another scan discards what was typed', async () => {
+  (await openScan()).on(scanApi.read, unreadable);
+  await pressEach('Take a photo', 'Read the form');
+  fireEvent.changeText(await screen.findByLabelText('First name'), 'Hannah');
+  await pressEach('Scan again', 'Keep editing');
+  expect(screen.getByDisplayValue('Hannah')).toBeTruthy();
 });
 
 it('asks before an unsaved draft is left', async () => {

@@ -3,23 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, ChoiceField, NothingYet, Notice, Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
+import { useGuardedClose } from '../../components/form';
 import { formOption } from '../../components/forms/formOption';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useIntakeForms } from '../../data/forms';
 import type { ScreenProps } from '../../navigation/routes';
 import { openSystemSettings } from '../../services/system-settings';
 import { ClientForm } from './ClientForm';
+import type { ClientValuesForm } from './clientValues';
 import { CropStep } from './CropStep';
 import { type ScanOutcome, useScan } from './useScan';
 
 function OutcomeNotice({
+  form,
   outcome,
   onRetry,
 }: {
+  form: ClientValuesForm;
   outcome: ScanOutcome;
   onRetry: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const retry = useGuardedClose(form, onRetry);
   switch (outcome.step) {
     case 'read':
       return <Notice message={t('intake.scan.review')} />;
@@ -28,7 +33,7 @@ function OutcomeNotice({
         <Notice
           tone="warning"
           message={outcome.reason}
-          action={{ label: t('intake.scan.again'), onPress: onRetry }}
+          action={{ label: t('intake.scan.again'), onPress: retry }}
         />
       );
     case 'denied':
@@ -64,7 +69,7 @@ export function ScanFormScreen({
             paper={all.find(({ id }) => id === (draft ? draft.form_id : formId))}
             onSaved={({ id }) => navigation.replace('Client', { clientId: id })}
           >
-            <OutcomeNotice outcome={outcome} onRetry={tryAgain} />
+            {(form) => <OutcomeNotice form={form} outcome={outcome} onRetry={tryAgain} />}
           </ClientForm>
         )}
       </ReadScreen>

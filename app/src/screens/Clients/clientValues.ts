@@ -10,7 +10,15 @@ import {
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
+import type { ZodForm } from '../../components/form';
+
 export const clientValues = clientFields.extend({ answers: z.record(z.string(), z.unknown()) });
+export type ClientValues = z.output<typeof clientValues>;
+export type ClientValuesForm = ZodForm<z.input<typeof clientValues>, ClientValues>;
+
+export function hasAnswers({ answers }: ClientValues): boolean {
+  return Object.values(answers).some((answer) => answer !== null);
+}
 
 interface Start {
   country: string;
