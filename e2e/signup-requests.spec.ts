@@ -1,4 +1,4 @@
-import { bookingApi, clientApi } from '@studio/core';
+import { bookingApi, clientApi, sessionApi } from '@studio/core';
 
 import { addClassToday, sellPack } from '../testing/arrange';
 import { fillIn, pendingRequests, publishForm } from '../testing/signups';
@@ -38,6 +38,32 @@ test('someone who has not agreed to messages is opened instead', async ({ page, 
   await signIn();
   await pressEach(page, /^Accept/, 'See their details');
   await expect(page.getByRole('button', { name: 'Phone, 07700 900123' })).toBeVisible();
+});
+
+test('a request points out a client who has the same number', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  await api(clientApi.create, { body: { first_name: 'Zo', phone: '+447700900123' } });
+  await fillIn(api, await publishForm(api), { session_id: session.id });
+  await signIn();
+  await expect(page.getByText('Same number or email as Zo', { exact: true })).toBeVisible();
+});
+
+test('someone who asked for a session that is now cancelled can be told', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session } = await addClassToday(api);
+  await fillIn(api, await publishForm(api), { session_id: session.id, sms_opt_in: true });
+  await api(sessionApi.cancel, { id: session.id });
+  await signIn();
+  await expect(page.getByRole('button', { name: /^Zoë.*Session cancelled/s })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Accept/ })).toBeHidden();
+
+  await pressEach(page, 'Decline', 'Write message');
+  await expect(page.getByRole('textbox')).toHaveValue(
+    /Pilates on Wed 10 Feb at 18:00 is cancelled/,
+  );
 });
 
 test('a pack holder can be accepted on their pack', async ({ page, api, signIn }) => {

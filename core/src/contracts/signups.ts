@@ -24,6 +24,8 @@ const signupRequest = z.object({
   /** What accepting would charge, as a term place or a drop-in. */
   price: shape.money,
   full: z.boolean(),
+  /** Its session has been cancelled, so it can only be declined. */
+  cancelled: z.boolean(),
   /** The client holds this place already, so accepting books nothing more. */
   booked: z.boolean(),
   /** From 1, among those still waiting for the same session or class. */

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useClient } from '../../data/clients';
 import { useOnline } from '../../data/connection';
 import { usePacks } from '../../data/packs';
 import { useMoney, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space, TEXT_SCALE } from '../../theme';
 import { formatShortDate } from '../../utils/format';
+import { SharedDetailsNotice } from '../clients/SharedDetailsNotice';
 import { ActionButton, StripeRow } from '../common';
 import type { PillProps } from '../common/Pill';
 import { useCreditCost } from '../credits/useCreditCost';
@@ -18,7 +20,8 @@ import { useAnswerRequest } from './useAnswerRequest';
 import { askedFor } from './wording';
 
 function standingPills(t: TFunction, request: SignupRequest): PillProps[] {
-  const { booked, place_freed, waiting, position } = request;
+  const { booked, cancelled, place_freed, waiting, position } = request;
+  if (cancelled) return [{ label: t('signups.cancelled'), tone: 'danger' }];
   if (booked) return [{ label: t('signups.booked'), glyph: 'check' }];
   if (place_freed) {
     return [
@@ -41,10 +44,11 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
   const money = useMoney();
   const online = useOnline();
   const { timezone } = useStudio();
-  const { client_id, session_id, date, booked, waiting } = request;
+  const { client_id, session_id, date, booked, cancelled, waiting } = request;
+  const client = useClient(client_id).data;
   const { note } = useCreditCost(request.term_id, [client_id]);
   const packs = usePacks(client_id).data ?? [];
-  const { accept, decline, accepting, declining } = useAnswerRequest(request);
+  const { accept, decline, accepting, declining } = useAnswerRequest(request, client);
 
   const hasPack = session_id !== null && date !== null && !booked && packsStretchTo(packs, [date]);
   const asked = t('signups.asked', {
@@ -62,7 +66,8 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
       pills={[...standingPills(t, request), { label: asked }]}
       onPress={() => navigation.navigate('Client', { clientId: client_id })}
     >
-      {hasPack && (
+      {client && <SharedDetailsNotice client={client} tone="warning" />}
+      {hasPack && !cancelled && (
         <OnlineButton
           {...accepts}
           label={t('signups.usePack')}
@@ -72,20 +77,22 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
       <View style={styles.answers}>
         <ActionButton
           compact
-          kind="quiet"
+          kind={cancelled ? 'filled' : 'quiet'}
           label={t('signups.decline')}
           busy={declining}
           disabled={accepting || !online}
           style={styles.decline}
           onPress={() => void decline()}
         />
-        <OnlineButton
-          {...accepts}
-          kind={waiting || hasPack ? 'outlined' : 'filled'}
-          label={t(hasPack ? 'signups.acceptDropIn' : plainLabel)}
-          style={styles.accept}
-          onPress={() => void accept()}
-        />
+        {!cancelled && (
+          <OnlineButton
+            {...accepts}
+            kind={waiting || hasPack ? 'outlined' : 'filled'}
+            label={t(hasPack ? 'signups.acceptDropIn' : plainLabel)}
+            style={styles.accept}
+            onPress={() => void accept()}
+          />
+        )}
       </View>
     </StripeRow>
   );

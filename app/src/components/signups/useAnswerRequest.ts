@@ -1,8 +1,13 @@
-import { type Acceptance, channelsTo, signupApi, type SignupRequest } from '@studio/core';
+import {
+  type Acceptance,
+  channelsTo,
+  type Client,
+  signupApi,
+  type SignupRequest,
+} from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
-import { useClient } from '../../data/clients';
 import { useNavigation } from '../../navigation/use-navigation';
 import { haptic } from '../../services/haptics';
 import { ask } from '../common';
@@ -16,13 +21,12 @@ interface Answering {
 }
 
 /** Answers a request, then offers to tell the person. */
-export function useAnswerRequest(request: SignupRequest): Answering {
+export function useAnswerRequest(request: SignupRequest, client: Client | undefined): Answering {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accept = useWrite(signupApi.accept);
   const decline = useWrite(signupApi.decline);
   const { id, client_id, client_name } = request;
-  const client = useClient(client_id).data;
 
   async function offerToTell(status: 'accepted' | 'declined'): Promise<void> {
     haptic(status === 'accepted' ? 'success' : 'tick');

@@ -19,5 +19,6 @@ export function askedFor(request: SignupRequest): string {
 
 /** The message that tells the person the answer. Messages fills in `{first_name}`. */
 export function replyTo(request: SignupRequest, status: 'accepted' | 'declined'): string {
-  return i18next.t(`signups.reply.${status}`, { place: placeIn('reply', request) });
+  const answer = request.cancelled ? 'cancelled' : status;
+  return i18next.t(`signups.reply.${answer}`, { place: placeIn('reply', request) });
 }

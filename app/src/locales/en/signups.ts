@@ -15,6 +15,8 @@ export const signups = {
   freedNext: 'Place free · next in line',
   position: 'No. {{position}} in line',
   booked: 'Already booked',
+  cancelled: 'Session cancelled',
+  shares: 'Same number or email as {{name}}',
   accept: 'Accept',
   acceptFull: 'Accept anyway',
   acceptDropIn: 'Accept as a drop-in',
@@ -37,6 +39,7 @@ export const signups = {
     session: '{{name}} on {{day}} at {{time}}',
     term: '{{name}} for the term, from {{day}} at {{time}}',
     accepted: 'Hi {first_name}, you are booked for {{place}}. See you there!',
+    cancelled: 'Hi {first_name}, thank you for asking. Sorry, {{place}} is cancelled.',
     declined:
       'Hi {first_name}, thank you for asking. Sorry, I cannot offer you a place in {{place}}.',
   },

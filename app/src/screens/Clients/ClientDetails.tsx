@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SharedDetailsNotice } from '../../components/clients/SharedDetailsNotice';
 import {
   ActionButton,
   Card,
@@ -66,6 +67,7 @@ export function ClientDetails({ client }: { client: Client }): ReactElement {
     <>
       {pills.length > 0 && <PillRow pills={pills} />}
       <PendingDetails client={client} />
+      <SharedDetailsNotice client={client} tone="neutral" />
       <RowGroup>
         {phone !== null && (
           <ValueRow

@@ -33,7 +33,10 @@ function requests(scope: Scope): NamedRequests {
     .where('deleted_at', 'is', null);
 }
 
-/** A pending request lapses once nothing that it asks for is yet to start. */
+/**
+ * A pending request lapses once nothing that it asks for is yet to start. One for a cancelled
+ * session stays until that session's time, as the person has still to be told.
+ */
 function unlapsed(scope: Scope): NamedRequests {
   return requests(scope).where((eb) =>
     eb('status', '!=', 'pending').or(
@@ -43,9 +46,10 @@ function unlapsed(scope: Scope): NamedRequests {
           .select('sessions.id')
           .whereRef('sessions.class_id', '=', 'signup_requests.class_id')
           .where((inner) =>
-            inner('session_id', 'is', null).or('session_id', '=', inner.ref('sessions.id')),
+            inner('session_id', '=', inner.ref('sessions.id')).or(
+              inner('session_id', 'is', null).and('cancelled_by', 'is', null),
+            ),
           )
-          .where('cancelled_by', 'is', null)
           .where('starts_at', '>', scope.now),
       ),
     ),
@@ -75,6 +79,7 @@ function describerFor(
 
   return (row) => {
     const session = sessionOf(row);
+    const cancelled = Boolean(session?.cancelled_by);
     const room = session ? spacesLeft(session) : place.room;
     const queue = unbooked.filter(({ session_id }) => session_id === row.session_id);
     const position = queue.findIndex(({ id }) => id === row.id) + 1 || null;
@@ -85,7 +90,7 @@ function describerFor(
         (!session || session_id === null || session_id === session.id),
     );
     // It may have filled after the request was made: then all its room has been given up since.
-    const waited = row.was_full || room <= givenUp.length;
+    const waited = !cancelled && (row.was_full || room <= givenUp.length);
     return {
       ...row,
       client_name: fullName(row),
@@ -95,6 +100,7 @@ function describerFor(
       start_time: (session ?? place.template).start_time,
       price: decimal(scope, session?.drop_in_price ?? place.price),
       full: room === 0,
+      cancelled,
       booked: isBooked(row),
       position,
       waiting: waited && position !== null && position > room,

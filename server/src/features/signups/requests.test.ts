@@ -95,14 +95,22 @@ describe('asking for a place', () => {
     expect((await api(clientApi.list, { query: {} })).items).toEqual([]);
   });
 
-  it('lapses when the client is deleted, or its session starts or is cancelled', async () => {
-    const { session, sessions, template, term } = await addClassToday(api, { enrolled: 0 });
-    const nextWeek = String(sessions[3]?.id);
+  it('stays to be answered when its session is cancelled, until that session was due', async () => {
+    const { session } = await addClassToday(api, { enrolled: 1, capacity: 1 });
     await ask('Maya', { session_id: session.id });
-    await ask('Owen', { session_id: nextWeek });
+    await api(sessionApi.cancel, { id: session.id });
+    expect(await pendingRequests(api)).toMatchObject([
+      { cancelled: true, waiting: false, place_freed: false },
+    ]);
+    await server.travelTo(session.starts_at);
+    expect(await pendingRequests(api)).toEqual([]);
+  });
+
+  it('lapses when the client is deleted, its session starts or its term closes', async () => {
+    const { session, template, term } = await addClassToday(api, { enrolled: 0 });
+    await ask('Maya', { session_id: session.id });
     await api(clientApi.remove, { id: (await ask('Ruth', { class_id: template.id })).client_id });
     await ask('Sofia', { class_id: template.id });
-    await api(sessionApi.cancel, { id: nextWeek });
     await server.travelTo(addMs(session.starts_at, HOUR_MS));
     expect(await pendingRequests(api)).toMatchObject([
       { client_name: 'Sofia Marsden', position: 1 },
