@@ -2,11 +2,12 @@ import type { Booking, BookingQuery, Page } from '@studio/core';
 import type { Expression, SelectQueryBuilder } from 'kysely';
 import { sql } from 'kysely';
 
+import { studioQuery } from '../../db/compiled-query';
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/pages';
 import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import type { Tables } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { SessionRow } from '../../db/tables/schedule';
 import { notFound } from '../../refusal';
@@ -17,9 +18,9 @@ type DescribedBooking = BookingRow &
   Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & { owed: number | null };
 
 export function describedBookings(
-  scope: Scope,
+  db: Db,
 ): SelectQueryBuilder<Tables, 'bookings', DescribedBooking> {
-  return scope.db
+  return db
     .selectFrom('bookings')
     .selectAll('bookings')
     .select((eb) => [
@@ -54,14 +55,19 @@ export function findBooking(scope: Scope, id: string): Promise<BookingRow> {
   return requireRow(scope, 'bookings', id, 'booking');
 }
 
+const describedById = studioQuery((db, { id }: { id: string }) =>
+  describedBookings(db).where('id', '=', id),
+);
+
 export async function getBooking(scope: Scope, id: string): Promise<Booking> {
-  const query = describedBookings(scope).where('id', '=', id);
-  return bookingView(scope, await query.executeTakeFirstOrThrow(() => notFound('booking')));
+  const [booking] = await describedById(scope, { id });
+  if (!booking) throw notFound('booking');
+  return bookingView(scope, booking);
 }
 
 /** In the order of `ids`. */
 export async function getBookings(scope: Scope, ids: readonly string[]): Promise<Booking[]> {
-  const bookings = await describedBookings(scope).where('id', 'in', ids).execute();
+  const bookings = await describedBookings(scope.db).where('id', 'in', ids).execute();
   const byId = new Map(bookings.map((booking) => [booking.id, bookingView(scope, booking)]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
@@ -69,7 +75,7 @@ export async function getBookings(scope: Scope, ids: readonly string[]): Promise
 export async function listBookings(scope: Scope, query: BookingQuery): Promise<Page<Booking>> {
   await requireReferences(scope, query);
   const { client_id, term_id, class_id, session_id, type, status, paid } = query;
-  const bookings = matching(describedBookings(scope), {
+  const bookings = matching(describedBookings(scope.db), {
     client_id,
     term_id,
     class_id,
