@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
-import { bookingApi, paymentApi, revenueApi, sessionApi } from '@studio/core';
+import { bookingApi, paymentApi, revenueApi, sessionApi, termApi } from '@studio/core';
 
 import type { Api } from '../testing/api-caller';
-import { addClassToday, addClient } from '../testing/arrange';
+import { addClassToday, addClient, type ClassToday } from '../testing/arrange';
 import { press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -18,14 +18,15 @@ function bars(page: Page, chart: string): Locator {
 }
 
 /** Of three £84 term places, one is paid £30 in December and £54 today. */
-async function addPayments(api: Api): Promise<void> {
-  const { clients } = await addClassToday(api);
-  const { items } = await api(bookingApi.list, { query: { client_id: clients[0]?.id } });
+async function addPayments(api: Api): Promise<ClassToday> {
+  const pilates = await addClassToday(api);
+  const { items } = await api(bookingApi.list, { query: { client_id: pilates.clients[0]?.id } });
   const payment = { ref_id: String(items[0]?.id), method: 'transfer' } as const;
   await api(paymentApi.record, {
     body: { ...payment, amount: '30', paid_at: '2026-12-15T12:00:00Z' },
   });
   await api(paymentApi.record, { body: { ...payment, amount: '54' } });
+  return pilates;
 }
 
 test('the summary, its CSV and its printout follow the period', async ({ page, api, signIn }) => {
@@ -90,6 +91,31 @@ test('a part payment is recorded and undone, and the rest are reminded', async (
   await expect(page.getByRole('heading', { name: '£168.00 owed' })).toBeVisible();
   await press(page, 'Message the 2 who owe');
   await expect(textbox(page, 'Message')).toHaveValue(/payment to Riverside Pilates is still due/);
+});
+
+test('a draft term’s places are not owed or chased, and can be paid early', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { term, clients } = await addPayments(api);
+  const dates = { start_date: '2027-04-21', end_date: '2027-07-13' };
+  await api(termApi.copy, {
+    id: term.id,
+    body: { name: 'Summer', ...dates, client_ids: clients.map(({ id }) => id) },
+  });
+  await signIn();
+  await press(page, 'Paid in Feb £54.00, Owed £168.00');
+  await press(page, 'Owed now, £168.00');
+  await expect(page.getByRole('heading', { name: /^£/ })).toHaveText([
+    '£168.00 owed',
+    '£252.00 not due yet',
+  ]);
+  await expect(page.getByRole('button', { name: 'Message the 2 who owe' })).toBeVisible();
+
+  await press(page, /^Amy Adams, Pilates.* · Summer/);
+  await press(page.getByRole('dialog'), 'Record payment');
+  await expect(page.getByRole('heading', { name: '£168.00 not due yet' })).toBeVisible();
 });
 
 test('drop-ins paid for a cancelled session are refunded or moved', async ({

@@ -10,7 +10,7 @@ import { call } from './api';
 import { type PagedRead, type Read, usePagedRead, useRead } from './cache/reads';
 
 export function useRevenueGlance(): Read<RevenueGlance> {
-  return useRead(revenueApi.glance, {});
+  return useRead(revenueApi.glance, { query: { drafts: 'false' } });
 }
 
 export function useRevenue(period: Period): Read<Revenue> {

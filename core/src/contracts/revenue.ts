@@ -21,6 +21,8 @@ const clientPurchase = purchase.extend({
   /** Empty once a deleted client's details have been erased. */
   client_name: z.string(),
   client_deleted: z.boolean(),
+  /** Booked in a term that is still a draft: payable, but not due yet. */
+  in_draft: z.boolean(),
 });
 export type ClientPurchase = z.output<typeof clientPurchase>;
 
@@ -36,6 +38,9 @@ const revenue = z.object({
   /** Whatever the period, oldest first. `amount` is what is still owed. */
   unpaid: z.array(clientPurchase),
   unpaid_total: shape.money,
+  /** The two parts of `unpaid_total`: outside draft terms, and in them. */
+  due_total: shape.money,
+  draft_total: shape.money,
   /** Whatever the period: the payments for drop-ins whose session was cancelled. */
   to_refund: z.array(clientPurchase),
 });
@@ -43,6 +48,10 @@ export type Revenue = z.output<typeof revenue>;
 
 const revenueGlance = z.object({ month, paid: shape.money, owed: shape.money });
 export type RevenueGlance = z.output<typeof revenueGlance>;
+
+/** `drafts=false` leaves the bookings of draft terms out of `owed`. */
+const glanceQuery = z.object({ drafts: field.queryFlag.optional() });
+export type GlanceQuery = z.output<typeof glanceQuery>;
 
 const paymentQuery = period.safeExtend(field.pageQuery.shape);
 export type PaymentQuery = z.output<typeof paymentQuery>;
@@ -59,6 +68,7 @@ export const revenueApi = {
     method: 'GET',
     path: '/revenue/glance',
     summary: 'Read what was paid this month and what is owed in all',
+    query: glanceQuery,
     reply: revenueGlance,
   },
   payments: {

@@ -29,7 +29,7 @@ export function summaryHtml({ studioName, period, today, revenue, money }: Summa
     title: periodName(period),
     lines: [
       { label: t('revenue.paid'), total: revenue.total },
-      { label: t('revenue.owedNow'), total: revenue.unpaid_total },
+      { label: t('revenue.owedNow'), total: revenue.due_total },
     ],
   };
   const tables = [totals, ...breakdownsOf(revenue)]

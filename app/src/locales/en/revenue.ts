@@ -5,6 +5,8 @@ export const revenue = {
   paid: 'Paid',
   owed: 'Owed',
   owedNow: 'Owed now',
+  notDue: 'Not due yet',
+  notDueDetail: 'Booked in a draft term',
   view: 'Show',
   views: { summary: 'Summary', unpaid: 'Unpaid', payments: 'Payments' },
   period: {
@@ -32,6 +34,9 @@ export const revenue = {
     count: '{{count}} unpaid',
     none: 'Nothing is owed',
     noneHint: 'Bookings and packs appear here until they are paid.',
+    noneDue: 'Nothing is owed now.',
+    draftTitle: '{{amount}} not due yet',
+    draftHint: 'These are owed once you activate their term. You can record an early payment.',
     message_one: 'Message the client who owes',
     message_other: 'Message the {{count}} who owe',
     reminder:

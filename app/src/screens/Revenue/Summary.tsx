@@ -29,9 +29,18 @@ export function Summary({ revenue, period, onShowUnpaid }: Props): ReactElement 
         <IconRow
           glyph="waiting"
           label={t('revenue.owedNow')}
-          value={money(revenue.unpaid_total)}
+          value={money(revenue.due_total)}
           onPress={onShowUnpaid}
         />
+        {Number(revenue.draft_total) > 0 && (
+          <IconRow
+            glyph="calendar"
+            label={t('revenue.notDue')}
+            detail={t('revenue.notDueDetail')}
+            value={money(revenue.draft_total)}
+            onPress={onShowUnpaid}
+          />
+        )}
       </RowGroup>
       {toRefund > 0 && (
         <Notice

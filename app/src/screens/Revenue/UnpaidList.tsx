@@ -1,14 +1,18 @@
 import type { ClientPurchase, Revenue } from '@studio/core';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ActionButton,
   GroupHeading,
   NothingYet,
+  Notice,
   RowList,
   StripeRow,
+  Txt,
 } from '../../components/common';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
@@ -16,15 +20,16 @@ import { boughtIn } from '../../components/revenue/wording';
 import { refreshReads } from '../../data/cache';
 import { useMoney, useStudio } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
+import { space } from '../../theme';
 import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
 import { ToRefund } from './ToRefund';
 
-function RemindButton({ unpaid }: Pick<Revenue, 'unpaid'>): ReactElement | null {
+function RemindButton({ due }: { due: ClientPurchase[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const studio = useStudio();
-  const client_ids = uniq(unpaid.flatMap((debt) => (debt.client_deleted ? [] : debt.client_id)));
+  const client_ids = uniq(due.flatMap((debt) => (debt.client_deleted ? [] : debt.client_id)));
   if (client_ids.length === 0) return null;
   return (
     <ActionButton
@@ -41,30 +46,52 @@ function RemindButton({ unpaid }: Pick<Revenue, 'unpaid'>): ReactElement | null 
   );
 }
 
+function DraftHeading({ total, count }: { total: string; count: number }): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  return (
+    <View style={styles.draftHeading}>
+      <GroupHeading
+        title={t('revenue.unpaid.draftTitle', { amount: money(total) })}
+        count={t('revenue.unpaid.count', { count })}
+      />
+      <Txt variant="detail" tone="secondary">
+        {t('revenue.unpaid.draftHint')}
+      </Txt>
+    </View>
+  );
+}
+
 export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { record, waive } = usePurchaseActions();
   const [settling, setSettling] = useState<ClientPurchase>();
-  const { unpaid, unpaid_total, to_refund } = revenue;
+  const { unpaid, due_total, draft_total, to_refund } = revenue;
+  const due = unpaid.filter(({ in_draft }) => !in_draft);
+  const listed = useMemo(() => sortBy(unpaid, 'in_draft'), [unpaid]);
+  const firstInDraft = listed.find(({ in_draft }) => in_draft);
   const close = (): void => setSettling(undefined);
 
   const header = (
     <>
       <ToRefund payments={to_refund} />
-      {unpaid.length > 0 && (
+      {due.length > 0 && (
         <GroupHeading
-          title={t('revenue.unpaid.title', { amount: money(unpaid_total) })}
-          count={t('revenue.unpaid.count', { count: unpaid.length })}
+          title={t('revenue.unpaid.title', { amount: money(due_total) })}
+          count={t('revenue.unpaid.count', { count: due.length })}
         />
       )}
-      <RemindButton unpaid={unpaid} />
+      {due.length === 0 && unpaid.length > 0 && (
+        <Notice tone="good" message={t('revenue.unpaid.noneDue')} />
+      )}
+      <RemindButton due={due} />
     </>
   );
   return (
     <>
       <RowList
-        items={unpaid}
+        items={listed}
         keyOf={({ ref_id }) => ref_id}
         header={header}
         onRefresh={refreshReads}
@@ -77,13 +104,18 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
           />
         }
         renderRow={(debt) => (
-          <StripeRow
-            title={shownName(debt.client_name)}
-            detail={boughtIn(debt)}
-            value={money(debt.amount)}
-            pill={{ label: t('payments.record'), tone: 'accent' }}
-            onPress={() => setSettling(debt)}
-          />
+          <>
+            {debt === firstInDraft && (
+              <DraftHeading total={draft_total} count={unpaid.length - due.length} />
+            )}
+            <StripeRow
+              title={shownName(debt.client_name)}
+              detail={boughtIn(debt)}
+              value={money(debt.amount)}
+              pill={{ label: t('payments.record'), tone: 'accent' }}
+              onPress={() => setSettling(debt)}
+            />
+          </>
         )}
       />
       {settling && (
@@ -98,3 +130,5 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ draftHeading: { gap: space.xs, marginBottom: space.md } });

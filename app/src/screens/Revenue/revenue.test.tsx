@@ -18,6 +18,7 @@ function aDebt(n: number): ClientPurchase {
     client_id: `client ${n}`,
     client_name: n === 0 ? '' : `Client ${n}`,
     client_deleted: n === 0,
+    in_draft: false,
     type: 'pack',
     name: 'Ten classes',
     term_name: null,
@@ -36,6 +37,8 @@ const revenue: Revenue = {
   by_term: [{ term_id: 'spring', name: '<i>Spring</i>', total: '84.00' }],
   unpaid: Array.from({ length: 500 }, (_, n) => aDebt(n)),
   unpaid_total: '5000.00',
+  due_total: '5000.00',
+  draft_total: '0.00',
   to_refund: [],
 };
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Instant, Page, Purchase, PurchaseQuery } from '@studio/core';
+import type { Instant, Page, Purchase, PurchaseQuery, TermStatus } from '@studio/core';
 import { type AliasableExpression, expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
@@ -14,7 +14,8 @@ import { decimal } from './amounts';
 
 type Sale = Pick<PurchaseRow, 'client_id' | 'type' | 'ref_id' | 'term_id' | 'amount'>;
 
-export type NamedPurchase = PurchaseRow & Pick<Purchase, 'name' | 'term_name' | 'session_date'>;
+export type NamedPurchase = PurchaseRow &
+  Pick<Purchase, 'name' | 'term_name' | 'session_date'> & { term_status: TermStatus | null };
 
 /** Purchases with what each was for. */
 export function namedPurchases(
@@ -31,6 +32,7 @@ export function namedPurchases(
     .select((eb) => [
       eb.fn.coalesce('classes.name', 'packs.name', eb.val('')).as('name'),
       'terms.name as term_name',
+      'terms.status as term_status',
       'sessions.date as session_date',
     ]);
 }

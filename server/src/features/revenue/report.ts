@@ -1,4 +1,11 @@
-import type { BookingType, Instant, Period, Revenue, RevenueGlance } from '@studio/core';
+import type {
+  BookingType,
+  GlanceQuery,
+  Instant,
+  Period,
+  Revenue,
+  RevenueGlance,
+} from '@studio/core';
 import type { ExpressionOrFactory, NotNull, SqlBool } from 'kysely';
 import { groupBy, keyBy, sumBy } from 'lodash-es';
 
@@ -20,13 +27,20 @@ type Condition = ExpressionOrFactory<Tables, 'purchases', SqlBool>;
 
 const unpaid: Condition = (eb) => eb('paid_at', 'is', null);
 
-async function sumWhere(scope: Scope, condition: Condition): Promise<string> {
+/** Unpaid, and not in a draft term. A pack has no term. */
+function due(scope: Scope): Condition {
+  const drafts = scope.db.selectFrom('terms').select('id').where('status', '=', 'draft');
+  return (eb) =>
+    eb('paid_at', 'is', null).and(eb('term_id', 'is', null).or('term_id', 'not in', drafts));
+}
+
+async function sumWhere(scope: Scope, condition: Condition): Promise<number> {
   const { sum } = await scope.db
     .selectFrom('purchases')
     .select((eb) => eb.fn.sum<number | null>('amount').as('sum'))
     .where(condition)
     .executeTakeFirstOrThrow();
-  return decimal(scope, sum ?? 0);
+  return sum ?? 0;
 }
 
 function totalOf(scope: Scope, payments: readonly Payment[] = []): string {
@@ -78,6 +92,8 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
     .$narrowType<{ paid_at: NotNull }>()
     .execute();
   const ofType: Partial<Record<BookingType, Payment[]>> = groupBy(payments, 'type');
+  const unpaidTotal = await sumWhere(scope, unpaid);
+  const dueTotal = await sumWhere(scope, due(scope));
   return {
     total: totalOf(scope, payments),
     by_type: {
@@ -88,16 +104,19 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
     by_month: totalsByMonth(scope, payments),
     by_term: await totalsByTerm(scope, payments),
     unpaid: await listUnpaid(scope),
-    unpaid_total: await sumWhere(scope, unpaid),
+    unpaid_total: decimal(scope, unpaidTotal),
+    due_total: decimal(scope, dueTotal),
+    draft_total: decimal(scope, unpaidTotal - dueTotal),
     to_refund: await listToRefund(scope),
   };
 }
 
-export async function glanceAtRevenue(scope: Scope): Promise<RevenueGlance> {
+export async function glanceAtRevenue(
+  scope: Scope,
+  { drafts = true }: GlanceQuery,
+): Promise<RevenueGlance> {
   const month = scope.today.slice(0, 7);
-  return {
-    month,
-    paid: await sumWhere(scope, paidWithin(scope, { from: `${month}-01`, to: scope.today })),
-    owed: await sumWhere(scope, unpaid),
-  };
+  const paid = await sumWhere(scope, paidWithin(scope, { from: `${month}-01`, to: scope.today }));
+  const owed = await sumWhere(scope, drafts ? unpaid : due(scope));
+  return { month, paid: decimal(scope, paid), owed: decimal(scope, owed) };
 }

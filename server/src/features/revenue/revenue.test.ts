@@ -10,6 +10,7 @@ import {
   type Revenue,
   revenueApi,
   sessionApi,
+  termApi,
 } from '@studio/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -76,6 +77,8 @@ describe('totals', () => {
       ],
       by_term: [{ term_id: pilates.term.id, name: 'Spring', total: '38.80' }],
       unpaid_total: '123.70',
+      due_total: '123.70',
+      draft_total: '0.00',
       to_refund: [],
     });
     const owing = { client_id: zara.id, client_name: 'Zara Young' };
@@ -83,12 +86,40 @@ describe('totals', () => {
       { ...owing, ref_id: place.id, name: 'Pilates', term_name: 'Spring', amount: '53.90' },
       { ...owing, ref_id: pack.id, name: 'Ten classes', amount: '69.80' },
     ]);
-    expect(await api(revenueApi.glance)).toEqual({
+    expect(await api(revenueApi.glance, { query: {} })).toEqual({
       month: '2027-02',
       paid: '8.70',
       owed: '123.70',
     });
     expect(await report({ to: '2026-12-31' })).toMatchObject({ total: '0.00', unpaid });
+  });
+
+  it('keep a draft term’s places unpaid, but not due until it is activated', async () => {
+    await pay(await enrol(), '80');
+    await sellPack(api, zara.id, 10, { price: '70' });
+    const summer = await api(termApi.copy, {
+      id: pilates.term.id,
+      body: {
+        name: 'Summer',
+        start_date: '2027-04-21',
+        end_date: '2027-07-13',
+        client_ids: [zara.id],
+      },
+    });
+
+    const { unpaid, ...totals } = await report();
+    expect(totals).toMatchObject({
+      unpaid_total: '158.00',
+      due_total: '74.00',
+      draft_total: '84.00',
+    });
+    expect(unpaid).toHaveLength(3);
+    expect(unpaid.filter(({ in_draft }) => in_draft)).toMatchObject([{ term_name: 'Summer' }]);
+    expect((await api(revenueApi.glance, { query: {} })).owed).toBe('158.00');
+    expect((await api(revenueApi.glance, { query: { drafts: 'false' } })).owed).toBe('74.00');
+
+    await api(termApi.activate, { id: summer.id });
+    expect(await report()).toMatchObject({ due_total: '158.00', draft_total: '0.00' });
   });
 
   it('count months and both ends of the period in the studio’s zone', async () => {
@@ -105,7 +136,7 @@ describe('totals', () => {
     ]);
     expect((await report({ from: '2027-02-01', to: '2027-02-01' })).total).toBe('6.00');
     expect((await report({ from: '2027-02-02' })).total).toBe('8.00');
-    expect((await api(revenueApi.glance)).paid).toBe('14.00');
+    expect((await api(revenueApi.glance, { query: {} })).paid).toBe('14.00');
   });
 
   it('put a pack in the term running when it was sold, whenever it is paid', async () => {

@@ -7,7 +7,7 @@ import { glanceAtRevenue, reportRevenue } from './report';
 
 export const revenueRoutes: Routes = (api) => {
   api.serve(revenueApi.report, (scope, { query }) => reportRevenue(scope, query));
-  api.serve(revenueApi.glance, glanceAtRevenue);
+  api.serve(revenueApi.glance, (scope, { query }) => glanceAtRevenue(scope, query));
   api.serve(revenueApi.payments, (scope, { query }) => listPayments(scope, query));
   api.serve(revenueApi.paymentsCsv, async (scope, { query }, { reply }) => {
     const csv = await paymentsCsv(scope, query);
