@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { addDays, addMs, clientApi, creditApi, DAY_MS, termApi } from '@studio/core';
 
-import { addClassToday, addClient, START, TODAY } from '../testing/arrange';
+import { addClassToday, addClient, addDraftTerm, START, TODAY } from '../testing/arrange';
 import { addDraftWithClients, balanceOf, localReceipt } from '../testing/credits';
 import { fillIn, publishForm } from '../testing/signups';
 import { button } from './support/controls';
@@ -73,7 +73,7 @@ test('acceptance check 6: 3 credits cannot activate 4 clients, until credits are
   expect(await balanceOf(api)).toBe(49);
 });
 
-test('Today warns of a draft that starts soon, and several packs cover it', async ({
+test('Today warns of a draft that starts soon, then offers to activate it once packs cover it', async ({
   page,
   api,
   signIn,
@@ -82,11 +82,29 @@ test('Today warns of a draft that starts soon, and several packs cover it', asyn
   await addDraftWithClients(api, 30, { name: 'Winter', start_date: addDays(TODAY, 15) });
   await signIn();
   await expect(page.getByText('Autumn needs 75 credits')).toBeVisible();
+  await expect(page.getByText('is still a draft')).toBeHidden();
   await button(page, 'Buy credits').click();
   await button(page, 'Buy 100 credits for £30.00, 2 × 50 · 45 to spare').click();
   await expect(button(page, '120 credits. Open Billing')).toBeVisible();
   await expect(page.getByText('Autumn needs')).toBeHidden();
   await expect(page.getByRole('dialog')).toBeHidden();
+
+  await expect(page.getByText('is still a draft')).toHaveText(['Autumn is still a draft']);
+  await button(page, 'Activate Autumn').click();
+  await button(page, 'Activate, Uses 75 credits, 45 left').click();
+  await expect(button(page, '45 credits. Open Billing')).toBeVisible();
+  await expect(page.getByText('is still a draft')).toBeHidden();
+});
+
+test('Today points out a draft that has started, even with nobody booked', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addDraftTerm(api);
+  await signIn();
+  await expect(page.getByText(/^It has started, but its classes are not/)).toBeVisible();
+  await expect(button(page, 'Activate Spring')).toBeVisible();
 });
 
 test('the ledger explains every credit, and each term has a statement', async ({

@@ -1,4 +1,4 @@
-import { daysBetween, type UpcomingCharge } from '@studio/core';
+import type { UpcomingCharge } from '@studio/core';
 import sumBy from 'lodash/sumBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,7 @@ import { formatCredits } from '../../utils/credits';
 import { formatShortDate } from '../../utils/format';
 import { Notice } from '../common';
 import { BuyCreditsSheet } from './BuyCreditsSheet';
-
-const WARNING_DAYS = 14;
+import { draftsDue } from './draftsDue';
 
 /** Warns when the draft terms that start within two weeks need more than the balance. */
 export function CreditWarning(): ReactElement | null {
@@ -19,10 +18,7 @@ export function CreditWarning(): ReactElement | null {
   const billing = useBilling().data;
   if (billing === undefined) return null;
 
-  const due = billing.upcoming.filter(
-    ({ needed, start_date, end_date }) =>
-      needed > 0 && today <= end_date && daysBetween(today, start_date) <= WARNING_DAYS,
-  );
+  const due = draftsDue(billing, today).filter(({ needed }) => needed > 0);
   const shortfall = { needed: sumBy(due, 'needed'), balance: billing.credit_balance };
   const [first] = due;
   if (first === undefined || shortfall.needed <= shortfall.balance) return null;

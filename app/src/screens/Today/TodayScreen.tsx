@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, Screen } from '../../components/common';
+import { ActivateNudge } from '../../components/credits/ActivateNudge';
 import { CreditPill } from '../../components/credits/CreditPill';
 import { CreditWarning } from '../../components/credits/CreditWarning';
 import { QueryView } from '../../components/data';
@@ -62,6 +63,7 @@ export function TodayScreen(): ReactElement {
             <DaySessions day={today} sessions={sessions} />
             <UnmarkedRegisters />
             <NextTermNudge />
+            <ActivateNudge />
             <CreditWarning />
             <PublishInvite />
             <SignupRequestsCard />
