@@ -70,17 +70,25 @@ test('an overbooked session has no spaces, not fewer than none', () => {
 });
 
 test('a joiner pays for the sessions left, to the nearest penny', () => {
-  const days = ['2027-02-01', '2027-02-08', '2027-02-15'];
+  const days = ['2027-02-01', '2027-02-08', '2027-02-15'].map((date) => ({
+    date,
+    cancelled: false,
+  }));
   expect(proRataPrice(1000, days, '2027-02-01')).toBe(1000);
   expect(proRataPrice(1000, days, '2027-02-08')).toBe(667);
   expect(proRataPrice(1000, days, '2027-02-16')).toBe(0);
   expect(proRataPrice(1000, [], '2027-02-08')).toBe(1000);
 });
 
+test('a place for the whole term costs the term price, whatever was cancelled', () => {
+  expect(proRataPrice(1000, [{ date: '2027-02-01', cancelled: true }], null)).toBe(1000);
+});
+
 test('joining later never costs more', () => {
   const day = dayWithin('2027-01-01', 90);
+  const meetings = fc.array(fc.record({ date: day, cancelled: fc.boolean() }));
   fc.assert(
-    fc.property(fc.nat(100_000), fc.array(day), day, day, (price, days, one, other) => {
+    fc.property(fc.nat(100_000), meetings, day, day, (price, days, one, other) => {
       const early = proRataPrice(price, days, one < other ? one : other);
       const late = proRataPrice(price, days, one < other ? other : one);
       expect(early).toBeLessThanOrEqual(price);

@@ -1,4 +1,5 @@
 import type { Day, Instant } from './calendar';
+import type { MeetingDay } from './occurrences';
 
 export const bookingTypes = ['term', 'drop_in', 'pack'] as const;
 export type BookingType = (typeof bookingTypes)[number];
@@ -52,8 +53,17 @@ export function spacesLeft(session: { capacity: number; booked_count: number }):
   return Math.max(0, session.capacity - session.booked_count);
 }
 
-/** The share of the term price, in minor units, for the sessions from `startsOn`. */
-export function proRataPrice(termPrice: number, days: readonly Day[], startsOn: Day): number {
-  if (days.length === 0) return termPrice;
-  return Math.round((termPrice * days.filter((day) => day >= startsOn).length) / days.length);
+/** How many sessions a client who joins on `startsOn` gets. */
+export function sessionsFrom(days: readonly MeetingDay[], startsOn: Day): number {
+  return days.filter(({ date, cancelled }) => !cancelled && date >= startsOn).length;
+}
+
+/** The share of the term price, in minor units, for the sessions from `startsOn`, if given. */
+export function proRataPrice(
+  termPrice: number,
+  days: readonly MeetingDay[],
+  startsOn: Day | null,
+): number {
+  if (startsOn === null || days.length === 0) return termPrice;
+  return Math.round((termPrice * sessionsFrom(days, startsOn)) / days.length);
 }

@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 
 import { anyDay } from '../testing/arbitraries';
 import { addDays, weekdayOf } from './calendar';
-import { MAX_TERM_DAYS, occurrences, termEndProblem, termStatusOn } from './occurrences';
+import {
+  MAX_TERM_DAYS,
+  meetingDays,
+  occurrences,
+  termEndProblem,
+  termStatusOn,
+} from './occurrences';
 
 test('a class meets on the first and last days of its term, and not on excluded ones', () => {
   const term = {
@@ -28,6 +34,23 @@ test('occurrences are the days found by walking the term one day at a time', () 
       expect(occurrences(term, weekday)).toEqual(walked);
     }),
   );
+});
+
+test('a term price covers cancelled sessions, but none lost to a day off', () => {
+  const exclusion_dates = ['2027-02-15', '2027-02-22'];
+  const term = { start_date: '2027-02-01', end_date: '2027-02-28', exclusion_dates };
+  const cancelled = { status: 'cancelled', moved: false };
+  const sessions = [
+    { date: '2027-02-01', status: 'done', moved: false },
+    { ...cancelled, date: '2027-02-08' },
+    { ...cancelled, date: '2027-02-15' },
+    // Left on its Wednesday when the class changed to Mondays.
+    { ...cancelled, date: '2027-02-24' },
+  ];
+  expect(meetingDays(term, 1, sessions)).toEqual([
+    { date: '2027-02-01', cancelled: false },
+    { date: '2027-02-08', cancelled: true },
+  ]);
 });
 
 test('a term lasts from 1 to 366 days', () => {

@@ -24,10 +24,14 @@ export function isTeachingDay(term: TermDates, day: Day): boolean {
   return day >= term.start_date && day <= term.end_date && !term.exclusion_dates.includes(day);
 }
 
+function sameWeek(day: Day, weekday: number): Day {
+  return addDays(mondayOf(day), daysFromMonday(weekday));
+}
+
 /** The days on which a weekly class meets. */
 export function occurrences(term: TermDates, weekday: number): Day[] {
   const days: Day[] = [];
-  const first = addDays(mondayOf(term.start_date), daysFromMonday(weekday));
+  const first = sameWeek(term.start_date, weekday);
   for (let day = first; day <= term.end_date; day = addDays(day, 7)) {
     if (isTeachingDay(term, day)) days.push(day);
   }
@@ -47,21 +51,36 @@ export function plannedTiming(
   zone: string,
   now: Instant,
 ): Timing {
-  const date = addDays(mondayOf(session.date), daysFromMonday(weekday));
+  const date = sameWeek(session.date, weekday);
   const starts_at = instantAt(date, start_time, zone);
   return session.moved || starts_at <= now
     ? { date: session.date, start_time: session.start_time, starts_at: session.starts_at }
     : { date, start_time, starts_at };
 }
 
-/** The days a class will really meet: its sessions once it has any, else its plan. */
+export interface MeetingDay {
+  date: Day;
+  cancelled: boolean;
+}
+
+/**
+ * The days that a class's term price is spread over: its sessions once it has any, else its plan.
+ * A session that the instructor cancelled is one of them; one lost to a day off is not.
+ */
 export function meetingDays(
   term: TermDates,
   weekday: number,
-  sessions: readonly { date: Day; status: string }[],
-): Day[] {
-  if (sessions.length === 0) return occurrences(term, weekday);
-  return sessions.filter(({ status }) => status !== 'cancelled').map(({ date }) => date);
+  sessions: readonly { date: Day; status: string; moved: boolean }[],
+): MeetingDay[] {
+  if (sessions.length === 0) {
+    return occurrences(term, weekday).map((date) => ({ date, cancelled: false }));
+  }
+  return sessions.flatMap(({ date, status, moved }) => {
+    const cancelled = status === 'cancelled';
+    // A session that a new weekday would put on a day off is cancelled on its old date.
+    const planned = isTeachingDay(term, moved ? date : sameWeek(date, weekday));
+    return cancelled && !planned ? [] : { date, cancelled };
+  });
 }
 
 /** What is wrong with a term's last day, if anything. */

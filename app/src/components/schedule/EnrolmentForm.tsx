@@ -6,6 +6,7 @@ import {
   meetingDays,
   proRataPrice,
   type Session,
+  sessionsFrom,
   type Term,
   toDecimal,
 } from '@studio/core';
@@ -49,17 +50,17 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
   const { currency } = useStudio();
   const money = useMoney();
   const days = meetingDays(term, template.weekday, sessions);
-  const priceFrom = (day: Day): string =>
+  const priceFrom = (day: Day | null): string =>
     toDecimal(proRataPrice(fromDecimal(template.term_price, currency), days, day), currency);
 
   const firstDay = joiningDay(term, useToday());
   const form = useZodForm(termsOfJoining, {
     starts_on: firstDay,
-    amount: priceFrom(firstDay ?? term.start_date),
+    amount: priceFrom(firstDay),
   });
   const startField = useField({ form, name: 'starts_on' });
   const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;
-  const left = days.filter((day) => day >= startsOn).length;
+  const left = sessionsFrom(days, startsOn);
   const enrol = useWrite(bookingApi.enrol, { form });
   const cost = useCreditCost(term.id, clientIds);
 
@@ -81,8 +82,9 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
           max={term.end_date}
           style={layout.half}
           onChange={(day) => {
-            startField.onChange(day && joiningDay(term, day));
-            form.setValue('amount', priceFrom(day ?? term.start_date), { shouldValidate: true });
+            const joins = day && joiningDay(term, day);
+            startField.onChange(joins);
+            form.setValue('amount', priceFrom(joins), { shouldValidate: true });
           }}
         />
         <FormMoney
@@ -93,9 +95,9 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
         />
       </View>
       <Txt variant="detail" tone="secondary">
-        {left < days.length
+        {startsOn > term.start_date && left < days.length
           ? t('enrolment.proRata', { left, count: days.length, price: money(template.term_price) })
-          : t('enrolment.fullPrice', { count: days.length })}
+          : t('enrolment.fullPrice', { count: left })}
       </Txt>
       <OnlineButton
         kind="main"

@@ -7,6 +7,7 @@ import {
   classApi,
   paymentApi,
   sessionApi,
+  termApi,
 } from '@studio/core';
 import { describe, expect, it } from 'vitest';
 
@@ -115,6 +116,21 @@ describe('a term place', () => {
       }),
     ).toMatchObject({ owed: '65.50' });
     expect(await counts(api)).toBe('002222222222');
+  });
+
+  it('costs no more for a past session that was cancelled, and less for one to come', async () => {
+    const { api } = await server.signUp();
+    const { term, template, sessions } = await addClassToday(api, { enrolled: 0, term_price: 200 });
+    await api(termApi.update, { id: term.id, body: { exclusion_dates: ['2027-02-17'] } });
+    const place = { type: 'term', class_id: template.id, starts_on: TODAY } as const;
+    const priceWithout = async (index: number): Promise<string> => {
+      await api(sessionApi.cancel, { id: String(sessions[index]?.id) });
+      const { id: client_id } = await addClient(api);
+      return (await api(bookingApi.create, { body: { ...place, client_id } })).owed;
+    };
+    // 9 of 11 sessions, then 8 of 11.
+    expect(await priceWithout(1)).toBe('163.64');
+    expect(await priceWithout(5)).toBe('145.45');
   });
 
   it('replaces unmarked, unpaid single bookings and overlaps the rest', async () => {

@@ -116,11 +116,7 @@ export async function enrol(
     template.weekday,
     sessions.map((session) => sessionView(scope, session)),
   );
-  const price = priceFrom(
-    scope,
-    enrolment,
-    starts_on ? proRataPrice(template.term_price, days, starts_on) : template.term_price,
-  );
+  const price = priceFrom(scope, enrolment, proRataPrice(template.term_price, days, starts_on));
   if (!enrolment.override_capacity) requireSpace(scope, state, places);
   await withdraw(scope, await replacedBy(scope, state, places));
   await savePlaces(scope, places, price);

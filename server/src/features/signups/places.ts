@@ -44,7 +44,7 @@ function termPlace(
     sessions,
     ahead,
     starts_on,
-    price: proRataPrice(template.term_price, days, starts_on ?? term.start_date),
+    price: proRataPrice(template.term_price, days, starts_on),
     room: min(ahead.map(spacesLeft)) ?? 0,
   };
 }
