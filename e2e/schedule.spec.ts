@@ -1,6 +1,6 @@
 import { attendanceApi, bookingApi, classApi, sessionApi, termApi } from '@studio/core';
 
-import { addClassToday, addClient, TODAY } from '../testing/arrange';
+import { addClass, addClassToday, addClient, addDraftTerm, TODAY } from '../testing/arrange';
 import { openTab, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openClass, openTerm } from './support/schedule';
@@ -151,4 +151,19 @@ test('the next term copies the timetable and the ticked clients', async ({ page,
   const [, next] = (await api(termApi.list, { query: {} })).items;
   expect(next).toMatchObject({ name: 'Summer', status: 'draft', start_date: '2027-04-21' });
   expect((await api(bookingApi.list, { query: { term_id: next?.id } })).items).toHaveLength(2);
+});
+
+test('clients in a draft term follow its class’s new price', async ({ page, api, signIn }) => {
+  const { template } = await addClass(api, await addDraftTerm(api));
+  await api(bookingApi.enrol, {
+    id: template.id,
+    body: { client_ids: [(await addClient(api)).id] },
+  });
+  await signIn();
+  await openClass(page);
+  await press(page, 'Edit class');
+  await expect(page.getByText('a new term price also applies to clients already')).toBeVisible();
+  await textbox(page, 'Term price').fill('90');
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: /^Zara, Owes £90.00/ })).toBeVisible();
 });

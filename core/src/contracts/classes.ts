@@ -39,7 +39,10 @@ export const classFields = z.object({
 const newClass = classFields.extend({ id: field.id.optional(), term_id: field.id });
 export type NewClass = z.output<typeof newClass>;
 
-export const classChanges = classFields.partial();
+export const classChanges = classFields.partial().extend({
+  /** In a draft term, term places at the old `term_price` with no payment take the new one. */
+  reprice_draft_places: field.flag.optional(),
+});
 export type ClassChanges = z.output<typeof classChanges>;
 
 const classQuery = field.pageQuery.extend({ term_id: field.id.optional() });

@@ -2,8 +2,15 @@ import type { ClassChanges, ClassTemplate, Session, Term, TermChanges } from '@s
 
 import type { Scope } from '../db/store';
 import type { ClassRow } from '../db/tables/schedule';
+import { repricePlaces } from '../features/bookings/reprice';
 import { recountClass } from '../features/bookings/settle';
-import { classesOfTerm, getClass, saveClass, storeClass } from '../features/schedule/classes';
+import {
+  classesOfTerm,
+  findClass,
+  getClass,
+  saveClass,
+  storeClass,
+} from '../features/schedule/classes';
 import { sessionsWhere, sessionView } from '../features/schedule/sessions';
 import { getTerm, saveTerm } from '../features/schedule/terms';
 import { layOutSessions } from '../features/schedule/timetable';
@@ -40,11 +47,15 @@ export async function editTerm(scope: Scope, id: string, changes: TermChanges): 
 export async function editClass(
   scope: Scope,
   id: string,
-  changes: ClassChanges,
+  { reprice_draft_places, ...changes }: ClassChanges,
 ): Promise<ClassTemplate> {
+  const before = await findClass(scope, id);
   const template = await saveClass(scope, id, changes);
-  if (template.generated)
-    await refreshSessions(scope, await getTerm(scope, template.term_id), [template]);
+  const term = await getTerm(scope, template.term_id);
+  if (template.generated) await refreshSessions(scope, term, [template]);
+  if (reprice_draft_places && term.status === 'draft') {
+    await repricePlaces(scope, template, before.term_price);
+  }
   return getClass(scope, id);
 }
 

@@ -30,7 +30,7 @@ export function useClassForm(first: ClassPlan & { id?: string }): ClassEditing {
     busy: create.busy || update.busy,
     save: (term_id, body) =>
       first.id !== undefined || isListed
-        ? update.run({ id, body })
+        ? update.run({ id, body: { ...body, reprice_draft_places: true } })
         : create.run({ body: { ...body, id, term_id } }),
   };
 }

@@ -22,6 +22,8 @@ export const classes = {
   itsTerm: 'The term it runs in',
   itsTermHint: 'The class repeats weekly between these dates.',
   editNotice: 'Changes reach every session to come. Past sessions and prices already owed stay.',
+  draftNotice:
+    'This term is a draft, so a new term price also applies to clients already enrolled, unless they have made a payment or have their own price.',
   added: '{{name}} added',
   saved: 'Class saved',
   changedBody:

@@ -60,7 +60,11 @@ function EditClassForm(saved: SavedClass): ReactElement {
         <OnlineButton kind="main" label={t('common.save')} busy={editing.busy} onPress={save} />
       }
     >
-      {template.generated && <Notice message={t('classes.editNotice')} />}
+      {term.status === 'draft' && template.enrolled_count > 0 ? (
+        <Notice message={t('classes.draftNotice')} />
+      ) : (
+        template.generated && <Notice message={t('classes.editNotice')} />
+      )}
       <ClassFields editing={editing} term={term} />
     </Screen>
   );
