@@ -1,6 +1,6 @@
 import { bookingApi, clientApi, formApi, packApi } from '@studio/core';
 
-import { addActiveTerm, addClass, addClients } from '../testing/arrange';
+import { addActiveTerm, addClass, addClient, addClients, sellPack } from '../testing/arrange';
 import { fillIn, publishForm } from '../testing/signups';
 import { openTab, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -90,4 +90,23 @@ test('a client left out of a message can be put right from the preview', async (
   await expect(page.getByRole('switch', { name: 'SMS' })).toBeHidden();
   await pressEach(page, 'Back', 'Send to 1 client');
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+});
+
+test('deleting says what is lost, and a debt that stays is marked in Unpaid', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await sellPack(api, (await addClient(api)).id, 5, { price: '40' });
+  await signIn();
+  await openTab(page, 'Clients');
+  await pressEach(page, /^Zara/, 'More', 'Delete client');
+  const question = page.getByRole('dialog', { name: 'Delete Zara?' });
+  await expect(question).toContainText(/cannot be undone.*never attended is dropped/);
+  await pressEach(question, 'Delete');
+  await expect(page.getByText('No clients yet')).toBeVisible();
+
+  await openTab(page, 'Today');
+  await pressEach(page, 'Revenue', 'Owed now, £40.00');
+  await expect(page.getByRole('button', { name: /^Zara, .*Deleted client$/ })).toBeVisible();
 });

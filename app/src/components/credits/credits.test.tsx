@@ -55,15 +55,23 @@ describe('the cost of a booking, offline', () => {
 });
 
 describe('the note on a removal', () => {
+  const nothing = { refunded: 0, still_booked: 0, too_late: 0, balance_after: 19 };
+
   test.each<[Partial<RefundQuote>, string]>([
     [{ refunded: 2 }, '2 credits come back, so you will have 19.'],
     [{ still_booked: 1 }, 'another booking this term'],
     [{ refunded: 1, too_late: 3 }, 'you will have 19. No credits come back for 3 clients'],
-    [{}, 'No credits come back, as nobody leaves an active term.'],
+    [{}, 'Your credit balance stays the same.'],
   ])('for %j says "%s"', async (quote, words) => {
-    const nothing = { refunded: 0, still_booked: 0, too_late: 0, balance_after: 19 };
     server.on(creditApi.refundQuote, () => ({ ...nothing, ...quote }));
-    expect(await refundNote({ client_id: 'amy' })).toContain(words);
+    expect(await refundNote({ session_id: 'tonight' })).toContain(words);
+  });
+
+  test('does not offer to book a deleted client again', async () => {
+    server.on(creditApi.refundQuote, () => ({ ...nothing, too_late: 1 }));
+    expect(await refundNote({ client_id: 'amy' })).toBe(
+      'A credit charged for them over 7 days ago does not come back.',
+    );
   });
 
   test('gives the rule when the server cannot be asked', async () => {

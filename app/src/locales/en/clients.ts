@@ -53,7 +53,7 @@ export const clients = {
     remove: 'Delete client',
     removeTitle: 'Delete {{name}}?',
     removeMessage:
-      'Their bookings are cancelled. Purchases stay in your revenue, and their details are erased after 30 days.',
+      'This cannot be undone. Their bookings in open terms are cancelled, and what they owe for any they never attended is dropped. Payments and other debts stay in Revenue. Their details are erased after 30 days.',
     keep: 'Keep client',
     removed: '{{name}} deleted',
     offline: 'You are offline. Bookings, purchases and attendance may be missing or out of date.',

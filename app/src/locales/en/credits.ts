@@ -23,7 +23,8 @@ export const credits = {
       'No credit comes back for a client charged over 7 days ago, but booking them again this term is free.',
     tooLate_other:
       'No credits come back for {{count}} clients charged over 7 days ago, but booking them again this term is free.',
-    none: 'No credits come back, as nobody leaves an active term.',
+    tooLateDeleted: 'A credit charged for them over 7 days ago does not come back.',
+    none: 'Your credit balance stays the same.',
     unknown:
       'A credit comes back for any client who leaves the term within 7 days of being charged.',
   },

@@ -113,6 +113,12 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
               detail={boughtIn(debt)}
               value={money(debt.amount)}
               pill={{ label: t('payments.record'), tone: 'accent' }}
+              // Once the name is erased, the title says so.
+              pills={
+                debt.client_deleted && debt.client_name
+                  ? [{ label: t('common.deletedClient') }]
+                  : []
+              }
               onPress={() => setSettling(debt)}
             />
           </>
