@@ -34,6 +34,7 @@ export const revenue = {
     count: '{{count}} unpaid',
     none: 'Nothing is owed',
     noneHint: 'Bookings and packs appear here until they are paid.',
+    search: 'Search by client or class',
     noneDue: 'Nothing is owed now.',
     draftTitle: '{{amount}} not due yet',
     draftHint: 'These are owed once you activate their term. You can record an early payment.',

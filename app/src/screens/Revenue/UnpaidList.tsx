@@ -1,4 +1,4 @@
-import type { ClientPurchase, Revenue } from '@studio/core';
+import { type ClientPurchase, fold, type Revenue } from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -11,9 +11,11 @@ import {
   NothingYet,
   Notice,
   RowList,
+  SearchField,
   StripeRow,
   Txt,
 } from '../../components/common';
+import { useMatches } from '../../components/common/option';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
 import { boughtIn } from '../../components/revenue/wording';
@@ -24,6 +26,9 @@ import { space } from '../../theme';
 import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
 import { ToRefund } from './ToRefund';
+
+/** More rows than this do not fit a screen. */
+const SHORT_LIST = 7;
 
 function RemindButton({ due }: { due: ClientPurchase[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -62,14 +67,29 @@ function DraftHeading({ total, count }: { total: string; count: number }): React
   );
 }
 
+/** The debts that match a search, by name, with those of draft terms last. */
+function useListed(unpaid: ClientPurchase[], query: string): readonly ClientPurchase[] {
+  const options = useMemo(() => {
+    const named = unpaid.map((debt) => ({
+      ...debt,
+      value: debt.ref_id,
+      label: shownName(debt.client_name),
+      detail: boughtIn(debt),
+    }));
+    return sortBy(named, 'in_draft', ({ label }) => fold(label));
+  }, [unpaid]);
+  return useMatches(options, query);
+}
+
 export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { record, waive } = usePurchaseActions();
   const [settling, setSettling] = useState<ClientPurchase>();
+  const [query, setQuery] = useState('');
   const { unpaid, due_total, draft_total, to_refund } = revenue;
   const due = unpaid.filter(({ in_draft }) => !in_draft);
-  const listed = useMemo(() => sortBy(unpaid, 'in_draft'), [unpaid]);
+  const listed = useListed(unpaid, query);
   const firstInDraft = listed.find(({ in_draft }) => in_draft);
   const close = (): void => setSettling(undefined);
 
@@ -86,6 +106,9 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
         <Notice tone="good" message={t('revenue.unpaid.noneDue')} />
       )}
       <RemindButton due={due} />
+      {(unpaid.length > SHORT_LIST || query !== '') && (
+        <SearchField label={t('revenue.unpaid.search')} value={query} onChangeText={setQuery} />
+      )}
     </>
   );
   return (
@@ -96,12 +119,18 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
         header={header}
         onRefresh={refreshReads}
         empty={
-          <NothingYet
-            glyph="checkCircle"
-            tone="good"
-            title={t('revenue.unpaid.none')}
-            message={t('revenue.unpaid.noneHint')}
-          />
+          unpaid.length > 0 ? (
+            <Txt tone="secondary" centred>
+              {t('common.noMatches')}
+            </Txt>
+          ) : (
+            <NothingYet
+              glyph="checkCircle"
+              tone="good"
+              title={t('revenue.unpaid.none')}
+              message={t('revenue.unpaid.noneHint')}
+            />
+          )
         }
         renderRow={(debt) => (
           <>

@@ -78,6 +78,16 @@ test('a failed export says why', async () => {
 test('of 500 unpaid rows a screenful is drawn, and a deleted client is not messaged', () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Unpaid' }));
   expect(screen.getAllByText('Record payment').length).toBeLessThan(30);
+  fireEvent.changeText(screen.getByRole('searchbox'), 'deleted');
   expect(screen.getByText('Deleted client')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Message the 499 who owe' })).toBeEnabled();
+});
+
+test('unpaid rows are in order of name, and can be searched', () => {
+  fireEvent.press(screen.getByRole('radio', { name: 'Unpaid' }));
+  expect(screen.getAllByText(/^Client/)[1]).toHaveTextContent('Client 10');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'client 499');
+  expect(screen.getByText(/^Client/)).toHaveTextContent('Client 499');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Zara');
+  expect(screen.getByText(/^Nothing matches/)).toBeOnTheScreen();
 });
