@@ -106,9 +106,13 @@ test('a mid-term joiner pays pro rata, and leaving returns her credit', async ({
   await expect(page.getByRole('button', { name: /^Zara/ })).toBeHidden();
 });
 
-test('the attendance grid says each mark in words', async ({ page, api, signIn }) => {
-  const { session, clients } = await addClassToday(api, { enrolled: 2 });
-  for (const [index, { id: client_id }] of clients.entries()) {
+test('the attendance grid says each mark in words, and counts only marks', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session, clients } = await addClassToday(api);
+  for (const [index, { id: client_id }] of clients.slice(0, 2).entries()) {
     const body = { session_id: session.id, client_id, present: index === 0 };
     await api(attendanceApi.mark, { body });
   }
@@ -117,6 +121,25 @@ test('the attendance grid says each mark in words', async ({ page, api, signIn }
   await press(page, /^Attendance/);
   await expect(page.getByRole('img', { name: /^Amy Adams, .*10 Feb, Present/ })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Ben Brook, .*10 Feb, Absent/ })).toBeVisible();
+  await expect(page.getByText(/^(Came to|No marks yet)/)).toHaveText([
+    'Came to 1 of 1',
+    'Came to 0 of 1',
+    'No marks yet',
+  ]);
+});
+
+test('cancelling a booking says whether its debt stays', async ({ page, api, signIn }) => {
+  const { session, clients } = await addClassToday(api);
+  await api(attendanceApi.mark, {
+    body: { session_id: session.id, client_id: String(clients[0]?.id), present: true },
+  });
+  await signIn();
+  await openClass(page);
+  await press(page, 'Cancel the booking of Amy Adams');
+  await expect(page.getByText('They have attended, so they still owe £84.00')).toBeVisible();
+  await press(page, 'Keep it');
+  await press(page, 'Cancel the booking of Ben Brook');
+  await expect(page.getByText('The £84.00 they owe is dropped, as they were never')).toBeVisible();
 });
 
 test('a week off added later asks first, then removes its session', async ({

@@ -1,6 +1,7 @@
 import { type Booking, bookingApi, type Client } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
+import { hasAttended } from '../../data/bookings';
 import { useWrite } from '../../data/cache';
 import { useMoney } from '../../data/session';
 import { shownName } from '../../utils/clients';
@@ -14,7 +15,15 @@ export function useCancelBooking(): (booking: Booking, client: Client) => Promis
   const money = useMoney();
   const cancellation = useWrite(bookingApi.cancel);
 
-  return async ({ id, type, class_name: name, session_date, paid, owed }, client) => {
+  async function debtNote(booking: Booking): Promise<string> {
+    const amount = money(booking.owed);
+    const attended = await hasAttended(booking);
+    if (attended === undefined) return t('enrolment.cancel.owed', { amount });
+    return t(attended ? 'enrolment.cancel.stillOwed' : 'enrolment.cancel.dropped', { amount });
+  }
+
+  return async (booking, client) => {
+    const { id, type, class_name: name, session_date, paid } = booking;
     const what =
       session_date === null
         ? name
@@ -23,10 +32,7 @@ export function useCancelBooking(): (booking: Booking, client: Client) => Promis
       { booking_id: id },
       {
         title: t('enrolment.cancel.title', { client: shownName(client), what }),
-        effects: [
-          t(`enrolment.cancel.${type}`),
-          !paid && t('enrolment.cancel.owed', { amount: money(owed) }),
-        ],
+        effects: [t(`enrolment.cancel.${type}`), !paid && (await debtNote(booking))],
         confirmLabel: t('enrolment.cancel.confirm'),
       },
     );

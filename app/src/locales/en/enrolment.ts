@@ -52,6 +52,8 @@ export const enrolment = {
     drop_in: 'Their place is freed. Any payment stays.',
     pack: 'Their place is freed, and any pack session used goes back.',
     owed: 'The {{amount}} they owe is dropped, unless they have attended.',
+    dropped: 'The {{amount}} they owe is dropped, as they were never marked present.',
+    stillOwed: 'They have attended, so they still owe {{amount}} until it is paid or waived.',
     confirm: 'Cancel booking',
     done: 'Booking cancelled',
   },

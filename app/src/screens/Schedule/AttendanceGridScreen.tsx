@@ -8,7 +8,6 @@ import { useBookings } from '../../data/bookings';
 import { allOf, useReadAll } from '../../data/cache';
 import { useClass } from '../../data/classes';
 import { useClients } from '../../data/clients';
-import { useNow } from '../../data/session';
 import { useSessionsOf } from '../../data/sessions';
 import type { ScreenProps } from '../../navigation/routes';
 import { attendanceGrid } from '../../utils/attendance-grid';
@@ -19,7 +18,6 @@ import { GridTable } from './GridTable';
 
 export function AttendanceGridScreen({ route }: ScreenProps<'AttendanceGrid'>): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const query = { class_id: route.params.classId };
   const template = useClass(query.class_id).data;
   const read = allOf({
@@ -38,7 +36,7 @@ export function AttendanceGridScreen({ route }: ScreenProps<'AttendanceGrid'>): 
     >
       <QueryView read={read}>
         {(record) => {
-          const rows = attendanceGrid(record, now);
+          const rows = attendanceGrid(record);
           return rows.length > 0 ? (
             <GridTable sessions={record.sessions} rows={rows} />
           ) : (

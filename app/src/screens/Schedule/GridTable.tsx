@@ -38,6 +38,8 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
   const past = sessions.filter(({ date }) => date < today).length;
   const tint = (index: number): { backgroundColor: string } | false =>
     sessions[index]?.date === today && { backgroundColor: wash.accent };
+  const tally = ({ attended, marked }: Pick<GridRow, 'attended' | 'marked'>): string =>
+    marked > 0 ? t('classes.grid.attended', { attended, marked }) : t('classes.grid.noMarks');
 
   return (
     <Chrome>
@@ -72,10 +74,10 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
       </View>
       <ScrollView contentContainerStyle={styles.across}>
         <View style={names}>
-          {rows.map(({ client, attended, held }) => (
+          {rows.map(({ client, ...counts }) => (
             <Touch
               key={client.id}
-              label={`${shownName(client)}, ${t('classes.grid.attended', { attended, held })}`}
+              label={`${shownName(client)}, ${tally(counts)}`}
               onPress={() => navigation.navigate('Client', { clientId: client.id })}
               style={[styles.name, line]}
             >
@@ -83,7 +85,7 @@ export function GridTable({ sessions, rows }: Props): ReactElement {
                 {shownName(client)}
               </Txt>
               <Txt variant="caption" tone="muted">
-                {t('classes.grid.attended', { attended, held })}
+                {tally(counts)}
               </Txt>
             </Touch>
           ))}
