@@ -50,6 +50,7 @@ test('enrols, cancels, and books one session', async ({ page, api, signIn }) => 
   await signIn();
   await openTab(page, 'Clients');
   await pressEach(page, /^Amy Adams/, 'Enrol in a class', /^Pilates/, /^Enrol 1 client/);
+  await expect(page.getByRole('button', { name: 'Pilates (Wed), Term place' })).toBeVisible();
   await pressEach(page, 'Cancel Pilates', /^Cancel booking/);
   await expect(page.getByText('Nothing booked.')).toBeVisible();
 

@@ -75,7 +75,7 @@ test('a part payment is recorded and undone, and the rest are reminded', async (
   await signIn();
   await press(page, 'Revenue');
   await choose(page, 'Unpaid');
-  await press(page, /^Ben Brook, Pilates · Spring, £84.00/);
+  await press(page, /^Ben Brook, Pilates \(Wed\) · Spring, £84.00/);
   await textbox(page, 'Amount').fill('20,50');
   await choose(page, 'Card');
   await press(page.getByRole('dialog'), 'Record payment');

@@ -90,6 +90,7 @@ test('a mid-term joiner pays pro rata, and leaving returns her credit', async ({
   await signIn();
   await openClass(page);
   await press(page, 'Enrol clients');
+  await expect(page.getByText('Pilates (Wed) · 9 places left')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Zara' }).click();
   await press(page, /^Continue/);
   await expect(textbox(page, 'Price')).toHaveValue('70.00');
@@ -166,7 +167,7 @@ test('the next term copies the timetable and the ticked clients', async ({ page,
   await press(page, /^Start next term/);
   await expect(textbox(page, 'Term name')).toHaveValue('Summer');
   await press(page, /^Who is coming back/);
-  await page.getByRole('checkbox', { name: /^Ben Brook/ }).click();
+  await page.getByRole('checkbox', { name: /^Ben Brook.*Pilates \(Wed\)/ }).click();
   await press(page, 'Done');
   await press(page, /^Create next term.*2 credits/);
   await expect(page.getByRole('button', { name: 'Activate term' })).toBeVisible();

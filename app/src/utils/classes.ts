@@ -34,3 +34,8 @@ export function overlaps(a: Slot, b: Slot): boolean {
 export function formatSlot({ weekday, start_time }: Slot): string {
   return dotted(weekdayName(weekday), formatWallTime(start_time));
 }
+
+/** `Pilates (Wed)`, which tells apart classes of one name. */
+export function nameWithDay({ name, weekday }: Pick<ClassTemplate, 'name' | 'weekday'>): string {
+  return `${name} (${weekdayName(weekday, 'short')})`;
+}

@@ -16,6 +16,8 @@ export const purchase = z.object({
   ref_id: shape.id,
   /** The class's or the pack's. */
   name: z.string(),
+  /** The class's. A pack has none. */
+  weekday: z.number().nullable(),
   term_name: z.string().nullable(),
   session_date: shape.day.nullable(),
   amount: shape.money,

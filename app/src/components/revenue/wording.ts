@@ -1,6 +1,7 @@
 import { bookingTypes, type ClientPurchase, type Period, type Revenue } from '@studio/core';
 import { t } from 'i18next';
 
+import { nameWithDay } from '../../utils/classes';
 import { dotted, formatDateRange, formatDay, formatMonth } from '../../utils/format';
 import { withQuietMonths } from '../../utils/periods';
 
@@ -40,8 +41,10 @@ export function periodName({ from, to }: Period): string {
   return from && to ? formatDateRange(from, to) : t('revenue.period.allTime');
 }
 
-/** `Pilates · Drop-in · Wed 10 Feb` */
-export function boughtIn({ name, type, session_date, term_name }: ClientPurchase): string {
-  if (type === 'term') return dotted(name, term_name);
+/** `Pilates (Wed) · Spring` or `Pilates · Drop-in · Wed 10 Feb` */
+export function boughtIn({ name, weekday, type, session_date, term_name }: ClientPurchase): string {
+  if (type === 'term') {
+    return dotted(weekday === null ? name : nameWithDay({ name, weekday }), term_name);
+  }
   return dotted(name, t(`revenue.type.${type}`), session_date && formatDay(session_date));
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { GlyphButton, StripeRow } from '../../components/common';
 import { useCancelBooking } from '../../components/schedule/useCancelBooking';
 import { useBookings } from '../../data/bookings';
+import { useClasses } from '../../data/classes';
 import { useToday } from '../../data/session';
 import { useTerms } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';
+import { nameWithDay } from '../../utils/classes';
 import { dotted, formatDay } from '../../utils/format';
 import { Section } from './Section';
 
@@ -17,6 +19,7 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const cancel = useCancelBooking();
+  const classes = useClasses().data;
   const closed = useTerms().data?.filter(({ status }) => status === 'closed');
   const bookings = useBookings({ client_id: client.id, status: 'booked' });
   const current = bookings.data?.filter(
@@ -31,9 +34,10 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
     >
       {(booking) => {
         const { class_name: name, session_date } = booking;
+        const template = classes?.find(({ id }) => id === booking.class_id);
         return (
           <StripeRow
-            title={name}
+            title={template && !session_date ? nameWithDay(template) : name}
             stripe={classColour(name)}
             detail={dotted(
               t(`clients.types.${booking.type}`),

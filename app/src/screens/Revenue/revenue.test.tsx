@@ -21,6 +21,7 @@ function aDebt(n: number): ClientPurchase {
     in_draft: false,
     type: 'pack',
     name: 'Ten classes',
+    weekday: null,
     term_name: null,
     session_date: null,
     amount: '10.00',

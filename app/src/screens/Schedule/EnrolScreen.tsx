@@ -14,6 +14,7 @@ import { useClass } from '../../data/classes';
 import { useClients } from '../../data/clients';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
+import { nameWithDay } from '../../utils/classes';
 import { dotted } from '../../utils/format';
 
 export function EnrolScreen({ route }: ScreenProps<'Enrol'>): ReactElement {
@@ -59,7 +60,7 @@ function ClientTicking({ template, clients, places }: Props): ReactElement {
   return (
     <Screen
       title={t('enrolment.action')}
-      subtitle={dotted(template.name, placesPill(template).label)}
+      subtitle={dotted(nameWithDay(template), placesPill(template).label)}
       scroll={false}
       actions={[
         {
@@ -98,7 +99,7 @@ function ClientTicking({ template, clients, places }: Props): ReactElement {
       )}
       <Sheet
         visible={pricing}
-        title={t('enrolment.inClass', { name: template.name })}
+        title={t('enrolment.inClass', { name: nameWithDay(template) })}
         onClose={() => setPricing(false)}
       >
         <EnrolmentForm

@@ -37,6 +37,7 @@ import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 import { newId } from '../../services/ids';
+import { nameWithDay } from '../../utils/classes';
 import { dotted } from '../../utils/format';
 import { planTerm } from '../../utils/terms';
 
@@ -77,11 +78,14 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
   // An ended class is not copied, so its clients have no place to keep.
   const copied = useMemo(() => classes.filter(({ ended }) => !ended), [classes]);
   const options = useMemo(() => {
-    const kept = bookings.filter(({ class_id }) => copied.some((each) => each.id === class_id));
-    const byClient = groupBy(kept, 'client_id');
+    const byClient = groupBy(bookings, 'client_id');
     return clients.flatMap((client) => {
-      const names = byClient[client.id]?.map(({ class_name }) => class_name).sort();
-      return names ? [{ value: client.id, label: fullName(client), detail: dotted(...names) }] : [];
+      const names = copied
+        .filter((each) => byClient[client.id]?.some(({ class_id }) => class_id === each.id))
+        .map(nameWithDay);
+      return names.length > 0
+        ? [{ value: client.id, label: fullName(client), detail: dotted(...names) }]
+        : [];
     });
   }, [bookings, clients, copied]);
   const enrolled = options.map(({ value }) => value);

@@ -15,7 +15,9 @@ import { decimal } from './amounts';
 type Sale = Pick<PurchaseRow, 'client_id' | 'type' | 'ref_id' | 'term_id' | 'amount'>;
 
 export type NamedPurchase = PurchaseRow &
-  Pick<Purchase, 'name' | 'term_name' | 'session_date'> & { term_status: TermStatus | null };
+  Pick<Purchase, 'name' | 'weekday' | 'term_name' | 'session_date'> & {
+    term_status: TermStatus | null;
+  };
 
 /** Purchases with what each was for. */
 export function namedPurchases(
@@ -31,6 +33,7 @@ export function namedPurchases(
     .selectAll('purchases')
     .select((eb) => [
       eb.fn.coalesce('classes.name', 'packs.name', eb.val('')).as('name'),
+      'classes.weekday',
       'terms.name as term_name',
       'terms.status as term_status',
       'sessions.date as session_date',

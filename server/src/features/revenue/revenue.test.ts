@@ -83,8 +83,15 @@ describe('totals', () => {
     });
     const owing = { client_id: zara.id, client_name: 'Zara Young' };
     expect(unpaid.toSorted((a, b) => a.name.localeCompare(b.name))).toMatchObject([
-      { ...owing, ref_id: place.id, name: 'Pilates', term_name: 'Spring', amount: '53.90' },
-      { ...owing, ref_id: pack.id, name: 'Ten classes', amount: '69.80' },
+      {
+        ...owing,
+        ref_id: place.id,
+        name: 'Pilates',
+        weekday: 3,
+        term_name: 'Spring',
+        amount: '53.90',
+      },
+      { ...owing, ref_id: pack.id, name: 'Ten classes', weekday: null, amount: '69.80' },
     ]);
     expect(await api(revenueApi.glance, { query: {} })).toEqual({
       month: '2027-02',
