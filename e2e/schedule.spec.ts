@@ -177,6 +177,24 @@ test('the next term copies the timetable and the ticked clients', async ({ page,
   expect((await api(bookingApi.list, { query: { term_id: next?.id } })).items).toHaveLength(2);
 });
 
+test('a new term’s end moves with its start, until she sets it', async ({ page, api, signIn }) => {
+  await addClassToday(api);
+  await signIn();
+  await openTerm(page);
+  await press(page, /^Start next term/);
+  const pick = async (field: RegExp, day: RegExp): Promise<void> => {
+    await press(page, field);
+    await page.getByRole('radio', { name: day }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  };
+  await pick(/^Start date/, / 28 April/);
+  await expect(page.getByRole('button', { name: 'End date, 20 Jul 2027' })).toBeVisible();
+
+  await pick(/^End date/, / 23 July/);
+  await pick(/^Start date/, / 26 April/);
+  await expect(page.getByRole('button', { name: 'End date, 23 Jul 2027' })).toBeVisible();
+});
+
 test('clients in a draft term follow its class’s new price', async ({ page, api, signIn }) => {
   const { template } = await addClass(api, await addDraftTerm(api));
   await api(bookingApi.enrol, {

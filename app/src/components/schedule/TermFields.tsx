@@ -1,22 +1,36 @@
 import { addDays, type Day, daysBetween, MAX_TERM_DAYS } from '@studio/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { weeksIn } from '../../utils/terms';
 import { DateField, layout } from '../common';
-import { FormDate, FormDates, FormText, useField } from '../form';
+import { FormDates, FormText, useField } from '../form';
 import type { TermForm } from './useTermForm';
 
-export function TermFields({ form }: { form: TermForm }): ReactElement {
+interface Props {
+  form: TermForm;
+  /** The term exists already, so its end date is hers and not a suggestion. */
+  saved?: boolean;
+}
+
+export function TermFields({ form, saved = false }: Props): ReactElement {
   const { t } = useTranslation();
   const [start, end] = useWatch({ control: form.control, name: ['start_date', 'end_date'] });
   const startField = useField({ form, name: 'start_date' });
+  const endField = useField({ form, name: 'end_date' });
+  const [endIsSet, setEndIsSet] = useState(saved);
 
   const moveStart = (day: Day | null): void => {
     startField.onChange(day);
-    if (day !== null && day > end) form.setValue('end_date', addDays(day, daysBetween(start, end)));
+    if (day !== null && (!endIsSet || day > end)) {
+      endField.onChange(addDays(day, daysBetween(start, end)));
+    }
+  };
+  const setEnd = (day: Day | null): void => {
+    endField.onChange(day);
+    setEndIsSet(true);
   };
 
   return (
@@ -30,10 +44,11 @@ export function TermFields({ form }: { form: TermForm }): ReactElement {
           onChange={moveStart}
           style={layout.half}
         />
-        <FormDate
-          form={form}
-          name="end_date"
+        <DateField
           label={t('terms.end')}
+          value={end}
+          error={endField.error}
+          onChange={setEnd}
           hint={t('terms.weeks', { count: weeksIn({ start_date: start, end_date: end }) })}
           min={start}
           max={addDays(start, MAX_TERM_DAYS - 1)}

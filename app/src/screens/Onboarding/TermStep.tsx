@@ -39,7 +39,7 @@ export function TermStep({ term, onSaved, onNext, ...frame }: Props): ReactEleme
       onContinue={submit}
     >
       <Txt tone="secondary">{t('onboarding.term.intro')}</Txt>
-      <TermFields form={form} />
+      <TermFields form={form} saved={term !== undefined} />
     </StepScreen>
   );
 }

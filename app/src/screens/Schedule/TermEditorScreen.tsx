@@ -85,7 +85,7 @@ function TermForm({ term, sessions = [] }: { term?: Term; sessions?: Session[] }
       {term && !isOpen(term) ? (
         <FormText form={form} name="name" label={t('terms.name')} />
       ) : (
-        <TermFields form={form} />
+        <TermFields form={form} saved={term !== undefined} />
       )}
     </Screen>
   );
