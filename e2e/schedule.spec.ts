@@ -78,6 +78,8 @@ test('cancelling a day refunds a drop-in and still offers to tell her', async ({
   await expect(page.getByRole('textbox').last()).toHaveValue(/no classes on Wed,? 10 Feb/);
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: /^Pilates.*Cancelled/ })).toBeVisible();
+  await openTab(page, 'Today');
+  await expect(page.getByRole('group', { name: 'Today' })).toHaveText(/^Today1 cancelled/);
 });
 
 test('a mid-term joiner pays pro rata, and leaving returns her credit', async ({

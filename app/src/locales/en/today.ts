@@ -12,5 +12,6 @@ export const today = {
   unmarked_one: '{{count}} past register has no marks',
   unmarked_other: '{{count}} past registers have no marks',
   unmarkedTitle: 'Registers with no marks',
+  cancelled: '{{count}} cancelled',
   booked: '{{count}} booked',
 } as const;

@@ -8,7 +8,7 @@ import { SessionRow } from '../../components/schedule/SessionRow';
 import { useToday } from '../../data/session';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
-import { dayHeading } from '../../utils/format';
+import { dayHeading, dotted } from '../../utils/format';
 
 export function DaySessions({ day, sessions }: { day: Day; sessions: Session[] }): ReactElement {
   const { t } = useTranslation();
@@ -32,9 +32,15 @@ export function DaySessions({ day, sessions }: { day: Day; sessions: Session[] }
       </Card>
     );
   }
+  const cancelled = own.filter(({ status }) => status === 'cancelled').length;
+  const running = own.length - cancelled;
+  const count = dotted(
+    running > 0 && t('common.classes', { count: running }),
+    cancelled > 0 && t('today.cancelled', { count: cancelled }),
+  );
   return (
     <View role="group" aria-label={title} style={styles.day}>
-      <GroupHeading title={title} count={t('common.classes', { count: own.length })} />
+      <GroupHeading title={title} count={count} />
       {own.map((session) => (
         <SessionRow
           key={session.id}
