@@ -16,6 +16,7 @@ test('editing a class reads prices as typed and reaches its sessions', async ({
   await signIn();
   await openClass(page);
   await press(page, 'Edit class');
+  await expect(page.getByText('For 12 sessions, 2 already past')).toBeVisible();
   await textbox(page, 'Drop-in price').fill('9,50');
   await textbox(page, 'Term price').fill('£95.50');
   await textbox(page, 'Location').fill('The Loft');

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useClasses } from '../../data/classes';
+import { useToday } from '../../data/session';
 import { overlaps } from '../../utils/classes';
 import { formatWallTime } from '../../utils/format';
-import { layout, Notice } from '../common';
+import { layout, Notice, Txt } from '../common';
 import { FormMoney, FormNumber, FormText, FormTime, FormWeekday } from '../form';
 import type { ClassEditing } from './useClassForm';
 
@@ -19,6 +20,7 @@ interface Props {
 
 export function ClassFields({ editing: { id, form }, term }: Props): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const [name, weekday, start_time, duration_min] = useWatch({
     control: form.control,
     name: ['name', 'weekday', 'start_time', 'duration_min'],
@@ -31,6 +33,12 @@ export function ClassFields({ editing: { id, form }, term }: Props): ReactElemen
       Boolean(start_time) &&
       overlaps(other, { weekday, start_time, duration_min }),
   );
+  const days = term ? occurrences(term, weekday) : [];
+  const past = days.filter((day) => day < today).length;
+  const sessionsHint = t(past > 0 ? 'classes.midTermPriceHint' : 'classes.termPriceHint', {
+    count: days.length,
+    past,
+  });
   const half = { form, style: layout.half };
 
   return (
@@ -60,9 +68,12 @@ export function ClassFields({ editing: { id, form }, term }: Props): ReactElemen
           {...half}
           name="term_price"
           label={t('classes.termPrice')}
-          hint={term && t('classes.termPriceHint', { count: occurrences(term, weekday).length })}
+          hint={term && sessionsHint}
         />
       </View>
+      <Txt variant="detail" tone="muted">
+        {t('classes.zeroPriceHint')}
+      </Txt>
       <View style={layout.pair}>
         <FormNumber {...half} name="capacity" label={t('classes.capacity')} />
         <FormText {...half} name="location" label={t('classes.location')} autoCapitalize="words" />

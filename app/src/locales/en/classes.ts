@@ -16,6 +16,10 @@ export const classes = {
   termPrice: 'Term price',
   termPriceHint_one: 'For {{count}} session',
   termPriceHint_other: 'For {{count}} sessions',
+  midTermPriceHint_one: 'For {{count}} session, already past',
+  midTermPriceHint_other: 'For {{count}} sessions, {{past}} already past',
+  zeroPriceHint:
+    'Set one price to 0 and your public page does not offer it. With both at 0, the class is free.',
   location: 'Location',
   clash: 'This overlaps {{name}} at {{time}}.',
   newTerm: 'A new term',
