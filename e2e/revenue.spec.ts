@@ -6,7 +6,7 @@ import { bookingApi, paymentApi, revenueApi, sessionApi, termApi } from '@studio
 
 import type { Api } from '../testing/api-caller';
 import { addClassToday, addClient, type ClassToday } from '../testing/arrange';
-import { press, textbox } from './support/controls';
+import { press, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 function choose(page: Page, name: string | RegExp): Promise<void> {
@@ -151,6 +151,21 @@ test('drop-ins paid for a cancelled session are refunded or moved', async ({
     unpaid: [],
     to_refund: [],
   });
+});
+
+test('after a payment, a new currency is refused beside its field', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addPayments(api);
+  await signIn();
+  await pressEach(page, 'Settings', /^Studio details/, /^Currency/);
+  await page.getByRole('searchbox').fill('Euro');
+  await choose(page, /^Euro/);
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('cannot change once a payment');
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('Today still shows paid and owed when started with no server', async ({

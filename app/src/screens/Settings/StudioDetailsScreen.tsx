@@ -1,7 +1,7 @@
 import { studioChanges } from '@studio/core';
 import pick from 'lodash/pick';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Screen, toast } from '../../components/common';
@@ -18,6 +18,7 @@ export function StudioDetailsScreen(): ReactElement {
   const studio = useStudio();
   const form = useZodForm(studioChanges, pick(studio, 'name', 'country', 'timezone', 'currency'));
   const { timezone, currency } = useWatch({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   const update = useUpdateStudio({ form });
   useLeaveGuard(form);
 
@@ -36,7 +37,7 @@ export function StudioDetailsScreen(): ReactElement {
     >
       <StudioFields form={form} />
       {timezone !== studio.timezone && <Notice message={t('settings.studio.zoneChange')} />}
-      {currency !== studio.currency && (
+      {currency !== studio.currency && !errors.currency && (
         <Notice tone="warning" message={t('settings.studio.currencyChange')} />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import { conflict, invalid } from '../../refusal';
+import { invalid, Refusal } from '../../refusal';
 
 /** Prices keep the figure that was typed, rounded where the new currency has fewer digits. */
 export async function changeCurrency(scope: Scope, currency: string): Promise<void> {
@@ -11,7 +11,8 @@ export async function changeCurrency(scope: Scope, currency: string): Promise<vo
     throw invalid({ currency: `${currency} is not a currency code.` });
   }
   if (await hasRows(scope.db.selectFrom('purchases').where('paid_at', 'is not', null))) {
-    throw conflict('has_history', 'The currency cannot change once a payment has been recorded.');
+    const message = 'The currency cannot change once a payment has been recorded.';
+    throw new Refusal(409, { code: 'has_history', message, fields: { currency: message } });
   }
   const from = 10 ** currencyDigits(scope.studio.currency);
   const to = 10 ** currencyDigits(currency);
