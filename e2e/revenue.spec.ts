@@ -116,6 +116,11 @@ test('a draft term’s places are not owed or chased, and can be paid early', as
   await press(page, /^Amy Adams, Pilates.* · Summer/);
   await press(page.getByRole('dialog'), 'Record payment');
   await expect(page.getByRole('heading', { name: '£168.00 not due yet' })).toBeVisible();
+
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await press(page, /^Ben Brook, 0/);
+  await expect(page.getByRole('button', { name: /Summer.*Not due yet$/ })).toBeVisible();
 });
 
 test('drop-ins paid for a cancelled session are refunded or moved', async ({

@@ -19,6 +19,8 @@ export const purchase = z.object({
   /** The class's. A pack has none. */
   weekday: z.number().nullable(),
   term_name: z.string().nullable(),
+  /** Booked in a term that is still a draft: payable, but not due yet. */
+  in_draft: z.boolean(),
   session_date: shape.day.nullable(),
   amount: shape.money,
   method: z.enum(paymentMethods).nullable(),

@@ -21,8 +21,6 @@ const clientPurchase = purchase.extend({
   /** Empty once a deleted client's details have been erased. */
   client_name: z.string(),
   client_deleted: z.boolean(),
-  /** Booked in a term that is still a draft: payable, but not due yet. */
-  in_draft: z.boolean(),
 });
 export type ClientPurchase = z.output<typeof clientPurchase>;
 

@@ -38,7 +38,10 @@ export function ClientPurchases({ clientId }: { clientId: string }): ReactElemen
         read={purchases}
       >
         {(purchase) => {
-          const { paid_at, method, session_date } = purchase;
+          const { paid_at, method, session_date, in_draft } = purchase;
+          const unpaid = in_draft
+            ? { label: t('revenue.notDue') }
+            : ({ label: t('clients.purchases.owed'), tone: 'warning' } as const);
           return (
             <StripeRow
               title={purchase.name}
@@ -50,7 +53,7 @@ export function ClientPurchases({ clientId }: { clientId: string }): ReactElemen
               value={money(purchase.amount)}
               pills={[
                 paid_at === null
-                  ? { label: t('clients.purchases.owed'), tone: 'warning' }
+                  ? unpaid
                   : {
                       label: t('clients.purchases.paid', { date: formatDateIn(paid_at, timezone) }),
                       tone: 'good',

@@ -41,7 +41,7 @@ export function namedPurchases(
 }
 
 export function purchaseView(scope: Scope, row: NamedPurchase): Purchase {
-  return { ...row, amount: decimal(scope, row.amount) };
+  return { ...row, amount: decimal(scope, row.amount), in_draft: row.term_status === 'draft' };
 }
 
 export async function getPurchase(scope: Scope, id: string): Promise<Purchase> {

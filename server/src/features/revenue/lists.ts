@@ -24,7 +24,6 @@ function view(scope: Scope, row: ClientPurchaseRow): ClientPurchase {
     ...purchaseView(scope, row),
     client_name: fullName(row),
     client_deleted: row.deleted_at !== null,
-    in_draft: row.term_status === 'draft',
   };
 }
 
