@@ -102,6 +102,22 @@ test('a newcomer joins a full class, pays cash, and can be removed', async ({
   await expect.poll(() => marksOn(api, session)).toEqual({ 'Amy Adams': null });
 });
 
+test('a search lists the client before the offer to add their name again', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await addClassToday(api, { enrolled: 0 });
+  await addClients(api, 2);
+  await signIn();
+  await openRegister(page);
+  await button(page, 'Add drop-in').click();
+  const offers = button(page.getByRole('dialog'), /Amy Adams|new client/i);
+  await expect(offers).toHaveText([/new client/i, /^Amy Adams/]);
+  await page.getByRole('searchbox').fill('Amy Adams');
+  await expect(offers).toHaveText([/^Amy Adams/, /as a new client/]);
+});
+
 test('mark, un-mark, un-mark leaves a pack of 5 at 5 on every screen', async ({
   page,
   api,

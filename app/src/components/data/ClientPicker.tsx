@@ -34,21 +34,22 @@ export function ClientPicker({
   const [search, setSearch] = useState('');
   const clients = useClients();
   const typed = search.trim();
+  const addNew = onAddNew && (
+    <IconRow
+      glyph="addClient"
+      label={
+        typed === ''
+          ? t('shell.clientPicker.addNew')
+          : t('shell.clientPicker.addNamed', { name: typed })
+      }
+      onPress={() => onAddNew(typed)}
+    />
+  );
 
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchField label={t('shell.clientPicker.search')} value={search} onChangeText={setSearch} />
-      {onAddNew && (
-        <IconRow
-          glyph="addClient"
-          label={
-            typed === ''
-              ? t('shell.clientPicker.addNew')
-              : t('shell.clientPicker.addNamed', { name: typed })
-          }
-          onPress={() => onAddNew(typed)}
-        />
-      )}
+      {typed === '' && addNew}
       <QueryView read={clients} quiet>
         {(all) => (
           <FlatList
@@ -73,6 +74,8 @@ export function ClientPicker({
                 {t(typed === '' ? 'shell.clientPicker.none' : 'shell.clientPicker.noMatch')}
               </Txt>
             }
+            // Under the matches, so that a hurried tap on the first row never makes a duplicate.
+            ListFooterComponent={typed === '' ? null : addNew}
           />
         )}
       </QueryView>
