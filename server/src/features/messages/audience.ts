@@ -32,31 +32,43 @@ function clientsById(scope: Scope, ids: string[]): Promise<Client[]> {
   return ids.length === 0 ? Promise.resolve([]) : clients.orderBy('sort_name').execute();
 }
 
+async function currentClients(scope: Scope, ids: string[]): Promise<Client[]> {
+  return (await clientsById(scope, ids)).filter(({ deleted_at }) => deleted_at === null);
+}
+
 async function sessionMembers(scope: Scope, id: string): Promise<Members> {
   const session = await findSession(scope, id);
   const { entries } = await registerOf(scope, session);
   const bookings = session.cancelled_by ? await bookingsWhere(scope, { session_id: id }) : [];
-  const clients = await clientsById(scope, [
+  const clients = await currentClients(scope, [
     ...entries.map(({ client }) => client.id),
     ...bookings.filter(({ lost_session }) => lost_session).map(({ client_id }) => client_id),
   ]);
   const when = whenIs(scope, session);
   return {
     name: `${session.name}, ${when.date}`,
-    clients: clients.filter(({ deleted_at }) => deleted_at === null),
+    clients,
     values: { class: session.name, ...when },
   };
 }
 
-/** A class's date and time are those of its next session. */
+/**
+ * Term places, and single bookings from today on. Ending a class cancels those, and their clients
+ * are still to be told. A class's date and time are those of its next session.
+ */
 async function classMembers(scope: Scope, class_id: string): Promise<Members> {
-  const { name, start_time } = await findClass(scope, class_id);
+  const { name, start_time, ended } = await findClass(scope, class_id);
   const sessions = await sessionsWhere(scope, { class_id });
+  const fromToday = new Set(sessions.filter(({ date }) => date >= scope.today).map(({ id }) => id));
+  const clientIds = (await bookingsWhere(scope, { class_id }))
+    .filter(({ status, lost_session }) => status === 'booked' || (ended && lost_session))
+    .filter(({ session_id }) => session_id === null || fromToday.has(session_id))
+    .map(({ client_id }) => client_id);
   const next = sessions.find((session) => isYetToStart(session, scope.now));
   const when = next ? whenIs(scope, next) : { time: formatsFor(scope.studio).time(start_time) };
   return {
     name,
-    clients: await clientsIn(scope, { class_id }),
+    clients: await currentClients(scope, clientIds),
     values: { class: name, ...when },
   };
 }

@@ -1,6 +1,7 @@
 import {
   type Audience,
   bookingApi,
+  classApi,
   clientApi,
   type Message,
   messageApi,
@@ -9,7 +10,14 @@ import {
 } from '@studio/core';
 import { expect, test } from 'vitest';
 
-import { addClassToday, addClients, type Api, publish, useTestServer } from '../../testing';
+import {
+  addClassToday,
+  addClient,
+  addClients,
+  type Api,
+  publish,
+  useTestServer,
+} from '../../testing';
 import { addWillingClients, chosen, consentToAll } from '../../testing/messaging';
 
 const server = await useTestServer();
@@ -73,6 +81,25 @@ test('class, term, session and tag audiences hold the right people', async () =>
   await api(sessionApi.cancel, { id: session.id });
   expect(await namesIn(api, { type: 'session', id: session.id })).toEqual([...enrolled, 'Zoe']);
   expect(await namesIn(api, { type: 'class', id: template.id })).toEqual(enrolled);
+});
+
+test('a class leaves out past drop-ins, and once ended keeps those who lost a session', async () => {
+  const { api } = await server.signUp();
+  const { term, template, sessions } = await addClassToday(api, { enrolled: 1 });
+  for (const [first_name, week] of Object.entries({ Past: 1, Tonight: 2, Next: 3, Withdrawn: 3 })) {
+    const { id: client_id } = await addClient(api, { first_name });
+    const { id } = await api(bookingApi.create, {
+      body: { client_id, type: 'drop_in', session_id: sessions[week]?.id },
+    });
+    if (first_name === 'Withdrawn') await api(bookingApi.cancel, { id });
+  }
+  const audience = { type: 'class', id: template.id } as const;
+
+  expect(await namesIn(api, audience)).toEqual(['Amy Adams', 'Next', 'Tonight']);
+  expect(await namesIn(api, { type: 'term', id: term.id })).toContain('Past');
+
+  await api(classApi.end, { id: template.id });
+  expect(await namesIn(api, audience)).toEqual(['Amy Adams', 'Next', 'Tonight']);
 });
 
 test("placeholders are filled for each client, and a client's own text is left alone", async () => {
