@@ -1,6 +1,7 @@
-import { clientApi } from '@studio/core';
+import { clientApi, sessionApi } from '@studio/core';
 
 import { addClassToday } from '../testing/arrange';
+import { button, openTab, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 7: an SMS preview shows 8 recipients and 2 excluded, then sends', async ({
@@ -28,4 +29,34 @@ test('acceptance check 7: an SMS preview shows 8 recipients and 2 excluded, then
   await expect(page.getByText('Sent', { exact: true })).toHaveCount(8);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: /^Pilates, SMS.*8 sent/ })).toBeVisible();
+});
+
+test('those whom a cancellation did not reach are listed, and can be told by email', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session, clients } = await addClassToday(api);
+  const ids = clients.map(({ id }) => id);
+  await api(clientApi.recordConsent, { body: { client_ids: ids.slice(0, 2), sms_opt_in: true } });
+  await api(clientApi.recordConsent, { body: { client_ids: ids.slice(2), email_opt_in: true } });
+  await api(sessionApi.cancel, { id: session.id });
+  await signIn();
+  await openTab(page, 'Messages');
+  await press(page, 'New message');
+  await page.getByRole('radio', { name: 'Session' }).click();
+  await press(page, 'Session');
+  await page.getByRole('radio', { name: /^Pilates.*10 Feb/ }).click();
+  await textbox(page, 'Message').fill('{first_name}, no {class} at {time}');
+  await press(page, 'Preview');
+  await press(page, 'Send to 2 clients');
+
+  await expect(page.getByText('Not reached')).toBeVisible();
+  await expect(button(page, 'Cara Clark, No consent for this channel')).toBeVisible();
+  await press(page, 'Tell them another way');
+  await expect(page.getByRole('radio', { name: 'Email' })).toBeChecked();
+  await press(page, 'Preview');
+  await expect(page.getByText('Cara, no Pilates at 18:00')).toBeVisible();
+  await press(page, 'Send to 1 client');
+  await expect(page.getByText('client2@example.com')).toBeVisible();
 });

@@ -62,6 +62,8 @@ const messagePreview = z.object({
   excluded: z.array(person.extend({ reason: exclusionReason })),
   /** The message links to the public schedule, which is switched off. */
   link_is_off: z.boolean(),
+  /** The body with its class, date and time filled in, so that it can go to any audience. */
+  reusable_body: z.string(),
 });
 export type MessagePreview = z.output<typeof messagePreview>;
 

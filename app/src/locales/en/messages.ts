@@ -33,6 +33,8 @@ export const messages = {
   byPhone: 'You will send these one by one from your own phone. You can stop and carry on later.',
   excluded: 'Excluded',
   moreExcluded: 'And {{count}} more.',
+  notReached: 'Not reached',
+  tellAnotherWay: 'Tell them another way',
   reasons: {
     no_phone: 'No phone number',
     no_email: 'No email address',

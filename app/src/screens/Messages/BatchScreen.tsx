@@ -19,13 +19,15 @@ import { useStudio } from '../../data/session';
 import type { ScreenProps } from '../../navigation/routes';
 import { shownName } from '../../utils/clients';
 import { dotted, formatInstant } from '../../utils/format';
+import { NotReached } from './NotReached';
 import { PhoneStep } from './PhoneStep';
 import { audienceLabel, STATUS_TONES, talliesOf } from './tallies';
 
 export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): ReactElement {
   const { t } = useTranslation();
   const { country, timezone } = useStudio();
-  const read = useBatch(route.params.batchId);
+  const { batchId, unreached } = route.params;
+  const read = useBatch(batchId);
   const clients = useClients().data;
   const byPhone = read.data?.route === 'phone' ? read.data : undefined;
   const next = byPhone?.deliveries.find(({ status }) => status === 'queued');
@@ -65,6 +67,7 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
                     {batch.recipient_count === 1 ? batch.deliveries[0]?.body : batch.body}
                   </Txt>
                 </TitleCard>
+                {unreached && <NotReached {...unreached} />}
                 <GroupHeading title={t('messages.deliveries')} count={batch.recipient_count} />
               </View>
             }

@@ -5,6 +5,7 @@ import {
   type Message,
   messageApi,
   messageFields,
+  type MessagePreview,
   type Placeholder,
   placeholdersFor,
   widestChannel,
@@ -50,10 +51,11 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): Re
     setCursor(cursor === undefined ? undefined : at + mark.length);
   }
 
-  const sendTo = (recipient_count: number): void =>
+  const sendTo = ({ recipient_count, excluded, reusable_body }: MessagePreview): void =>
     form.submit(async (message) => {
       const batch = await send.run({ body: { ...message, recipient_count } });
-      if (batch) navigation.replace('Batch', { batchId: batch.id });
+      const unreached = { excluded, reusable_body };
+      if (batch) navigation.replace('Batch', { batchId: batch.id, unreached });
     })();
 
   return (

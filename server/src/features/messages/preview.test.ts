@@ -115,8 +115,11 @@ test("placeholders are filled for each client, and a client's own text is left a
     { type: 'session', id: session.id },
     { type: 'class', id: template.id },
   ] as const) {
-    const { recipients } = await preview(api, audience, { body });
+    const { recipients, reusable_body } = await preview(api, audience, { body });
     expect(recipients.map((each) => each.body)).toEqual([`Amy: ${rest}`, `{link}: ${rest}`]);
+    expect(reusable_body).toBe(
+      '{ First_Name }: Pilates, Wednesday 10 February, 19:15. {studio} {link}',
+    );
   }
 });
 

@@ -60,5 +60,6 @@ export async function previewMessage(
     })),
     excluded: outcomes.filter((outcome) => 'reason' in outcome),
     link_is_off: !studio.public_enabled && placeholdersIn(body).includes('link'),
+    reusable_body: fillPlaceholders(body, members.values ?? {}),
   };
 }
