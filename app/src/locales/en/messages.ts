@@ -51,6 +51,7 @@ export const messages = {
     failed: '{{count}} not sent',
     waiting: '{{count}} for you to send',
   },
+  copyFor: 'As written to {{name}}',
   deliveries: 'Recipients',
   step: {
     waiting: 'To send',

@@ -72,3 +72,10 @@ test('says so when the app is not installed', async () => {
   await screen.findByText('WhatsApp could not be opened on this phone.');
   expect(screen.queryByText('I sent it')).toBeNull();
 });
+
+test("shows one recipient's own text, and says whose it is", async () => {
+  await openBatch('sms', '+447700900123');
+
+  await screen.findByText('As written to Amy');
+  expect(screen.getByText(/^Tea & /)).toHaveTextContent('Tea & Amy');
+});

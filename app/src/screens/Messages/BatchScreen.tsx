@@ -1,4 +1,4 @@
-import { formatPhone } from '@studio/core';
+import { formatPhone, type MessageBatch } from '@studio/core';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,6 +22,21 @@ import { dotted, formatInstant } from '../../utils/format';
 import { NotReached } from './NotReached';
 import { PhoneStep } from './PhoneStep';
 import { audienceLabel, STATUS_TONES, talliesOf } from './tallies';
+
+function OneCopy({ deliveries }: Pick<MessageBatch, 'deliveries'>): ReactElement | null {
+  const { t } = useTranslation();
+  // A deleted client's copy is erased in time.
+  const copy = deliveries.find(({ body }) => body !== '');
+  if (!copy) return null;
+  return (
+    <>
+      <Txt variant="label" tone="muted">
+        {t('messages.copyFor', { name: copy.name })}
+      </Txt>
+      <Txt selectable>{copy.body}</Txt>
+    </>
+  );
+}
 
 export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): ReactElement {
   const { t } = useTranslation();
@@ -63,9 +78,7 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
                   )}
                   pills={talliesOf(batch)}
                 >
-                  <Txt selectable>
-                    {batch.recipient_count === 1 ? batch.deliveries[0]?.body : batch.body}
-                  </Txt>
+                  <OneCopy deliveries={batch.deliveries} />
                 </TitleCard>
                 {unreached && <NotReached {...unreached} />}
                 <GroupHeading title={t('messages.deliveries')} count={batch.recipient_count} />

@@ -1,5 +1,6 @@
 import { addDays, type Audience, fold, fullName } from '@studio/core';
 import uniqBy from 'lodash/uniqBy';
+import { useTranslation } from 'react-i18next';
 
 import type { Option } from '../../components/common';
 import { useClasses } from '../../data/classes';
@@ -16,6 +17,7 @@ const DAYS_AHEAD = 21;
 export function useAudienceOptions(
   chosen: Audience | undefined,
 ): Record<Audience['type'], Option[]> {
+  const { t } = useTranslation();
   const today = useToday();
   const terms = [...(useTerms().data ?? [])].reverse();
   const classes = useClasses().data ?? [];
@@ -39,9 +41,14 @@ export function useAudienceOptions(
           detail: dotted(weekdayName(weekday, 'long'), formatWallTime(start_time), term.name),
         })),
     ),
-    session: sessions.map(({ id, name, date, start_time }) => ({
+    session: sessions.map(({ id, name, date, start_time, status }) => ({
       value: id,
-      label: dotted(name, formatDay(date), formatWallTime(start_time)),
+      label: dotted(
+        name,
+        formatDay(date),
+        formatWallTime(start_time),
+        status === 'cancelled' && t('schedule.cancelled'),
+      ),
     })),
     tag: tags.map((tag) => ({ value: tag, label: tag })),
     manual: clients.map((client) => ({ value: client.id, label: fullName(client) })),
