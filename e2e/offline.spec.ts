@@ -133,7 +133,7 @@ test('a mark on a pack spent elsewhere stays on the register until it is charged
   expect(await api(packApi.get, { id: pack.id })).toMatchObject({ sessions_left: 0 });
 });
 
-test('a walk-in let in with no credits and no signal goes through once credits are bought', async ({
+test('walk-ins let in with no credits and no signal go through on one purchase', async ({
   page,
   api,
   signIn,
@@ -145,17 +145,26 @@ test('a walk-in let in with no credits and no signal goes through once credits a
   await page.reload();
   await openRegister(page);
   await addNewcomer(page, 'Abe');
+  await addNewcomer(page, 'Abi');
+  await button(page, 'Back').click();
+  await openRegister(page, 'Pilates', 'Wed 17 Feb');
+  await button(page, 'Add drop-in').click();
+  await page.getByRole('searchbox').fill('Abe');
+  await button(page, /^Abe/).click();
+  await button(page, 'Add and mark present').click();
+  await expect(row(page, 'Abe')).toBeChecked();
   await reconnect();
 
-  await button(page, '1 needs attention').click();
-  await expect(page.getByText('1 more change waits for this one.')).toBeVisible();
-  await button(page, 'Buy credits').click();
+  await button(page, '3 need attention').click();
+  await expect(page.getByText('1 more change waits for this one.')).toHaveCount(2);
+  await button(page, 'Buy credits').first().click();
+  await expect(page.getByText('48 to spare')).toBeVisible();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /50 credits/ })
     .click();
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
-  expect(await marksOn(api, session)).toMatchObject({ Abe: true });
+  expect(await marksOn(api, session)).toMatchObject({ Abe: true, Abi: true });
 });
 
 test('the client list counts a pack session and a newcomer that are not sent yet', async ({

@@ -1,4 +1,6 @@
 import type { Attendance } from '@studio/core';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { type Change, isRefused, isUnsent, type QueueItem } from './items';
 
@@ -29,6 +31,13 @@ export function heldBehind(items: readonly QueueItem[], first: QueueItem): Queue
 export function sendable(items: readonly QueueItem[]): QueueItem[] {
   const held = new Set(items.filter(isRefused).flatMap((item) => heldBehind(items, item)));
   return items.filter((item) => item.state === 'waiting' && !held.has(item));
+}
+
+/** The cost of everything refused for want of credits. A client is charged once in a term. */
+export function creditsNeeded(items: readonly QueueItem[]): number {
+  const refused = items.filter(({ refusal }) => refusal?.code === 'insufficient_credits');
+  const charges = uniqBy(refused, ({ client, session }) => `${client.id} ${session.term_id}`);
+  return sumBy(charges, ({ refusal }) => refusal?.needed ?? 1);
 }
 
 /** A refused mark needs no attention once the instructor has marked that client again. */

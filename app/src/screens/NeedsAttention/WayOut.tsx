@@ -6,8 +6,9 @@ import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
 import { OnlineButton } from '../../components/data';
 import { QuickClientFields, useQuickClientForm } from '../../components/sync/QuickClientFields';
 import { askToBuyCredits } from '../../data/credit-shortfall';
-import { currentQueue } from '../../data/queue/account-queue';
+import { currentQueue, useQueue } from '../../data/queue/account-queue';
 import type { QueueItem, Refusal } from '../../data/queue/items';
+import { creditsNeeded } from '../../data/queue/order';
 import { asDropIn, overCapacity } from '../../data/queue/plans';
 import { useMoney, useStudio } from '../../data/session';
 import { newId } from '../../services/ids';
@@ -39,10 +40,11 @@ function EditClientSheet(props: {
 }
 
 /** The remedy for this refusal, if it has one, and trying again for when it was put right elsewhere. */
-export function WayOut({ item, refusal: { code, needed = 1 } }: Props): ReactElement {
+export function WayOut({ item, refusal: { code } }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const balance = useStudio().credit_balance;
+  const needed = useQueue(({ items }) => creditsNeeded(items));
   const [sheetOpen, setSheetOpen] = useState(false);
   const queue = currentQueue();
   const retry = (): void => queue.retry(code);
