@@ -1,3 +1,6 @@
+import { mcpTokenApi } from '@studio/core';
+
+import { button, press, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 11: a token made and revoked in the app is unauthorized', async ({
@@ -32,4 +35,26 @@ test('acceptance check 11: a token made and revoked in the app is unauthorized',
   await expect(page.getByText('Revoked')).toBeVisible();
   await expect(page.getByText(/^Last used/)).toBeVisible();
   expect((await callTool()).status()).toBe(401);
+});
+
+test('a lost reply leaves one token, which the list shows', async ({ page, api, signIn }) => {
+  await signIn();
+  await pressEach(page, 'Settings', /^Connections/, 'Connect an assistant');
+  await textbox(page, 'Name').fill('Laptop');
+  // Under the stand-in's own fault, whether the browser resends depends on the socket it used.
+  await page.route(
+    '/mcp-tokens',
+    async (route) => {
+      await route.fetch();
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
+  await pressEach(page, 'Create token', 'Retry');
+
+  await expect(page.getByText('Revoke it and create another.')).toBeVisible();
+  await press(page, 'OK');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'Revoke Laptop')).toBeVisible();
+  expect((await api(mcpTokenApi.list, { query: {} })).items).toHaveLength(1);
 });

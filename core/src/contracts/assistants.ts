@@ -28,6 +28,8 @@ export type IssuedMcpToken = z.output<typeof issuedMcpToken>;
 const SCOPES_PROBLEM = 'Allow at least one thing.';
 
 export const newMcpToken = z.object({
+  /** Guards against a repeat, which is refused, as the token cannot be shown again. */
+  id: field.id.optional(),
   label: field.requiredLine(80),
   scopes: z
     .array(field.choice(mcpScopes), { error: SCOPES_PROBLEM })

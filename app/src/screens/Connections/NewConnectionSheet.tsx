@@ -1,5 +1,5 @@
 import { type IssuedMcpToken, mcpScopes, mcpTokenApi, newMcpToken } from '@studio/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,8 @@ import { CheckRow, FieldFrame, Sheet, toggled } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { FormText, useField, useGuardedClose, useZodForm } from '../../components/form';
 import { useWrite } from '../../data/cache';
+import { useConnections } from '../../data/connections';
+import { newId } from '../../services/ids';
 import { SCOPE_KEYS } from './scopes';
 
 interface Props {
@@ -21,12 +23,20 @@ export function NewConnectionSheet({ onIssued, onClose }: Props): ReactElement {
   const { onChange, error } = useField({ form, name: 'scopes' });
   const close = useGuardedClose(form, onClose);
   const create = useWrite(mcpTokenApi.create, { form });
+  // This write ignores idempotency keys, and a browser may resend it unasked.
+  const [id] = useState(newId);
   const save = form.submit(async (body) => {
-    const issued = await create.run({ body });
+    const issued = await create.run({ body: { ...body, id } });
     if (!issued) return;
     onClose();
     onIssued(issued);
   });
+
+  // After a lost reply the connection exists, and can only be revoked from the list behind.
+  const exists = useConnections().data?.some((connection) => connection.id === id);
+  useEffect(() => {
+    if (exists) onClose();
+  }, [exists, onClose]);
 
   return (
     <Sheet

@@ -40,6 +40,18 @@ test('a token is shown once, is stored only as a hash, and records its last use'
   expect(JSON.stringify([items, stored])).not.toContain(issued.token);
 });
 
+test('a repeated request under the same id makes no second token', async () => {
+  const { api } = await server.signUp();
+  const body = { id: randomUUID(), label: 'Laptop', scopes: [...mcpScopes] };
+  await api(mcpTokenApi.create, { body });
+
+  await expect(api(mcpTokenApi.create, { body })).rejects.toMatchObject({
+    status: 409,
+    code: 'already_issued',
+  });
+  expect((await api(mcpTokenApi.list, { query: {} })).items).toMatchObject([{ id: body.id }]);
+});
+
 test.each(mcpScopes)('without the %s scope, its tools refuse and name it', async (missing) => {
   const { api } = await server.signUp();
   const { client, use } = await connectAssistant(

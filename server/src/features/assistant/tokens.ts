@@ -11,10 +11,10 @@ import {
 } from '@studio/core';
 
 import { pageOf } from '../../db/pages';
-import { requireRoom } from '../../db/rows';
+import { requireRoom, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { StudioRow } from '../../db/tables/accounts';
-import { notFound, unauthorized } from '../../refusal';
+import { conflict, notFound, unauthorized } from '../../refusal';
 import { newToken, sha256 } from '../../secrets';
 import type { Services } from '../../services';
 
@@ -28,8 +28,14 @@ export interface Grant {
 
 export async function createMcpToken(
   scope: Scope,
-  input: NewMcpToken,
+  { id = randomUUID(), ...input }: NewMcpToken,
 ): Promise<McpToken & { token: string }> {
+  if (await rowById(scope, 'mcp_tokens', id)) {
+    throw conflict(
+      'already_issued',
+      'This connection was created, but its token cannot be sent again. Revoke it and create another.',
+    );
+  }
   const live = scope.db.selectFrom('mcp_tokens').where('revoked', '=', false);
   await requireRoom(live, { limit: MAX_LIVE_TOKENS, of: 'connections' });
   const token = `mcp_${newToken()}`;
@@ -37,7 +43,7 @@ export async function createMcpToken(
     .insertInto('mcp_tokens')
     .values({
       ...input,
-      id: randomUUID(),
+      id,
       token_hash: sha256(token),
       revoked: false,
       created_at: scope.now,
