@@ -86,7 +86,7 @@ test('a newcomer joins a full class, pays cash, and can be removed', async ({
   await page.getByLabel('Phone (optional)').fill('07700 900123');
   await button(page, 'Add and mark present').click();
   await button(page, 'Book anyway').click();
-  await expect(row(page, 'Zoë de Wit, Drop-in, First visit')).toBeChecked();
+  await expect(row(page, 'Zoë de Wit, Drop-in · First visit')).toBeChecked();
   await expect(button(page, 'All sent')).toBeVisible();
 
   const { items } = await api(clientApi.list, { query: { q: 'zoe' } });

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: size.row + space.xs,
     paddingHorizontal: 6,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   titles: { flex: 1, paddingHorizontal: space.xs },
   inset: { paddingLeft: 10 },

@@ -45,10 +45,9 @@ export const RegisterRow = memo(function RegisterRow({
   const absent = present === false;
   const toggle = (value: boolean): void =>
     desk.whenActive(() => desk.actions.toggle(clientId, value));
-  const pills: PillProps[] = [];
-  if (line.refused)
-    pills.push({ label: t('register.needsAttention'), glyph: 'warning', tone: 'warning' });
-  if (line.first_visit) pills.push({ label: t('register.firstVisit'), tone: 'accent' });
+  const pills: PillProps[] = line.refused
+    ? [{ label: t('register.needsAttention'), glyph: 'warning', tone: 'warning' }]
+    : [];
 
   async function readNotes(): Promise<void> {
     const labels = { confirmLabel: t('register.openClient'), cancelLabel: t('common.close') };
@@ -62,6 +61,7 @@ export const RegisterRow = memo(function RegisterRow({
       detail={dotted(
         t(`register.way.${booking.type}`),
         booking.type === 'pack' && t('register.packLeft', { count: pack_left }),
+        line.first_visit && t('register.firstVisit'),
       )}
       pills={pills}
       checked={present === true}
