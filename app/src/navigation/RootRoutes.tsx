@@ -7,6 +7,7 @@ import { useSessionStore } from '../data/session';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useNavigationTheme } from '../theme';
+import { browserHistory } from './browser-history';
 import { MainTabRoutes } from './MainTabRoutes';
 import type { Home, StackParams } from './routes';
 import { innerScreens } from './screens';
@@ -30,7 +31,12 @@ function useHome(): Home {
 /** Sits above the look's portals, so that sheets can navigate. A new home starts a new history. */
 export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
   return (
-    <NavigationContainer key={useHome()} ref={navigationRef} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={useHome()}
+      ref={navigationRef}
+      linking={browserHistory.linking}
+      documentTitle={{ enabled: false }}
+    >
       {children}
     </NavigationContainer>
   );
@@ -41,7 +47,10 @@ export function RootRoutes(): ReactElement {
   const routes = { [home]: homes[home], ...(home !== 'SignIn' && innerScreens) };
   return (
     <ThemeProvider value={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+        screenListeners={browserHistory.listeners}
+      >
         {Object.entries(routes).map(([name, component]) => (
           <Stack.Screen
             key={name}
