@@ -89,7 +89,7 @@ export function Checklist({ label, options, value, onChange, inset }: Props): Re
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  bulk: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  bulk: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
   count: { flexGrow: 1 },
   // With large text the two move to the next line together.
   actions: { flexDirection: 'row', marginHorizontal: -space.md },

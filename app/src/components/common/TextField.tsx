@@ -17,6 +17,8 @@ interface InputProps extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'st
   ref?: Ref<TextInput>;
   /** Drawn inside the box, after the text. */
   trailing?: ReactNode;
+  /** How many lines a multiline box has room for at least. */
+  minLines?: number;
 }
 
 export interface TextFieldProps extends InputProps, FieldProps {
@@ -29,6 +31,7 @@ function Input({
   warning,
   leading,
   trailing,
+  minLines = 4,
   ...input
 }: InputProps & { leading?: ReactNode }): ReactElement {
   const { ink, scheme } = useLook();
@@ -56,7 +59,10 @@ function Input({
         }}
         style={[
           styles.input,
-          input.multiline && styles.multiline,
+          input.multiline && [
+            styles.multiline,
+            { minHeight: minLines * typeScale.body.lineHeight + 2 * space.md },
+          ],
           {
             fontSize: textSize('body', growth).fontSize,
             color: input.editable === false ? ink.muted : ink.text,
@@ -123,5 +129,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
 });

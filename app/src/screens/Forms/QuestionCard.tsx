@@ -26,6 +26,7 @@ export function QuestionCard({ form, index, last, onMove, onRemove }: Props): Re
         name={`fields.${index}.label`}
         label={t('forms.editor.question', { number })}
         multiline
+        minLines={2}
         submitBehavior="blurAndSubmit"
       />
       <FormChoice
