@@ -35,7 +35,8 @@ test('acceptance check 8: three marks made in airplane mode reach the server', a
   await context.setOffline(true);
   await openRegister(page);
   await markAllThree(page);
-  await expect(button(page, 'Offline · 3 waiting')).toBeVisible();
+  await button(page, 'Offline · 3 waiting').click();
+  await expect(page.getByRole('heading', { name: 'Register changes' })).toBeVisible();
 
   await context.setOffline(false);
   await expect(page.getByText('3 changes sent')).toBeVisible();
@@ -126,6 +127,7 @@ test('a mark on a pack spent elsewhere stays on the register until it is charged
 
   await expect(row(page, 'Amy, Pack · 0 left, Needs attention')).toBeChecked();
   await button(page, '1 needs attention').click();
+  await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();
   await expect(page.getByText('no pack with a session left')).toBeVisible();
   await button(page, 'Charge £8.50 drop-in').click();
   await expect(page.getByText('Nothing needs attention')).toBeVisible();

@@ -1,5 +1,6 @@
 export const sync = {
   title: 'Needs attention',
+  calmTitle: 'Register changes',
   offline: 'Offline',
   offlineWaiting: 'Offline · {{count}} waiting',
   waiting: '{{count}} waiting',

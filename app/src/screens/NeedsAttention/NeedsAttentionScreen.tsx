@@ -38,8 +38,10 @@ export function NeedsAttentionScreen(): ReactElement {
   const { t } = useTranslation();
   const items = useQueue((queue) => queue.items);
   const hasUnreadable = useQueue(({ unreadable }) => unreadable.length > 0);
+  const refused = items.filter(isRefused);
+  const title = t(refused.length > 0 || hasUnreadable ? 'sync.title' : 'sync.calmTitle');
   const rows = [
-    ...group(t('sync.refusedHeading'), items.filter(isRefused)),
+    ...group(t('sync.refusedHeading'), refused),
     ...group(
       t('sync.waitingHeading'),
       items.filter(({ state }) => state === 'waiting'),
@@ -54,7 +56,7 @@ export function NeedsAttentionScreen(): ReactElement {
     />
   );
   return (
-    <Screen title={t('sync.title')} scroll={false} pinned={<UnsavedNotice />}>
+    <Screen title={title} scroll={false} pinned={<UnsavedNotice />}>
       <RowList
         items={rows}
         keyOf={({ id }) => id}
