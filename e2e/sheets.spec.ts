@@ -1,5 +1,5 @@
 import { addClassToday } from '../testing/arrange';
-import { button, press } from './support/controls';
+import { button, openTab, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openRegister } from './support/register';
 
@@ -39,4 +39,12 @@ test('in the wizard, a long list opens on the current choice, and Escape closes 
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Step 2 of 4')).toBeVisible();
+});
+
+test('Clients offers no filter whose sheet would be empty', async ({ page, api, signIn }) => {
+  await addClassToday(api);
+  await signIn();
+  await openTab(page, 'Clients');
+  await expect(button(page, /^Amy Adams/)).toBeVisible();
+  await expect(button(page, /^(Term|Class|Tag)$/)).toHaveText(['Term', 'Class']);
 });

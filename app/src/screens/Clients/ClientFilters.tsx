@@ -17,7 +17,7 @@ interface Props {
   onChange: (filter: ClientFilter) => void;
 }
 
-export function ClientFilters({ filter, onChange }: Props): ReactElement {
+export function ClientFilters({ filter, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [open, setOpen] = useState<keyof ClientFilter>();
   const terms = useTerms().data ?? [];
@@ -31,10 +31,13 @@ export function ClientFilters({ filter, onChange }: Props): ReactElement {
     })),
     tag: useTags().map((tag) => ({ value: tag, label: tag })),
   };
+  // A filter in use stays, so that it can be cleared.
+  const offered = KINDS.filter((kind) => options[kind].length > 0 || filter[kind] !== '');
+  if (offered.length === 0) return null;
 
   return (
     <View style={layout.wrap}>
-      {KINDS.map((kind) => (
+      {offered.map((kind) => (
         <Chip
           key={kind}
           label={
