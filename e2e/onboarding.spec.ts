@@ -70,6 +70,7 @@ test.describe('on a phone in Berlin', () => {
     for (const step of [1, 2, 3, 4]) {
       await expect(page.getByText(`Step ${step} of 4`)).toBeVisible();
       if (step === 3) await expect(page.getByText('A timetable needs a term')).toBeVisible();
+      if (step === 4) await expect(page.getByRole('button', { name: 'Finish' })).toBeVisible();
       await press(page, 'Skip');
     }
     await press(page, 'Add a class');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ContactImporter } from '../../components/clients/ContactImporter';
 import { layout, Notice } from '../../components/common';
@@ -13,6 +13,8 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
   const { t } = useTranslation();
   const count = useClients().data?.length ?? 0;
   const hasClients = count > 0;
+  // Under a phone's contacts, Finish would be mistaken for Import. A browser lists none.
+  const offersFinish = hasClients || Platform.OS === 'web';
   const update = useUpdateStudio();
   const finish = (): void => void update.run({ body: { onboarded: true } });
 
@@ -23,7 +25,7 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
       scroll={false}
       busy={update.busy}
       onSkip={hasClients ? undefined : finish}
-      onContinue={hasClients ? finish : undefined}
+      onContinue={offersFinish ? finish : undefined}
     >
       {hasClients && (
         <View style={[layout.column, styles.added]}>
