@@ -191,6 +191,22 @@ test('the client list counts a pack session and a newcomer that are not sent yet
   await expect(page.getByRole('heading', { name: 'Zoë' }).first()).toBeVisible();
 });
 
+test('the toast for sent changes leaves the + button clear', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api);
+  await signIn();
+  await keptOnPhone(page, session);
+  await page.context().setOffline(true);
+  await openRegister(page);
+  await markAllThree(page);
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  const add = await button(page, 'New message').boundingBox();
+  await page.context().setOffline(false);
+
+  const toast = await page.getByText('3 changes sent').boundingBox();
+  expect(Number(toast?.y) + Number(toast?.height)).toBeLessThanOrEqual(Number(add?.y));
+});
+
 test('after a restart with no signal, Billing shows what it last knew and sells nothing', async ({
   page,
   api,

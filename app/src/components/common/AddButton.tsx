@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { create } from 'zustand';
 
 import { corner, size, space, usePressSpring } from '../../theme';
 import { useBottomEdge } from '../navigation/dockRoom';
@@ -9,9 +11,27 @@ import type { Action } from './action';
 import { Glyph } from './Glyph';
 import { Touch } from './Touch';
 
+const useInView = create(() => ({ count: 0 }));
+
+function countInView(change: number): void {
+  useInView.setState(({ count }) => ({ count: count + change }));
+}
+
+/** The height that the button takes on the screen in front, for a toast to clear. */
+export function useAddButtonRoom(): number {
+  return useInView(({ count }) => (count > 0 ? size.add + space.md : 0));
+}
+
 export function AddButton({ glyph = 'add', ...action }: Action): ReactElement {
   const { style: spring, ...springHandlers } = usePressSpring();
   const bottom = useBottomEdge() + space.md;
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    countInView(1);
+    return (): void => countInView(-1);
+  }, [focused]);
+
   return (
     <Animated.View style={[styles.float, { bottom }, spring]}>
       <Touch {...action} {...springHandlers} style={styles.button}>

@@ -8,6 +8,7 @@ import Animated from 'react-native-reanimated';
 import { corner, FLOATING_SHADOW, size, space, useArrival, useLook } from '../../theme';
 import { useDockLift } from '../navigation/dockRoom';
 import { ActionButton } from './ActionButton';
+import { useAddButtonRoom } from './AddButton';
 import { dismissToast, useInterruptions } from './interruptions';
 import type { ToastContent } from './interruptions';
 import { layout } from './layout';
@@ -45,7 +46,7 @@ export function OverlayHost(): ReactElement {
 function Toast({ message, action }: ToastContent): ReactElement {
   const { palette, outline } = useLook();
   const arrival = useArrival(space.md);
-  const bottom = useDockLift() + size.dock + space.md;
+  const bottom = useDockLift() + size.dock + useAddButtonRoom() + space.md;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
