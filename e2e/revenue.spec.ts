@@ -6,7 +6,7 @@ import { bookingApi, paymentApi, revenueApi, sessionApi, termApi } from '@studio
 
 import type { Api } from '../testing/api-caller';
 import { addClassToday, addClient, type ClassToday } from '../testing/arrange';
-import { press, pressEach, textbox } from './support/controls';
+import { press, openTab, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 function choose(page: Page, name: string | RegExp): Promise<void> {
@@ -118,7 +118,7 @@ test('a draft term’s places are not owed or chased, and can be paid early', as
   await expect(page.getByRole('heading', { name: '£168.00 not due yet' })).toBeVisible();
 
   await press(page, 'Back');
-  await page.getByRole('tab', { name: 'Clients' }).click();
+  await openTab(page, 'Clients');
   await press(page, /^Ben Brook, 0/);
   await expect(page.getByRole('button', { name: /Summer.*Not due yet$/ })).toBeVisible();
 });

@@ -83,7 +83,7 @@ test('the message about a moved session gives the old time and the new', async (
   await press(page, 'Save');
   await previewOfferedMessage(page, 3);
   await expect(
-    page.getByText(/^Hi Amy, .* at 18:00 has moved to .* at 19:30 at The Loft/),
+    page.getByText(/^Hi Amy, .* February at 18:00 has moved to .* February at 19:30 at The Loft/),
   ).toBeVisible();
 });
 
@@ -102,6 +102,19 @@ test('a class with history cannot be deleted, but can be ended', async ({ page, 
   await previewOfferedMessage(page, 3);
   await expect(page.getByText(/^Hi Amy, sorry, Pilates has ended/)).toBeVisible();
   expect(await api(classApi.get, { id: template.id })).toMatchObject({ ended: true });
+});
+
+test('ending a class that has only drop-ins offers to tell them', async ({ page, api, signIn }) => {
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  const { id: client_id } = await addClient(api, { phone: '07700 900123', sms_opt_in: true });
+  await api(bookingApi.create, { body: { client_id, type: 'drop_in', session_id: session.id } });
+  await signIn();
+  await openClass(page);
+  await fromMenu(page, 'End class');
+  await confirm(page, 'End Pilates?', 'End class');
+  await press(page, 'Write message');
+  await press(page, 'Preview');
+  await expect(page.getByRole('button', { name: 'Send to 1 client' })).toBeVisible();
 });
 
 test('closing a term early cancels what is left and tells everyone', async ({

@@ -1,19 +1,22 @@
-import { classApi, type ClassTemplate } from '@studio/core';
+import { classApi, type ClassTemplate, type Session } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
+import { useWrite } from '../../data/cache';
+import { useNow } from '../../data/session';
+import { isToCome } from '../../utils/terms';
 import { toast } from '../common';
 import { confirmRemoval } from './confirmRemoval';
-import { offerMessage } from './tellBooked';
-import { useWrite } from '../../data/cache';
+import { offerNoClassesMessage, readBookedOn } from './tellBooked';
 
 interface ClassRemoval {
-  end: (template: ClassTemplate) => Promise<void>;
+  end: (template: ClassTemplate, sessions: readonly Session[]) => Promise<void>;
   /** Resolves to whether the class is gone. */
   remove: (template: ClassTemplate) => Promise<boolean>;
 }
 
 export function useClassRemoval(): ClassRemoval {
   const { t } = useTranslation();
+  const now = useNow();
   const ending = useWrite(classApi.end);
   const deletion = useWrite(classApi.remove);
 
@@ -28,15 +31,13 @@ export function useClassRemoval(): ClassRemoval {
     );
 
   return {
-    end: async (template) => {
-      const { id, name, enrolled_count } = template;
-      if (!(await confirm(template, 'end')) || !(await ending.run({ id }))) return;
-      await offerMessage({
-        title: t('classes.end.done'),
-        count: enrolled_count,
-        audience: { type: 'class', id },
-        body: t('classes.end.body', { name }),
-      });
+    end: async (template, sessions) => {
+      const { id, name } = template;
+      const lost = sessions.filter((session) => isToCome(session, now));
+      const bookedOn = (await confirm(template, 'end')) && (await readBookedOn(lost));
+      if (!bookedOn || !(await ending.run({ id }))) return;
+      const body = t('classes.end.body', { name });
+      await offerNoClassesMessage(t('classes.end.done'), lost, bookedOn, body);
     },
     remove: async (template) => {
       if (!(await confirm(template, 'delete'))) return false;

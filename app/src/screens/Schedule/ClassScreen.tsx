@@ -20,6 +20,7 @@ import { useWhenOnline } from '../../components/schedule/useWhenOnline';
 import { type Read, refreshReads } from '../../data/cache';
 import { useClass } from '../../data/classes';
 import { useMoney } from '../../data/session';
+import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -53,6 +54,7 @@ function ClassDetail({ template, read }: Props): ReactElement {
   const whenOnline = useWhenOnline();
   const { end, remove } = useClassRemoval();
   const term = useTerm(template.term_id).data;
+  const sessions = useSessionsOf({ class_id: template.id }).data;
   const [list, setList] = useState<(typeof LISTS)[number]>('clientsTab');
   const [menuOpen, setMenuOpen] = useState(false);
   const { id: classId, name, ended, enrolled_count: booked, capacity } = template;
@@ -128,17 +130,18 @@ function ClassDetail({ template, read }: Props): ReactElement {
         title={name}
         onClose={() => setMenuOpen(false)}
         items={[
-          booked > 0 && {
+          {
             glyph: 'messages',
             label: t('classes.message'),
             onPress: () =>
               navigation.navigate('Compose', { audience: { type: 'class', id: classId } }),
           },
           isRunning &&
+            sessions !== undefined &&
             whenOnline({
               glyph: 'calendarOff',
               label: t('classes.end.action'),
-              onPress: () => void end(template),
+              onPress: () => void end(template, sessions),
             }),
           whenOnline({
             glyph: 'delete',

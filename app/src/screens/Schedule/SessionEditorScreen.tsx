@@ -13,7 +13,7 @@ import { useSession } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
-import { dotted, formatDay, formatWallTime } from '../../utils/format';
+import { dotted, formatLongDay, formatWallTime } from '../../utils/format';
 
 export function SessionEditorScreen({ route }: ScreenProps<'SessionEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   const form = useZodForm(sessionChanges, { date, start_time, location });
   const update = useWrite(sessionApi.update, { form });
   useLeaveGuard(form);
-  const was = t('schedule.when', { day: formatDay(date), time: formatWallTime(start_time) });
+  const was = t('schedule.when', { day: formatLongDay(date), time: formatWallTime(start_time) });
 
   const save = form.submit(async (body) => {
     const saved = await update.run({ id, body });
