@@ -1,7 +1,8 @@
-import { expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { expect, it, vi } from 'vitest';
 
-import { addClient, useTestServer } from '../testing';
-import { studioQuery } from './compiled-query';
+import { addClient, onPostgres, useTestServer } from '../testing';
+import { compiledQuery, studioQuery } from './compiled-query';
 
 const server = await useTestServer();
 
@@ -19,4 +20,35 @@ it("serves each studio its own rows, even for a value that reads like a placehol
     );
     expect(found).toEqual([{ id }]);
   }
+});
+
+it("writes the code's constants into the text, and binds every value it is given", async () => {
+  const { shared } = server.services.store;
+  const ran = vi.spyOn(shared, 'executeQuery');
+  const named = compiledQuery((db, { name }: { name: string }) =>
+    db
+      .selectFrom('studios')
+      .select('id')
+      .where('name', '=', name)
+      .where('about', '=', "It's")
+      .limit(1),
+  );
+  expect(await named(shared, { name: "' or 1 = 1 --" })).toEqual([]);
+  expect(ran.mock.lastCall?.[0]).toMatchObject({
+    sql: expect.stringContaining(`"about" = 'It''s' limit 1`) as string,
+    parameters: ["' or 1 = 1 --"],
+  });
+  ran.mockRestore();
+});
+
+it.runIf(onPostgres)('keeps a compiled query prepared on its connection', async () => {
+  const { studio } = await server.signUp();
+  const { rows } = await server.services.store.write(studio.id, async (scope) => {
+    await clientsNamed(scope, { name: 'Zara' });
+    await clientsNamed(scope, { name: 'Other' });
+    return sql`
+      select name from pg_prepared_statements
+      where statement like 'select "id" from "clients"%"first_name" = $%'`.execute(scope.shared);
+  });
+  expect(rows).toHaveLength(1);
 });

@@ -1,5 +1,7 @@
 import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 
+import { inlineConstants } from './inline-constants';
+import { keepPrepared } from './postgres-statements';
 import { studioFilter } from './studio-filter';
 import type { Db } from './tables';
 
@@ -17,7 +19,7 @@ function asParameter(value: unknown): unknown {
 }
 
 /**
- * For the busiest paths: a query that is built once, since building one costs more than running it.
+ * For the busiest paths: a query that is built and planned once, as each costs more than a run.
  * `build` is given a placeholder for each value, so it can pass values on but not read them.
  */
 export function compiledQuery<Values extends Plain<Values>, Row>(
@@ -34,7 +36,9 @@ export function compiledQuery<Values extends Plain<Values>, Row>(
       const placeholders = Object.fromEntries(
         Object.keys(values).map((name) => [name, `:${name}`]),
       );
-      built.set(adapter, (query = build(shared, placeholders as Values).compile()));
+      const builder = shared.withPlugin(inlineConstants(Object.values(placeholders)));
+      built.set(adapter, (query = build(builder, placeholders as Values).compile()));
+      keepPrepared(query.sql);
     }
     const parameters = query.parameters.map((fixed) =>
       byPlaceholder.has(fixed) ? asParameter(byPlaceholder.get(fixed)) : fixed,
