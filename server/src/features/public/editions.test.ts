@@ -1,3 +1,5 @@
+import { brotliDecompressSync } from 'node:zlib';
+
 import { addMs, type Instant } from '@studio/core';
 import { range } from 'lodash-es';
 import { afterEach, assert, expect, onTestFinished, test, vi } from 'vitest';
@@ -112,7 +114,7 @@ test('a render that fails is tried again by the next visitor', async () => {
   expect(await documents.get('page', '1', () => packed)).toMatchObject({ packed });
 });
 
-test('a rush of pages goes to a worker thread, which makes the same bytes', async () => {
+test('a rush of pages goes to a worker thread, which makes the same page', async () => {
   const { editions, id } = await arrange();
   const edition = await editions.of(id);
   assert(edition);
@@ -126,6 +128,11 @@ test('a rush of pages goes to a worker thread, which makes the same bytes', asyn
   );
 
   expect(pages.filter((page) => page instanceof Promise)).toHaveLength(1);
-  const [first, last] = [await pages[0], await pages.at(-1)];
-  expect(last).toEqual({ ...first, brotli: new Uint8Array(first?.brotli ?? []) });
+  const unpacked = (await Promise.all(pages.map(async (page) => page))).map(
+    ({ brotli, ...rest }) => ({
+      ...rest,
+      html: brotliDecompressSync(brotli).toString(),
+    }),
+  );
+  expect(unpacked.at(-1)).toEqual(unpacked[0]);
 });

@@ -1,11 +1,16 @@
 import { createHash } from 'node:crypto';
+import { isMainThread } from 'node:worker_threads';
 import { brotliCompressSync, constants } from 'node:zlib';
 
 import type { RenderedPage } from '../../pages/document';
 
-/** A fifth of the work of quality 5, for a sixth more bytes. */
+/**
+ * Quality 2 is a fifth of the work of 5, for a sixth more bytes. The worker runs only in a rush,
+ * where 1 halves the work again for a twelfth more.
+ */
+const QUALITY = isMainThread ? 2 : 1;
 const QUICK_BROTLI = {
-  params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 17 },
+  params: { [constants.BROTLI_PARAM_QUALITY]: QUALITY, [constants.BROTLI_PARAM_LGWIN]: 17 },
 };
 
 /** A response in the form that nearly every browser asks for. It can pass between threads. */
