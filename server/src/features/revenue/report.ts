@@ -1,13 +1,15 @@
-import type {
-  BookingType,
-  GlanceQuery,
-  Instant,
-  Period,
-  Revenue,
-  RevenueGlance,
+import {
+  type BookingType,
+  type ClientPurchase,
+  fromDecimal,
+  type GlanceQuery,
+  type Instant,
+  type Period,
+  type Revenue,
+  type RevenueGlance,
 } from '@studio/core';
 import type { ExpressionOrFactory, NotNull, SqlBool } from 'kysely';
-import { groupBy, keyBy, sumBy } from 'lodash-es';
+import { groupBy, keyBy, partition, sumBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
@@ -32,6 +34,11 @@ function due(scope: Scope): Condition {
   const drafts = scope.db.selectFrom('terms').select('id').where('status', '=', 'draft');
   return (eb) =>
     eb('paid_at', 'is', null).and(eb('term_id', 'is', null).or('term_id', 'not in', drafts));
+}
+
+function totalOwed(scope: Scope, debts: ClientPurchase[]): string {
+  const minor = sumBy(debts, ({ amount }) => fromDecimal(amount, scope.studio.currency));
+  return decimal(scope, minor);
 }
 
 async function sumWhere(scope: Scope, condition: Condition): Promise<number> {
@@ -92,8 +99,8 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
     .$narrowType<{ paid_at: NotNull }>()
     .execute();
   const ofType: Partial<Record<BookingType, Payment[]>> = groupBy(payments, 'type');
-  const unpaidTotal = await sumWhere(scope, unpaid);
-  const dueTotal = await sumWhere(scope, due(scope));
+  const debts = await listUnpaid(scope);
+  const [inDraft, dueNow] = partition(debts, 'in_draft');
   return {
     total: totalOf(scope, payments),
     by_type: {
@@ -103,10 +110,10 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
     },
     by_month: totalsByMonth(scope, payments),
     by_term: await totalsByTerm(scope, payments),
-    unpaid: await listUnpaid(scope),
-    unpaid_total: decimal(scope, unpaidTotal),
-    due_total: decimal(scope, dueTotal),
-    draft_total: decimal(scope, unpaidTotal - dueTotal),
+    unpaid: debts,
+    unpaid_total: totalOwed(scope, debts),
+    due_total: totalOwed(scope, dueNow),
+    draft_total: totalOwed(scope, inDraft),
     to_refund: await listToRefund(scope),
   };
 }
