@@ -3,6 +3,8 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
+import { serverLayers } from './server/layers.js';
+
 const TESTS = [
   '**/*.{test,spec}.{ts,tsx}',
   '**/__mocks__/**',
@@ -20,10 +22,6 @@ const noServer = {
   message: 'Only the server uses its own code. Share through @studio/core.',
 };
 const noNode = { regex: '^node:', message: 'This code also runs on phones.' };
-const noWorkflows = {
-  regex: '/workflows(/|$)',
-  message: 'Workflows sit above features: only routes and tools call them.',
-};
 const noAlert = {
   regex: '^react-native$',
   importNames: ['Alert'],
@@ -115,11 +113,7 @@ export default defineConfig(
 
   { files: ['core/**'], rules: forbidImports(noApp, noServer, noNode) },
   { files: ['server/**'], rules: forbidImports(noApp) },
-  {
-    files: ['server/src/{features,db,gateways}/**'],
-    ignores: ['**/*{routes,tools}.{ts,tsx}', '**/{routes,tools}/**', ...TESTS],
-    rules: forbidImports(noApp, noWorkflows),
-  },
+  { ...serverLayers, ignores: TESTS },
   { files: ['app/**'], rules: forbidImports(noServer, noAlert, noBarrels) },
   {
     files: ['app/src/{screens,components}/**'],

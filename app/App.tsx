@@ -14,7 +14,7 @@ import { watchConnection } from './src/data/connection';
 import { ReceiptResender } from './src/data/purchases/ReceiptResender';
 import { QueueSync } from './src/data/queue/QueueSync';
 import { ReviewPrompt } from './src/data/ReviewPrompt';
-import { restoreSession, useAccountId, useSessionStore } from './src/data/session';
+import { restoreSignIn, useAccountId, useSignInStore } from './src/data/sign-in';
 import { StudioRefresh } from './src/data/studio';
 import { NavigationRoot, RootRoutes } from './src/navigation/RootRoutes';
 import { sentryDsn } from './src/services/app-config';
@@ -37,13 +37,13 @@ const signedInHosts: Record<string, ComponentType> = {
 
 export function App(): ReactElement | null {
   const fontsReady = useBundledFonts();
-  const restored = useSessionStore((session) => session.restored);
-  const accent = useSessionStore((session) => session.studio?.accent);
+  const restored = useSignInStore((session) => session.restored);
+  const accent = useSignInStore((session) => session.studio?.accent);
   const signedIn = useAccountId() !== null;
   const ready = fontsReady && restored;
 
   useEffect(() => {
-    void restoreSession();
+    void restoreSignIn();
     return watchConnection();
   }, []);
 

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { accents, ON_ACCENT } from '@studio/core';
 import sharp from 'sharp';
 
-import { brandArt } from '../app/src/components/common/brandArt';
+import { brandArt } from '../app/src/components/common/art/brandArt';
 
 const pictures = [
   { file: 'icon.png', pixels: 1024, corner: 0, scale: 1 },

@@ -6,9 +6,14 @@ import { attendanceApi, type Pack, packApi, type Register, type Session } from '
 import { Queue } from '../../app/src/data/queue/engine';
 import { isUnsent, type QueueItem } from '../../app/src/data/queue/items';
 import { layOverPacks, layOverRegister, type RegisterView } from '../../app/src/data/queue/overlay';
-import { type Door, planMark, planWalkIn, type WalkIn } from '../../app/src/data/queue/plans';
+import {
+  type RegisterContext,
+  planMark,
+  planWalkIn,
+  type WalkIn,
+} from '../../app/src/data/queue/plans';
 import type { Caller } from '../../app/src/data/queue/requests';
-import type { QueueStorage } from '../../app/src/data/queue/shelf';
+import type { QueueStorage } from '../../app/src/data/queue/saved-queue';
 import { apiCaller } from '../../testing/api-caller';
 
 export const faults = ['none', 'unreachable', 'lose_reply', 'wifi_page', 401, 429, 500] as const;
@@ -78,7 +83,7 @@ export class Phone {
     return layOverRegister(register, layOverPacks(this.packs, this.queue.items), this.queue.items);
   }
 
-  door(session: Session): Door {
+  context(session: Session): RegisterContext {
     const packs = layOverPacks(this.packs, this.queue.items);
     return { session: this.view(session).session, packs, currency: 'GBP', newId: randomUUID };
   }
@@ -86,14 +91,14 @@ export class Phone {
   /** Gives what was queued, which is nothing where the phone itself says no. */
   mark(session: Session, clientId: string, present: boolean | null): QueueItem[] {
     const line = this.view(session).lines[clientId];
-    const mark = line && planMark(this.door(session), line, present);
+    const mark = line && planMark(this.context(session), line, present);
     if (typeof mark !== 'object') return [];
     this.queue.add([mark], line?.marked_at);
     return this.queue.items.slice(-1);
   }
 
   walkIn(session: Session, walkIn: WalkIn): QueueItem[] {
-    const changes = planWalkIn(this.door(session), walkIn);
+    const changes = planWalkIn(this.context(session), walkIn);
     if (typeof changes === 'string' || walkIn.client.id in this.view(session).lines) return [];
     this.queue.add(changes);
     return this.queue.items.slice(-changes.length);

@@ -87,78 +87,78 @@ test('two offline marks on a pack spent elsewhere stay visible until resolved', 
 
 test('data that already includes an unacknowledged item does not count it twice', async () => {
   const { session, dee, phone } = await hall();
-  const door = await phone();
-  door.walkIn(session, { client: dee, way: 'pack' });
-  const shown = door.view(session);
-  door.faults = ['lose_reply'];
-  await door.queue.send();
-  await door.read([session]);
-  expect(door.unsent).toHaveLength(1);
-  expect(door.view(session).lines[dee.id]?.pack_left).toBe(1);
-  expect(door.view(session).session.booked_count).toBe(shown.session.booked_count);
+  const context = await phone();
+  context.walkIn(session, { client: dee, way: 'pack' });
+  const shown = context.view(session);
+  context.faults = ['lose_reply'];
+  await context.queue.send();
+  await context.read([session]);
+  expect(context.unsent).toHaveLength(1);
+  expect(context.view(session).lines[dee.id]?.pack_left).toBe(1);
+  expect(context.view(session).session.booked_count).toBe(shown.session.booked_count);
 });
 
 test('a refused walk-in holds back its payment and nothing else, and both go on override', async () => {
   const { api, session, amy, dee, phone, markOf } = await hall(2);
-  const door = await phone();
-  const [, walkIn] = door.walkIn(session, { ...newcomer(), way: 'drop_in', paidBy: 'cash' });
-  door.mark(session, amy, true);
+  const context = await phone();
+  const [, walkIn] = context.walkIn(session, { ...newcomer(), way: 'drop_in', paidBy: 'cash' });
+  context.mark(session, amy, true);
   await api(bookingApi.create, {
     body: { client_id: dee.id, type: 'pack', session_id: session.id },
   });
 
-  await door.queue.send();
+  await context.queue.send();
   expect(await markOf(amy)).toBe(true);
-  expect(door.unsent).toMatchObject([
+  expect(context.unsent).toMatchObject([
     { refusal: { code: 'class_full' } },
     { kind: 'payment', state: 'waiting' },
   ]);
 
-  door.queue.replace(String(walkIn?.id), overCapacity(walkIn as Mark));
-  await door.queue.send();
+  context.queue.replace(String(walkIn?.id), overCapacity(walkIn as Mark));
+  await context.queue.send();
   const paid = await api(paymentApi.listPurchases, { query: { paid: 'true' } });
   expect(paid.items).toMatchObject([{ amount: '8.50', ref_id: (walkIn as Mark).booking_id }]);
 });
 
 test('discarding a refused client takes their walk-in and payment with it', async () => {
   const { session, amy, phone } = await hall();
-  const door = await phone();
-  const [client] = door.walkIn(session, {
+  const context = await phone();
+  const [client] = context.walkIn(session, {
     ...newcomer(),
     contact: { phone: '1' },
     way: 'drop_in',
     paidBy: 'card',
   });
-  await door.queue.send();
-  expect(door.unsent.map(({ state }) => state)).toEqual(['refused', 'waiting', 'waiting']);
-  door.mark(session, amy, true);
-  door.queue.discard(String(client?.id));
-  expect(door.unsent).toMatchObject([{ client: { id: amy } }]);
+  await context.queue.send();
+  expect(context.unsent.map(({ state }) => state)).toEqual(['refused', 'waiting', 'waiting']);
+  context.mark(session, amy, true);
+  context.queue.discard(String(client?.id));
+  expect(context.unsent).toMatchObject([{ client: { id: amy } }]);
 });
 
 test('a walk-in who was booked meanwhile pays on that booking, and it is never removed', async () => {
   const { api, template, session, dee, phone } = await hall();
-  const door = await phone();
-  door.walkIn(session, { client: dee, way: 'drop_in', paidBy: 'cash' });
-  const line = door.view(session).lines[dee.id];
-  door.queue.add(line ? planRemoval(door.door(session), line) : []);
+  const context = await phone();
+  context.walkIn(session, { client: dee, way: 'drop_in', paidBy: 'cash' });
+  const line = context.view(session).lines[dee.id];
+  context.queue.add(line ? planRemoval(context.context(session), line) : []);
   const { id } = await api(bookingApi.create, {
     body: { client_id: dee.id, type: 'term', class_id: template.id },
   });
 
-  await door.queue.send();
-  expect(door.unsent).toEqual([]);
+  await context.queue.send();
+  expect(context.unsent).toEqual([]);
   expect(await api(bookingApi.get, { id })).toMatchObject({ status: 'booked', owed: '75.50' });
 });
 
 test("a phone's later mark wins though its clock is set back, or is behind the mark it saw", async () => {
   const { session, amy, phone, markOf } = await hall();
-  const door = await phone();
-  door.mark(session, amy, true);
-  door.now = () => Date.parse(START) - HOUR_MS;
-  await door.restart();
-  door.mark(session, amy, false);
-  await door.queue.send();
+  const context = await phone();
+  context.mark(session, amy, true);
+  context.now = () => Date.parse(START) - HOUR_MS;
+  await context.restart();
+  context.mark(session, amy, false);
+  await context.queue.send();
   expect(await markOf(amy)).toBe(false);
 
   await server.travelTo(addMs(START, MINUTE_MS));

@@ -70,7 +70,6 @@ export async function buildServer() {
       entryPoints: {
         cli: 'server/src/cli.ts',
         'stand-in': 'server/src/stand-in/main.ts',
-        'schedule-job': 'server/src/features/public/schedule-job.ts',
       },
       platform: 'node',
       format: 'esm',

@@ -17,7 +17,7 @@ import { Api } from './http/api';
 import { answerErrors } from './http/errors';
 import { originOf } from './http/public-url';
 import { serveWebApp } from './http/web-app';
-import { answerErrorsWithPages } from './pages/send';
+import { answerErrorsWithPages } from './pages/frame/send';
 import { apiRoutes, pageRoutes } from './routes';
 import type { Environment, Services } from './services';
 import { drainOnClose } from './shutdown';

@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify from 'fastify';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { watch } from './features/public/testing/visitor';
+import { watch } from './pages/schedule/testing/visitor';
 import { drainOnClose } from './shutdown';
 import { startStandIn } from './stand-in/stand-in';
 import { install, publish, sendJson, signUp } from './testing';

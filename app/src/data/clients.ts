@@ -6,7 +6,7 @@ import { useCallback, useMemo } from 'react';
 import { type Read, useEntity, useReadAll } from './cache/reads';
 import { useQueue } from './queue/account-queue';
 import { layOverClients } from './queue/overlay';
-import { useStudio } from './session';
+import { useStudio } from './sign-in';
 
 /** Every client by name, those still in the queue too. The search runs on the phone. */
 export function useClients(search = ''): Read<Client[]> {

@@ -5,7 +5,7 @@ import { keyFor } from './cache/query-client';
 import { type Read, useCached, useEntity, useReadAll } from './cache/reads';
 import { useQueue } from './queue/account-queue';
 import { layOverSessions } from './queue/overlay';
-import { useToday } from './session/clock';
+import { useToday } from './sign-in/clock';
 
 const NEARBY_DAYS_BACK = 14;
 const NEARBY_DAYS_AHEAD = 21;

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { seedRead, useRead, useWrite, type Write } from './cache';
 import type { WriteOptions } from './cache/use-write';
-import { rememberStudio } from './session/store';
+import { rememberStudio } from './sign-in/store';
 
 /** Keeps `useStudio()`, and so the credit balance, in step with the server. */
 export function StudioRefresh(): null {

@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { layout } from '../components/common';
-import { useSessionStore } from '../data/session';
+import { useSignInStore } from '../data/sign-in';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useNavigationTheme } from '../theme';
@@ -22,7 +22,7 @@ const homes: Record<Home, ComponentType> = {
 };
 
 function useHome(): Home {
-  return useSessionStore(({ token, studio }) => {
+  return useSignInStore(({ token, studio }) => {
     if (token === null) return 'SignIn';
     return studio?.onboarded === false ? 'Onboarding' : 'Tabs';
   });

@@ -7,9 +7,9 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { OverlayHost } from '../components/common';
-import { useInterruptions } from '../components/common/interruptions';
+import { useInterruptions } from '../components/common/overlays/interruptions';
 import { queryClient } from '../data/cache';
-import { forgetAccount, startSession } from '../data/session';
+import { forgetAccount, completeSignIn } from '../data/sign-in';
 import { navigationRef } from '../navigation/use-navigation';
 import { LookProvider } from '../theme';
 import { aStudio } from './samples';
@@ -30,7 +30,7 @@ afterEach(async () => {
 });
 
 export async function signIn(studio = aStudio()): Promise<Studio> {
-  await startSession({ token: TOKEN, studio });
+  await completeSignIn({ token: TOKEN, studio });
   return studio;
 }
 

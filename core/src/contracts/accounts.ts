@@ -8,6 +8,10 @@ import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
 
+/** Who is booked at once: nobody, a client whose booking costs no credit, or newcomers too. */
+export const selfBookingChoices = ['ask', 'covered', 'anyone'] as const;
+export type SelfBooking = (typeof selfBookingChoices)[number];
+
 export const studio = z.object({
   id: shape.id,
   owner_id: shape.id,
@@ -23,6 +27,12 @@ export const studio = z.object({
   public_slug: z.string(),
   public_enabled: z.boolean(),
   public_url: z.string(),
+  notice_hours: z.number(),
+  make_ups_per_term: z.number(),
+  self_booking: z.enum(selfBookingChoices),
+  contact: z.string(),
+  good_to_know: z.string(),
+  how_to_pay: z.string(),
   credit_balance: z.number(),
 });
 export type Studio = z.output<typeof studio>;
@@ -35,6 +45,12 @@ export const FIRST_STUDIO_DETAILS = {
   timezone: 'Europe/London',
   currency: 'GBP',
   country: 'GB',
+  notice_hours: 24,
+  make_ups_per_term: 2,
+  self_booking: 'covered',
+  contact: '',
+  good_to_know: '',
+  how_to_pay: '',
 } as const;
 
 export const studioChanges = z
@@ -64,6 +80,12 @@ export const studioChanges = z
       )
       .regex(/^[a-z0-9][a-z0-9-]+[a-z0-9]$/, 'Use 3 to 48 letters (a to z), digits and hyphens.'),
     public_enabled: field.flag,
+    notice_hours: field.wholeNumber(0, 336),
+    make_ups_per_term: field.wholeNumber(0, 52),
+    self_booking: field.choice(selfBookingChoices),
+    contact: field.blankable(field.line(200)),
+    good_to_know: field.blankable(field.paragraph(1000)),
+    how_to_pay: field.blankable(field.paragraph(500)),
   })
   .partial();
 export type StudioChanges = z.output<typeof studioChanges>;

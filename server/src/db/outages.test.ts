@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { startPostgres } from '../../../testing/postgres';
-import { versionOf, watch } from '../features/public/testing/visitor';
+import { versionOf, watch } from '../pages/schedule/testing/visitor';
 import {
   addClient,
   apiCaller,

@@ -12,7 +12,6 @@ import pg from 'pg';
 import type { Log } from '../log';
 import { asJsonIfNested, type Engine } from './engine';
 import { listen } from './postgres-listener';
-import { preparingPool } from './postgres-statements';
 
 const CHANNEL = 'studio_changed';
 const CONNECT_TIMEOUT_MS = 5000;
@@ -50,7 +49,7 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
   return {
     name: 'postgres',
     dialect: new Dialect({
-      pool: preparingPool(pool),
+      pool,
       // Compiling a query takes far longer than running any of ours.
       onCreateConnection: async (connection) => {
         await connection.executeQuery(CompiledQuery.raw('set jit = off'));

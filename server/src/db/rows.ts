@@ -1,8 +1,7 @@
 import type { Insertable, Kysely, SelectQueryBuilder } from 'kysely';
-import { chunk, isMatch, isUndefined, memoize, omitBy } from 'lodash-es';
+import { chunk, isMatch, isUndefined, omitBy } from 'lodash-es';
 
 import { conflict, notFound, Refusal } from '../refusal';
-import { studioQuery } from './compiled-query';
 import type { Scope } from './store';
 import type { Row, Tables } from './tables';
 
@@ -13,12 +12,6 @@ type EntityTable = {
 /** Kysely cannot type a query on a table chosen by the caller; this is the part they all share. */
 type AnyTable = Kysely<Record<string, { id: string }>>;
 
-const byIdIn = memoize((table: string) =>
-  studioQuery((db, { id }: { id: string }) =>
-    (db as unknown as AnyTable).selectFrom(table).selectAll().where('id', '=', id),
-  ),
-);
-
 const ROWS_PER_INSERT = 500;
 
 export async function rowById<Table extends EntityTable>(
@@ -26,7 +19,11 @@ export async function rowById<Table extends EntityTable>(
   table: Table,
   id: string,
 ): Promise<Row<Table> | undefined> {
-  const [row] = await byIdIn(table)(scope, { id });
+  const row = await (scope.db as unknown as AnyTable)
+    .selectFrom(table as string)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   return row as Row<Table> | undefined;
 }
 

@@ -9,7 +9,6 @@ import { unauthorized } from '../refusal';
 import type { Clock } from '../services';
 import type { Settings } from '../settings';
 import { ChangeFeed } from './change-feed';
-import { compiledQuery } from './compiled-query';
 import { decodeRows } from './decode-rows';
 import type { Engine, Transact } from './engine';
 import { migrate } from './migrate';
@@ -30,34 +29,18 @@ export interface Scope {
   today: Day;
 }
 
-type Lock = (transaction: Db, values: { studioId: string }) => Promise<StudioRow[]>;
-
-/** The announcement rides on the lock, which saves each write a round trip. */
-function studioLock({ announcement }: Engine): Lock {
-  return compiledQuery((transaction, { studioId }: { studioId: string }) =>
-    transaction
-      .updateTable('studios')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .where('id', '=', studioId)
-      .returningAll()
-      .returning(announcement.as('announced')),
-  );
-}
-
 export class Store {
   private readonly transact: Transact;
-  private readonly lock: Lock;
 
   constructor(
     /** Unfiltered, and never for use inside `write`: SQLite has one connection. */
     readonly shared: Db,
     readonly changes: ChangeFeed,
-    engine: Engine,
+    private readonly engine: Engine,
     private readonly clock: Clock,
     readonly close: () => Promise<void>,
   ) {
     this.transact = engine.transactions(shared);
-    this.lock = studioLock(engine);
   }
 
   /** For reading. Pass a transaction only to fill a studio that it has just inserted. */
@@ -70,7 +53,14 @@ export class Store {
   /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */
   async write<Result>(studioId: string, work: (scope: Scope) => Promise<Result>): Promise<Result> {
     const result = await this.transact(async (transaction) => {
-      const [studio] = await this.lock(transaction, { studioId });
+      const studio = await transaction
+        .updateTable('studios')
+        .set((eb) => ({ revision: eb('revision', '+', 1) }))
+        .where('id', '=', studioId)
+        .returningAll()
+        // The announcement rides on the lock, which saves each write a round trip.
+        .returning(this.engine.announcement.as('announced'))
+        .executeTakeFirst();
       if (!studio) throw unauthorized('This account has been deleted.');
       return work(this.scope(studio, transaction));
     });

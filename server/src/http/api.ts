@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Scope } from '../db/store';
 import { studioForToken } from '../features/accounts/tokens';
 import type { Services } from '../services';
-import { oncePerKey } from './idempotency';
+import { oncePerKey } from '../features/idempotency/keys';
 import { type Guard, rateGuard } from './limits';
 
 const SIGNED_IN_RATE = {

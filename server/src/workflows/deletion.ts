@@ -4,7 +4,7 @@ import { bookingsWhere } from '../features/bookings/bookings';
 import { withdraw } from '../features/bookings/cancel';
 import { settleBookings } from '../features/bookings/settle';
 import { findClient, storeClient } from '../features/clients/clients';
-import { dropDebts, paidByRef } from '../features/payments/purchases';
+import { dropDebts, paidByRef } from '../features/money/purchases';
 import { classesOfTerm, findClass } from '../features/schedule/classes';
 import { getTerm, termView } from '../features/schedule/terms';
 import { conflict, type Refusal } from '../refusal';

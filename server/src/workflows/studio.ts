@@ -7,7 +7,7 @@ import type { StudioRow } from '../db/tables/accounts';
 import { claimSlug, studioOwnedBy } from '../features/accounts/studio';
 import { appendToLedger } from '../features/credits/ledger';
 import { createForm } from '../features/forms/forms';
-import { changeCurrency } from '../features/payments/currency';
+import { changeCurrency } from '../features/money/currency';
 import { moveToZone } from '../features/schedule/sessions';
 import { unauthorized } from '../refusal';
 import { newSlug } from '../secrets';

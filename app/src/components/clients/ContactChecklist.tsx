@@ -4,7 +4,7 @@ import { type ComponentProps, type ReactElement, useMemo, useState } from 'react
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import type { PhoneContact } from '../../services/contacts.types';
 import { type Candidate, candidatesFrom } from '../../utils/contacts';
 import { dotted } from '../../utils/format';

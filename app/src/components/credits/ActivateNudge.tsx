@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBilling } from '../../data/credits';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { formatDay } from '../../utils/format';
 import { Notice } from '../common';
 import { ActivateTermSheet } from './ActivateTermSheet';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWrite } from '../../data/cache';
 import { useTermCharge } from '../../data/credits';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useTerm } from '../../data/terms';
 import { space } from '../../theme';
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatCredits } from '../../utils/credits';
 import { Pill } from '../common';

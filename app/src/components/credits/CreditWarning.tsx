@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Shortfall } from '../../data/credit-shortfall';
 import { useBilling } from '../../data/credits';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { formatCredits } from '../../utils/credits';
 import { formatShortDate } from '../../utils/format';
 import { Notice } from '../common';

@@ -2,7 +2,7 @@ import { costOfAdding, termStatusOn } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useStandings } from '../../data/credits';
-import { useNow, useStudio, useToday } from '../../data/session';
+import { useNow, useStudio, useToday } from '../../data/sign-in';
 import { useTerm } from '../../data/terms';
 import { formatCredits } from '../../utils/credits';
 import { costNote } from './costNote';

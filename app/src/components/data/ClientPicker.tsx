@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { useClients } from '../../data/clients';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { IconRow, layout, SearchField, Sheet, Txt } from '../common';
 import { QueryView } from './QueryView';
 

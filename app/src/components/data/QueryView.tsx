@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ApiError } from '../../data/api';
 import type { Read } from '../../data/cache';
 import { checkConnection, useOnline } from '../../data/connection';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { space } from '../../theme';
 import { formatInstant } from '../../utils/format';
 import { Glyph, layout, LoadFailed, Loading, Txt } from '../common';

@@ -4,9 +4,9 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, Segments, type TextFieldProps } from '../common';
-import { FormText } from '../form';
-import { type Binding, useField } from '../form/use-field';
-import type { FieldReader } from '../form/use-zod-form';
+import { FormText } from '../editing';
+import { type Binding, useField } from '../editing/use-field';
+import type { FieldReader } from '../editing/use-zod-form';
 
 type Props<Input extends FieldValues, Output> = Binding<Input, Output> & {
   question: Question;

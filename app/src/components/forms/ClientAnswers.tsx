@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormResponses } from '../../data/forms';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { space } from '../../theme';
 import { formatDate, formatDateIn } from '../../utils/format';
 import { Glyph, GroupHeading, IconRow, layout, RowGroup, Txt } from '../common';

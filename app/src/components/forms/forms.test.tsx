@@ -14,7 +14,7 @@ import { fakeServer, onePage } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { aClient } from '../../testing/samples';
 import { ActionButton } from '../common';
-import { useZodForm } from '../form';
+import { useZodForm } from '../editing';
 import { AnswerField } from './AnswerField';
 import { useSendIntakeForm } from './useSendIntakeForm';
 

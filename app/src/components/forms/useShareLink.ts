@@ -2,7 +2,7 @@ import { type Client, formApi, PERSONAL_LINK_DAYS } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { shareText } from '../../services/sharing';
 import { toast } from '../common';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, FLOATING_SHADOW, size, space, useLook } from '../../theme';
-import { Glyph } from '../common/Glyph';
-import type { GlyphName } from '../common/glyphs';
-import { layout } from '../common/layout';
-import { Touch } from '../common/Touch';
-import { Txt } from '../common/Txt';
+import { Glyph } from '../common/art/Glyph';
+import type { GlyphName } from '../common/art/glyphs';
+import { layout } from '../common/layout/layout';
+import { Touch } from '../common/buttons/Touch';
+import { Txt } from '../common/layout/Txt';
 import { useDockLift } from './dockRoom';
 
 /** The route options that put a tab in the dock. */

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { ActionButton, ask, FieldFrame, Segments, Sheet } from '../common';
-import { FormMoney, useZodForm } from '../form';
+import { FormMoney, useZodForm } from '../editing';
 
 const paymentFields = newPayment.pick({ amount: true, method: true });
 

@@ -2,7 +2,7 @@ import { paymentApi, type Purchase } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { ask, toast } from '../common';
 import type { TakenPayment } from './PaymentSheet';
 

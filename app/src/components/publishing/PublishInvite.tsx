@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { endPublishInvite, useNudges } from '../../data/nudges';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { ActionButton, Card, Glyph, layout, Txt } from '../common';
 

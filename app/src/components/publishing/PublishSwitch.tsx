@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '../../data/connection';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { SwitchRow } from '../common';
 import { usePublishing } from './usePublishing';
 

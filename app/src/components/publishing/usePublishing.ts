@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { endPublishInvite } from '../../data/nudges';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useUpdateStudio } from '../../data/studio';
 import { toast } from '../common';
 

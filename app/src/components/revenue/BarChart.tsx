@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { corner, space, useLook } from '../../theme';
 import { Card, layout, Txt } from '../common';
 import type { Breakdown } from './wording';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRevenueGlance } from '../../data/revenue';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatMonth } from '../../utils/format';
 import { FigureStrip } from '../common';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBookings } from '../../data/bookings';
 import { allOf, useWrite } from '../../data/cache';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { shownName } from '../../utils/clients';
 import { dotted, formatDay, formatWallTime } from '../../utils/format';

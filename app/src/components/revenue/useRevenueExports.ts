@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../data/api';
 import { fetchPaymentsCsv } from '../../data/revenue';
-import { useMoney, useStudio, useToday } from '../../data/session';
+import { useMoney, useStudio, useToday } from '../../data/sign-in';
 import { printHtml } from '../../services/printing';
 import { shareFile } from '../../services/sharing';
 import { toast } from '../common';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBookings } from '../../data/bookings';
 import { allOf } from '../../data/cache';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { dayHeading, formatDay } from '../../utils/format';
 import { GroupHeading, LinkRow, Sheet, Txt } from '../common';

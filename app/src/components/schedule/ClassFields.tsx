@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useClasses } from '../../data/classes';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { overlaps } from '../../utils/classes';
 import { formatWallTime } from '../../utils/format';
 import { layout, Notice, Txt } from '../common';
-import { FormMoney, FormNumber, FormText, FormTime, FormWeekday } from '../form';
+import { FormMoney, FormNumber, FormText, FormTime, FormWeekday } from '../editing';
 import type { ClassEditing } from './useClassForm';
 
 interface Props {

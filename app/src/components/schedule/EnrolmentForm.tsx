@@ -16,14 +16,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { allOf, useWrite } from '../../data/cache';
-import { useMoney, useStudio, useToday } from '../../data/session';
+import { useMoney, useStudio, useToday } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import { joiningDay } from '../../utils/terms';
 import { DateField, layout, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton, QueryView } from '../data';
-import { FormMoney, useField, useZodForm } from '../form';
+import { FormMoney, useField, useZodForm } from '../editing';
 
 const termsOfJoining = bookingApi.enrol.body.pick({ starts_on: true, amount: true });
 

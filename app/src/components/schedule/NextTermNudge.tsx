@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useTerms } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';

@@ -8,7 +8,7 @@ import { formatDay } from '../../utils/format';
 import { Segments, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton } from '../data';
-import { FormMoney, useZodForm } from '../form';
+import { FormMoney, useZodForm } from '../editing';
 
 const KINDS = ['drop_in', 'pack', 'makeUp'] as const;
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { weeksIn } from '../../utils/terms';
 import { DateField, layout } from '../common';
-import { FormDates, FormText, useField } from '../form';
+import { FormDates, FormText, useField } from '../editing';
 import type { TermForm } from './useTermForm';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasAttended } from '../../data/bookings';
 import { useWrite } from '../../data/cache';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { shownName } from '../../utils/clients';
 import { formatDay } from '../../utils/format';
 import { toast } from '../common';

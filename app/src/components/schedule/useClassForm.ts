@@ -6,7 +6,7 @@ import { useWrite } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { newId } from '../../services/ids';
 import type { ClassPlan } from '../../utils/classes';
-import { useZodForm, type ZodForm } from '../form';
+import { useZodForm, type ZodForm } from '../editing';
 
 export type ClassValues = z.output<typeof classFields>;
 

@@ -2,7 +2,7 @@ import { classApi, type ClassTemplate, type Session } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../data/cache';
-import { useNow } from '../../data/session';
+import { useNow } from '../../data/sign-in';
 import { isToCome } from '../../utils/terms';
 import { toast } from '../common';
 import { confirmRemoval } from './confirmRemoval';

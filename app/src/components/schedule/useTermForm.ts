@@ -3,11 +3,11 @@ import { useState } from 'react';
 import type { z } from 'zod';
 
 import { useWrite } from '../../data/cache';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useTerms } from '../../data/terms';
 import { newId } from '../../services/ids';
 import { planTerm } from '../../utils/terms';
-import { useZodForm, type ZodForm } from '../form';
+import { useZodForm, type ZodForm } from '../editing';
 
 export type TermValues = z.output<typeof termFields>;
 export type TermForm = ZodForm<z.input<typeof termFields>, TermValues>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '../../data/connection';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useUpdateStudio } from '../../data/studio';
 import { corner, size, space } from '../../theme';
 import { FieldFrame, Glyph, layout, Touch, Txt } from '../common';

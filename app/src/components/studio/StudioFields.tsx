@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { FormChoice, FormText, type ZodForm } from '../form';
+import { FormChoice, FormText, type ZodForm } from '../editing';
 import { countryOptions, currencyOptions, zoneOptions } from './regionOptions';
 
 interface Props {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDuplicate } from '../../data/clients';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { layout } from '../common';
-import { FormText, useZodForm } from '../form';
-import type { ZodForm } from '../form/use-zod-form';
+import { FormText, useZodForm } from '../editing';
+import type { ZodForm } from '../editing/use-zod-form';
 
 interface Typed {
   first_name: string;

@@ -6,7 +6,7 @@ import { useQueue } from '../../data/queue/account-queue';
 import { isRefused } from '../../data/queue/items';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Pill } from '../common';
-import type { PillProps } from '../common/Pill';
+import type { PillProps } from '../common/rows/Pill';
 
 interface Props {
   /** Also shows that all is sent. */

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { newId } from '../../services/ids';
 import { checkConnection, noteServerAnswered } from '../connection';
-import { endSession, useSessionStore } from '../session/store';
+import { endSession, useSignInStore } from '../sign-in/store';
 import { toApiError } from './api-error';
 import { http } from './http';
 
@@ -44,7 +44,7 @@ export async function call<E extends Endpoint>(
 ): Promise<Reply<E>> {
   const { id, slug, query, body } = sent as RequestParts;
   const { method, path } = endpoint;
-  const { token } = useSessionStore.getState();
+  const { token } = useSignInStore.getState();
   try {
     const response = await http.request<Reply<E>>({
       method,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { ask } from '../../components/common';
 import type { ApiError } from '../api';
 import { askToBuyCredits } from '../credit-shortfall';
-import { useSessionStore } from '../session/store';
+import { useSignInStore } from '../sign-in/store';
 
 export interface FormTarget {
   /** Puts messages beside their fields, and returns those that have no field on screen. */
@@ -53,7 +53,7 @@ export async function recover(
   }
   if (status === 402) {
     // A refusal without its figures still means that at least one more credit is needed.
-    const { balance = useSessionStore.getState().studio?.credit_balance ?? 0 } = error;
+    const { balance = useSignInStore.getState().studio?.credit_balance ?? 0 } = error;
     const { needed = balance + 1 } = error;
     return (await askToBuyCredits({ needed, balance })) ? 'again' : 'stop';
   }

@@ -3,7 +3,7 @@ import random from 'lodash/random';
 import { useEffect } from 'react';
 
 import { useOnline } from '../connection';
-import { useStudio } from '../session';
+import { useStudio } from '../sign-in';
 import { restorePurchases, sendWaitingReceipts } from './buying';
 import { receiptsOf, useSavedReceipts } from './saved-receipts';
 

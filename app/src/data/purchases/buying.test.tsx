@@ -6,7 +6,7 @@ import { billingFor, setLocalOutcome } from '../../services/billing';
 import { failure, fakeServer, type FakeServer } from '../../testing/fake-server';
 import { signIn } from '../../testing/render';
 import { keysStartingWith } from '../account-storage';
-import { forgetAccount } from '../session';
+import { forgetAccount } from '../sign-in';
 import { buyPack, restorePurchases, sendWaitingReceipts } from './buying';
 import { ReceiptResender } from './ReceiptResender';
 import { receiptsOf, useSavedReceipts } from './saved-receipts';

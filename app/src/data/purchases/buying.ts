@@ -7,7 +7,7 @@ import { billingFor } from '../../services/billing';
 import { formatCredits } from '../../utils/credits';
 import { ApiError, call } from '../api';
 import { refreshReads } from '../cache';
-import { currentAccountId } from '../session';
+import { currentAccountId } from '../sign-in';
 import {
   dropReceipt,
   loadReceipts,

@@ -8,7 +8,7 @@ import { billingFor } from '../../services/billing';
 import { type Read, refreshReads } from '../cache';
 import { useOnline } from '../connection';
 import { useBilling } from '../credits';
-import { useStudio } from '../session';
+import { useStudio } from '../sign-in';
 import { buyPack, restorePurchases } from './buying';
 import { receiptsOf, type SavedReceipt, useSavedReceipts } from './saved-receipts';
 

@@ -5,7 +5,7 @@ import { useClients } from '../clients';
 import { prefetchStandings } from '../credits';
 import { usePacks } from '../packs';
 import { KEPT_DAYS_AHEAD, KEPT_DAYS_BACK, readBack, useKeptRegisters } from '../register/reads';
-import { useToday } from '../session';
+import { useToday } from '../sign-in';
 import { useSessionsBetween } from '../sessions';
 import { useTerms } from '../terms';
 import { currentQueue } from './account-queue';

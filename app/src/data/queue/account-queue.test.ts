@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clientApi } from '@studio/core';
 
-import { useInterruptions } from '../../components/common/interruptions';
+import { useInterruptions } from '../../components/common/overlays/interruptions';
 import { fakeServer } from '../../testing/fake-server';
 import { signIn, TOKEN } from '../../testing/render';
 import { aClient, aSession } from '../../testing/samples';
-import { signOut } from '../session';
-import { endSession } from '../session/store';
+import { signOut } from '../sign-in';
+import { endSession } from '../sign-in/store';
 import { currentQueue } from './account-queue';
 
 async function queueAClient(): Promise<void> {

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { newId } from '../../services/ids';
 import { accountKey, keysStartingWith } from '../account-storage';
 import { call } from '../api';
-import { currentAccountId, registerUnsentWork } from '../session';
+import { currentAccountId, registerUnsentWork } from '../sign-in';
 import { Queue, type QueueState } from './engine';
 import { isUnsent } from './items';
 

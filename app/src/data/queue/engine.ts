@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Change, isUnsent, type QueueItem } from './items';
 import { heldBehind, sendable, withoutReplacedMarks, withStandingMark } from './order';
 import { type Caller, refusalIn, sendItem } from './requests';
-import { openShelf, type QueueStorage, type Saved, type Shelf } from './shelf';
+import { openSavedQueue, type QueueStorage, type Saved, type SavedQueue } from './saved-queue';
 
 /** Keeps the stored value well under the 2 MB that Android can read back. */
 export const MAX_UNSENT = 2000;
@@ -45,14 +45,14 @@ export class Queue {
     failures: 0,
   }));
 
-  private readonly shelf: Shelf;
+  private readonly savedQueue: SavedQueue;
   private saving: Promise<void>;
   private dirty = false;
   private closed = false;
   private sending: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly parts: QueueParts) {
-    this.shelf = openShelf(parts.storage, parts.newId());
+    this.savedQueue = openSavedQueue(parts.storage, parts.newId());
     this.saving = this.load();
   }
 
@@ -139,7 +139,7 @@ export class Queue {
 
   private async load(): Promise<void> {
     try {
-      const saved = await this.shelf.load();
+      const saved = await this.savedQueue.load();
       this.store.setState({ ...saved, items: [...saved.items, ...this.items], opened: true });
     } catch {
       this.store.setState({ opened: true, unsaved: true });
@@ -150,7 +150,7 @@ export class Queue {
     if (!this.dirty || this.closed) return;
     this.dirty = false;
     try {
-      await this.shelf.save(this.store.getState());
+      await this.savedQueue.save(this.store.getState());
       this.store.setState({ unsaved: false });
     } catch {
       this.store.setState({ unsaved: true });

@@ -14,7 +14,7 @@ import type { Debt, RegisterLine } from './overlay';
 
 /** Turns what the instructor does into changes, refusing by the same rules as the server. */
 
-export interface Door {
+export interface RegisterContext {
   session: Session;
   /** With the queue laid over them. */
   packs: readonly Pack[];
@@ -36,20 +36,20 @@ export interface WalkIn {
   overrideCapacity?: boolean;
 }
 
-function subjectOf({ session }: Door, client: Subject['client']): Subject {
+function subjectOf({ session }: RegisterContext, client: Subject['client']): Subject {
   return {
     client: pick(client, 'id', 'first_name', 'last_name'),
     session: pick(session, 'id', 'term_id', 'name', 'date', 'drop_in_price'),
   };
 }
 
-function sessionTaken({ packs, session }: Door, clientId: string): Mark['pack'] {
+function sessionTaken({ packs, session }: RegisterContext, clientId: string): Mark['pack'] {
   const own = packs.filter((pack) => pack.client_id === clientId);
   const pack = packToUse(own, session.date);
   return pack && { id: pack.id, sessions_left: pack.sessions_left - 1 };
 }
 
-function sessionReturned({ packs }: Door, packId: string | null): Mark['pack'] {
+function sessionReturned({ packs }: RegisterContext, packId: string | null): Mark['pack'] {
   const pack = packs.find(({ id }) => id === packId);
   return (
     pack && { id: pack.id, sessions_left: Math.min(pack.sessions_left + 1, pack.sessions_total) }
@@ -57,30 +57,30 @@ function sessionReturned({ packs }: Door, packId: string | null): Mark['pack'] {
 }
 
 export function planMark(
-  door: Door,
+  context: RegisterContext,
   line: RegisterLine,
   present: boolean | null,
 ): Mark | 'pack_unavailable' {
-  const subject = subjectOf(door, line.client);
+  const subject = subjectOf(context, line.client);
   const mark: Mark = { ...subject, kind: 'mark', present, booking_id: line.booking.id };
-  if (present !== true) return { ...mark, pack: sessionReturned(door, line.pack_id) };
+  if (present !== true) return { ...mark, pack: sessionReturned(context, line.pack_id) };
   if (line.booking.type !== 'pack' || line.pack_id !== null) return mark;
-  const pack = sessionTaken(door, line.client.id);
+  const pack = sessionTaken(context, line.client.id);
   return pack ? { ...mark, pack } : 'pack_unavailable';
 }
 
 export function planPayment(
-  door: Door,
+  context: RegisterContext,
   client: Subject['client'],
   { ref_id, owed }: Debt,
   { amount, method }: Payment,
 ): Change {
-  const { currency } = door;
+  const { currency } = context;
   const rest = fromDecimal(owed, currency) - fromDecimal(amount, currency);
   return {
-    ...subjectOf(door, client),
+    ...subjectOf(context, client),
     kind: 'payment',
-    payment_id: door.newId(),
+    payment_id: context.newId(),
     ref_id,
     amount,
     method,
@@ -89,17 +89,17 @@ export function planPayment(
 }
 
 export function planWalkIn(
-  door: Door,
+  context: RegisterContext,
   { client, contact, way, paidBy, overrideCapacity = false }: WalkIn,
 ): Change[] | 'pack_unavailable' | 'class_full' {
-  const { session } = door;
-  const pack = way === 'pack' ? sessionTaken(door, client.id) : undefined;
+  const { session } = context;
+  const pack = way === 'pack' ? sessionTaken(context, client.id) : undefined;
   if (way === 'pack' && pack === undefined) return 'pack_unavailable';
   if (spacesLeft(session) === 0 && !overrideCapacity) return 'class_full';
 
-  const subject = subjectOf(door, client);
-  const booking_id = door.newId();
-  const amount = way === 'drop_in' ? session.drop_in_price : toDecimal(0, door.currency);
+  const subject = subjectOf(context, client);
+  const booking_id = context.newId();
+  const amount = way === 'drop_in' ? session.drop_in_price : toDecimal(0, context.currency);
   const walk_in: Mark['walk_in'] = {
     type: way === 'pack' ? 'pack' : 'drop_in',
     amount,
@@ -111,17 +111,17 @@ export function planWalkIn(
   changes.push({ ...subject, kind: 'mark', present: true, booking_id, walk_in, pack });
   if (paidBy && Number(amount) > 0) {
     const debt = { ref_id: booking_id, owed: amount };
-    changes.push(planPayment(door, client, debt, { amount, method: paidBy }));
+    changes.push(planPayment(context, client, debt, { amount, method: paidBy }));
   }
   return changes;
 }
 
 /** The mark is cleared first, as a booking that was attended stays owed when it is cancelled. */
-export function planRemoval(door: Door, line: RegisterLine): Change[] {
-  const place = { ...subjectOf(door, line.client), booking_id: line.booking.id };
+export function planRemoval(context: RegisterContext, line: RegisterLine): Change[] {
+  const place = { ...subjectOf(context, line.client), booking_id: line.booking.id };
   return [
-    { ...place, kind: 'mark', present: null, pack: sessionReturned(door, line.pack_id) },
-    { ...place, kind: 'removal', places_taken: door.session.booked_count - 1 },
+    { ...place, kind: 'mark', present: null, pack: sessionReturned(context, line.pack_id) },
+    { ...place, kind: 'removal', places_taken: context.session.booked_count - 1 },
   ];
 }
 
@@ -141,9 +141,9 @@ export function asDropIn(mark: Mark, newId: () => string): Mark {
   };
 }
 
-export function planPayingInstead(door: Door, line: RegisterLine): Mark {
-  const place = { ...subjectOf(door, line.client), booking_id: line.booking.id };
-  return asDropIn({ ...place, kind: 'mark', present: true }, door.newId);
+export function planPayingInstead(context: RegisterContext, line: RegisterLine): Mark {
+  const place = { ...subjectOf(context, line.client), booking_id: line.booking.id };
+  return asDropIn({ ...place, kind: 'mark', present: true }, context.newId);
 }
 
 export function overCapacity(mark: Mark): Mark {

@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 
-import { useInterruptions } from '../../components/common/interruptions';
+import { useInterruptions } from '../../components/common/overlays/interruptions';
 import { reportSync } from './report';
 
 const mockNotifee = {

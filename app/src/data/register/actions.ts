@@ -9,7 +9,7 @@ import { MAX_UNSENT } from '../queue/engine';
 import { type Change, isRefused } from '../queue/items';
 import type { RegisterLine } from '../queue/overlay';
 import {
-  type Door,
+  type RegisterContext,
   type Payment,
   planMark,
   planPayingInstead,
@@ -39,7 +39,7 @@ export class RegisterActions {
   async toggle(clientId: string, present: boolean): Promise<void> {
     const line = this.line(clientId);
     if (line === undefined) return;
-    const mark = planMark(this.door(), line, line.present === present ? null : present);
+    const mark = planMark(this.context(), line, line.present === present ? null : present);
     if (mark === 'pack_unavailable') await this.offerDropIn(line);
     else enqueue([mark], line.marked_at);
   }
@@ -71,7 +71,7 @@ export class RegisterActions {
 
   pay(clientId: string, payment: Payment): void {
     const { client, debt } = this.line(clientId) ?? {};
-    if (!client || !debt || !enqueue([planPayment(this.door(), client, debt, payment)])) return;
+    if (!client || !debt || !enqueue([planPayment(this.context(), client, debt, payment)])) return;
     const amount = this.money(payment.amount);
     toast({ message: i18next.t('register.paymentTaken', { amount, name: fullName(client) }) });
   }
@@ -79,15 +79,15 @@ export class RegisterActions {
   /** Resolves to whether they were added. */
   async addWalkIn(walkIn: WalkIn): Promise<boolean> {
     if (this.line(walkIn.client.id)) return true;
-    const door = this.door();
-    const changes = planWalkIn(door, walkIn);
+    const context = this.context();
+    const changes = planWalkIn(context, walkIn);
     const name = fullName(walkIn.client);
     if (changes === 'pack_unavailable') {
       toast({ message: i18next.t('register.noPack.title', { name }) });
       return false;
     }
     if (changes === 'class_full') {
-      const { session } = door;
+      const { session } = context;
       const agreed = await ask({
         title: i18next.t('shell.write.fullTitle'),
         message: i18next.t('register.full', { ...session, taken: session.booked_count }),
@@ -112,14 +112,14 @@ export class RegisterActions {
         item.booking_id === line.booking.id,
     );
     if (neverBooked) queue.discard(neverBooked.id);
-    else enqueue(planRemoval(this.door(), line), line.marked_at);
+    else enqueue(planRemoval(this.context(), line), line.marked_at);
   }
 
   /** Gives the lines that took the mark, which leaves out those with an empty pack. */
   private markEach(lines: RegisterLine[], present: boolean | null): RegisterLine[] | undefined {
-    const door = this.door();
+    const context = this.context();
     const planned = lines.flatMap((line) => {
-      const mark = planMark(door, line, present);
+      const mark = planMark(context, line, present);
       return mark === 'pack_unavailable' ? [] : [{ line, mark }];
     });
     const latestSeen = lines
@@ -132,16 +132,16 @@ export class RegisterActions {
 
   private async offerDropIn(line: RegisterLine): Promise<void> {
     haptic('warning');
-    const amount = this.money(this.door().session.drop_in_price);
+    const amount = this.money(this.context().session.drop_in_price);
     const agreed = await ask({
       title: i18next.t('register.noPack.title', { name: fullName(line.client) }),
       message: i18next.t('register.noPack.message'),
       confirmLabel: i18next.t('register.noPack.confirm', { amount }),
     });
-    if (agreed) enqueue([planPayingInstead(this.door(), line)], line.marked_at);
+    if (agreed) enqueue([planPayingInstead(this.context(), line)], line.marked_at);
   }
 
-  private door(): Door {
+  private context(): RegisterContext {
     const { session } = this.store.getState();
     if (session === undefined) throw new Error('The register has not been read yet.');
     return { session, packs: packsNow(), currency: this.currency, newId };

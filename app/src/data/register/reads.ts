@@ -22,7 +22,7 @@ import { keyFor } from '../cache/query-client';
 import { useCached } from '../cache/reads';
 import { currentQueue, useQueue } from '../queue/account-queue';
 import type { QueueItem } from '../queue/items';
-import { currentAccountId } from '../session';
+import { currentAccountId } from '../sign-in';
 
 export const KEPT_DAYS_BACK = 7;
 export const KEPT_DAYS_AHEAD = 14;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StripeRow } from '../../components/common';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useLook } from '../../theme';
 import { formatChange } from '../../utils/credits';
 import { dotted, formatDateIn } from '../../utils/format';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Sheet, StripeRow, Txt } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { useActionClients } from '../../data/credits';
-import { useNow, useStudio } from '../../data/session';
+import { useNow, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { shownName } from '../../utils/clients';
 import { formatCredits } from '../../utils/credits';

@@ -6,7 +6,7 @@ import { GlyphButton, StripeRow } from '../../components/common';
 import { useCancelBooking } from '../../components/schedule/useCancelBooking';
 import { useBookings } from '../../data/bookings';
 import { useClasses } from '../../data/classes';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useTerms } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';
 import { nameWithDay } from '../../utils/classes';

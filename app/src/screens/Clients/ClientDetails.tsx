@@ -15,7 +15,7 @@ import {
   ValueRow,
 } from '../../components/common';
 import { useWrite } from '../../data/cache';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { dial, writeTo } from '../../services/dialling';
 import { dotted } from '../../utils/format';
 

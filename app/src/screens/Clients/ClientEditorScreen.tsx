@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/common';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useClient } from '../../data/clients';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClientForm } from './ClientForm';
 

@@ -22,11 +22,17 @@ import {
   type TextFieldProps,
 } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormSwitch, FormTags, FormText, useLeaveGuard, useZodForm } from '../../components/form';
+import {
+  FormSwitch,
+  FormTags,
+  FormText,
+  useLeaveGuard,
+  useZodForm,
+} from '../../components/editing';
 import { AnswerField } from '../../components/forms/AnswerField';
 import { useWrite } from '../../data/cache';
 import { useDuplicate, useTags } from '../../data/clients';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import {
   type ClientValues,
   clientValues,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StripeRow } from '../../components/common';
 import { usePacks } from '../../data/packs';
-import { useMoney, useToday } from '../../data/session';
+import { useMoney, useToday } from '../../data/sign-in';
 import { dotted, formatDate } from '../../utils/format';
 import { PackSheet } from './PackSheet';
 import { Section } from './Section';

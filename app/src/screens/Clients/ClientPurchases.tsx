@@ -7,7 +7,7 @@ import { StripeRow } from '../../components/common';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
 import { useReadAll } from '../../data/cache';
-import { useMoney, useStudio } from '../../data/session';
+import { useMoney, useStudio } from '../../data/sign-in';
 import { dotted, formatDateIn, formatDay } from '../../utils/format';
 import { Section } from './Section';
 

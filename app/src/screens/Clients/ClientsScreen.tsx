@@ -13,7 +13,7 @@ import {
 } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { usePacks } from '../../data/packs';
-import { useStudio, useToday } from '../../data/session';
+import { useStudio, useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dotted } from '../../utils/format';
 import { BulkConsent } from './BulkConsent';

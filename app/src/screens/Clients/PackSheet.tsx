@@ -12,7 +12,7 @@ import {
   FormText,
   useGuardedClose,
   useZodForm,
-} from '../../components/form';
+} from '../../components/editing';
 import { useWrite } from '../../data/cache';
 import { usePacks } from '../../data/packs';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, ChoiceField, NothingYet, Notice, Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { useGuardedClose } from '../../components/form';
+import { useGuardedClose } from '../../components/editing';
 import { formOption } from '../../components/forms/formOption';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useIntakeForms } from '../../data/forms';

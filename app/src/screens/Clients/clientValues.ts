@@ -10,7 +10,7 @@ import {
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
-import type { ZodForm } from '../../components/form';
+import type { ZodForm } from '../../components/editing';
 
 export const clientValues = clientFields.extend({ answers: z.record(z.string(), z.unknown()) });
 export type ClientValues = z.output<typeof clientValues>;

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ask } from '../../components/common';
 import { useWrite } from '../../data/cache';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { type ClientValues, type ClientValuesForm, hasAnswers } from './clientValues';
 
 interface Adding {

@@ -7,7 +7,7 @@ import { ask, GlyphButton, NothingYet, RowList, Screen, StripeRow } from '../../
 import { QueryView } from '../../components/data';
 import { useWrite } from '../../data/cache';
 import { useConnections } from '../../data/connections';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { formatInstant } from '../../utils/format';
 import { NewConnectionSheet } from './NewConnectionSheet';
 import { SCOPE_KEYS } from './scopes';

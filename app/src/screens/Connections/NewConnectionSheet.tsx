@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckRow, FieldFrame, Sheet, toggled } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useField, useGuardedClose, useZodForm } from '../../components/form';
+import { FormText, useField, useGuardedClose, useZodForm } from '../../components/editing';
 import { useWrite } from '../../data/cache';
 import { useConnections } from '../../data/connections';
 import { newId } from '../../services/ids';

@@ -19,7 +19,7 @@ import {
   Txt,
 } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useLeaveGuard, useZodForm } from '../../components/form';
+import { FormText, useLeaveGuard, useZodForm } from '../../components/editing';
 import { useShareLink } from '../../components/forms/useShareLink';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useWrite } from '../../data/cache';

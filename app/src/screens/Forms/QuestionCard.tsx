@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 
 import { Card, GlyphButton, layout } from '../../components/common';
-import { FormChoice, FormSwitch, FormText, type ZodForm } from '../../components/form';
+import { FormChoice, FormSwitch, FormText, type ZodForm } from '../../components/editing';
 import { space, TEXT_SCALE } from '../../theme';
 
 interface Props {

@@ -10,7 +10,7 @@ import {
   Segments,
   Sheet,
 } from '../../components/common';
-import { PickerBox } from '../../components/common/PickerBox';
+import { PickerBox } from '../../components/common/fields/PickerBox';
 import { useAudienceOptions } from './useAudienceOptions';
 
 interface Props {

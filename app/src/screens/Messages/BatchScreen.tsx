@@ -15,7 +15,7 @@ import {
 import { QueryView } from '../../components/data';
 import { useClients } from '../../data/clients';
 import { useBatch, useBatches } from '../../data/messages';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import type { ScreenProps } from '../../navigation/routes';
 import { shownName } from '../../utils/clients';
 import { dotted, formatInstant } from '../../utils/format';

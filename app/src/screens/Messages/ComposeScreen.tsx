@@ -17,7 +17,7 @@ import { View } from 'react-native';
 
 import { Chip, FieldFrame, layout, Screen, Segments } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useField, useLeaveGuard, useZodForm } from '../../components/form';
+import { FormText, useField, useLeaveGuard, useZodForm } from '../../components/editing';
 import { useWrite } from '../../data/cache';
 import { useClients } from '../../data/clients';
 import type { ScreenProps } from '../../navigation/routes';

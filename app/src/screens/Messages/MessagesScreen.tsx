@@ -7,7 +7,7 @@ import { Glyph, NothingYet, RowList, Screen, StripeRow } from '../../components/
 import { QueryView } from '../../components/data';
 import { useClients } from '../../data/clients';
 import { useBatches } from '../../data/messages';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { useTextRoom } from '../../theme';
 import { dotted, formatInstant } from '../../utils/format';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { useWrite } from '../../data/cache';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { openDraft } from '../../services/messaging-apps';
 import { shownName } from '../../utils/clients';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/common';
 import { useClasses } from '../../data/classes';
 import { useClients } from '../../data/clients';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useSession, useSessionsBetween } from '../../data/sessions';
 import { useTerms } from '../../data/terms';
 import { dotted, formatDay, formatWallTime, weekdayName } from '../../utils/format';

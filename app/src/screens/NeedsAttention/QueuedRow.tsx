@@ -8,7 +8,7 @@ import { useOnline } from '../../data/connection';
 import { currentQueue, useQueue } from '../../data/queue/account-queue';
 import type { QueueItem } from '../../data/queue/items';
 import { heldBehind, sendable } from '../../data/queue/order';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { space } from '../../theme';
 import { dotted, formatDay } from '../../utils/format';
 import { WayOut } from './WayOut';

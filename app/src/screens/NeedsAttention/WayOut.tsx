@@ -10,7 +10,7 @@ import { currentQueue, useQueue } from '../../data/queue/account-queue';
 import type { QueueItem, Refusal } from '../../data/queue/items';
 import { creditsNeeded } from '../../data/queue/order';
 import { asDropIn, overCapacity } from '../../data/queue/plans';
-import { useMoney, useStudio } from '../../data/session';
+import { useMoney, useStudio } from '../../data/sign-in';
 import { newId } from '../../services/ids';
 
 interface Props {

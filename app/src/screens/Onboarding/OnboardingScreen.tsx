@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { layout } from '../../components/common';
-import { useDismissKey } from '../../components/common/useDismissKey';
+import { useDismissKey } from '../../components/common/overlays/useDismissKey';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useTerms } from '../../data/terms';
 import { useCovered } from '../../theme';
 import { ClientsStep } from './ClientsStep';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton, layout, Meter, Pill, Screen } from '../../components/common';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { formatCredits } from '../../utils/credits';
 
 const STEP_COUNT = 4;

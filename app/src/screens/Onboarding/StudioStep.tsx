@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Txt } from '../../components/common';
-import { useZodForm } from '../../components/form';
+import { useZodForm } from '../../components/editing';
 import { StudioFields } from '../../components/studio/StudioFields';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useUpdateStudio } from '../../data/studio';
 import { phoneRegion } from '../../services/region';
 import { type StepProps, StepScreen } from './StepScreen';

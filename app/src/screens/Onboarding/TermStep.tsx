@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Txt } from '../../components/common';
 import { TermFields } from '../../components/schedule/TermFields';
 import { useTermForm } from '../../components/schedule/useTermForm';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { type StepProps, StepScreen } from './StepScreen';
 
 interface Props extends StepProps {

@@ -17,7 +17,7 @@ import { useClassForm } from '../../components/schedule/useClassForm';
 import { useClassRemoval } from '../../components/schedule/useClassRemoval';
 import { useMakeReady } from '../../components/schedule/useMakeReady';
 import { useClasses } from '../../data/classes';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { planClass } from '../../utils/classes';
 import { type StepProps, StepScreen } from './StepScreen';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/common';
-import { useNow, useToday } from '../../data/session';
+import { useNow, useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { useTerms } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, GroupHeading, IconRow, RowGroup } from '../../components/common';
 import { AccentPicker } from '../../components/studio/AccentPicker';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useTextRoom } from '../../theme';
 import { PageTextSheet } from './PageTextSheet';
 import { suggestSlug } from './suggestSlug';

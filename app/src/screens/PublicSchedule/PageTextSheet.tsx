@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet, type TextFieldProps } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useGuardedClose, useZodForm } from '../../components/form';
+import { FormText, useGuardedClose, useZodForm } from '../../components/editing';
 import { useUpdateStudio } from '../../data/studio';
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText'> {

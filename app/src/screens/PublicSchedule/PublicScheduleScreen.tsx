@@ -6,7 +6,7 @@ import { OnlineButton } from '../../components/data';
 import { PublishSwitch } from '../../components/publishing/PublishSwitch';
 import { usePublishing } from '../../components/publishing/usePublishing';
 import { LinkCard } from '../../components/sharing/LinkCard';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { EmptyPageNotice } from './EmptyPageNotice';
 import { PageDetails } from './PageDetails';
 import { SharingRows } from './SharingRows';

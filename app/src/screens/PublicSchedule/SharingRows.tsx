@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { ActionButton, Card, IconRow, RowGroup, Sheet, toast, Txt } from '../../components/common';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { copyText } from '../../services/clipboard';
 import { printHtml } from '../../services/printing';
 import { posterHtml } from './poster';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ClientPicker } from '../../components/data';
 import { usePacks } from '../../data/packs';
 import { newId } from '../../services/ids';
-import type { Desk } from './desk';
+import type { RegisterControls } from './controls';
 import { type Arrival, DropInSheet } from './DropInSheet';
 
 interface Props {
-  desk: Desk;
+  controls: RegisterControls;
   session: Session;
   onClose: () => void;
 }
@@ -24,17 +24,19 @@ function newcomer(typed: string): Arrival {
 }
 
 /** First who has walked in, then how they are paying. */
-export function AddDropIn({ desk, session, onClose }: Props): ReactElement {
+export function AddDropIn({ controls, session, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [arrival, setArrival] = useState<Arrival>();
   const packsOf = groupBy(usePacks().data, 'client_id');
   const packLeft = (clientId: string): number =>
     usableSessions(packsOf[clientId] ?? [], session.date);
   const lineOf = (clientId: string): { present: boolean | null } | undefined =>
-    desk.store.getState().lines?.[clientId];
+    controls.store.getState().lines?.[clientId];
 
   if (arrival) {
-    return <DropInSheet {...{ desk, session, arrival, onClose }} packLeft={packLeft(arrival.id)} />;
+    return (
+      <DropInSheet {...{ controls, session, arrival, onClose }} packLeft={packLeft(arrival.id)} />
+    );
   }
 
   // Someone already booked stays in the list: hiding them would invite adding them twice.
@@ -45,7 +47,7 @@ export function AddDropIn({ desk, session, onClose }: Props): ReactElement {
       return;
     }
     onClose();
-    if (line.present !== true) void desk.actions.toggle(id, true);
+    if (line.present !== true) void controls.actions.toggle(id, true);
   }
 
   function detailOf({ id }: Client): string | undefined {

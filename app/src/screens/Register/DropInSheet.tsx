@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, FieldFrame, FilterChips, Segments, Sheet } from '../../components/common';
 import { useCreditCost } from '../../components/credits/useCreditCost';
-import { askToDiscard } from '../../components/form/use-leave-guard';
+import { askToDiscard } from '../../components/editing/use-leave-guard';
 import {
   type QuickClient,
   QuickClientFields,
@@ -14,8 +14,8 @@ import { isOnline } from '../../data/connection';
 import { askToBuyCredits } from '../../data/credit-shortfall';
 import { useQueue } from '../../data/queue/account-queue';
 import type { WalkIn } from '../../data/queue/plans';
-import { useMoney } from '../../data/session';
-import type { Desk } from './desk';
+import { useMoney } from '../../data/sign-in';
+import type { RegisterControls } from './controls';
 
 export interface Arrival {
   id: string;
@@ -26,7 +26,7 @@ export interface Arrival {
 }
 
 interface Props {
-  desk: Desk;
+  controls: RegisterControls;
   session: Session;
   arrival: Arrival;
   packLeft: number;
@@ -35,7 +35,13 @@ interface Props {
 
 const PAID_BY = ['later', 'cash', 'card', 'transfer'] as const;
 
-export function DropInSheet({ desk, session, arrival, packLeft, onClose }: Props): ReactElement {
+export function DropInSheet({
+  controls,
+  session,
+  arrival,
+  packLeft,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const form = useQuickClientForm(arrival);
@@ -54,7 +60,7 @@ export function DropInSheet({ desk, session, arrival, packLeft, onClose }: Props
   async function add({ phone, ...name }: QuickClient): Promise<void> {
     // With no signal they are let in, and wait under "Needs attention" if credits are short.
     if (cost.needed > cost.balance && isOnline() && !(await askToBuyCredits(cost))) return;
-    const added = await desk.actions.addWalkIn({
+    const added = await controls.actions.addWalkIn({
       client: { id: arrival.id, ...name },
       contact: arrival.isNew ? { phone } : undefined,
       way,

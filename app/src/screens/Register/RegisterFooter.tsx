@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton, layout } from '../../components/common';
-import type { Desk } from './desk';
+import type { RegisterControls } from './controls';
 
-export function RegisterFooter({ desk }: { desk: Desk }): ReactElement {
+export function RegisterFooter({ controls }: { controls: RegisterControls }): ReactElement {
   const { t } = useTranslation();
-  const allMarked = useStore(desk.store, ({ lines = {} }) =>
+  const allMarked = useStore(controls.store, ({ lines = {} }) =>
     Object.values(lines).every(({ present }) => present !== null),
   );
   return (
@@ -18,13 +18,13 @@ export function RegisterFooter({ desk }: { desk: Desk }): ReactElement {
         style={styles.half}
         label={t('register.markAll')}
         disabled={allMarked}
-        onPress={() => desk.whenActive(() => desk.actions.markRest(true))}
+        onPress={() => controls.whenActive(() => controls.actions.markRest(true))}
       />
       <ActionButton
         kind="main"
         style={styles.half}
         label={t('register.walkIn.add')}
-        onPress={() => desk.whenActive(() => desk.open({ name: 'walkIn' }))}
+        onPress={() => controls.whenActive(() => controls.open({ name: 'walkIn' }))}
       />
     </View>
   );

@@ -6,15 +6,15 @@ import { Loading, NothingYet, Notice, RowList } from '../../components/common';
 import { refreshReads } from '../../data/cache';
 import { useOnline } from '../../data/connection';
 import { useNavigation } from '../../navigation/use-navigation';
-import type { Desk } from './desk';
+import type { RegisterControls } from './controls';
 import { RegisterRow } from './RegisterRow';
 
-function DraftNotice({ desk }: { desk: Desk }): ReactElement {
+function DraftNotice({ controls }: { controls: RegisterControls }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const activate = {
     label: t('register.activate'),
-    onPress: (): void => desk.open({ name: 'activate' }),
+    onPress: (): void => controls.open({ name: 'activate' }),
   };
   return (
     <Notice
@@ -26,12 +26,16 @@ function DraftNotice({ desk }: { desk: Desk }): ReactElement {
   );
 }
 
-export const RegisterList = memo(function RegisterList({ desk }: { desk: Desk }): ReactElement {
+export const RegisterList = memo(function RegisterList({
+  controls,
+}: {
+  controls: RegisterControls;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const order = useStore(desk.store, (view) => view.order);
-  const session = useStore(desk.store, (view) => view.session);
-  const termStatus = useStore(desk.store, (view) => view.term_status);
+  const order = useStore(controls.store, (view) => view.order);
+  const session = useStore(controls.store, (view) => view.session);
+  const termStatus = useStore(controls.store, (view) => view.term_status);
 
   if (order === undefined || session === undefined) return <Loading />;
   if (session.status === 'cancelled') {
@@ -52,9 +56,9 @@ export const RegisterList = memo(function RegisterList({ desk }: { desk: Desk })
     <RowList
       items={order}
       keyOf={String}
-      renderRow={(clientId) => <RegisterRow desk={desk} clientId={clientId} />}
+      renderRow={(clientId) => <RegisterRow controls={controls} clientId={clientId} />}
       onRefresh={refreshReads}
-      header={termStatus === 'draft' && <DraftNotice desk={desk} />}
+      header={termStatus === 'draft' && <DraftNotice controls={controls} />}
       empty={
         <NothingYet
           glyph="clients"

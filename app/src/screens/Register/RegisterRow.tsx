@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ask, Glyph, GlyphButton, layout, StripeRow, Touch, Txt } from '../../components/common';
-import type { PillProps } from '../../components/common/Pill';
-import { useMoney } from '../../data/session';
+import type { PillProps } from '../../components/common/rows/Pill';
+import { useMoney } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { corner, size, space, useLook } from '../../theme';
 import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
-import type { Desk } from './desk';
+import type { RegisterControls } from './controls';
 
 interface Props {
-  desk: Desk;
+  controls: RegisterControls;
   clientId: string;
 }
 
@@ -30,21 +30,21 @@ function MarkGlyph({ present }: { present: boolean | null }): ReactElement {
 }
 
 export const RegisterRow = memo(function RegisterRow({
-  desk,
+  controls,
   clientId,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
   const { palette, wash } = useLook();
-  const line = useStore(desk.store, ({ lines }) => lines?.[clientId]);
+  const line = useStore(controls.store, ({ lines }) => lines?.[clientId]);
   if (line === undefined) return null;
 
   const { booking, present, debt, notes, pack_left } = line;
   const name = shownName(line.client);
   const absent = present === false;
   const toggle = (value: boolean): void =>
-    desk.whenActive(() => desk.actions.toggle(clientId, value));
+    controls.whenActive(() => controls.actions.toggle(clientId, value));
   const pills: PillProps[] = line.refused
     ? [{ label: t('register.needsAttention'), glyph: 'warning', tone: 'warning' }]
     : [];
@@ -81,7 +81,7 @@ export const RegisterRow = memo(function RegisterRow({
             <Touch
               label={t('register.takePayment', { name, amount: money(debt.owed) })}
               style={[layout.centre, layout.shrink, styles.button]}
-              onPress={() => desk.open({ name: 'payment', clientId })}
+              onPress={() => controls.open({ name: 'payment', clientId })}
             >
               <Txt variant="label" tone="warning">
                 {money(debt.owed)}

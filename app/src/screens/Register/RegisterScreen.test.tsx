@@ -11,8 +11,8 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import * as rowList from '../../components/common/RowList';
-import * as stripeRow from '../../components/common/StripeRow';
+import * as rowList from '../../components/common/rows/RowList';
+import * as stripeRow from '../../components/common/rows/StripeRow';
 import { refreshReads } from '../../data/cache';
 import { currentQueue } from '../../data/queue/account-queue';
 import { QueueSync } from '../../data/queue/QueueSync';

@@ -7,7 +7,7 @@ import { LastUpdated, QueryView } from '../../components/data';
 import { useRegisterRead } from '../../data/register/reads';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted, formatDay, formatWallTime } from '../../utils/format';
-import { type Desk, useDesk } from './desk';
+import { type RegisterControls, useRegisterControls } from './controls';
 import { RegisterFooter } from './RegisterFooter';
 import { RegisterList } from './RegisterList';
 import { RegisterSheets } from './RegisterSheets';
@@ -16,13 +16,13 @@ import { Tally } from './Tally';
 export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
   const { sessionId } = route.params;
-  const { desk, sheet } = useDesk(sessionId);
-  const session = useStore(desk.store, (view) => view.session);
+  const { controls, sheet } = useRegisterControls(sessionId);
+  const session = useStore(controls.store, (view) => view.session);
   const takesMarks = session !== undefined && session.status !== 'cancelled';
   const menu = {
     glyph: 'more',
     label: t('common.more'),
-    onPress: (): void => desk.open({ name: 'menu' }),
+    onPress: (): void => controls.open({ name: 'menu' }),
   } as const;
 
   return (
@@ -34,22 +34,28 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
         dotted(formatDay(session.date), formatWallTime(session.start_time), session.location)
       }
       actions={session && [menu]}
-      pinned={takesMarks && <Tally desk={desk} />}
-      footer={takesMarks && <RegisterFooter desk={desk} />}
+      pinned={takesMarks && <Tally controls={controls} />}
+      footer={takesMarks && <RegisterFooter controls={controls} />}
     >
-      <Body desk={desk} sessionId={sessionId} />
-      {session && <RegisterSheets desk={desk} session={session} sheet={sheet} />}
+      <Body controls={controls} sessionId={sessionId} />
+      {session && <RegisterSheets controls={controls} session={session} sheet={sheet} />}
     </Screen>
   );
 }
 
 /** Holds the read, so a refetch redraws nothing else. Its age goes last, so it moves no row. */
-function Body({ desk, sessionId }: { desk: Desk; sessionId: string }): ReactElement {
+function Body({
+  controls,
+  sessionId,
+}: {
+  controls: RegisterControls;
+  sessionId: string;
+}): ReactElement {
   const read = useRegisterRead(sessionId);
   return (
     <>
       <QueryView read={read} quiet>
-        {() => <RegisterList desk={desk} />}
+        {() => <RegisterList controls={controls} />}
       </QueryView>
       <LastUpdated read={read} />
     </>

@@ -12,25 +12,25 @@ import type { RegisterLine } from '../../data/queue/overlay';
 import { useNavigation } from '../../navigation/use-navigation';
 import { shownName } from '../../utils/clients';
 import { AddDropIn } from './AddDropIn';
-import type { Desk, OpenSheet } from './desk';
+import type { RegisterControls, OpenSheet } from './controls';
 
 interface Props {
-  desk: Desk;
+  controls: RegisterControls;
   session: Session;
   sheet: OpenSheet | null;
 }
 
-export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | null {
+export function RegisterSheets({ controls, session, sheet }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { order = [], lines = {} } = desk.store.getState();
+  const { order = [], lines = {} } = controls.store.getState();
   const running = session.status !== 'cancelled';
   const listed = running ? order.flatMap((id) => lines[id] ?? []) : [];
   const marks = listed.filter(({ present }) => present !== null).length;
   const sessionActions = useSessionActions(session, marks);
   if (sheet === null) return null;
 
-  const onClose = (): void => desk.open(null);
+  const onClose = (): void => controls.open(null);
   const dropIns = listed.filter(({ booking }) => booking.type !== 'term');
 
   async function remove({ client, booking }: RegisterLine): Promise<void> {
@@ -47,12 +47,12 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
       confirmLabel: t('common.remove'),
       danger: true,
     });
-    if (agreed) desk.actions.remove(client.id);
+    if (agreed) controls.actions.remove(client.id);
   }
 
   switch (sheet.name) {
     case 'walkIn':
-      return <AddDropIn desk={desk} session={session} onClose={onClose} />;
+      return <AddDropIn controls={controls} session={session} onClose={onClose} />;
     case 'activate':
       return (
         <ActivateTermSheet
@@ -70,7 +70,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
           owed={debt.owed}
           onClose={onClose}
           onPay={(payment) => {
-            desk.actions.pay(client.id, payment);
+            controls.actions.pay(client.id, payment);
             onClose();
           }}
         />
@@ -99,7 +99,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
             marks < listed.length && {
               glyph: 'cancel',
               label: t('register.restAbsent'),
-              onPress: () => desk.whenActive(() => desk.actions.markRest(false)),
+              onPress: () => controls.whenActive(() => controls.actions.markRest(false)),
             },
             {
               glyph: 'messages',
@@ -110,7 +110,7 @@ export function RegisterSheets({ desk, session, sheet }: Props): ReactElement | 
             dropIns.length > 0 && {
               glyph: 'delete',
               label: t('register.remove.menu'),
-              onPress: () => desk.open({ name: 'removal' }),
+              onPress: () => controls.open({ name: 'removal' }),
             },
             ...sessionActions,
           ]}

@@ -9,11 +9,11 @@ import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
 import { CHROME_FONT_SCALE, TEXT_SCALE, useTextRoom } from '../../theme';
 import { dotted } from '../../utils/format';
-import type { Desk } from './desk';
+import type { RegisterControls } from './controls';
 
-export function Tally({ desk }: { desk: Desk }): ReactElement {
+export function Tally({ controls }: { controls: RegisterControls }): ReactElement {
   const { t } = useTranslation();
-  const { lines = {}, session } = useStore(desk.store);
+  const { lines = {}, session } = useStore(controls.store);
   // The rows must not move under a thumb, so these texts are left room not to wrap.
   const { cramped } = useTextRoom();
   const marks = Object.values(lines).map((line) => line.present);

@@ -8,7 +8,7 @@ import { usePurchaseActions } from '../../components/payments/usePurchaseActions
 import { boughtIn } from '../../components/revenue/wording';
 import { useOnline } from '../../data/connection';
 import { usePayments } from '../../data/revenue';
-import { useMoney, useStudio } from '../../data/session';
+import { useMoney, useStudio } from '../../data/sign-in';
 import { shownName } from '../../utils/clients';
 import { dotted, formatDateIn } from '../../utils/format';
 import { NoPayments } from './NoPayments';

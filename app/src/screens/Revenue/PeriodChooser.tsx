@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DateField, FilterChips, layout } from '../../components/common';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { type Preset, presetPeriod, PRESETS } from '../../utils/periods';
 
 /** A preset follows the calendar; chosen dates stay put. */

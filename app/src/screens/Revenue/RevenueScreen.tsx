@@ -6,7 +6,7 @@ import { QueryView } from '../../components/data';
 import { useRevenueExports } from '../../components/revenue/useRevenueExports';
 import { refreshReads } from '../../data/cache';
 import { useRevenue } from '../../data/revenue';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { presetPeriod } from '../../utils/periods';
 import { PaymentList } from './PaymentList';
 import { type PeriodChoice, PeriodChooser, PeriodDates } from './PeriodChooser';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupHeading, IconRow, Notice, RowGroup, SummaryBanner } from '../../components/common';
 import { BarChart } from '../../components/revenue/BarChart';
 import { breakdownsOf, periodName } from '../../components/revenue/wording';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { NoPayments } from './NoPayments';
 
 interface Props {

@@ -10,7 +10,7 @@ import { OnlineButton } from '../../components/data';
 import { MoveDropInSheet } from '../../components/revenue/MoveDropInSheet';
 import { boughtIn } from '../../components/revenue/wording';
 import { useWrite } from '../../data/cache';
-import { useMoney, useStudio } from '../../data/session';
+import { useMoney, useStudio } from '../../data/sign-in';
 import { TEXT_SCALE } from '../../theme';
 import { shownName } from '../../utils/clients';
 

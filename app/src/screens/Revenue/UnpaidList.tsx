@@ -15,12 +15,12 @@ import {
   StripeRow,
   Txt,
 } from '../../components/common';
-import { useMatches } from '../../components/common/option';
+import { useMatches } from '../../components/common/fields/option';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
 import { boughtIn } from '../../components/revenue/wording';
 import { refreshReads } from '../../data/cache';
-import { useMoney, useStudio } from '../../data/session';
+import { useMoney, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
 import { shownName } from '../../utils/clients';

@@ -9,7 +9,7 @@ import { useBookings } from '../../data/bookings';
 import { allOf } from '../../data/cache';
 import { useClients } from '../../data/clients';
 import { useOnline } from '../../data/connection';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { shownName } from '../../utils/clients';
 import { dotted, formatShortDate } from '../../utils/format';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { useLeaveGuard } from '../../components/form';
+import { useLeaveGuard } from '../../components/editing';
 import { ClassFields } from '../../components/schedule/ClassFields';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useClassForm } from '../../components/schedule/useClassForm';

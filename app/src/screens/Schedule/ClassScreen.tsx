@@ -19,7 +19,7 @@ import { useClassRemoval } from '../../components/schedule/useClassRemoval';
 import { useWhenOnline } from '../../components/schedule/useWhenOnline';
 import { type Read, refreshReads } from '../../data/cache';
 import { useClass } from '../../data/classes';
-import { useMoney } from '../../data/session';
+import { useMoney } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';

@@ -7,7 +7,7 @@ import { GroupHeading, Txt } from '../../components/common';
 import { OnlineButton, QueryView } from '../../components/data';
 import { SessionRow } from '../../components/schedule/SessionRow';
 import { useWrite } from '../../data/cache';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useNavigation } from '../../navigation/use-navigation';
 

@@ -12,7 +12,7 @@ import {
 } from '../../components/schedule/tellBooked';
 import { useWrite } from '../../data/cache';
 import { useOnline } from '../../data/connection';
-import { useNow, useToday } from '../../data/session';
+import { useNow, useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dayHeading, formatDay } from '../../utils/format';
 

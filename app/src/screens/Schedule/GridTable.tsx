@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chrome, layout, Touch, Txt } from '../../components/common';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { CHROME_FONT_SCALE, size, space, useLook, useTextRoom } from '../../theme';
 import type { GridRow } from '../../utils/attendance-grid';

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, GroupHeading, Screen, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { useLeaveGuard } from '../../components/form';
+import { useLeaveGuard } from '../../components/editing';
 import { ClassFields } from '../../components/schedule/ClassFields';
 import { TermFields } from '../../components/schedule/TermFields';
 import { useClassForm } from '../../components/schedule/useClassForm';
 import { useMakeReady } from '../../components/schedule/useMakeReady';
 import { useTermForm } from '../../components/schedule/useTermForm';
 import { useWrite } from '../../data/cache';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { planClass } from '../../utils/classes';
 import { formatDateRange } from '../../utils/format';

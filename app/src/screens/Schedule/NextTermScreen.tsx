@@ -25,14 +25,14 @@ import {
   toast,
 } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { useLeaveGuard, useZodForm } from '../../components/form';
+import { useLeaveGuard, useZodForm } from '../../components/editing';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { TermFields } from '../../components/schedule/TermFields';
 import { useBookings } from '../../data/bookings';
 import { allOf, useWrite } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useClients } from '../../data/clients';
-import { useNow, useStudio, useToday } from '../../data/session';
+import { useNow, useStudio, useToday } from '../../data/sign-in';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';

@@ -9,7 +9,7 @@ import { QueryView } from '../../components/data';
 import { Timetable } from '../../components/schedule/Timetable';
 import { allOf } from '../../data/cache';
 import { useClasses } from '../../data/classes';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { useTerms } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';

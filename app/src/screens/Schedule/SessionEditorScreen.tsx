@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { layout, Screen, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormDate, FormText, FormTime, useLeaveGuard, useZodForm } from '../../components/form';
+import { FormDate, FormText, FormTime, useLeaveGuard, useZodForm } from '../../components/editing';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { atPlace, offerMessage } from '../../components/schedule/tellBooked';
 import { useWrite } from '../../data/cache';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useLeaveGuard } from '../../components/form';
+import { FormText, useLeaveGuard } from '../../components/editing';
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import {
@@ -15,7 +15,7 @@ import {
 import { TermFields } from '../../components/schedule/TermFields';
 import { type TermValues, useTermForm } from '../../components/schedule/useTermForm';
 import { allOf } from '../../data/cache';
-import { useNow } from '../../data/session';
+import { useNow } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';

@@ -20,7 +20,7 @@ import { Timetable } from '../../components/schedule/Timetable';
 import { useWhenOnline } from '../../components/schedule/useWhenOnline';
 import { allOf, type Read } from '../../data/cache';
 import { useClasses } from '../../data/classes';
-import { useNow } from '../../data/session';
+import { useNow } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';

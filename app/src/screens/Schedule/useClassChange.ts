@@ -17,7 +17,7 @@ import {
   readBookedOn,
 } from '../../components/schedule/tellBooked';
 import type { ClassEditing, ClassValues } from '../../components/schedule/useClassForm';
-import { useNow, useStudio } from '../../data/session';
+import { useNow, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatWallTime, weekdayName } from '../../utils/format';
 import { isToCome } from '../../utils/terms';

@@ -5,7 +5,7 @@ import { ask, toast } from '../../components/common';
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
 import { offerNoClassesMessage, readBookedOn } from '../../components/schedule/tellBooked';
 import { useWrite } from '../../data/cache';
-import { useNow } from '../../data/session';
+import { useNow } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { isToCome } from '../../utils/terms';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Prompt, TextField, toast } from '../../components/common';
 import { useWrite } from '../../data/cache';
 import { useOnline } from '../../data/connection';
-import { forgetAccount, useSessionStore, useStudio } from '../../data/session';
+import { forgetAccount, useSignInStore, useStudio } from '../../data/sign-in';
 
 export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): React
   async function deleteAccount(): Promise<void> {
     const deleted = await remove.run({});
     // After a lost reply the retry is a 401, and the phone's copy must still go.
-    if (deleted || useSessionStore.getState().token === null) await forgetAccount();
+    if (deleted || useSignInStore.getState().token === null) await forgetAccount();
     if (deleted) toast({ message: t('settings.deletion.done') });
   }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormPassword, useLeaveGuard, useZodForm } from '../../components/form';
+import { FormPassword, useLeaveGuard, useZodForm } from '../../components/editing';
 import { useWrite } from '../../data/cache';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 
 export function PasswordScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { accountApi } from '@studio/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { currentAccountId } from '../../data/session';
+import { currentAccountId } from '../../data/sign-in';
 import { readToken } from '../../services/token-storage';
 import { failure, fakeServer } from '../../testing/fake-server';
 import { renderScreen, TOKEN } from '../../testing/render';

@@ -15,7 +15,7 @@ import {
 } from '../../components/common';
 import { PublishSwitch } from '../../components/publishing/PublishSwitch';
 import { AccentPicker } from '../../components/studio/AccentPicker';
-import { signOut, useStudio } from '../../data/session';
+import { signOut, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { appVersion } from '../../services/app-config';
 import { appearances, space, useAppearance } from '../../theme';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, Screen, toast } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { useLeaveGuard, useZodForm } from '../../components/form';
+import { useLeaveGuard, useZodForm } from '../../components/editing';
 import { StudioFields } from '../../components/studio/StudioFields';
-import { useStudio } from '../../data/session';
+import { useStudio } from '../../data/sign-in';
 import { useUpdateStudio } from '../../data/studio';
 import { useNavigation } from '../../navigation/use-navigation';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { ActionButton, FieldFrame, toast } from '../../components/common';
-import { useField, useZodForm } from '../../components/form';
+import { useField, useZodForm } from '../../components/editing';
 import { useWrite } from '../../data/cache';
-import { startSession } from '../../data/session';
+import { completeSignIn } from '../../data/sign-in';
 import { corner, size, space, typeScale, useLook } from '../../theme';
 import { breakable } from '../../utils/format';
 import { Greeting } from './Greeting';
@@ -28,7 +28,7 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactElement {
   const submit = (): void =>
     form.submit(async (body) => {
       const session = await verify.run({ body });
-      if (session) await startSession(session);
+      if (session) await completeSignIn(session);
       else if (form.getFieldState('code').invalid) startOver();
     })();
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ActionButton, Notice, Txt } from '../../components/common';
-import { FormPassword, FormText, useZodForm } from '../../components/form';
+import { FormPassword, FormText, useZodForm } from '../../components/editing';
 import { useWrite } from '../../data/cache';
-import { startSession, useSessionStore } from '../../data/session';
+import { completeSignIn, useSignInStore } from '../../data/sign-in';
 import { Greeting } from './Greeting';
 
 const signInFields = z.object({ email: field.email, password: z.string() });
@@ -18,7 +18,7 @@ interface Props {
 
 export function EmailStep({ email: initialEmail, onCodeSent }: Props): ReactElement {
   const { t } = useTranslation();
-  const expired = useSessionStore((session) => session.expired);
+  const expired = useSignInStore((session) => session.expired);
   const [byPassword, setByPassword] = useState(false);
   const form = useZodForm(signInFields, { email: initialEmail, password: '' });
   const requestCode = useWrite(accountApi.requestCode, { form });
@@ -31,7 +31,7 @@ export function EmailStep({ email: initialEmail, onCodeSent }: Props): ReactElem
       form.showProblems({ password: t('signIn.noPassword') });
     } else {
       const session = await verify.run({ body: { email, password } });
-      if (session) await startSession(session);
+      if (session) await completeSignIn(session);
     }
   });
 

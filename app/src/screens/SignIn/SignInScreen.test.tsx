@@ -1,7 +1,7 @@
 import { accountApi } from '@studio/core';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { currentAccountId } from '../../data/session';
+import { currentAccountId } from '../../data/sign-in';
 import { readToken } from '../../services/token-storage';
 import { failure, fakeServer } from '../../testing/fake-server';
 import { Providers } from '../../testing/render';

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/common';
-import { useSessionStore } from '../../data/session';
+import { useSignInStore } from '../../data/sign-in';
 import { space } from '../../theme';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactElement {
-  const lastEmail = useSessionStore(({ expired, studio }) =>
+  const lastEmail = useSignInStore(({ expired, studio }) =>
     expired ? studio?.owner_email : undefined,
   );
   const [email, setEmail] = useState(lastEmail ?? '');

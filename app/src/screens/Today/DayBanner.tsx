@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryBanner } from '../../components/common';
-import { useNow, useStudio, useToday } from '../../data/session';
+import { useNow, useStudio, useToday } from '../../data/sign-in';
 import { dotted, formatDay, wallTimeIn } from '../../utils/format';
 
 function partOfDay(time: WallTime): 'morning' | 'afternoon' | 'evening' {

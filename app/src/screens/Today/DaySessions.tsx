@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, Card, Glyph, GroupHeading, layout, Txt } from '../../components/common';
 import { SessionRow } from '../../components/schedule/SessionRow';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
 import { dayHeading, dotted } from '../../utils/format';

@@ -15,7 +15,7 @@ import { SignupRequestsCard } from '../../components/signups/SignupRequestsCard'
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
 import { refreshReads } from '../../data/cache';
-import { useToday } from '../../data/session';
+import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';

@@ -8,6 +8,7 @@ import { signups } from './007-signups';
 import { messages } from './008-messages';
 import { assistants } from './009-assistants';
 import { sessionsToCome } from './010-sessions-to-come';
+import { studioPolicies } from './011-studio-policies';
 
 /** SQL that both engines take, run in order of name. A released script never changes. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '008-messages': messages,
   '009-assistants': assistants,
   '010-sessions-to-come': sessionsToCome,
+  '011-studio-policies': studioPolicies,
 };

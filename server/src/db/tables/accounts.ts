@@ -1,4 +1,4 @@
-import type { AccentName, Instant } from '@studio/core';
+import type { AccentName, Instant, SelfBooking } from '@studio/core';
 import type { Generated, Selectable } from 'kysely';
 
 import type { OfStudio } from './columns';
@@ -18,6 +18,12 @@ export interface AccountTables {
     onboarded: boolean;
     public_slug: string;
     public_enabled: boolean;
+    notice_hours: number;
+    make_ups_per_term: number;
+    self_booking: SelfBooking;
+    contact: string;
+    good_to_know: string;
+    how_to_pay: string;
     credit_balance: number;
     revision: number;
     created_at: Instant;

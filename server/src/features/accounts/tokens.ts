@@ -1,6 +1,5 @@
 import { addMs, DAY_MS, type Instant, MINUTE_MS } from '@studio/core';
 
-import { compiledQuery } from '../../db/compiled-query';
 import type { Scope } from '../../db/store';
 import type { Db } from '../../db/tables';
 import { unauthorized } from '../../refusal';
@@ -20,24 +19,20 @@ export async function issueToken(scope: Scope): Promise<string> {
   return token;
 }
 
-const holderOf = compiledQuery(
-  (shared, { hash, usedSince }: { hash: string; usedSince: Instant }) =>
-    shared
-      .selectFrom('sign_in_tokens')
-      .innerJoin('studios', 'studios.id', 'sign_in_tokens.studio_id')
-      .selectAll('studios')
-      .select('last_used_at')
-      .where('token_hash', '=', hash)
-      .where('last_used_at', '>', usedSince),
-);
-
 export async function studioForToken(
   { store, clock, log }: Services,
   token: string,
 ): Promise<Scope> {
   const now = clock();
   const hash = sha256(token);
-  const [found] = await holderOf(store.shared, { hash, usedSince: addMs(now, -IDLE_LIFETIME_MS) });
+  const found = await store.shared
+    .selectFrom('sign_in_tokens')
+    .innerJoin('studios', 'studios.id', 'sign_in_tokens.studio_id')
+    .selectAll('studios')
+    .select('last_used_at')
+    .where('token_hash', '=', hash)
+    .where('last_used_at', '>', addMs(now, -IDLE_LIFETIME_MS))
+    .executeTakeFirst();
   if (!found) throw unauthorized('Sign in to continue.');
   const { last_used_at: lastUsed, ...studio } = found;
   if (lastUsed < addMs(now, -RECORD_USE_EVERY_MS)) {

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Attendance, AttendanceQuery, AttendanceRecord, NewMark, Page } from '@studio/core';
-import { pick } from 'lodash-es';
 
-import { studioQuery } from '../../db/compiled-query';
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { AttendanceRow } from '../../db/tables/bookings';
@@ -17,25 +15,6 @@ import { returnPackSession, takePackSession } from '../bookings/packs';
 import type { Place } from '../bookings/places';
 import { findSession, requireRunning } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
-
-const standingMark = studioQuery(
-  (db, { session_id, client_id }: Pick<AttendanceRow, 'session_id' | 'client_id'>) =>
-    db
-      .selectFrom('attendance')
-      .selectAll()
-      .where((eb) => eb.and({ session_id, client_id })),
-);
-
-const saveMark = studioQuery((db, row: Omit<AttendanceRow, 'studio_id'>) =>
-  db
-    .insertInto('attendance')
-    .values(row)
-    .onConflict((clash) =>
-      clash
-        .columns(['studio_id', 'session_id', 'client_id'])
-        .doUpdateSet(pick(row, 'present', 'marked_at', 'booking_id', 'pack_id')),
-    ),
-);
 
 /** The booking a mark goes on, made here if the mark brings a walk-in. */
 async function bookingFor(
@@ -78,7 +57,11 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
     throw conflict('term_not_active', `Activate ${term.name} before taking its registers.`);
   }
 
-  const [standing] = await standingMark(scope, { session_id, client_id });
+  const standing = await scope.db
+    .selectFrom('attendance')
+    .selectAll()
+    .where((eb) => eb.and({ session_id, client_id }))
+    .executeTakeFirst();
   const marked_at =
     mark.marked_at !== undefined && mark.marked_at < scope.now ? mark.marked_at : scope.now;
   if (standing && standing.marked_at > marked_at) return standing;
@@ -96,7 +79,15 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
 
   const id = standing?.id ?? randomUUID();
   const row = { id, session_id, client_id, present, marked_at, booking_id, pack_id };
-  await saveMark(scope, row);
+  await scope.db
+    .insertInto('attendance')
+    .values(row)
+    .onConflict((clash) =>
+      clash
+        .columns(['studio_id', 'session_id', 'client_id'])
+        .doUpdateSet({ present, marked_at, booking_id, pack_id }),
+    )
+    .execute();
   return row;
 }
 

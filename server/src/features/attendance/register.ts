@@ -1,27 +1,21 @@
 import { bookingsByClient, type Register } from '@studio/core';
 import { keyBy } from 'lodash-es';
 
-import { studioQuery } from '../../db/compiled-query';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
 import { bookingView, describedBookings, mayCover } from '../bookings/bookings';
 import { sessionView } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
 
-const candidatesFor = studioQuery((db, session: Pick<SessionRow, 'id' | 'class_id'>) =>
-  describedBookings(db).where(mayCover(session)),
-);
-
-const marksAt = studioQuery((db, { id }: { id: string }) =>
-  db.selectFrom('attendance').selectAll().where('session_id', '=', id),
-);
-
 /** Everyone booked, and anyone else marked there, by name. */
 export async function registerOf(scope: Scope, session: SessionRow): Promise<Register> {
   const term = await getTerm(scope, session.term_id);
-  const { id, class_id } = session;
-  const bookings = await candidatesFor(scope, { id, class_id });
-  const marks = await marksAt(scope, { id });
+  const bookings = await describedBookings(scope.db).where(mayCover(session)).execute();
+  const marks = await scope.db
+    .selectFrom('attendance')
+    .selectAll()
+    .where('session_id', '=', session.id)
+    .execute();
 
   const bookingOf = bookingsByClient(bookings, session);
   const bookingById = keyBy(bookings, 'id');

@@ -11,7 +11,6 @@ import {
   spacesLeft,
 } from '@studio/core';
 
-import { studioQuery } from '../../db/compiled-query';
 import { requireReferences } from '../../db/filters';
 import { isRepeat } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -37,23 +36,18 @@ interface SinglePlace extends PlaceOptions {
   replaces?: BookingRow;
 }
 
-const candidatesFor = studioQuery(
-  (db, asked: Pick<SessionRow, 'id' | 'class_id' | 'term_id'> & { clientId: string }) =>
-    db
-      .selectFrom('bookings')
-      .selectAll()
-      .where('client_id', '=', asked.clientId)
-      .where('term_id', '=', asked.term_id)
-      .where(mayCover(asked)),
-);
-
 export async function coveringBooking(
   scope: Scope,
   session: SessionRow,
   clientId: string,
 ): Promise<BookingRow | undefined> {
-  const { id, class_id, term_id } = session;
-  const bookings = await candidatesFor(scope, { id, class_id, term_id, clientId });
+  const bookings = await scope.db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('client_id', '=', clientId)
+    .where('term_id', '=', session.term_id)
+    .where(mayCover(session))
+    .execute();
   return bookingsByClient(bookings, session).get(clientId);
 }
 

@@ -2,17 +2,16 @@ import type { Booking, BookingQuery, Page } from '@studio/core';
 import type { Expression, SelectQueryBuilder } from 'kysely';
 import { sql } from 'kysely';
 
-import { studioQuery } from '../../db/compiled-query';
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Db, Tables } from '../../db/tables';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { SessionRow } from '../../db/tables/schedule';
 import { notFound } from '../../refusal';
-import { debtView } from '../payments/amounts';
-import { owedOn } from '../payments/purchases';
+import { debtView } from '../../amounts';
+import { owedOn } from '../money/purchases';
 
 type DescribedBooking = BookingRow &
   Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & { owed: number | null };
@@ -55,12 +54,8 @@ export function findBooking(scope: Scope, id: string): Promise<BookingRow> {
   return requireRow(scope, 'bookings', id, 'booking');
 }
 
-const describedById = studioQuery((db, { id }: { id: string }) =>
-  describedBookings(db).where('id', '=', id),
-);
-
 export async function getBooking(scope: Scope, id: string): Promise<Booking> {
-  const [booking] = await describedById(scope, { id });
+  const booking = await describedBookings(scope.db).where('id', '=', id).executeTakeFirst();
   if (!booking) throw notFound('booking');
   return bookingView(scope, booking);
 }

@@ -10,10 +10,10 @@ import {
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { ClassRow, SessionRow } from '../../db/tables/schedule';
-import { formatsFor } from '../../pages/formats';
+import { formatsFor } from '../../formats';
 import { conflict, invalid } from '../../refusal';
 import { requireClients } from '../clients/clients';
-import { paidByRef } from '../payments/purchases';
+import { paidByRef } from '../money/purchases';
 import { findClass } from '../schedule/classes';
 import { isYetToStart, sessionLabel, sessionsWhere, sessionView } from '../schedule/sessions';
 import { getTerm, requireOpen } from '../schedule/terms';

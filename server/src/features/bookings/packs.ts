@@ -12,15 +12,15 @@ import {
 import type { SelectQueryBuilder } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { isRepeat, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { PackRow } from '../../db/tables/bookings';
 import { conflict, invalid, notFound, type Refusal } from '../../refusal';
 import { findClient } from '../clients/clients';
-import { debtView, decimal, minorUnits } from '../payments/amounts';
-import { dropDebts, owedOn, paidByRef, recordSales } from '../payments/purchases';
+import { debtView, decimal, minorUnits } from '../../amounts';
+import { dropDebts, owedOn, paidByRef, recordSales } from '../money/purchases';
 
 type OwingPack = PackRow & { owed: number | null };
 

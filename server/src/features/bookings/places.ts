@@ -6,8 +6,8 @@ import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
 import { conflict, type Refusal } from '../../refusal';
-import { minorUnits } from '../payments/amounts';
-import { recordSales } from '../payments/purchases';
+import { minorUnits } from '../../amounts';
+import { recordSales } from '../money/purchases';
 
 export type Place = Omit<BookingRow, 'studio_id'>;
 

@@ -1,6 +1,6 @@
 import type { Scope } from '../../db/store';
 import type { ClassRow } from '../../db/tables/schedule';
-import { dropDebts, owedOn, paidByRef, recordSales } from '../payments/purchases';
+import { dropDebts, owedOn, paidByRef, recordSales } from '../money/purchases';
 
 /** Moves term places to the class's new price. An agreed price, or any payment, keeps a place as it is. */
 export async function repricePlaces(

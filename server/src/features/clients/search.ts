@@ -2,7 +2,7 @@ import { type Client, type ClientQuery, fold, type Page, searchTerms } from '@st
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { ClientRow } from '../../db/tables/clients';

@@ -15,7 +15,7 @@ import {
   termStatusOn,
 } from '@studio/core';
 
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Form, FormChanges, NewForm, Page, PageQuery } from '@studio/core';
-import type { SelectQueryBuilder } from 'kysely';
 
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { hasRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import type { Db, Tables } from '../../db/tables';
+import type { Db } from '../../db/tables';
 import type { StudioRow } from '../../db/tables/accounts';
 import type { FormRow } from '../../db/tables/clients';
 import { conflict } from '../../refusal';
@@ -46,20 +45,15 @@ export async function formAt(shared: Db, typedSlug: string): Promise<HostedForm 
   return studio && { studio, form };
 }
 
-export function oldestOfKind(
-  db: Db,
-  kind: Form['kind'],
-): SelectQueryBuilder<Tables, 'forms', object> {
-  return db
+export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
+  return scope.db
     .selectFrom('forms')
+    .selectAll()
     .where('kind', '=', kind)
     .orderBy('created_at')
     .orderBy('id')
-    .limit(1);
-}
-
-export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
-  return oldestOfKind(scope.db, kind).selectAll().executeTakeFirst();
+    .limit(1)
+    .executeTakeFirst();
 }
 
 export function listForms(scope: Scope, query: PageQuery, publicUrl: string): Promise<Page<Form>> {

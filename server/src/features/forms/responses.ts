@@ -11,7 +11,7 @@ import {
 import type { z } from 'zod';
 
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { FormRow } from '../../db/tables/clients';
 import { invalid } from '../../refusal';

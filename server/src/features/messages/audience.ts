@@ -2,7 +2,7 @@ import type { Audience, Client, ExclusionReason, PlaceholderValues } from '@stud
 
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
-import { formatsFor } from '../../pages/formats';
+import { formatsFor } from '../../formats';
 import { notFound } from '../../refusal';
 import { registerOf } from '../attendance/register';
 import { bookingsWhere } from '../bookings/bookings';

@@ -11,7 +11,7 @@ import {
 } from '@studio/core';
 import { countBy, groupBy, keyBy } from 'lodash-es';
 
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { DeliveryRow } from '../../db/tables/messages';

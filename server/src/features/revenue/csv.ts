@@ -4,7 +4,7 @@ import type { NotNull } from 'kysely';
 import { capitalize } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
-import { decimal } from '../payments/amounts';
+import { decimal } from '../../amounts';
 import { dayReader, paidWithin } from './days';
 import { clientPurchases } from './lists';
 import { NO_TERM, placeInTerms } from './report';

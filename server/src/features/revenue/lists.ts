@@ -1,11 +1,11 @@
 import { type ClientPurchase, fullName, type Page, type PaymentQuery } from '@studio/core';
 import type { SelectQueryBuilder } from 'kysely';
 
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { ClientRow } from '../../db/tables/clients';
-import { type NamedPurchase, namedPurchases, purchaseView } from '../payments/purchases';
+import { type NamedPurchase, namedPurchases, purchaseView } from '../money/purchases';
 import { paidWithin } from './days';
 
 type ClientPurchaseRow = NamedPurchase & Pick<ClientRow, 'first_name' | 'last_name' | 'deleted_at'>;

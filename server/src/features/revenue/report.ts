@@ -14,7 +14,7 @@ import { groupBy, keyBy, partition, sumBy } from 'lodash-es';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { PurchaseRow } from '../../db/tables/bookings';
-import { decimal } from '../payments/amounts';
+import { decimal } from '../../amounts';
 import { dayReader, paidWithin } from './days';
 import { listToRefund, listUnpaid } from './lists';
 import { type DatedTerm, termsOfSales } from './pack-terms';

@@ -10,13 +10,13 @@ import {
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { ClassRow } from '../../db/tables/schedule';
 import { notFound } from '../../refusal';
-import { decimal, minorUnits } from '../payments/amounts';
+import { decimal, minorUnits } from '../../amounts';
 import { getTerm, requireOpen } from './terms';
 
 const MAX_CLASSES_PER_TERM = 200;

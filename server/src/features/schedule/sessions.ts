@@ -12,13 +12,13 @@ import {
 import { isMatch, pick } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
-import { formatsFor } from '../../pages/formats';
+import { formatsFor } from '../../formats';
 import { conflict, invalid } from '../../refusal';
-import { decimal } from '../payments/amounts';
+import { decimal } from '../../amounts';
 import { getTerm, requireOpen } from './terms';
 
 const SHOWN_IN_CALENDARS = [

@@ -12,7 +12,7 @@ import {
 } from '@studio/core';
 import { isMatch, omit } from 'lodash-es';
 
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import { isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { TermRow } from '../../db/tables/schedule';

@@ -10,13 +10,13 @@ import type { SelectQueryBuilder } from 'kysely';
 import { groupBy, uniq } from 'lodash-es';
 
 import { matching } from '../../db/filters';
-import { pageOf } from '../../db/pages';
+import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { SignupRow } from '../../db/tables/signups';
 import { notFound } from '../../refusal';
-import { decimal } from '../payments/amounts';
+import { decimal } from '../../amounts';
 import { type TermPlace, termPlaces } from './places';
 
 type NamedRow = SignupRow & { first_name: string; last_name: string };

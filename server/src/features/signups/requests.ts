@@ -6,18 +6,18 @@ import type { Scope } from '../../db/store';
 import type { SignupRow } from '../../db/tables/signups';
 import { conflict, invalid, Refusal } from '../../refusal';
 import { createBooking } from '../bookings/book';
-import { publicListing } from '../public/listing';
+import { publicListing } from '../listing/listing';
 import { getTerm, requireOpen } from '../schedule/terms';
-import { type Offer, offerFor, offersIn, type Wish } from './offers';
+import { type OpenPlace, placeFor, openPlaces, type Wish } from './open-places';
 import { termPlaces } from './places';
 import { getRequest } from './request-list';
 
 export const NOT_ON_OFFER = 'That class is no longer open for sign-up.';
 
 /** A draft's session and another studio's get the same answer as one that never existed. */
-export async function requireOffer(scope: Scope, wish: Wish): Promise<Offer> {
+export async function requireOpenPlace(scope: Scope, wish: Wish): Promise<OpenPlace> {
   const listing = await publicListing(scope);
-  const offer = offerFor(await offersIn(scope, listing), wish);
+  const offer = placeFor(await openPlaces(scope, listing), wish);
   if (offer) return offer;
   if (listing?.sessions.some(({ id }) => id === wish.session_id)) {
     throw conflict('session_cancelled', 'That session has been cancelled.');
@@ -33,7 +33,7 @@ async function change(scope: Scope, id: string, changes: Partial<SignupRow>): Pr
  * One request per client and target. Asking again keeps a place in the queue; after a refusal, or
  * once the place has been given up, it joins the back.
  */
-export async function askForPlace(scope: Scope, clientId: string, offer: Offer): Promise<void> {
+export async function askForPlace(scope: Scope, clientId: string, offer: OpenPlace): Promise<void> {
   const { class_id, session_id, spaces_left } = offer;
   const asked = {
     status: 'pending',

@@ -1,0 +1,142 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { accountApi, attendanceApi, clientApi, DAY_MS, sessionApi } from '@studio/core';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+
+import { QueryView } from '../../components/data';
+import { Txt } from '../../components/common';
+import { readToken } from '../../services/token-storage';
+import { failure, fakeServer, onePage } from '../../testing/fake-server';
+import { Providers, renderScreen, signIn } from '../../testing/render';
+import { aClient, aSession, aStudio } from '../../testing/samples';
+import { call } from '../api';
+import { peekRead, seedRead } from '../cache';
+import { closeCache } from '../cache/persistence';
+import { useClient, useClients } from '../clients';
+import { checkConnection } from '../connection';
+import { useSessionsBetween } from '../sessions';
+import {
+  currentAccountId,
+  registerUnsentWork,
+  restoreSignIn,
+  signOut,
+  useSignInStore,
+  useToday,
+} from '.';
+
+const register = { session: aSession(), term_status: 'active' as const, entries: [] };
+const sent = { id: register.session.id };
+
+/** Loses everything in memory, as when the app is closed, and starts with no server. */
+async function coldStartOffline(): Promise<void> {
+  closeCache();
+  useSignInStore.setState(useSignInStore.getInitialState());
+  fakeServer().reachable = false;
+  await checkConnection();
+  await restoreSignIn();
+}
+
+let clock: jest.SpyInstance<number, []> | undefined;
+
+function setClock(now: number): void {
+  clock = jest.spyOn(Date, 'now').mockReturnValue(now);
+}
+
+afterEach(() => {
+  clock?.mockRestore();
+});
+
+test('a cold start with no server has the studio, the clients and seeded registers', async () => {
+  const zoe = aClient();
+  fakeServer().on(clientApi.list, () => onePage([zoe]));
+  const studio = await signIn();
+  const before = renderHook(() => useClients(), { wrapper: Providers });
+  await waitFor(() => expect(before.result.current.data).toEqual([zoe]));
+  const { dataUpdatedAt } = before.result.current;
+  seedRead(attendanceApi.register, sent, register);
+  before.unmount();
+
+  await coldStartOffline();
+  const { result } = renderHook(() => ({ found: useClients('zoe'), one: useClient(zoe.id) }), {
+    wrapper: Providers,
+  });
+  expect(useSignInStore.getState().studio).toEqual(studio);
+  expect(result.current.found).toMatchObject({ data: [zoe], dataUpdatedAt });
+  expect(result.current.one.data).toEqual(zoe);
+  expect(peekRead(attendanceApi.register, sent)).toEqual(register);
+});
+
+test("Today turns over at the studio's midnight, and finds its sessions with no server", async () => {
+  setClock(Date.parse('2027-02-08T10:58:30Z'));
+  const tomorrow = aSession({ date: '2027-02-09' });
+  fakeServer().on(sessionApi.list, () => onePage([tomorrow]));
+  await signIn(aStudio({ timezone: 'Pacific/Auckland' }));
+  const useDay = () => {
+    const today = useToday();
+    return { today, sessions: useSessionsBetween(today, today).data };
+  };
+  const before = renderHook(useDay, { wrapper: Providers });
+  await waitFor(() => expect(before.result.current).toEqual({ today: '2027-02-08', sessions: [] }));
+  before.unmount();
+
+  await coldStartOffline();
+  const { result } = renderHook(useDay, { wrapper: Providers });
+  setClock(Date.parse('2027-02-08T11:00:00Z'));
+  act(() => focusManager.setFocused(true));
+  expect(result.current).toEqual({ today: '2027-02-09', sessions: [tomorrow] });
+});
+
+test('says that it is offline when it holds nothing', async () => {
+  function Clients() {
+    return <QueryView read={useClients()}>{(clients) => <Txt>{clients.length}</Txt>}</QueryView>;
+  }
+  fakeServer().reachable = false;
+  await renderScreen(<Clients />);
+  expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+});
+
+test('old entries are pruned, and the instructor stays signed in', async () => {
+  const studio = await signIn();
+  seedRead(attendanceApi.register, sent, register);
+  setClock(Date.now() + 31 * DAY_MS);
+  await coldStartOffline();
+  expect(currentAccountId()).toBe(studio.id);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['signed-in-studio']);
+});
+
+test("a 401 signs out but keeps the account's data, for that account only", async () => {
+  const studio = await signIn();
+  seedRead(attendanceApi.register, sent, register);
+  fakeServer().on(accountApi.getStudio, () =>
+    Promise.reject(failure.refusal(401, { code: 'unauthorized', message: 'Sign in.' })),
+  );
+  await expect(call(accountApi.getStudio, {})).rejects.toThrow();
+  expect(currentAccountId()).toBeNull();
+  expect(await readToken()).toBeNull();
+
+  await signIn(aStudio());
+  expect(peekRead(attendanceApi.register, sent)).toBeUndefined();
+  await signIn(studio);
+  expect(peekRead(attendanceApi.register, sent)).toEqual(register);
+});
+
+test('signing out warns of unsent items, then ends the token and clears the phone', async () => {
+  const ended = fakeServer().on(accountApi.signOut, () => ({}));
+  await renderScreen(<Txt>Settings</Txt>);
+  seedRead(attendanceApi.register, sent, register);
+  const forget = jest.fn();
+  const unregister = registerUnsentWork({ count: () => 3, forget });
+
+  act(() => void signOut());
+  expect(await screen.findByText('3 changes have not been sent')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Cancel'));
+  expect(forget).not.toHaveBeenCalled();
+
+  act(() => void signOut());
+  fireEvent.press(await screen.findByText('Sign out anyway'));
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  unregister();
+  expect(forget).toHaveBeenCalled();
+  expect(ended).toMatchObject([{ authorization: 'Bearer test-token' }]);
+  expect(await readToken()).toBeNull();
+});

@@ -1,0 +1,118 @@
+import {
+  addMs,
+  type Answers,
+  answersTo,
+  fold,
+  type Instant,
+  MINUTE_MS,
+  normalisePhone,
+  PHONE_PROBLEM,
+  type Submission,
+  submission,
+} from '@studio/core';
+import { isEmpty } from 'lodash-es';
+import { z } from 'zod';
+
+import { hasRows } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { Db } from '../../db/tables';
+import type { FormRow } from '../../db/tables/clients';
+import { invalid } from '../../refusal';
+import { sha256 } from '../../secrets';
+import { hasWish } from './open-places';
+import { askForPlace, requireOpenPlace } from './requests';
+import { linkHolder } from '../forms/personal-links';
+import { problemsIn, storeResponse } from '../forms/responses';
+import { type Person, register } from './self-registration';
+
+const DOUBLE_SUBMIT_MS = 10 * MINUTE_MS;
+
+export const LINK_EXPIRED = 'Your personal link has expired.';
+
+type Problems = Record<string, string>;
+
+interface Filled extends Pick<Submission, 'session_id' | 'class_id' | 'token' | 'visit'> {
+  person: Person;
+  answers: Answers;
+}
+
+/** Finds every problem at once, so that the page can show them together. */
+function readSubmission(scope: Scope, form: FormRow, body: unknown, found: Problems): Filled {
+  const details = submission.safeParse(body);
+  const typed = z
+    .object({ phone: z.unknown(), answers: z.unknown() })
+    .partial()
+    .safeParse(body).data;
+  const answers = answersTo(form.fields).safeParse(typed?.answers ?? {});
+  const typedPhone = submission.shape.phone.safeParse(typed?.phone).data ?? '';
+  const phone = normalisePhone(typedPhone, scope.studio.country);
+  const problems = {
+    ...found,
+    ...(fold(typedPhone) !== '' && phone === null && { phone: PHONE_PROBLEM }),
+    ...problemsIn(answers.error, 'answers'),
+    ...problemsIn(details.error),
+  };
+  if (!details.success || !answers.success || !isEmpty(problems)) throw invalid(problems);
+
+  const { first_name, last_name = '', email = null, ...rest } = details.data;
+  const { sms_opt_in, email_opt_in, whatsapp_opt_in } = rest;
+  const person = { first_name, last_name, phone, email, sms_opt_in, email_opt_in, whatsapp_opt_in };
+  return { ...rest, person, answers: answers.data };
+}
+
+/** With no phone or email to go by, only the visit tells two people of one name apart. */
+function fingerprintOf(form: FormRow, filled: Filled): string {
+  const { person, answers, session_id, class_id, token, visit } = filled;
+  const anonymous = person.phone === null && person.email === null;
+  const parts = [form.id, person, answers, session_id, class_id, token, anonymous ? visit : null];
+  return sha256(JSON.stringify(parts));
+}
+
+function isDoubleSubmit(scope: Scope, fingerprint: string): Promise<boolean> {
+  return hasRows(
+    scope.db
+      .selectFrom('recent_submissions')
+      .innerJoin('clients', 'clients.id', 'recent_submissions.client_id')
+      .where('fingerprint', '=', fingerprint)
+      .where('expires_at', '>', scope.now)
+      .where('deleted_at', 'is', null),
+  );
+}
+
+async function remember(scope: Scope, clientId: string, fingerprint: string): Promise<void> {
+  const latest = { fingerprint, expires_at: addMs(scope.now, DOUBLE_SUBMIT_MS) };
+  await scope.db
+    .insertInto('recent_submissions')
+    .values({ ...latest, client_id: clientId })
+    .onConflict((clash) => clash.columns(['studio_id', 'client_id']).doUpdateSet(latest))
+    .execute();
+}
+
+/**
+ * Gives nothing back, and refuses nothing, that depends on whether the person is known. `found`
+ * holds problems that the caller has already found.
+ */
+export async function submitForm(
+  scope: Scope,
+  form: FormRow,
+  body: unknown,
+  found: Problems = {},
+): Promise<void> {
+  const filled = readSubmission(scope, form, body, found);
+  const holder = filled.token ? await linkHolder(scope, form, filled.token) : undefined;
+  if (filled.token && !holder) throw invalid({ token: LINK_EXPIRED });
+  const offer = hasWish(filled) ? await requireOpenPlace(scope, filled) : undefined;
+  const fingerprint = fingerprintOf(form, filled);
+  if (await isDoubleSubmit(scope, fingerprint)) return;
+
+  const client = await register(scope, filled.person, holder);
+  await storeResponse(scope, form, client.id, filled.answers);
+  if (offer) await askForPlace(scope, client.id, offer);
+  await remember(scope, client.id, fingerprint);
+}
+
+export async function forgetExpiredFormKeys(db: Db, now: Instant): Promise<void> {
+  for (const table of ['personal_links', 'recent_submissions'] as const) {
+    await db.deleteFrom(table).where('expires_at', '<=', now).execute();
+  }
+}

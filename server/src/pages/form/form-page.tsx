@@ -1,0 +1,206 @@
+import type { JSX } from 'preact';
+
+import type { StudioRow } from '../../db/tables/accounts';
+import type { FormRow } from '../../db/tables/clients';
+import { type RenderedPage, renderPage } from '../frame/document';
+import { formatsFor } from '../../formats';
+import { Icon } from '../frame/icons';
+import { messagePage } from '../frame/message-page';
+import type { OpenPlace } from '../../features/signups/open-places';
+import { Answer, type Entries, Line, Tick } from './inputs';
+import { type PlaceChoice, PlaceSection, Summary } from './place-choice';
+import { answerName, HONEYPOT } from './posted';
+
+/** No client is among these, so no page can show one. */
+export interface FormSetting {
+  studio: Pick<StudioRow, 'name' | 'accent' | 'country' | 'currency' | 'timezone'>;
+  form: FormRow;
+  /** The way back to the schedule, while it is on. */
+  back: { href: string; target?: string } | undefined;
+}
+
+interface FormState extends Entries {
+  choice: PlaceChoice;
+  /** About the form as a whole. */
+  notice?: string;
+  /** Carried through the post and back, unseen. */
+  hidden: Record<string, string | undefined>;
+}
+
+const DETAILS = [
+  {
+    name: 'first_name',
+    label: 'First name',
+    required: true,
+    input: { autocomplete: 'given-name', maxLength: 80 },
+  },
+  { name: 'last_name', label: 'Last name', input: { autocomplete: 'family-name', maxLength: 80 } },
+  { name: 'phone', label: 'Mobile number', input: { type: 'tel', autocomplete: 'tel' } },
+  { name: 'email', label: 'Email', input: { type: 'email', autocomplete: 'email' } },
+] as const;
+
+const CONSENTS = [
+  { name: 'sms_opt_in', label: 'By text message' },
+  { name: 'whatsapp_opt_in', label: 'By WhatsApp' },
+  { name: 'email_opt_in', label: 'By email' },
+];
+
+const PAGE = { style: 'form.css', frameable: true };
+
+function Problems({ form, problems, notice }: FormSetting & FormState): JSX.Element | null {
+  const questions = form.fields.map(({ key, label }) => ({ name: answerName(key), label }));
+  const wrong = [...DETAILS, ...questions].filter(({ name }) => name in problems);
+  if (wrong.length === 0 && notice === undefined) return null;
+  return (
+    <div class="card notice" role="alert" tabIndex={-1} autofocus>
+      {notice !== undefined && <p>{notice}</p>}
+      {wrong.length > 0 && <b>Not sent yet. Please check:</b>}
+      {wrong.map(({ name, label }) => (
+        <p>
+          <a href={`#${name}`}>{label}</a> {problems[name]}
+        </p>
+      ))}
+    </div>
+  );
+}
+
+/** With both wordings in the button, the stylesheet shows the one for the chosen place. */
+function SendButton({ offers, linked }: PlaceChoice): JSX.Element {
+  const full = offers.filter(({ spaces_left }) => spaces_left === 0);
+  const allFull = linked && full.length === offers.length;
+  return (
+    <button class="button main">
+      {!allFull && <span class="if-open">{linked ? 'Ask for a place' : 'Send'}</span>}
+      {full.length > 0 && (
+        <span class={allFull ? undefined : 'if-full'}>Join the waiting list</span>
+      )}
+    </button>
+  );
+}
+
+function FormPage(props: FormSetting & FormState): JSX.Element {
+  const { studio, form, back, choice, hidden } = props;
+  return (
+    <main class="column">
+      {back && (
+        <a class="back" {...back}>
+          <Icon name="back" />
+          All classes
+        </a>
+      )}
+      <header class="banner">
+        <p>{studio.name}</p>
+        <h1>{form.title}</h1>
+      </header>
+      <Problems {...props} />
+      <form method="post" action={`/forms/${form.slug}/submit`}>
+        <PlaceSection {...choice} formats={formatsFor(studio)} />
+        <section class="card">
+          <div>
+            <h2>Your details</h2>
+            <p class="muted">
+              {hidden.token === undefined
+                ? `Add a mobile number or an email, so that ${studio.name} can reply.`
+                : 'This link is just for you. Details you leave blank stay as they are.'}
+            </p>
+          </div>
+          <div class="details">
+            {DETAILS.map((detail) => (
+              <Line {...detail} entries={props} />
+            ))}
+          </div>
+        </section>
+        {form.fields.length > 0 && (
+          <section class="card">
+            <h2>A few questions</h2>
+            {form.fields.map((question) => (
+              <Answer question={question} entries={props} />
+            ))}
+          </section>
+        )}
+        <section class="card">
+          <fieldset>
+            <legend>
+              <h2>May we message you?</h2>
+              <span class="muted">For confirmations, reminders and changes to classes.</span>
+            </legend>
+            {CONSENTS.map((consent) => (
+              <Tick {...consent} entries={props} />
+            ))}
+          </fieldset>
+        </section>
+        <label class="trap" aria-hidden="true">
+          Leave this empty
+          <input name={HONEYPOT} tabIndex={-1} autocomplete="off" />
+        </label>
+        {Object.entries(hidden).map(
+          ([name, value]) =>
+            value !== undefined && <input type="hidden" name={name} value={value} />,
+        )}
+        <SendButton {...choice} />
+        <p class="muted footnote">
+          {choice.offers.length > 0 &&
+            'Your instructor will confirm your place. There is nothing to pay now. '}
+          Your details go only to {studio.name}.
+        </p>
+      </form>
+    </main>
+  );
+}
+
+export function formPage(setting: FormSetting, state: FormState): RenderedPage {
+  const { studio, form } = setting;
+  return renderPage(
+    { ...PAGE, title: `${form.title} · ${studio.name}`, accent: studio.accent },
+    <FormPage {...setting} {...state} />,
+  );
+}
+
+function confirmation(
+  studio: string,
+  offer: OpenPlace | undefined,
+): { title: string; text: string } {
+  if (!offer)
+    return { title: 'Thank you', text: `${studio} has your details. You can close this page.` };
+  if (offer.spaces_left === 0) {
+    return {
+      title: 'You are on the waiting list',
+      text: `This class is full for now. ${studio} will confirm if a place comes free.`,
+    };
+  }
+  return {
+    title: 'Request sent',
+    text: `Thank you. ${studio} will confirm your place. It is not booked until then.`,
+  };
+}
+
+/** It depends only on what is public, so it is the same for new and known people. */
+export function sentPage(
+  { studio, back }: FormSetting,
+  offer: OpenPlace | undefined,
+): RenderedPage {
+  return messagePage({
+    ...PAGE,
+    ...confirmation(studio.name, offer),
+    accent: studio.accent,
+    icon: offer?.spaces_left === 0 ? 'clock' : 'check',
+    actions: (
+      <>
+        {offer && <Summary offer={offer} formats={formatsFor(studio)} />}
+        {back && (
+          <a class="button plain" {...back}>
+            See all classes
+          </a>
+        )}
+      </>
+    ),
+  });
+}
+
+export function missingFormPage(): RenderedPage {
+  return messagePage({
+    title: 'Form not available',
+    text: 'Check the link, or ask your instructor for a new one.',
+    frameable: true,
+  });
+}

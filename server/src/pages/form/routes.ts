@@ -1,0 +1,117 @@
+import formBody from '@fastify/formbody';
+import { formApi, shape } from '@studio/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { pickBy } from 'lodash-es';
+
+import { rateGuard } from '../../http/limits';
+import type { RenderedPage } from '../frame/document';
+import type { PageRoutes } from '../frame/routes';
+import { sendPage } from '../frame/send';
+import { notFound, Refusal } from '../../refusal';
+import { findForm, formAt, type HostedForm } from '../../features/forms/forms';
+import { submitForm } from '../../features/signups/submissions';
+import { missingFormPage } from './form-page';
+import {
+  detailsWanted,
+  HONEYPOT,
+  type Posted,
+  postedIn,
+  postedWish,
+  submissionFrom,
+} from './posted';
+import { blankForm, refusedForm, sentForm, type Visit, visitTo } from './visit';
+
+const MAX_SUBMISSION_BYTES = 64 * 1024;
+
+// A class of 30 shares one address on the studio's Wi-Fi, and each may need several tries.
+const VISIT_RATE = { max: 600, minutes: 1 };
+const SUBMIT_RATE = { max: 150, minutes: 10 };
+
+interface AtForm {
+  Params: { slug: string };
+}
+type FormRequest = FastifyRequest<AtForm>;
+
+function isFormPost({ headers }: FormRequest): boolean {
+  return /^application\/x-www-form-urlencoded/i.test(headers['content-type'] ?? '');
+}
+
+/** Reloading the confirmation sends nothing again. */
+function sentPath(slug: string, posted: Posted): string {
+  const { session_id, class_id } = postedWish(posted);
+  const query = pickBy({ session: session_id, class: class_id }) as Record<string, string>;
+  return [`/f/${slug}/sent`, new URLSearchParams(query).toString()].filter(Boolean).join('?');
+}
+
+export const formPageRoutes: PageRoutes = async (app, services) => {
+  const { store } = services;
+  const countSubmission = rateGuard(app, services, SUBMIT_RATE);
+  await app.register(formBody);
+  app.addHook('onRequest', rateGuard(app, services, VISIT_RATE));
+
+  function servePage(
+    path: string,
+    render: (visit: Visit, query: Posted) => RenderedPage | Promise<RenderedPage>,
+  ): void {
+    app.get<AtForm>(path, { schema: { hide: true } }, async (request, reply) => {
+      const hosted = await formAt(store.shared, request.params.slug);
+      if (!hosted) return sendPage(reply, missingFormPage(), 404);
+      const visit = await visitTo(store.scope(hosted.studio), hosted.form, request);
+      return sendPage(reply, await render(visit, postedIn(request.query)));
+    });
+  }
+
+  async function submit(
+    request: FormRequest,
+    { studio, form }: HostedForm,
+    body: unknown,
+    found?: Record<string, string>,
+  ): Promise<void> {
+    await countSubmission(request);
+    if (postedIn(body)[HONEYPOT]) return;
+    await store.write(studio.id, async (scope) =>
+      submitForm(scope, await findForm(scope, form.id), body, found),
+    );
+  }
+
+  async function submitFromPage(
+    request: FormRequest,
+    reply: FastifyReply,
+    hosted: HostedForm,
+  ): Promise<FastifyReply> {
+    const posted = postedIn(request.body);
+    try {
+      await submit(request, hosted, submissionFrom(posted), detailsWanted(posted));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const visit = await visitTo(store.scope(hosted.studio), hosted.form, request);
+      return sendPage(
+        reply.headers(error.headers),
+        refusedForm(visit, posted, error),
+        error.status,
+      );
+    }
+    return reply.redirect(sentPath(hosted.form.slug, posted), 303);
+  }
+
+  servePage('/f/:slug', blankForm);
+  servePage('/f/:slug/sent', sentForm);
+
+  const { path, summary, body, reply: received } = formApi.submit;
+  app.post<AtForm>(
+    path,
+    {
+      bodyLimit: MAX_SUBMISSION_BYTES,
+      schema: { summary, security: [], body, response: { 200: received, '4xx': shape.errorReply } },
+      // The schema is for OpenAPI. A submission is checked together with its form's questions.
+      validatorCompiler: () => (value: unknown) => ({ value }),
+    },
+    async (request, reply) => {
+      const hosted = await formAt(store.shared, request.params.slug);
+      if (!hosted) throw notFound('form');
+      if (isFormPost(request)) return submitFromPage(request, reply, hosted);
+      await submit(request, hosted, request.body);
+      return {};
+    },
+  );
+};

@@ -1,0 +1,56 @@
+import { accountApi } from '@studio/core';
+
+import { bearerToken, type Routes } from '../http/api';
+import { rateGuard } from '../http/limits';
+import { deleteAccount, openStudio, updateStudio } from '../workflows/studio';
+import { sendCode, spendCode } from '../features/accounts/codes';
+import { checkPassword, setPassword } from '../features/accounts/passwords';
+import { studioView } from '../features/accounts/studio';
+import { issueToken, revokeToken } from '../features/accounts/tokens';
+
+const SIGN_IN_RATE = { max: 120, minutes: 1 };
+
+export const accountRoutes: Routes = (api, services) => {
+  const signInRate = rateGuard(api.app, services, SIGN_IN_RATE);
+
+  api.serveOpen(accountApi.requestCode, signInRate, async ({ body }) => {
+    await sendCode(services, body.email);
+    return {};
+  });
+
+  api.serveOpen(accountApi.verify, signInRate, async ({ body: { email, code, password = '' } }) => {
+    await (code === undefined
+      ? checkPassword(services, email, password)
+      : spendCode(services, email, code));
+    const { id } = await openStudio(services, email);
+    return services.store.write(id, async (scope) => ({
+      token: await issueToken(scope),
+      studio: studioView(scope.studio, services.publicUrl()),
+    }));
+  });
+
+  api.serveAction(
+    accountApi.signOut,
+    (scope, _input, { request }) => revokeToken(scope, bearerToken(request)),
+    { unrecorded: true },
+  );
+
+  api.serveUnlocked(
+    accountApi.setPassword,
+    async (scope, { body }) => {
+      await setPassword(services, scope, body.password);
+      return {};
+    },
+    { guard: signInRate },
+  );
+
+  api.serve(accountApi.getStudio, ({ studio }) =>
+    Promise.resolve(studioView(studio, services.publicUrl())),
+  );
+
+  api.serve(accountApi.updateStudio, async (scope, { body }) =>
+    studioView(await updateStudio(scope, body), services.publicUrl()),
+  );
+
+  api.serveAction(accountApi.deleteStudio, deleteAccount, { unrecorded: true });
+};

@@ -1,0 +1,42 @@
+import { accountRoutes } from './accounts';
+import { assistantRoutes } from './assistants';
+import { attendanceRoutes } from './attendance';
+import { bookingRoutes } from './bookings';
+import { clientRoutes } from './clients';
+import { creditRoutes } from './credits';
+import { formPageRoutes } from '../pages/form/routes';
+import { formRoutes } from './forms';
+import { messageRoutes } from './messages';
+import { unsubscribeRoutes } from '../pages/unsubscribe/routes';
+import { paymentRoutes } from './payments';
+import { publicRoutes } from '../pages/schedule/routes';
+import { revenueRoutes } from './revenue';
+import { scanRoutes } from './scan';
+import { scheduleRoutes } from './schedule';
+import { signupRoutes } from './signups';
+import type { Routes } from '../http/api';
+import { fontRoutes, type PageRoutes } from '../pages/frame/routes';
+
+export const apiRoutes: Routes[] = [
+  accountRoutes,
+  scheduleRoutes,
+  clientRoutes,
+  bookingRoutes,
+  attendanceRoutes,
+  messageRoutes,
+  assistantRoutes,
+  paymentRoutes,
+  revenueRoutes,
+  creditRoutes,
+  formRoutes,
+  signupRoutes,
+  scanRoutes,
+];
+
+export const pageRoutes: PageRoutes[] = [
+  // The pages and feeds that people open without signing in.
+  fontRoutes,
+  formPageRoutes,
+  publicRoutes,
+  unsubscribeRoutes,
+];

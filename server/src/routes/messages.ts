@@ -1,0 +1,29 @@
+import { messageApi } from '@studio/core';
+
+import type { Routes } from '../http/api';
+import { confirmDelivery, sendBatch } from '../features/messages/batches';
+import { callbackRoutes } from './message-callbacks';
+import { startCourier } from '../features/messages/courier';
+import { getBatch, listBatches } from '../features/messages/history';
+import { previewMessage } from '../features/messages/preview';
+
+export const messageRoutes: Routes = async (api, services) => {
+  api.serveUnlocked(messageApi.preview, (scope, { body }) => previewMessage(scope, services, body));
+  api.serve(messageApi.send, (scope, { body }) => sendBatch(scope, services, body));
+  api.serve(messageApi.list, (scope, { query }) => listBatches(scope, query));
+  api.serve(messageApi.get, (scope, { id }) => getBatch(scope, id));
+  api.serveAction(messageApi.confirm, (scope, { id, body }) =>
+    confirmDelivery(scope, id, body.sent),
+  );
+  await callbackRoutes(api, services);
+
+  // Not sooner: the links in a message need the address that the server listens on.
+  let stopCourier: (() => Promise<unknown>) | undefined;
+  api.app.addHook('onListen', (done) => {
+    stopCourier = startCourier(services);
+    done();
+  });
+  api.app.addHook('preClose', async () => {
+    await stopCourier?.();
+  });
+};

@@ -1,0 +1,11 @@
+import { signupApi } from '@studio/core';
+
+import type { Routes } from '../http/api';
+import { listRequests } from '../features/signups/request-list';
+import { acceptRequest, declineRequest } from '../features/signups/requests';
+
+export const signupRoutes: Routes = (api) => {
+  api.serve(signupApi.list, (scope, { query }) => listRequests(scope, query));
+  api.serve(signupApi.accept, (scope, { id, body }) => acceptRequest(scope, id, body));
+  api.serve(signupApi.decline, (scope, { id }) => declineRequest(scope, id));
+};
