@@ -36,6 +36,11 @@ const noTransport = {
   group: ['axios', '@react-native-async-storage/*'],
   message: 'Screens and components reach data through src/data.',
 };
+const noDirectWrites = {
+  regex: '/data/(api|cache)(/|$)',
+  importNames: ['call', 'callAll', 'http', 'useWrite', 'writeHook'],
+  message: "Declare the write in its entity's module in src/data, and use that hook here.",
+};
 const noDevice = {
   group: [
     'expo-*',
@@ -118,6 +123,6 @@ export default defineConfig(
   {
     files: ['app/src/{screens,components}/**'],
     ignores: TESTS,
-    rules: forbidImports(noServer, noAlert, noBarrels, noTransport, noDevice),
+    rules: forbidImports(noServer, noAlert, noBarrels, noTransport, noDirectWrites, noDevice),
   },
 );

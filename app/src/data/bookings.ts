@@ -2,6 +2,7 @@ import { attendanceApi, type Booking, bookingApi, type Sent } from '@studio/core
 
 import { ApiError, callAll } from './api';
 import { type Read, useReadAll } from './cache/reads';
+import { writeHook } from './cache/use-write';
 import { isOnline } from './connection';
 
 /** The bookings that match, oldest first. */
@@ -24,3 +25,8 @@ export async function hasAttended({
     throw error;
   }
 }
+
+export const useCreateBooking = writeHook(bookingApi.create);
+export const useEnrol = writeHook(bookingApi.enrol);
+export const useMoveBooking = writeHook(bookingApi.move);
+export const useBookingCancellation = writeHook(bookingApi.cancel);

@@ -1,6 +1,7 @@
 import { classApi, type ClassTemplate } from '@studio/core';
 
 import { type Read, useEntity, useReadAll } from './cache/reads';
+import { writeHook } from './cache/use-write';
 
 /** The classes of one term, or of all, Monday first. */
 export function useClasses(termId?: string): Read<ClassTemplate[]> {
@@ -17,3 +18,8 @@ export function useClasses(termId?: string): Read<ClassTemplate[]> {
 export function useClass(classId: string | undefined): Read<ClassTemplate> {
   return useEntity(classApi, classId);
 }
+
+export const useCreateClass = writeHook(classApi.create);
+export const useUpdateClass = writeHook(classApi.update);
+export const useEndClass = writeHook(classApi.end);
+export const useDeleteClass = writeHook(classApi.remove);

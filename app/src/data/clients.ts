@@ -1,9 +1,17 @@
-import { type Client, clientApi, duplicateFinder, filterBySearch, fold } from '@studio/core';
+import {
+  type Client,
+  clientApi,
+  contactApi,
+  duplicateFinder,
+  filterBySearch,
+  fold,
+} from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useCallback, useMemo } from 'react';
 
 import { type Read, useEntity, useReadAll } from './cache/reads';
+import { writeHook } from './cache/use-write';
 import { useQueue } from './queue/account-queue';
 import { layOverClients } from './queue/overlay';
 import { useStudio } from './sign-in';
@@ -42,3 +50,10 @@ export function useDuplicate(
   );
   return find({ phones: [phone ?? ''], emails: [email ?? ''] });
 }
+
+export const useCreateClient = writeHook(clientApi.create);
+export const useUpdateClient = writeHook(clientApi.update);
+export const useDeleteClient = writeHook(clientApi.remove);
+export const useRecordConsent = writeHook(clientApi.recordConsent);
+export const useSettlePending = writeHook(clientApi.settlePending);
+export const useImportContacts = writeHook(contactApi.import);

@@ -1,6 +1,7 @@
 import { type Form, formApi, type FormResponse } from '@studio/core';
 
 import { type Read, useEntity, useReadAll } from './cache/reads';
+import { writeHook } from './cache/use-write';
 
 /** Every form, oldest first. */
 export function useForms(): Read<Form[]> {
@@ -21,3 +22,10 @@ export function useSavedForm(formId: string | undefined): Read<Form> {
 export function useFormResponses(clientId: string): Read<FormResponse[]> {
   return useReadAll(formApi.listResponses, { query: { client_id: clientId } });
 }
+
+export const useCreateForm = writeHook(formApi.create);
+export const useUpdateForm = writeHook(formApi.update);
+export const useDeleteForm = writeHook(formApi.remove);
+export const usePersonalFormLink = writeHook(formApi.personalLink);
+export const useSaveResponse = writeHook(formApi.saveResponse);
+export const useAddClientWithAnswers = writeHook(formApi.addClientWithAnswers);

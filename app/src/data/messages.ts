@@ -7,6 +7,7 @@ import {
 } from '@studio/core';
 
 import { type PagedRead, type Read, usePagedRead, useRead } from './cache/reads';
+import { writeHook } from './cache/use-write';
 
 const SENDING_POLL_MS = 1000;
 /** A gateway may report on a sent message at any time. */
@@ -26,3 +27,6 @@ export function useBatch(id: string): Read<MessageBatch> {
 export function useMessagePreview(message: Message): Read<MessagePreview> {
   return useRead(messageApi.preview, { body: message });
 }
+
+export const useSendMessage = writeHook(messageApi.send);
+export const useConfirmDelivery = writeHook(messageApi.confirm);

@@ -2,6 +2,7 @@ import { type Pack, packApi } from '@studio/core';
 import { useCallback } from 'react';
 
 import { type Read, useReadAll } from './cache/reads';
+import { writeHook } from './cache/use-write';
 import { useQueue } from './queue/account-queue';
 import { layOverPacks } from './queue/overlay';
 
@@ -19,3 +20,7 @@ export function usePacks(clientId?: string): Read<Pack[]> {
   );
   return useReadAll(packApi.list, { query: {} }, { select });
 }
+
+export const useSellPack = writeHook(packApi.create);
+export const useUpdatePack = writeHook(packApi.update);
+export const useDeletePack = writeHook(packApi.remove);

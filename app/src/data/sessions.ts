@@ -3,6 +3,7 @@ import { addDays, type Day, type Session, sessionApi } from '@studio/core';
 import { callAll } from './api';
 import { keyFor } from './cache/query-client';
 import { type Read, useCached, useEntity, useReadAll } from './cache/reads';
+import { writeHook } from './cache/use-write';
 import { useQueue } from './queue/account-queue';
 import { layOverSessions } from './queue/overlay';
 import { useToday } from './sign-in/clock';
@@ -41,3 +42,8 @@ export function useSessionsOf(query: { term_id: string } | { class_id: string })
 export function useSession(sessionId: string | undefined): Read<Session> {
   return useEntity(sessionApi, sessionId);
 }
+
+export const useGenerateSessions = writeHook(sessionApi.generate);
+export const useUpdateSession = writeHook(sessionApi.update);
+export const useCancelSession = writeHook(sessionApi.cancel);
+export const useCancelDay = writeHook(sessionApi.cancelDay);

@@ -1,8 +1,8 @@
-import { type Channel, channels, clientApi } from '@studio/core';
+import { type Channel, channels } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useRecordConsent } from '../../data/clients';
 import { CheckRow, RowGroup, Segments, Sheet, toast, toggled, Txt } from '../common';
 import { OnlineButton } from '../data';
 
@@ -17,7 +17,7 @@ export function ConsentSheet({ clientIds, onClose, onRecorded }: Props): ReactEl
   const { t } = useTranslation();
   const [agreed, setAgreed] = useState(true);
   const [chosen, setChosen] = useState<Channel[]>([]);
-  const recording = useWrite(clientApi.recordConsent);
+  const recording = useRecordConsent();
   const count = clientIds.length;
 
   async function record(): Promise<void> {

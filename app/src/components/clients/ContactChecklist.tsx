@@ -1,9 +1,9 @@
-import { type Client, contactApi, field, fullName, type ImportResult } from '@studio/core';
+import { type Client, field, fullName, type ImportResult } from '@studio/core';
 import type { TFunction } from 'i18next';
 import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useImportContacts } from '../../data/clients';
 import { useStudio } from '../../data/sign-in';
 import type { PhoneContact } from '../../services/contacts.types';
 import { type Candidate, candidatesFrom } from '../../utils/contacts';
@@ -36,7 +36,7 @@ export function ContactChecklist({ contacts, clients, onImported }: Props): Reac
   const { t } = useTranslation();
   const { country } = useStudio();
   const [ticked, setTicked] = useState<string[]>([]);
-  const importing = useWrite(contactApi.import);
+  const importing = useImportContacts();
   const candidates = useMemo(
     () => candidatesFrom(contacts, clients, country),
     [contacts, clients, country],

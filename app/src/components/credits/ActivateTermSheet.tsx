@@ -1,12 +1,11 @@
-import { fullName, type Term, termApi, type TermCharge } from '@studio/core';
+import { fullName, type Term, type TermCharge } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useWrite } from '../../data/cache';
 import { useTermCharge } from '../../data/credits';
 import { useToday } from '../../data/sign-in';
-import { useTerm } from '../../data/terms';
+import { useActivateTerm, useTerm } from '../../data/terms';
 import { space } from '../../theme';
 import {
   FigureStrip,
@@ -41,7 +40,7 @@ function OpenSheet({ termId, onClose, onActivated }: Omit<Props, 'visible'>): Re
   const draft = useTerm(termId).data;
   const today = useToday();
   const charge = useTermCharge(termId);
-  const activate = useWrite(termApi.activate);
+  const activate = useActivateTerm();
   const quote = charge.data;
 
   async function confirm(): Promise<void> {

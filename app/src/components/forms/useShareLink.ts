@@ -1,7 +1,7 @@
-import { type Client, formApi, PERSONAL_LINK_DAYS } from '@studio/core';
+import { type Client, PERSONAL_LINK_DAYS } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { usePersonalFormLink } from '../../data/forms';
 import { useStudio } from '../../data/sign-in';
 import { shareText } from '../../services/sharing';
 import { toast } from '../common';
@@ -10,7 +10,7 @@ import { toast } from '../common';
 export function useShareLink(): (formId: string, client: Client) => Promise<void> {
   const { t } = useTranslation();
   const studio = useStudio();
-  const link = useWrite(formApi.personalLink);
+  const link = usePersonalFormLink();
 
   return async (formId, client) => {
     const made = await link.run({ id: formId, body: { client_id: client.id } });

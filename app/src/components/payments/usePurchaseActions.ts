@@ -1,7 +1,7 @@
-import { paymentApi, type Purchase } from '@studio/core';
+import { type Purchase } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useRecordPayment, useUndoPayment, useWaivePayment } from '../../data/payments';
 import { useMoney } from '../../data/sign-in';
 import { ask, toast } from '../common';
 import type { TakenPayment } from './PaymentSheet';
@@ -17,9 +17,9 @@ interface PurchaseActions {
 export function usePurchaseActions(): PurchaseActions {
   const { t } = useTranslation();
   const money = useMoney();
-  const recording = useWrite(paymentApi.record);
-  const waiving = useWrite(paymentApi.waive);
-  const undoing = useWrite(paymentApi.undo);
+  const recording = useRecordPayment();
+  const waiving = useWaivePayment();
+  const undoing = useUndoPayment();
 
   return {
     async record(refId, payment) {

@@ -1,9 +1,9 @@
-import { addDays, bookingApi, type ClientPurchase, covers, type Session } from '@studio/core';
+import { addDays, type ClientPurchase, covers, type Session } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookings } from '../../data/bookings';
-import { allOf, useWrite } from '../../data/cache';
+import { useBookings, useMoveBooking } from '../../data/bookings';
+import { allOf } from '../../data/cache';
 import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { shownName } from '../../utils/clients';
@@ -30,7 +30,7 @@ export function MoveDropInSheet({ dropIn, onClose }: Props): ReactElement {
   });
   const [chosen, setChosen] = useState<Session>();
   const cost = useCreditCost(chosen?.term_id, [dropIn.client_id]);
-  const move = useWrite(bookingApi.move);
+  const move = useMoveBooking();
 
   async function moveTo({ id, name, date }: Session): Promise<void> {
     if (!(await move.run({ id: dropIn.ref_id, body: { session_id: id } }))) return;

@@ -15,7 +15,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { allOf, useWrite } from '../../data/cache';
+import { useEnrol } from '../../data/bookings';
+import { allOf } from '../../data/cache';
 import { useMoney, useStudio, useToday } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
@@ -61,7 +62,7 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
   const startField = useField({ form, name: 'starts_on' });
   const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;
   const left = sessionsFrom(days, startsOn);
-  const enrol = useWrite(bookingApi.enrol, { form });
+  const enrol = useEnrol({ form });
   const cost = useCreditCost(term.id, clientIds);
 
   const confirm = form.submit(async (values) => {

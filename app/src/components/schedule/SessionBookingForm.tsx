@@ -1,8 +1,8 @@
-import { bookingApi, type Client, placeOptions, type Session, usableSessions } from '@studio/core';
+import { type Client, placeOptions, type Session, usableSessions } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useCreateBooking } from '../../data/bookings';
 import { usePacks } from '../../data/packs';
 import { formatDay } from '../../utils/format';
 import { Segments, toast, Txt } from '../common';
@@ -24,7 +24,7 @@ export function SessionBookingForm({ client, session, onBooked }: Props): ReactE
   const [picked, setPicked] = useState<(typeof KINDS)[number]>();
   const kind = picked ?? (inPacks > 0 ? 'pack' : 'drop_in');
   const form = useZodForm(placeOptions, { amount: session.drop_in_price });
-  const book = useWrite(bookingApi.create, { form });
+  const book = useCreateBooking({ form });
   const cost = useCreditCost(session.term_id, [client.id]);
 
   const confirm = form.submit(async ({ amount }) => {

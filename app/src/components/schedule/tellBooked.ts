@@ -1,8 +1,9 @@
-import { attendanceApi, type Day, type RegisterEntry, type Session } from '@studio/core';
+import type { Day, RegisterEntry, Session } from '@studio/core';
 import { t } from 'i18next';
 import uniq from 'lodash/uniq';
 
-import { ApiError, call } from '../../data/api';
+import { ApiError } from '../../data/api';
+import { readRegisterNow } from '../../data/register/reads';
 import type { StackParams } from '../../navigation/routes';
 import { navigationRef } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';
@@ -36,9 +37,7 @@ type BookedOn = Map<string, RegisterEntry[]>;
 export async function readBookedOn(sessions: readonly Session[]): Promise<BookedOn | undefined> {
   const taken = sessions.filter((session) => session.status !== 'cancelled');
   try {
-    const registers = await Promise.all(
-      taken.map(({ id }) => call(attendanceApi.register, { id })),
-    );
+    const registers = await Promise.all(taken.map(({ id }) => readRegisterNow(id)));
     return new Map(
       registers.map(({ session, entries }) => [
         session.id,

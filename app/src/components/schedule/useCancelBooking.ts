@@ -1,8 +1,7 @@
-import { type Booking, bookingApi, type Client } from '@studio/core';
+import { type Booking, type Client } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
-import { hasAttended } from '../../data/bookings';
-import { useWrite } from '../../data/cache';
+import { hasAttended, useBookingCancellation } from '../../data/bookings';
 import { useMoney } from '../../data/sign-in';
 import { shownName } from '../../utils/clients';
 import { formatDay } from '../../utils/format';
@@ -13,7 +12,7 @@ import { confirmRemoval } from './confirmRemoval';
 export function useCancelBooking(): (booking: Booking, client: Client) => Promise<void> {
   const { t } = useTranslation();
   const money = useMoney();
-  const cancellation = useWrite(bookingApi.cancel);
+  const cancellation = useBookingCancellation();
 
   async function debtNote(booking: Booking): Promise<string> {
     const amount = money(booking.owed);

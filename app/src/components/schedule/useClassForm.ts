@@ -1,9 +1,8 @@
-import { classApi, classFields, type ClassTemplate } from '@studio/core';
+import { classFields, type ClassTemplate } from '@studio/core';
 import { useState } from 'react';
 import type { z } from 'zod';
 
-import { useWrite } from '../../data/cache';
-import { useClasses } from '../../data/classes';
+import { useClasses, useCreateClass, useUpdateClass } from '../../data/classes';
 import { newId } from '../../services/ids';
 import type { ClassPlan } from '../../utils/classes';
 import { useZodForm, type ZodForm } from '../editing';
@@ -20,8 +19,8 @@ export interface ClassEditing {
 /** Edits a class, or makes one from a plan. It keeps one id, so saving again never makes a second. */
 export function useClassForm(first: ClassPlan & { id?: string }): ClassEditing {
   const form = useZodForm(classFields, first);
-  const create = useWrite(classApi.create, { form });
-  const update = useWrite(classApi.update, { form });
+  const create = useCreateClass({ form });
+  const update = useUpdateClass({ form });
   const [id] = useState(() => first.id ?? newId());
   const isListed = useClasses().data?.some((template) => template.id === id) ?? false;
   return {

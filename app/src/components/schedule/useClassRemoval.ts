@@ -1,7 +1,7 @@
-import { classApi, type ClassTemplate, type Session } from '@studio/core';
+import { type ClassTemplate, type Session } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useDeleteClass, useEndClass } from '../../data/classes';
 import { useNow } from '../../data/sign-in';
 import { isToCome } from '../../utils/terms';
 import { toast } from '../common';
@@ -17,8 +17,8 @@ interface ClassRemoval {
 export function useClassRemoval(): ClassRemoval {
   const { t } = useTranslation();
   const now = useNow();
-  const ending = useWrite(classApi.end);
-  const deletion = useWrite(classApi.remove);
+  const ending = useEndClass();
+  const deletion = useDeleteClass();
 
   const confirm = ({ id, name }: ClassTemplate, action: 'end' | 'delete'): Promise<boolean> =>
     confirmRemoval(

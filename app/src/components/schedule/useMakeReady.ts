@@ -1,6 +1,7 @@
-import { sessionApi, type Term, termApi } from '@studio/core';
+import { type Term } from '@studio/core';
 
-import { useWrite } from '../../data/cache';
+import { useGenerateSessions } from '../../data/sessions';
+import { useActivateTerm } from '../../data/terms';
 
 interface MakeReady {
   run: (term: Term) => Promise<boolean>;
@@ -9,8 +10,8 @@ interface MakeReady {
 
 /** Generates a term's sessions and activates it. For a term with no clients yet, which is free. */
 export function useMakeReady(): MakeReady {
-  const generate = useWrite(sessionApi.generate);
-  const activate = useWrite(termApi.activate);
+  const generate = useGenerateSessions();
+  const activate = useActivateTerm();
   return {
     busy: generate.busy || activate.busy,
     run: async ({ id, status }) =>

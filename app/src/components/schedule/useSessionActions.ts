@@ -1,7 +1,7 @@
-import { type Session, sessionApi } from '@studio/core';
+import { type Session } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useCancelSession } from '../../data/sessions';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';
 import type { MenuItem } from '../common';
@@ -13,7 +13,7 @@ import { useWhenOnline } from './useWhenOnline';
 export function useSessionActions(session: Session, marks: number): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cancellation = useWrite(sessionApi.cancel);
+  const cancellation = useCancelSession();
   const whenOnline = useWhenOnline();
   if (session.status === 'cancelled') return [];
   const { id, name, date, booked_count } = session;

@@ -1,10 +1,9 @@
-import { type Term, termApi, termFields } from '@studio/core';
+import { type Term, termFields } from '@studio/core';
 import { useState } from 'react';
 import type { z } from 'zod';
 
-import { useWrite } from '../../data/cache';
 import { useToday } from '../../data/sign-in';
-import { useTerms } from '../../data/terms';
+import { useCreateTerm, useTerms, useUpdateTerm } from '../../data/terms';
 import { newId } from '../../services/ids';
 import { planTerm } from '../../utils/terms';
 import { useZodForm, type ZodForm } from '../editing';
@@ -23,8 +22,8 @@ export function useTermForm(term: Term | undefined): TermEditing {
   const today = useToday();
   const terms = useTerms().data ?? [];
   const form = useZodForm(termFields, term ?? planTerm(today, terms.at(-1)));
-  const create = useWrite(termApi.create, { form });
-  const update = useWrite(termApi.update, { form });
+  const create = useCreateTerm({ form });
+  const update = useUpdateTerm({ form });
   const [freshId] = useState(newId);
   const saved = term ?? terms.find(({ id }) => id === freshId);
   return {

@@ -1,13 +1,7 @@
-import {
-  type Acceptance,
-  channelsTo,
-  type Client,
-  signupApi,
-  type SignupRequest,
-} from '@studio/core';
+import { type Acceptance, channelsTo, type Client, type SignupRequest } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../data/cache';
+import { useAcceptRequest, useDeclineRequest } from '../../data/signups';
 import { useNavigation } from '../../navigation/use-navigation';
 import { haptic } from '../../services/haptics';
 import { ask } from '../common';
@@ -24,8 +18,8 @@ interface Answering {
 export function useAnswerRequest(request: SignupRequest, client: Client | undefined): Answering {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const accept = useWrite(signupApi.accept);
-  const decline = useWrite(signupApi.decline);
+  const accept = useAcceptRequest();
+  const decline = useDeclineRequest();
   const { id, client_id, client_name } = request;
 
   async function offerToTell(status: 'accepted' | 'declined'): Promise<void> {

@@ -9,4 +9,4 @@ export {
   useRead,
   useReadAll,
 } from './reads';
-export { useWrite, type Write } from './use-write';
+export { useWrite, type Write, writeHook, type WriteOptions } from './use-write';

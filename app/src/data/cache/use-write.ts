@@ -93,3 +93,10 @@ export function useWrite<E extends Endpoint>(endpoint: E, { form }: WriteOptions
 
   return { run, busy: runningCount > 0 };
 }
+
+/** Declares a write in its entity's data module, as the hook that screens use. */
+export function writeHook<E extends Endpoint>(endpoint: E): (options?: WriteOptions) => Write<E> {
+  return function useEndpointWrite(options) {
+    return useWrite(endpoint, options);
+  };
+}

@@ -64,10 +64,15 @@ export function useKeptRegisters(today: Day): void {
   useCached(keyFor(registerApi.clock, 'one', {}), learnServerTime, { pollMs: KEEP_FRESH_MS });
 }
 
+/** The server's register at this moment, whatever the phone holds. */
+export function readRegisterNow(sessionId: string): Promise<Register> {
+  return call(attendanceApi.register, { id: sessionId });
+}
+
 /** A session that has been deleted has nothing left to read. */
 async function fetchRegister(id: string): Promise<Register[]> {
   try {
-    return [await call(attendanceApi.register, { id })];
+    return [await readRegisterNow(id)];
   } catch (error) {
     if (error instanceof ApiError && error.code === 'not_found') return [];
     throw error;

@@ -1,4 +1,4 @@
-import { channels, type Client, clientApi, formatPhone } from '@studio/core';
+import { channels, type Client, formatPhone } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,14 +14,14 @@ import {
   Txt,
   ValueRow,
 } from '../../components/common';
-import { useWrite } from '../../data/cache';
+import { useSettlePending } from '../../data/clients';
 import { useStudio } from '../../data/sign-in';
 import { dial, writeTo } from '../../services/dialling';
 import { dotted } from '../../utils/format';
 
 function PendingDetails({ client }: { client: Client }): ReactElement | null {
   const { t } = useTranslation();
-  const settling = useWrite(clientApi.settlePending);
+  const settling = useSettlePending();
   const { country } = useStudio();
   const { pending_phone, pending_email } = client;
   const details = dotted(pending_phone && formatPhone(pending_phone, country), pending_email);

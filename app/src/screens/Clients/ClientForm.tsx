@@ -1,9 +1,7 @@
 import {
   channels,
   type Client,
-  clientApi,
   type Form,
-  formApi,
   fullName,
   LOW_CONFIDENCE,
   type ScanDraft,
@@ -30,8 +28,8 @@ import {
   useZodForm,
 } from '../../components/editing';
 import { AnswerField } from '../../components/forms/AnswerField';
-import { useWrite } from '../../data/cache';
-import { useDuplicate, useTags } from '../../data/clients';
+import { useCreateClient, useDuplicate, useTags, useUpdateClient } from '../../data/clients';
+import { useAddClientWithAnswers } from '../../data/forms';
 import { useStudio } from '../../data/sign-in';
 import {
   type ClientValues,
@@ -70,9 +68,9 @@ export function ClientForm({
   const form = useZodForm(clientValues, startingValues(start));
   const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
   const sharer = useDuplicate({ phone, email }, client?.id);
-  const create = useWrite(clientApi.create, { form });
-  const createAnswered = useWrite(formApi.addClientWithAnswers, { form });
-  const update = useWrite(clientApi.update, { form });
+  const create = useCreateClient({ form });
+  const createAnswered = useAddClientWithAnswers({ form });
+  const update = useUpdateClient({ form });
   const addTo = useAddToClient(form, paper);
   useLeaveGuard(form);
 

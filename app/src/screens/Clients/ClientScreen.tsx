@@ -1,4 +1,4 @@
-import { type Client, clientApi, fullName } from '@studio/core';
+import { type Client, fullName } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +10,8 @@ import { BookSessionSheet } from '../../components/schedule/BookSessionSheet';
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
 import { EnrolSheet } from '../../components/schedule/EnrolSheet';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
-import { refreshReads, useWrite } from '../../data/cache';
-import { useClient, useClients } from '../../data/clients';
+import { refreshReads } from '../../data/cache';
+import { useClient, useClients, useDeleteClient } from '../../data/clients';
 import { useOnline } from '../../data/connection';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -26,7 +26,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const intakeForm = useSendIntakeForm(client);
-  const removal = useWrite(clientApi.remove);
+  const removal = useDeleteClient();
   const [sheet, setSheet] = useState<'menu' | 'enrol' | 'book'>();
   const close = (): void => setSheet(undefined);
   const { id } = client;

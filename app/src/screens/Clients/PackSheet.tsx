@@ -1,4 +1,4 @@
-import { type Pack, packApi, packFields } from '@studio/core';
+import { type Pack, packFields } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,8 +13,7 @@ import {
   useGuardedClose,
   useZodForm,
 } from '../../components/editing';
-import { useWrite } from '../../data/cache';
-import { usePacks } from '../../data/packs';
+import { useDeletePack, usePacks, useSellPack, useUpdatePack } from '../../data/packs';
 
 interface Props {
   clientId: string;
@@ -34,9 +33,9 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
     expires_on: pack?.expires_on ?? null,
   });
   const close = useGuardedClose(form, onClose);
-  const sale = useWrite(packApi.create, { form });
-  const change = useWrite(packApi.update, { form });
-  const removal = useWrite(packApi.remove);
+  const sale = useSellPack({ form });
+  const change = useUpdatePack({ form });
+  const removal = useDeletePack();
 
   const save = form.submit(async (body) => {
     const saving = pack

@@ -1,10 +1,8 @@
 import {
   channels,
   type Client,
-  clientApi,
   type ClientChanges,
   type Form,
-  formApi,
   formatPhone,
   fullName,
   normalisePhone,
@@ -16,7 +14,8 @@ import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 
 import { ask } from '../../components/common';
-import { useWrite } from '../../data/cache';
+import { useUpdateClient } from '../../data/clients';
+import { useSaveResponse } from '../../data/forms';
 import { useStudio } from '../../data/sign-in';
 import { type ClientValues, type ClientValuesForm, hasAnswers } from './clientValues';
 
@@ -41,8 +40,8 @@ function additionsTo(known: Client, typed: ClientValues): ClientChanges {
 export function useAddToClient(form: ClientValuesForm, paper: Form | undefined): Adding {
   const { t } = useTranslation();
   const { country } = useStudio();
-  const update = useWrite(clientApi.update);
-  const addAnswers = useWrite(formApi.saveResponse, { form });
+  const update = useUpdateClient();
+  const addAnswers = useSaveResponse({ form });
 
   async function changesTo(known: Client, typed: ClientValues): Promise<ClientChanges> {
     const changes = additionsTo(known, typed);

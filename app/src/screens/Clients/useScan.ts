@@ -1,10 +1,11 @@
-import { scanApi, type ScanDraft } from '@studio/core';
+import type { ScanDraft } from '@studio/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, call } from '../../data/api';
+import { ApiError } from '../../data/api';
+import { readPaperForm } from '../../data/scans';
 import { cutOut, type Photo, type PhotoSource, pickPhoto } from '../../services/camera';
-import { discardPhoto, photoUpload } from '../../services/photo-upload';
+import { discardPhoto } from '../../services/photo-upload';
 import type { Crop } from '../../utils/crop';
 
 export type ScanOutcome =
@@ -21,10 +22,10 @@ interface Scan {
   tryAgain: () => void;
 }
 
-async function draftFrom(photo: Photo, crop: Crop, form_id?: string): Promise<ScanDraft> {
+async function draftFrom(photo: Photo, crop: Crop, formId?: string): Promise<ScanDraft> {
   const uri = await cutOut(photo, crop);
   try {
-    return await call(scanApi.read, { query: { form_id } }, { multipart: await photoUpload(uri) });
+    return await readPaperForm(uri, formId);
   } finally {
     discardPhoto(uri);
   }

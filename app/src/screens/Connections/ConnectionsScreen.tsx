@@ -1,12 +1,11 @@
-import { type IssuedMcpToken, type McpToken, mcpTokenApi } from '@studio/core';
+import { type IssuedMcpToken, type McpToken } from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ask, GlyphButton, NothingYet, RowList, Screen, StripeRow } from '../../components/common';
 import { QueryView } from '../../components/data';
-import { useWrite } from '../../data/cache';
-import { useConnections } from '../../data/connections';
+import { useConnections, useRevokeConnection } from '../../data/connections';
 import { useStudio } from '../../data/sign-in';
 import { formatInstant } from '../../utils/format';
 import { NewConnectionSheet } from './NewConnectionSheet';
@@ -16,7 +15,7 @@ import { TokenSheet } from './TokenSheet';
 function ConnectionRow({ id, label, scopes, last_used_at, revoked }: McpToken): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useStudio();
-  const revoke = useWrite(mcpTokenApi.revoke);
+  const revoke = useRevokeConnection();
   const title = t('connections.revokeNamed', { name: label });
 
   async function askToRevoke(): Promise<void> {

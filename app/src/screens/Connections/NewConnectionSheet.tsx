@@ -1,4 +1,4 @@
-import { type IssuedMcpToken, mcpScopes, mcpTokenApi, newMcpToken } from '@studio/core';
+import { type IssuedMcpToken, mcpScopes, newMcpToken } from '@studio/core';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckRow, FieldFrame, Sheet, toggled } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { FormText, useField, useGuardedClose, useZodForm } from '../../components/editing';
-import { useWrite } from '../../data/cache';
-import { useConnections } from '../../data/connections';
+import { useConnections, useCreateConnection } from '../../data/connections';
 import { newId } from '../../services/ids';
 import { SCOPE_KEYS } from './scopes';
 
@@ -22,7 +21,7 @@ export function NewConnectionSheet({ onIssued, onClose }: Props): ReactElement {
   const scopes = useWatch({ control: form.control, name: 'scopes' });
   const { onChange, error } = useField({ form, name: 'scopes' });
   const close = useGuardedClose(form, onClose);
-  const create = useWrite(mcpTokenApi.create, { form });
+  const create = useCreateConnection({ form });
   // This write ignores idempotency keys, and a browser may resend it unasked.
   const [id] = useState(newId);
   const save = form.submit(async (body) => {

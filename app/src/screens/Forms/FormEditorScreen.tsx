@@ -1,11 +1,4 @@
-import {
-  type Form,
-  formApi,
-  formFields,
-  formKinds,
-  MAX_QUESTIONS,
-  READY_MADE_INTAKE,
-} from '@studio/core';
+import { type Form, formFields, formKinds, MAX_QUESTIONS, READY_MADE_INTAKE } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,9 +15,8 @@ import { OnlineButton } from '../../components/data';
 import { FormText, useLeaveGuard, useZodForm } from '../../components/editing';
 import { useShareLink } from '../../components/forms/useShareLink';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
-import { useWrite } from '../../data/cache';
 import { useClient } from '../../data/clients';
-import { useSavedForm } from '../../data/forms';
+import { useCreateForm, useSavedForm, useUpdateForm } from '../../data/forms';
 import type { ScreenProps } from '../../navigation/routes';
 import { newId } from '../../services/ids';
 import { QuestionCard } from './QuestionCard';
@@ -51,8 +43,8 @@ function Builder({
   const form = useZodForm(formFields, { title, kind, fields });
   const questions = useFieldArray({ control: form.control, name: 'fields' });
   const chosenKind = useWatch({ control: form.control, name: 'kind' });
-  const create = useWrite(formApi.create, { form });
-  const update = useWrite(formApi.update, { form });
+  const create = useCreateForm({ form });
+  const update = useUpdateForm({ form });
   useLeaveGuard(form);
 
   const save = form.submit(async (body) => {

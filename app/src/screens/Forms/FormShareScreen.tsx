@@ -1,19 +1,18 @@
-import { type Form, formApi } from '@studio/core';
+import { type Form } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ask, IconRow, RowGroup, Screen, Txt } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { LinkCard } from '../../components/sharing/LinkCard';
-import { useWrite } from '../../data/cache';
-import { useSavedForm } from '../../data/forms';
+import { useDeleteForm, useSavedForm } from '../../data/forms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 
 function FormActions({ form: { id, title, fields } }: { form: Form }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const remove = useWrite(formApi.remove);
+  const remove = useDeleteForm();
 
   async function confirmDelete(): Promise<void> {
     const sure = await ask({

@@ -3,7 +3,6 @@ import {
   type Channel,
   channels,
   type Message,
-  messageApi,
   messageFields,
   type MessagePreview,
   type Placeholder,
@@ -18,8 +17,8 @@ import { View } from 'react-native';
 import { Chip, FieldFrame, layout, Screen, Segments } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { FormText, useField, useLeaveGuard, useZodForm } from '../../components/editing';
-import { useWrite } from '../../data/cache';
 import { useClients } from '../../data/clients';
+import { useSendMessage } from '../../data/messages';
 import type { ScreenProps } from '../../navigation/routes';
 import { AudienceField } from './AudienceField';
 import { PreviewSheet } from './PreviewSheet';
@@ -40,7 +39,7 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): Re
   const [type, setType] = useState<Audience['type']>(route.params?.audience?.type ?? 'class');
   const [cursor, setCursor] = useState<number>();
   const [previewed, setPreviewed] = useState<Message>();
-  const send = useWrite(messageApi.send);
+  const send = useSendMessage();
   useLeaveGuard(form);
 
   function insert(name: Placeholder): void {

@@ -1,10 +1,10 @@
-import { type Channel, messageApi, type MessageDelivery } from '@studio/core';
+import { type Channel, type MessageDelivery } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { useWrite } from '../../data/cache';
+import { useConfirmDelivery } from '../../data/messages';
 import { useStudio } from '../../data/sign-in';
 import { openDraft } from '../../services/messaging-apps';
 import { shownName } from '../../utils/clients';
@@ -18,7 +18,7 @@ interface Props {
 export function PhoneStep({ channel, delivery }: Props): ReactElement {
   const { t } = useTranslation();
   const studio = useStudio();
-  const confirm = useWrite(messageApi.confirm);
+  const confirm = useConfirmDelivery();
   const [opened, setOpened] = useState(false);
   const { id, to, body, error } = delivery;
   const name = shownName(delivery.name);

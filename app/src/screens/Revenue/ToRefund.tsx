@@ -1,4 +1,4 @@
-import { type ClientPurchase, fromDecimal, paymentApi, toDecimal } from '@studio/core';
+import { type ClientPurchase, fromDecimal, toDecimal } from '@studio/core';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { type ReactElement, useState } from 'react';
@@ -9,7 +9,7 @@ import { ask, GroupHeading, layout, StripeRow, toast } from '../../components/co
 import { OnlineButton } from '../../components/data';
 import { MoveDropInSheet } from '../../components/revenue/MoveDropInSheet';
 import { boughtIn } from '../../components/revenue/wording';
-import { useWrite } from '../../data/cache';
+import { useUndoPayment } from '../../data/payments';
 import { useMoney, useStudio } from '../../data/sign-in';
 import { TEXT_SCALE } from '../../theme';
 import { shownName } from '../../utils/clients';
@@ -25,7 +25,7 @@ function LostDropIn({ dropIn, payments, onMove }: RowProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { currency } = useStudio();
-  const undo = useWrite(paymentApi.undo);
+  const undo = useUndoPayment();
   const paid = sumBy(payments, (payment) => fromDecimal(payment.amount, currency));
   const amount = money(toDecimal(paid, currency));
 

@@ -1,4 +1,4 @@
-import { type ClassTemplate, type Session, sessionApi } from '@studio/core';
+import { type ClassTemplate, type Session } from '@studio/core';
 import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { GroupHeading, Txt } from '../../components/common';
 import { OnlineButton, QueryView } from '../../components/data';
 import { SessionRow } from '../../components/schedule/SessionRow';
-import { useWrite } from '../../data/cache';
 import { useToday } from '../../data/sign-in';
-import { useSessionsOf } from '../../data/sessions';
+import { useGenerateSessions, useSessionsOf } from '../../data/sessions';
 import { useNavigation } from '../../navigation/use-navigation';
 
 export function ClassSessions({ template }: { template: ClassTemplate }): ReactElement {
@@ -16,7 +15,7 @@ export function ClassSessions({ template }: { template: ClassTemplate }): ReactE
   const navigation = useNavigation();
   const today = useToday();
   const read = useSessionsOf({ class_id: template.id });
-  const generate = useWrite(sessionApi.generate);
+  const generate = useGenerateSessions();
 
   const group = (title: string, sessions: Session[]): ReactElement | false =>
     sessions.length > 0 && (

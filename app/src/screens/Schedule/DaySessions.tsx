@@ -1,4 +1,4 @@
-import { type Day, type Session, sessionApi } from '@studio/core';
+import { type Day, type Session } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +10,8 @@ import {
   offerNoClassesMessage,
   readBookedOn,
 } from '../../components/schedule/tellBooked';
-import { useWrite } from '../../data/cache';
 import { useOnline } from '../../data/connection';
+import { useCancelDay } from '../../data/sessions';
 import { useNow, useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dayHeading, formatDay } from '../../utils/format';
@@ -27,7 +27,7 @@ export function DaySessions({ day, sessions }: Props): ReactElement {
   const today = useToday();
   const now = useNow();
   const online = useOnline();
-  const cancellation = useWrite(sessionApi.cancelDay);
+  const cancellation = useCancelDay();
 
   const cancelDay = async (): Promise<void> => {
     const bookedOn = await readBookedOn(sessions);

@@ -1,4 +1,4 @@
-import { type ClassTemplate, sessionApi, type Term } from '@studio/core';
+import { type ClassTemplate, type Term } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { TermFields } from '../../components/schedule/TermFields';
 import { useClassForm } from '../../components/schedule/useClassForm';
 import { useMakeReady } from '../../components/schedule/useMakeReady';
 import { useTermForm } from '../../components/schedule/useTermForm';
-import { useWrite } from '../../data/cache';
+import { useGenerateSessions } from '../../data/sessions';
 import { useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { planClass } from '../../utils/classes';
@@ -36,7 +36,7 @@ export function NewClassForm({ terms, classes, termId }: Props): ReactElement {
   const siblings = classes.filter(({ term_id }) => term_id === choice);
   const editing = useClassForm(planClass(today, siblings.at(-1) ?? classes.at(-1)));
   const newTerm = useTermForm(undefined);
-  const generate = useWrite(sessionApi.generate);
+  const generate = useGenerateSessions();
   const makeReady = useMakeReady();
   useLeaveGuard(editing.form);
 

@@ -5,7 +5,6 @@ import {
   costOfAdding,
   fullName,
   type Term,
-  termApi,
   termFields,
 } from '@studio/core';
 import difference from 'lodash/difference';
@@ -29,11 +28,11 @@ import { useLeaveGuard, useZodForm } from '../../components/editing';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { TermFields } from '../../components/schedule/TermFields';
 import { useBookings } from '../../data/bookings';
-import { allOf, useWrite } from '../../data/cache';
+import { allOf } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useClients } from '../../data/clients';
 import { useNow, useStudio, useToday } from '../../data/sign-in';
-import { useTerm } from '../../data/terms';
+import { useCopyTerm, useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 import { newId } from '../../services/ids';
@@ -69,7 +68,7 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
   const navigation = useNavigation();
   const { credit_balance } = useStudio();
   const form = useZodForm(termFields, planTerm(useToday(), last));
-  const copy = useWrite(termApi.copy, { form });
+  const copy = useCopyTerm({ form });
   const [id] = useState(newId);
   const [leaving, setLeaving] = useState<string[]>([]);
   const [choosing, setChoosing] = useState(false);

@@ -1,4 +1,4 @@
-import { type Session, sessionApi, sessionChanges } from '@studio/core';
+import { type Session, sessionChanges } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +8,7 @@ import { OnlineButton } from '../../components/data';
 import { FormDate, FormText, FormTime, useLeaveGuard, useZodForm } from '../../components/editing';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { atPlace, offerMessage } from '../../components/schedule/tellBooked';
-import { useWrite } from '../../data/cache';
-import { useSession } from '../../data/sessions';
+import { useSession, useUpdateSession } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -30,7 +29,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   const { id, date, start_time, location } = session;
   const term = useTerm(session.term_id).data;
   const form = useZodForm(sessionChanges, { date, start_time, location });
-  const update = useWrite(sessionApi.update, { form });
+  const update = useUpdateSession({ form });
   useLeaveGuard(form);
   const was = t('schedule.when', { day: formatLongDay(date), time: formatWallTime(start_time) });
 

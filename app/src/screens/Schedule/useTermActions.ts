@@ -1,11 +1,12 @@
-import { type Session, sessionApi, type Term, termApi } from '@studio/core';
+import { type Session, type Term } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { ask, toast } from '../../components/common';
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
 import { offerNoClassesMessage, readBookedOn } from '../../components/schedule/tellBooked';
-import { useWrite } from '../../data/cache';
+import { useGenerateSessions } from '../../data/sessions';
 import { useNow } from '../../data/sign-in';
+import { useCloseTerm, useDeleteTerm } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';
 import { isToCome } from '../../utils/terms';
 
@@ -15,9 +16,9 @@ export function useTermActions({ id, name }: Term, sessions: readonly Session[])
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const generation = useWrite(sessionApi.generate);
-  const closing = useWrite(termApi.close);
-  const removal = useWrite(termApi.remove);
+  const generation = useGenerateSessions();
+  const closing = useCloseTerm();
+  const removal = useDeleteTerm();
 
   return {
     generate: async () => {

@@ -1,9 +1,9 @@
-import { accountApi, fold } from '@studio/core';
+import { fold } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Prompt, TextField, toast } from '../../components/common';
-import { useWrite } from '../../data/cache';
+import { useDeleteAccount } from '../../data/account';
 import { useOnline } from '../../data/connection';
 import { forgetAccount, useSignInStore, useStudio } from '../../data/sign-in';
 
@@ -11,7 +11,7 @@ export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): React
   const { t } = useTranslation();
   const studio = useStudio();
   const online = useOnline();
-  const remove = useWrite(accountApi.deleteStudio);
+  const remove = useDeleteAccount();
   const [typed, setTyped] = useState('');
   const word = t('settings.deletion.word');
 

@@ -1,11 +1,11 @@
-import { accountApi, newPassword } from '@studio/core';
+import { newPassword } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { FormPassword, useLeaveGuard, useZodForm } from '../../components/editing';
-import { useWrite } from '../../data/cache';
+import { useSetPassword } from '../../data/account';
 import { useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 
@@ -14,7 +14,7 @@ export function PasswordScreen(): ReactElement {
   const navigation = useNavigation();
   const { has_password, owner_email: email } = useStudio();
   const form = useZodForm(newPassword, { password: '' });
-  const setPassword = useWrite(accountApi.setPassword, { form });
+  const setPassword = useSetPassword({ form });
   useLeaveGuard(form);
 
   const save = form.submit(async (body) => {

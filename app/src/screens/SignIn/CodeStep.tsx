@@ -1,11 +1,11 @@
-import { accountApi, CODE_LENGTH, credentials } from '@studio/core';
+import { CODE_LENGTH, credentials } from '@studio/core';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { ActionButton, FieldFrame, toast } from '../../components/common';
 import { useField, useZodForm } from '../../components/editing';
-import { useWrite } from '../../data/cache';
+import { useRequestCode, useVerify } from '../../data/account';
 import { completeSignIn } from '../../data/sign-in';
 import { corner, size, space, typeScale, useLook } from '../../theme';
 import { breakable } from '../../utils/format';
@@ -22,8 +22,8 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactElement {
   const boxes = useRef<OtpInputRef>(null);
   const form = useZodForm(credentials, { email, code: '' });
   const { value, error, onChange } = useField({ form, name: 'code' });
-  const verify = useWrite(accountApi.verify, { form });
-  const requestCode = useWrite(accountApi.requestCode);
+  const verify = useVerify({ form });
+  const requestCode = useRequestCode();
 
   const submit = (): void =>
     form.submit(async (body) => {

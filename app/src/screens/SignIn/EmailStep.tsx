@@ -1,11 +1,11 @@
-import { accountApi, field, SIGNUP_CREDITS } from '@studio/core';
+import { field, SIGNUP_CREDITS } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ActionButton, Notice, Txt } from '../../components/common';
 import { FormPassword, FormText, useZodForm } from '../../components/editing';
-import { useWrite } from '../../data/cache';
+import { useRequestCode, useVerify } from '../../data/account';
 import { completeSignIn, useSignInStore } from '../../data/sign-in';
 import { Greeting } from './Greeting';
 
@@ -21,8 +21,8 @@ export function EmailStep({ email: initialEmail, onCodeSent }: Props): ReactElem
   const expired = useSignInStore((session) => session.expired);
   const [byPassword, setByPassword] = useState(false);
   const form = useZodForm(signInFields, { email: initialEmail, password: '' });
-  const requestCode = useWrite(accountApi.requestCode, { form });
-  const verify = useWrite(accountApi.verify, { form });
+  const requestCode = useRequestCode({ form });
+  const verify = useVerify({ form });
 
   const submit = form.submit(async ({ email, password }) => {
     if (!byPassword) {
