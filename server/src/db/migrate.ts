@@ -1,28 +1,69 @@
-import { type Migration, Migrator, sql } from 'kysely';
+import { Migrator, sql } from 'kysely';
+import { intersection, mapValues } from 'lodash-es';
 
 import type { Engine } from './engine';
+import type { Migration, MigrationTools, UntypedDb } from './migration';
 import { migrations } from './migrations';
-import type { Db } from './tables';
 
-/** Text sorts by code point on both engines, so pages and ranges agree. */
-function inDialect(statement: string, engine: Engine['name']): string {
-  return engine === 'postgres' ? statement.replace(/ text\b/g, ' text collate "C"') : statement;
+async function columnsOf(db: UntypedDb, table: string): Promise<string[]> {
+  const found = (await db.introspection.getTables()).find(({ name }) => name === table);
+  return found?.columns.map(({ name }) => name) ?? [];
 }
 
-export async function migrate(db: Db, engine: Engine['name']): Promise<void> {
-  const steps = Object.entries(migrations).map(([name, script]): [string, Migration] => [
-    name,
-    {
-      async up(transaction) {
-        for (const statement of script.split(';').filter((text) => text.trim() !== '')) {
-          await sql.raw(inDialect(statement, engine)).execute(transaction);
-        }
-      },
+function toolsFor(db: UntypedDb, { upgrades }: Engine): MigrationTools {
+  async function run(script: string): Promise<void> {
+    for (const statement of script.split(';').filter((text) => text.trim() !== '')) {
+      await sql.raw(upgrades.inDialect(statement)).execute(db);
+    }
+  }
+
+  async function rebuild(table: string, definition: string): Promise<void> {
+    const draft = `${table}_rebuilt`;
+    const attachments = await upgrades.attachmentsOf(db, table);
+    await run(`create table ${draft} (${definition})`);
+    const kept = intersection(await columnsOf(db, table), await columnsOf(db, draft));
+    const columns = kept.map((column) => `"${column}"`).join();
+    await run(`
+      insert into ${draft} (${columns}) select ${columns} from ${table};
+      ${upgrades.dropTable(table)};
+      alter table ${draft} rename to ${table}`);
+    for (const statement of attachments) await sql.raw(statement).execute(db);
+  }
+
+  return { db, run, rebuild };
+}
+
+/** Runs the steps that the database has not had, all or none. */
+export async function migrate(
+  db: UntypedDb,
+  engine: Engine,
+  steps: Record<string, Migration> = migrations,
+): Promise<void> {
+  const runnable = mapValues(steps, (step) => ({
+    async up(transaction: UntypedDb): Promise<void> {
+      const tools = toolsFor(transaction, engine);
+      await (typeof step === 'string' ? tools.run(step) : step(tools));
+      await engine.upgrades.checkReferences(transaction);
     },
-  ]);
-  const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (!(error instanceof Error)) return;
-  if (!error.message.startsWith('corrupted migrations')) throw error;
-  throw new Error('This database was written by a newer release. Upgrade the server to open it.');
+  }));
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(runnable) },
+  });
+  const applied = (await migrator.getMigrations()).map(({ executedAt }) => Boolean(executedAt));
+  const isUpgrade = applied.includes(true) && applied.includes(false);
+
+  await engine.upgrades.guard(isUpgrade, async () => {
+    const { error } = await migrator.migrateToLatest();
+    if (error === undefined) return;
+    if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+      throw new Error(
+        'This database was written by a newer release. Upgrade the server to open it.',
+      );
+    }
+    const reason = error instanceof Error ? error.message : 'unknown';
+    throw new Error(`The database could not be upgraded, and is as it was: ${reason}`, {
+      cause: error,
+    });
+  });
 }

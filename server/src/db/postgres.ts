@@ -12,6 +12,7 @@ import pg from 'pg';
 import type { Log } from '../log';
 import { asJsonIfNested, type Engine } from './engine';
 import { listen } from './postgres-listener';
+import { postgresUpgrades } from './postgres-upgrades';
 
 const CHANNEL = 'studio_changed';
 const CONNECT_TIMEOUT_MS = 5000;
@@ -48,6 +49,7 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
   const processId = randomUUID();
   return {
     name: 'postgres',
+    upgrades: postgresUpgrades,
     dialect: new Dialect({
       pool,
       // Compiling a query takes far longer than running any of ours.

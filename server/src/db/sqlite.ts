@@ -15,6 +15,7 @@ import { LRUCache } from 'lru-cache';
 import type { ChangeFeed } from './change-feed';
 import { asJsonIfNested, type Engine } from './engine';
 import { groupCommits } from './group-commit';
+import { sqliteUpgrades } from './sqlite-upgrades';
 
 const WATCH_EVERY_MS = 500;
 const CACHED_SQL_CHARACTERS = 250_000;
@@ -119,6 +120,7 @@ export function sqliteEngine(file: string): Engine {
   };
   return {
     name: 'sqlite',
+    upgrades: sqliteUpgrades(connection),
     dialect: new Dialect({ database, inTransaction: () => connection.inTransaction }),
     transactions: groupCommits,
     // Other processes notice the commit by themselves.

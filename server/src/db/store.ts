@@ -12,6 +12,7 @@ import { ChangeFeed } from './change-feed';
 import { decodeRows } from './decode-rows';
 import type { Engine, Transact } from './engine';
 import { migrate } from './migrate';
+import type { UntypedDb } from './migration';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
 import { studioFilter } from './studio-filter';
@@ -83,7 +84,7 @@ export function engineFrom(settings: Settings, log: Log): Engine {
 export async function openStore(engine: Engine, clock: Clock): Promise<Store> {
   const db = new Kysely<Tables>({ dialect: engine.dialect, plugins: [decodeRows] });
   try {
-    await migrate(db, engine.name);
+    await migrate(db.withoutPlugins() as unknown as UntypedDb, engine);
   } catch (error) {
     await db.destroy();
     throw error;
