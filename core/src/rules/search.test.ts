@@ -17,6 +17,7 @@ const people = [
   person('Søren', 'Groß', '+12025550143'),
   person('Işıl', 'Łoś'),
   person('美咲', '佐藤'),
+  { ...person('Mary-Jane', 'van der Berg', '+447911123456'), tags: ['Post-natal', '6.30 class'] },
 ];
 
 function found(query: string): string[] {
@@ -34,13 +35,25 @@ test.each([
   ['soren gross', 'Søren'],
   ['ISIL LOS', 'Işıl'],
   ['佐藤', '美咲'],
+  ['obrien', 'Zoë'],
+  ['o brien', 'Zoë'],
+  ['maryjane', 'Mary-Jane'],
+  ['mary jane vanderberg', 'Mary-Jane'],
+  ['postnatal', 'Mary-Jane'],
+  ['6.30 class', 'Mary-Jane'],
+  ['mary 456', 'Mary-Jane'],
+  ['07700 900 zoe', 'Zoë'],
+  ['zoe +44 (0)7700 900-1', 'Zoë'],
 ])('%j finds only %s', (query, name) => {
   expect(found(query)).toEqual([name]);
 });
 
-test.each(['zoe gross', '%', '_', '.*', 'null'])('%j finds nobody', (query) => {
-  expect(found(query)).toEqual([]);
-});
+test.each(['zoe gross', 'zoe 456', 'brienzoe', '%', '_', '.*', 'null'])(
+  '%j finds nobody',
+  (query) => {
+    expect(found(query)).toEqual([]);
+  },
+);
 
 test('a blank search keeps everyone', () => {
   expect(filterBySearch(people, '  ')).toEqual(people);

@@ -6,6 +6,7 @@ export interface Named {
 export interface Searchable extends Named {
   phone: string | null;
   email: string | null;
+  tags?: readonly string[];
 }
 
 /** Letters that carry no separable accent but are typed as if they did. */
@@ -39,20 +40,33 @@ export function fullName(person: Named): string {
   return `${person.first_name} ${person.last_name}`.trim();
 }
 
-/** Everything a client can be found by. */
+/** Folded, and without the spaces and marks that people put in or leave out of names and numbers. */
+export function squash(text: string): string {
+  return fold(text).replace(/[\s\p{Pd}'ʼ`.,()/+]/gu, '');
+}
+
+/** Everything a client can be found by. It is stored, so a change here needs a migration. */
 export function searchText(client: Searchable): string {
-  return fold([fullName(client), client.email, client.phone].join(' '));
+  return [fullName(client), client.email, client.phone, ...(client.tags ?? [])]
+    .flatMap((part) => (part ? squash(part) : []))
+    .join(' ');
+}
+
+/** Words that are all digits and marks, which together are one phone number. */
+const NUMBER = /(^| )([\d ()+./\p{Pd}]+)(?= |$)/gu;
+
+/** Stored numbers are E.164, which has no dialling prefix or trunk zero. */
+function significantDigits(number: string): string {
+  return squash(number.replace(/^((?:\+|00)[\d ]+)\(0\)/, '$1')).replace(/^0+(?=\d)/, '');
 }
 
 /** The pieces that must all appear in a client's `searchText`. */
 export function searchTerms(query: string): string[] {
-  const folded = fold(query);
-  if (/^[\d\s()+./\p{Pd}]+$/u.test(folded)) {
-    // Stored numbers are E.164, which has no dialling prefix or trunk zero.
-    const digits = folded.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '');
-    if (digits !== '') return [digits];
-  }
-  return folded.split(/[\s,]+/).filter((term) => term !== '');
+  return fold(query)
+    .replace(NUMBER, (_match, _before, number: string) => ` ${significantDigits(number)}`)
+    .split(/[ ,]/)
+    .map(squash)
+    .filter((term) => term !== '');
 }
 
 export function filterBySearch<Person extends Searchable>(

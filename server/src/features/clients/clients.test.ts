@@ -80,6 +80,7 @@ describe('search', async () => {
   it.each([
     [{}, ['émile', 'Fay', 'Zoë']],
     [{ q: "  ZOE o'neill" }, ['Zoë']],
+    [{ q: 'oneill 900123' }, ['Zoë']],
     [{ q: 'Émile' }, ['émile']],
     [{ q: '07700 900123' }, ['Zoë']],
     [{ q: '+44 (0)7700-900' }, ['Zoë']],

@@ -1,4 +1,4 @@
-import { fold, searchTerms } from '@studio/core';
+import { searchTerms, squash } from '@studio/core';
 import { useDeferredValue, useMemo } from 'react';
 
 import type { GlyphName } from '../art/glyphs';
@@ -23,12 +23,8 @@ export function useMatches<Item extends Option<unknown>>(
 ): readonly Item[] {
   const settledQuery = useDeferredValue(query);
   const searching = settledQuery !== '';
-  // Without spaces, so that a phone number matches however it is spaced.
   const texts = useMemo(
-    () =>
-      searching
-        ? options.map(({ label, detail = '' }) => fold(`${label}|${detail}`).replaceAll(' ', ''))
-        : [],
+    () => (searching ? options.map(({ label, detail = '' }) => squash(`${label}|${detail}`)) : []),
     [options, searching],
   );
   return useMemo(() => {
