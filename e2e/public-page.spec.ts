@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import { AxeBuilder } from '@axe-core/playwright';
 import { accentNames, embedSnippet, formApi, sessionApi } from '@studio/core';
 
 import { addActiveTerm, addClass, addClassToday } from '../testing/arrange';
 import { publish, publishForm } from '../testing/signups';
+import { hostSite } from './support/other-site';
 import { measureFirstLoad } from './support/first-load';
 import { expect, test } from './support/fixtures';
 import { setTextScale, textFaults } from './support/text-faults';
@@ -125,12 +122,9 @@ test("the embed's height settles on another site, and follows the filter", async
   const { term } = await addClassToday(api);
   await addClass(api, term, { name: 'Yoga' });
   const snippet = embedSnippet(await publish(api), 'Class schedule');
-  const site = createServer((_request, response) =>
-    response.setHeader('content-type', 'text/html').end(`<!doctype html>${snippet}`),
-  ).listen(0, '127.0.0.1');
-  await once(site, 'listening');
+  const site = await hostSite(snippet);
   try {
-    await page.goto(`http://127.0.0.1:${(site.address() as AddressInfo).port}`);
+    await page.goto(site.url);
     const frame = page.getByTitle('Class schedule');
     const schedule = frame.contentFrame();
     const height = async () => Number((await frame.boundingBox())?.height);
@@ -147,6 +141,6 @@ test("the embed's height settles on another site, and follows the filter", async
       '_blank',
     );
   } finally {
-    site.close().closeAllConnections();
+    site.close();
   }
 });

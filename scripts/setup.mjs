@@ -1,17 +1,21 @@
-// Usage: node scripts/setup.mjs [--if-packing] [server] [web] [chromium]
+// Usage: node scripts/setup.mjs [--if-packing] [server] [web] [chromium] [firefox] [wrk]
 // Installs the packages, then runs the named steps. Whatever is already done is skipped.
 // This runs on a fresh clone, so it and its steps import nothing but Node at the top level.
 import { parseArgs } from 'node:util';
 
 import { ensureChromium } from './setup/chromium.mjs';
+import { ensureFirefox } from './setup/firefox.mjs';
 import { installPackages, refuseLinkedGitInstall } from './setup/packages.mjs';
 import { buildServer } from './setup/server.mjs';
 import { buildWebApp } from './setup/web-app.mjs';
+import { ensureWrk } from './setup/wrk.mjs';
 
 const STEPS = new Map([
   ['server', buildServer],
   ['web', buildWebApp],
   ['chromium', ensureChromium],
+  ['firefox', ensureFirefox],
+  ['wrk', ensureWrk],
 ]);
 
 const { values, positionals } = parseArgs({
