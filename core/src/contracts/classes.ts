@@ -15,6 +15,12 @@ const classTemplate = z.object({
   drop_in_price: shape.money,
   term_price: shape.money,
   location: z.string(),
+  /** The day of a one-off; null for a weekly class. */
+  date: shape.day.nullable().default(null),
+  /** False for a private class. */
+  listed: z.boolean().default(true),
+  description: z.string().default(''),
+  address: z.string().default(''),
   /** Its sessions have been generated, so edits now reach them. */
   generated: z.boolean(),
   ended: z.boolean(),
@@ -34,12 +40,30 @@ export const classFields = z.object({
   drop_in_price: field.typedMoney,
   term_price: field.typedMoney,
   location: locationField.optional(),
+  listed: field.flag.optional(),
+  description: field.blankable(field.paragraph(1000)).optional(),
+  address: field.blankable(field.line(200)).optional(),
 });
 
-const newClass = classFields.extend({ id: field.id.optional(), term_id: field.id });
+/** A weekly class needs `weekday` and `term_price`. A one-off gives `date` in their place. */
+const newClass = classFields
+  .partial({ weekday: true, term_price: true })
+  .extend({ id: field.id.optional(), term_id: field.id, date: field.day.nullish() })
+  .superRefine(
+    (input, context) => {
+      if (input.date != null) return;
+      for (const name of ['weekday', 'term_price'] as const) {
+        if (input[name] !== undefined) continue;
+        context.addIssue({ code: 'custom', path: [name], message: 'This is required.' });
+      }
+    },
+    { when: ({ value }) => typeof value === 'object' && value !== null },
+  );
 export type NewClass = z.output<typeof newClass>;
 
 export const classChanges = classFields.partial().extend({
+  /** Only a one-off has one. */
+  date: field.day.optional(),
   /** In a draft term, term places at the old `term_price` with no payment take the new one. */
   reprice_draft_places: field.flag.optional(),
 });
@@ -59,7 +83,7 @@ export const classApi = {
   create: {
     method: 'POST',
     path: '/classes',
-    summary: 'Add a weekly class to a term',
+    summary: 'Add a weekly class or a one-off to a term',
     body: newClass,
     reply: classTemplate,
     creates: true,

@@ -34,6 +34,10 @@ const template: ClassTemplate = {
   term_price: '84.00',
   generated: true,
   ended: false,
+  date: null,
+  listed: true,
+  description: '',
+  address: '',
   enrolled_count: 0,
 };
 

@@ -9,6 +9,7 @@ import { messages } from './008-messages';
 import { assistants } from './009-assistants';
 import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
+import { seats } from './013-seats';
 
 /** SQL that both engines take, run in order of name. A released script never changes. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-assistants': assistants,
   '010-sessions-to-come': sessionsToCome,
   '011-studio-policies': studioPolicies,
+  '013-seats': seats,
 };

@@ -43,6 +43,7 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   had_email_opt_in: 'flag',
   had_sms_opt_in: 'flag',
   had_whatsapp_opt_in: 'flag',
+  listed: 'flag',
   lost_session: 'flag',
   onboarded: 'flag',
   present: 'flag',

@@ -21,6 +21,12 @@ export interface ScheduleTables {
     drop_in_price: number;
     term_price: number;
     location: string;
+    /** Set for a one-off, whose `weekday` is this day's and whose `term_price` is 0. */
+    date: Day | null;
+    /** False for a private class, which no public response may mention. */
+    listed: boolean;
+    description: string;
+    address: string;
     generated: boolean;
     ended: boolean;
   };

@@ -6,6 +6,7 @@ import {
   type ClassTemplate,
   type NewClass,
   type Page,
+  weekdayOf,
 } from '@studio/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
@@ -75,8 +76,13 @@ export async function createClass(scope: Scope, input: NewClass): Promise<ClassT
     ...input,
     id: input.id ?? randomUUID(),
     location: input.location ?? '',
+    date: input.date ?? null,
+    weekday: input.date == null ? (input.weekday ?? 0) : weekdayOf(input.date),
+    listed: input.listed ?? true,
+    description: input.description ?? '',
+    address: input.address ?? '',
     drop_in_price: minorUnits(scope, 'drop_in_price', input.drop_in_price),
-    term_price: minorUnits(scope, 'term_price', input.term_price),
+    term_price: input.date == null ? minorUnits(scope, 'term_price', input.term_price ?? 0) : 0,
   };
   if (!(await isRepeat(scope, 'classes', input.id, details))) {
     requireOpen(term);

@@ -33,6 +33,7 @@ async function addMissing(
 ): Promise<void> {
   const filledWeeks = new Set(existing.map(({ week }) => week));
   const missing = occurrences(term, template.weekday)
+    .filter((date) => template.date === null || date === template.date)
     .filter((date) => !filledWeeks.has(mondayOf(date)))
     .map((date) => timingOn(scope, template, date))
     .filter(({ starts_at }) => !template.generated || starts_at > scope.now);
