@@ -1,3 +1,4 @@
+import type { Migration } from '../migration';
 import { accounts } from './001-accounts';
 import { schedule } from './002-schedule';
 import { clients } from './003-clients';
@@ -10,9 +11,10 @@ import { assistants } from './009-assistants';
 import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
 import { seats } from './013-seats';
+import { oneRecord } from './019-clients';
 
-/** SQL that both engines take, run in order of name. A released script never changes. */
-export const migrations: Record<string, string> = {
+/** Run in order of name, on both engines. A released step never changes. */
+export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-schedule': schedule,
   '003-clients': clients,
@@ -25,4 +27,5 @@ export const migrations: Record<string, string> = {
   '010-sessions-to-come': sessionsToCome,
   '011-studio-policies': studioPolicies,
   '013-seats': seats,
+  '019-clients': oneRecord,
 };

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { accountApi, attendanceApi, clientApi, revenueApi } from '@studio/core';
+import { accountApi, attendanceApi, clientApi, revenueApi, searchText } from '@studio/core';
 import { Kysely, type TableMetadata, type UnknownRow } from 'kysely';
 import { expect, it } from 'vitest';
 
@@ -30,7 +30,8 @@ function inspect<Result>(
 async function contents(db: AnyDb, tables: TableMetadata[]): Promise<Record<string, string[]>> {
   const found: Record<string, string[]> = {};
   for (const table of tables) {
-    const columns = table.columns.map(({ name }) => name);
+    // Search text is derived, and each release may spell it its own way.
+    const columns = table.columns.map(({ name }) => name).filter((name) => name !== 'search_text');
     const rows = await db.selectFrom(table.name).select(columns).execute();
     found[table.name] = rows.map((row) => JSON.stringify(row)).sort();
   }
@@ -59,7 +60,12 @@ it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
   const { token, studio } = await apiCaller(url)(accountApi.verify, { body: SAMPLE_OWNER });
   const api = apiCaller(url, token);
   expect(studio).toMatchObject({ name: 'Willow Pilates', credit_balance: 85 });
-  expect((await api(clientApi.list, { query: {} })).items).toHaveLength(40);
+  const clients = (await api(clientApi.list, { query: {} })).items;
+  expect(clients).toHaveLength(40);
+  const stored = await inspect(settings, (db) =>
+    db.selectFrom('clients').select('search_text').orderBy('sort_name').orderBy('id').execute(),
+  );
+  expect(stored).toEqual(clients.map((client) => ({ search_text: searchText(client) })));
   expect((await api(attendanceApi.list, { query: { limit: 500 } })).items).toHaveLength(145);
   expect(await api(revenueApi.report, { query: {} })).toMatchObject({ total: '3867.00' });
 });
