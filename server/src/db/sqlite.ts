@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import Database from 'better-sqlite3';
 import {
   type DatabaseConnection,
@@ -18,6 +20,7 @@ import { groupCommits } from './group-commit';
 import { sqliteUpgrades } from './sqlite-upgrades';
 
 const WATCH_EVERY_MS = 500;
+const LONGEST_TURN_MS = 10;
 const CACHED_SQL_CHARACTERS = 250_000;
 
 class Compiler extends SqliteQueryCompiler {
@@ -36,8 +39,20 @@ class Adapter extends SqliteAdapter {
 type Config = SqliteDialectConfig & { inTransaction: () => boolean };
 
 class Driver extends SqliteDriver {
+  private turnBegan: number | null = null;
+
   constructor(private readonly config: Config) {
     super(config);
+  }
+
+  /** Queries here never wait, so a long run of them would keep every other request unread. */
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    if (performance.now() - (this.turnBegan ?? Infinity) > LONGEST_TURN_MS) await nextTurn();
+    if (this.turnBegan === null) {
+      this.turnBegan = performance.now();
+      setImmediate(() => (this.turnBegan = null));
+    }
+    return super.acquireConnection();
   }
 
   /** A full disk ends the transaction itself, and a failed rollback would hide that cause. */
