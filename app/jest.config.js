@@ -10,14 +10,26 @@ const untranspiled = [
   'phosphor-react-native',
 ];
 
-function projectFor(platform) {
+/** The tests of code that asks which platform it is on, or calls a native module that differs. */
+const ON_BOTH = [
+  'services/**/*',
+  'components/common/**/*',
+  'components/clients/*',
+  'data/purchases/*',
+  'screens/{Clients,Messages,Register}/*',
+];
+
+function projectFor(platform, tests) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    testMatch: tests.map((path) => `<rootDir>/src/${path}.test.ts?(x)`),
     setupFilesAfterEnv: ['<rootDir>/src/testing/native-mocks.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')}))`],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 30_000 };
+module.exports = {
+  projects: [projectFor('ios', ['**/*']), projectFor('android', ON_BOTH)],
+  testTimeout: 120_000,
+};

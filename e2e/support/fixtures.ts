@@ -7,7 +7,7 @@ import type { Api } from '../../testing/api-caller';
 import { START } from '../../testing/arrange';
 import { startStandIn } from '../../testing/server-process';
 import { ZONE } from './phone';
-import { signInAs } from './sign-in';
+import { openSignedIn } from './sign-in';
 import { type Account, StandIn } from './stand-in';
 
 interface TestFixtures {
@@ -111,7 +111,7 @@ export const test = base.extend<TestFixtures, { serverUrl: string }>({
 
   api: ({ account }, use) => use(account.api),
 
-  signIn: ({ page, standIn, email }, use) => use((on = page) => signInAs(on, standIn, email)),
+  signIn: ({ page, standIn, email }, use) => use((on = page) => openSignedIn(on, standIn, email)),
 });
 
 export { expect };

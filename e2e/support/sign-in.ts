@@ -11,6 +11,20 @@ export async function askForCode(page: Page, standIn: StandIn, email: string): P
   );
 }
 
+/** Starts the app as a phone that signed in earlier, which saves a test the sign-in screens. */
+export async function openSignedIn(page: Page, standIn: StandIn, email: string): Promise<void> {
+  const { token, studio } = await standIn.account(email);
+  await page.goto(`${standIn.url}/health`);
+  await page.evaluate(
+    (saved) => {
+      for (const [key, value] of Object.entries(saved)) localStorage.setItem(key, value);
+    },
+    { 'session-token': token, 'signed-in-studio': JSON.stringify(studio) },
+  );
+  await page.goto(`${standIn.url}/app/`);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+}
+
 export async function signInAs(page: Page, standIn: StandIn, email: string): Promise<void> {
   const code = await askForCode(page, standIn, email);
   const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
