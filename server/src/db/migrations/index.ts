@@ -12,6 +12,8 @@ import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
 import { seats } from './013-seats';
 import { oneRecord } from './019-clients';
+import { erasing } from './021-erasing';
+import { waitingList } from './022-waiting-list';
 
 /** Run in order of name, on both engines. A released step never changes. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +30,6 @@ export const migrations: Record<string, Migration> = {
   '011-studio-policies': studioPolicies,
   '013-seats': seats,
   '019-clients': oneRecord,
+  '021-erasing': erasing,
+  '022-waiting-list': waitingList,
 };

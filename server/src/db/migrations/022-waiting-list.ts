@@ -1,0 +1,3 @@
+export const waitingList = `
+alter table signup_requests add column reason text;
+`;
