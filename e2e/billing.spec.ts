@@ -57,7 +57,7 @@ test('acceptance check 6: 3 credits cannot activate 4 clients, until credits are
   await button(page, /^Autumn/).click();
   await button(page, 'Activate term').click();
   await expect(sheet(page, 'Activate Autumn').getByText('Dev Dunn')).toBeVisible();
-  await button(page, 'Activate, Needs 4 credits, you have 3').click();
+  await button(page, 'Activate, Needs 4 credits, about £1.20 · you have 3').click();
 
   const buying = sheet(page, 'Buy credits');
   await expect(buying).toContainText('Short by1');
@@ -91,7 +91,7 @@ test('Today warns of a draft that starts soon, then offers to activate it once p
 
   await expect(page.getByText('is still a draft')).toHaveText(['Autumn is still a draft']);
   await button(page, 'Activate Autumn').click();
-  await button(page, 'Activate, Uses 75 credits, 45 left').click();
+  await button(page, 'Activate, Uses 75 credits, about £22.50 · 45 left').click();
   await expect(button(page, '45 credits. Open Billing')).toBeVisible();
   await expect(page.getByText('is still a draft')).toBeHidden();
 });
@@ -214,9 +214,9 @@ test('an enrolment that runs out of credits finishes by itself after buying', as
     .click();
   await button(page, 'Enrol clients').click();
   await page.getByRole('checkbox', { name: 'Yan' }).click();
-  await expect(button(page, 'Continue, Uses 1 credit, 0 left')).toBeVisible();
+  await expect(button(page, 'Continue, Uses 1 credit, about £0.30 · 0 left')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Zara' }).click();
-  await button(page, 'Continue, Needs 2 credits, you have 1').click();
+  await button(page, 'Continue, Needs 2 credits, about £0.60 · you have 1').click();
   await button(page, 'Enrol 2 clients').click();
   await button(page, 'Buy 50 credits for').click();
   await expect(page.getByText('2 clients enrolled')).toBeVisible();
@@ -227,7 +227,7 @@ test('so does accepting a sign-up', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api, { enrolled: 20, capacity: 30 });
   await fillIn(api, await publishForm(api), { session_id: session.id });
   await signIn();
-  await button(page, 'Accept, Needs 1 credit, you have 0').click();
+  await button(page, 'Accept, Needs 1 credit, about £0.30 · you have 0').click();
   await button(page, 'Buy 50 credits for').click();
   await expect(page.getByText('Zoë Marsden is booked')).toBeVisible();
   expect(await balanceOf(api)).toBe(49);

@@ -149,7 +149,7 @@ test('drop-ins paid for a cancelled session are refunded or moved', async ({
   await press(page, 'Move');
   await press(page, /^New session/);
   await choose(page, /^Pilates · Wed,? 17 Feb/);
-  await press(page, 'Move drop-in, Uses 1 credit, 19 left');
+  await press(page, 'Move drop-in, Uses 1 credit, about £0.30 · 19 left');
   await expect(page.getByText('To refund or move')).toBeHidden();
   expect(await api(revenueApi.report, { query: {} })).toMatchObject({
     total: '8.50',

@@ -97,7 +97,7 @@ test('a mid-term joiner pays pro rata, and leaving returns her credit', async ({
   await page.getByRole('checkbox', { name: 'Zara' }).click();
   await press(page, /^Continue/);
   await expect(textbox(page, 'Price')).toHaveValue('70.00');
-  await press(page, /^Enrol 1 client.*Uses 1 credit, 16 left/);
+  await press(page, /^Enrol 1 client.*Uses 1 credit, about £0.30 · 16 left/);
   await expect(page.getByRole('button', { name: /^Zara, Owes £70.00/ })).toBeVisible();
   expect((await api(bookingApi.list, { query: { client_id } })).items).toMatchObject([
     { starts_on: TODAY },

@@ -13,7 +13,7 @@ test('one tap on Today accepts, then offers to tell the person', async ({ page, 
     email_opt_in: true,
   });
   await signIn();
-  await page.getByRole('button', { name: 'Accept, Uses 1 credit, 16 left' }).click();
+  await page.getByRole('button', { name: 'Accept, Uses 1 credit, about £0.30 · 16 left' }).click();
   await page
     .getByRole('dialog', { name: 'Zoë Marsden is booked' })
     .getByRole('button', { name: 'Write message' })

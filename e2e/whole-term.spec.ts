@@ -86,18 +86,18 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
     await expect(visitor.getByRole('heading', { name: 'Request sent' })).toBeVisible();
 
     await page.goto('/app/');
-    await press(page, 'Accept, Uses 1 credit, 19 left');
+    await press(page, 'Accept, Uses 1 credit, about £0.30 · 19 left');
     await press(page.getByRole('dialog', { name: 'Maya is booked' }), 'Not now');
   });
 
   await test.step('enrol until the credits run out', async () => {
     await tickEveryone(page, 'Amy', 'Pilates');
-    await press(page, 'Enrol 12 clients, Uses 12 credits, 7 left');
+    await press(page, 'Enrol 12 clients, Uses 12 credits, about £3.60 · 7 left');
     await expect(page.getByText('13 of 16').last()).toBeVisible();
     await press(page, 'Back');
 
     await tickEveryone(page, 'Ben', 'Barre');
-    await press(page, 'Enrol 12 clients, Needs 12 credits, you have 7');
+    await press(page, 'Enrol 12 clients, Needs 12 credits, about £3.60 · you have 7');
     await press(page, 'Buy 200');
     await expect(button(page, /^Ben Brook, Owes £84.00/).first()).toBeVisible();
     await press(page, 'Back');
@@ -175,7 +175,7 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
     await press(page, 'Done');
     await press(page, /^Create next term.*120 credits/);
     await press(page, 'Activate term');
-    await press(page, 'Activate, Needs 120 credits, you have 98');
+    await press(page, 'Activate, Needs 120 credits, about £36.00 · you have 98');
     await press(page, /^Buy 50 credits for £15.00/);
     await expect(page.getByText('Summer is active')).toBeVisible();
 

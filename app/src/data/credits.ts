@@ -3,8 +3,11 @@ import {
   type Billing,
   type CreditAction,
   creditApi,
+  type CreditQuote,
+  type Endpoint,
   type RefundQuote,
   type Removal,
+  type Sent,
   type Standing,
   type TermCharge,
   type TermStatement,
@@ -60,4 +63,29 @@ export async function prefetchStandings(termId: string): Promise<void> {
 
 export function quoteRefund(removal: Removal): Promise<RefundQuote> {
   return call(creditApi.refundQuote, { body: removal });
+}
+
+/** A write as it would be sent, for a quote. */
+export type Planned = Sent<typeof creditApi.quote>['body'];
+
+/** A full class is asked about when the write is sent, so the quote assumes a yes. */
+export function planned<E extends Endpoint & { method: Planned['method'] }>(
+  { method, path }: E,
+  sent: Sent<E>,
+): Planned {
+  const { id = '', body } = sent as { id?: string; body?: object };
+  return { method, path: path.replace(':id', id), body: { ...body, override_capacity: true } };
+}
+
+export function quoteWrite(write: Planned): Promise<CreditQuote> {
+  return call(creditApi.quote, { body: write });
+}
+
+/** Idle without a write. */
+export function useQuote(write: Planned | undefined): Read<CreditQuote> {
+  return useRead(
+    creditApi.quote,
+    { body: write ?? { method: 'POST', path: '' } },
+    { enabled: write !== undefined },
+  );
 }

@@ -1,4 +1,4 @@
-import { formatMoney, toDecimal } from '@studio/core';
+import { formatMoney, LIST_CURRENCY, listPriceOf, toDecimal } from '@studio/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
@@ -15,4 +15,18 @@ export function formatChange(delta: number): string {
 /** A price in minor units of the store's currency, which need not be the studio's. */
 export function formatPrice(minor: number, currency: string): string {
   return formatMoney(toDecimal(Math.round(minor), currency), currency, getLocales()[0].languageTag);
+}
+
+/** "£3.60" for 12 credits. */
+export function formatListPrice(credits: number): string {
+  return formatPrice(listPriceOf(credits), LIST_CURRENCY);
+}
+
+/** "12 credits, about £3.60". Every quote says it this way. */
+export function formatCost(credits: number): string {
+  if (credits === 0) return formatCredits(0);
+  return i18next.t('credits.priced', {
+    credits: formatCredits(credits),
+    price: formatListPrice(credits),
+  });
 }

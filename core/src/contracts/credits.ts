@@ -105,6 +105,14 @@ const removal = z.union(
 /** Cancels a booking, session or day; deletes a client; deletes, ends or changes a class; closes or changes a term. */
 export type Removal = z.output<typeof removal>;
 
+/** Any signed-in write, as it would be sent. */
+const plannedWrite = z.object({
+  method: field.choice(['POST', 'PUT', 'PATCH', 'DELETE']),
+  path: field.requiredLine(200),
+  body: z.record(z.string(), z.unknown(), { error: 'Give the body of the request.' }).default({}),
+});
+export type PlannedWrite = z.output<typeof plannedWrite>;
+
 /** Each figure counts a client once for each active term in which they lose a booking. */
 const refundQuote = z.object({
   refunded: z.number(),
@@ -115,6 +123,10 @@ const refundQuote = z.object({
   balance_after: z.number(),
 });
 export type RefundQuote = z.output<typeof refundQuote>;
+
+/** `balance_after` is below 0 when the write would be refused for want of credits. */
+const creditQuote = refundQuote.extend({ charged: z.number(), balance: z.number() });
+export type CreditQuote = z.output<typeof creditQuote>;
 
 const redemption = z.object({ credited: z.number(), credit_balance: z.number() });
 export type Redemption = z.output<typeof redemption>;
@@ -143,6 +155,13 @@ export const creditApi = {
     summary: 'See what a removal would refund, without making it',
     body: removal,
     reply: refundQuote,
+  },
+  quote: {
+    method: 'POST',
+    path: '/billing/quote',
+    summary: 'See what any write would charge and refund, without making it',
+    body: plannedWrite,
+    reply: creditQuote,
   },
   billing: {
     method: 'GET',

@@ -8,11 +8,20 @@ export interface CreditPack {
   currency: string;
 }
 
+export const LIST_CURRENCY = 'GBP';
+
+const SMALLEST_PACK = { id: 'credits_50', credits: 50, price: '15.00', currency: LIST_CURRENCY };
+
 /** The catalogue. These are list prices: a store sets its own for each country. */
 export const creditPacks: readonly CreditPack[] = [
-  { id: 'credits_50', credits: 50, price: '15.00', currency: 'GBP' },
-  { id: 'credits_200', credits: 200, price: '50.00', currency: 'GBP' },
+  SMALLEST_PACK,
+  { id: 'credits_200', credits: 200, price: '50.00', currency: LIST_CURRENCY },
 ];
+
+/** What credits cost in the smallest pack, so never less than is paid. In the minor unit. */
+export function listPriceOf(credits: number): number {
+  return (credits * fromDecimal(SMALLEST_PACK.price, LIST_CURRENCY)) / SMALLEST_PACK.credits;
+}
 
 export interface Basket {
   /** Largest first. A pack appears once for each time it is bought. */

@@ -1,9 +1,17 @@
-import { type Endpoint, field, type Parsed, type Reply, shape } from '@studio/core';
+import {
+  type Endpoint,
+  field,
+  type Parsed,
+  type PlannedWrite,
+  type Reply,
+  shape,
+} from '@studio/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 
 import type { Scope } from '../db/store';
 import { studioForToken } from '../features/accounts/tokens';
+import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { oncePerKey } from '../features/idempotency/keys';
 import { type Guard, rateGuard } from './limits';
@@ -44,9 +52,23 @@ function inputOf<E extends Endpoint>({ params, query, body }: FastifyRequest): P
   return { ...(params as object), query, body } as Parsed<E>;
 }
 
+type Work = (scope: Scope) => Promise<unknown>;
+
+const ID_IN_PATH = /\b[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b/i;
+
+function parsedBody({ body: contract }: Endpoint, body: unknown): unknown {
+  const read = contract?.safeParse(body);
+  if (!read?.error) return read?.data;
+  throw invalid(
+    Object.fromEntries(read.error.issues.map(({ path, message }) => [path[0] ?? 'body', message])),
+  );
+}
+
 /** Serves contracts: validation, the sign-in guard, the transaction and idempotency. */
 export class Api {
   private readonly signedInRate: Guard;
+  /** The writes that do all their work in one transaction, by method and path. */
+  private readonly writes = new Map<string, { endpoint: Endpoint; handler: Handler<Endpoint> }>();
 
   constructor(
     readonly app: FastifyInstance,
@@ -66,6 +88,20 @@ export class Api {
         return (await oncePerKey(scope, exchange.request, work)) as Reply<E>;
       });
     this.serveUnlocked(endpoint, endpoint.method === 'GET' ? handler : inTransaction, options);
+    if (!options.unrecorded) {
+      this.writes.set(`${endpoint.method} ${endpoint.path}`, { endpoint, handler } as never);
+    }
+  }
+
+  /** What a request would do in its transaction, for a caller who will roll that back. */
+  workOf({ method, path, body }: PlannedWrite, exchange: Exchange): Work {
+    const write = this.writes.get(`${method} ${path.replace(ID_IN_PATH, ':id')}`);
+    if (!write || path.includes(':')) {
+      throw invalid({ path: 'Give the path of a write, such as /bookings.' });
+    }
+    const id = ID_IN_PATH.exec(path)?.[0].toLowerCase();
+    const input = { id, query: {}, body: parsedBody(write.endpoint, body) };
+    return (scope) => write.handler(scope, input, exchange);
   }
 
   /** A write with nothing to tell: it answers `{}`. */

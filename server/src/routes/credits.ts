@@ -5,6 +5,7 @@ import { oncePerKey } from '../features/idempotency/keys';
 import {
   quoteActivation,
   quoteRemoval,
+  quoteWork,
   termStandings,
   upcomingCharges,
 } from '../workflows/credit-quotes';
@@ -25,6 +26,9 @@ export const creditRoutes: Routes = (api, { store, gateways: { receipts } }) => 
   });
   api.serveUnlocked(creditApi.refundQuote, ({ studio }, { body }) =>
     quoteRemoval(store, studio.id, body),
+  );
+  api.serveUnlocked(creditApi.quote, ({ studio }, { body }, exchange) =>
+    quoteWork(store, studio.id, api.workOf(body, exchange)),
   );
 
   api.serve(creditApi.billing, async (scope) => ({

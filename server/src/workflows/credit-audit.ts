@@ -3,7 +3,8 @@ import { planCharges } from '@studio/core';
 import { rehearse } from '../db/rehearse';
 import type { Scope, Store } from '../db/store';
 import { ledgerMismatches } from '../features/credits/audit';
-import { activeTermIds, termStandings } from './credit-quotes';
+import { activeTermIds } from '../features/schedule/term-lists';
+import { termStandings } from './credit-quotes';
 
 async function unsettledCharges(scope: Scope): Promise<string[]> {
   const found: string[] = [];

@@ -1,25 +1,26 @@
 import {
+  type CreditQuote,
   planCharges,
-  type RefundQuote,
   type Removal,
   type Standing,
   type TermCharge,
   type UpcomingCharge,
 } from '@studio/core';
-import { chunk, sortBy } from 'lodash-es';
+import { partition, sortBy } from 'lodash-es';
 
 import { rehearse } from '../db/rehearse';
 import type { Scope, Store } from '../db/store';
 import { cancelBooking } from '../features/bookings/cancel';
-import { headcountOf } from '../features/bookings/settle';
+import { bookingsHeld, headcountOf } from '../features/bookings/settle';
+import { clientsWithIds } from '../features/clients/clients';
 import { standingsOf } from '../features/credits/charging';
+import { chargesMadeBy } from '../features/credits/history';
+import { activeTermIds, draftTerms } from '../features/schedule/term-lists';
 import { getTerm } from '../features/schedule/terms';
 import { deleteClass, deleteClient } from './deletion';
 import { cancelDay, cancelSession } from './sessions';
 import { closeTerm } from './terms';
 import { editClass, editTerm, endClass } from './timetable';
-
-const IDS_PER_QUERY = 5000;
 
 export async function termStandings(scope: Scope, termId: string): Promise<Standing[]> {
   return standingsOf(scope, await headcountOf(scope, termId));
@@ -33,25 +34,13 @@ async function chargedOnActivation(scope: Scope, termId: string): Promise<string
 export async function quoteActivation(scope: Scope, termId: string): Promise<TermCharge> {
   const { status } = await getTerm(scope, termId);
   const ids = status === 'draft' ? await chargedOnActivation(scope, termId) : [];
-  const batches = await Promise.all(
-    chunk(ids, IDS_PER_QUERY).map((batch) =>
-      scope.db.selectFrom('clients').selectAll().where('id', 'in', batch).execute(),
-    ),
-  );
-  const clients = sortBy(batches.flat(), 'sort_name');
+  const clients = sortBy(await clientsWithIds(scope, ids), 'sort_name');
   return { needed: ids.length, balance: scope.studio.credit_balance, clients };
 }
 
 export async function upcomingCharges(scope: Scope): Promise<UpcomingCharge[]> {
-  const drafts = await scope.db
-    .selectFrom('terms')
-    .select(['id as term_id', 'name', 'start_date', 'end_date'])
-    .where('status', '=', 'draft')
-    .orderBy('start_date')
-    .orderBy('id')
-    .execute();
   const upcoming: UpcomingCharge[] = [];
-  for (const draft of drafts) {
+  for (const draft of await draftTerms(scope)) {
     upcoming.push({ ...draft, needed: (await chargedOnActivation(scope, draft.term_id)).length });
   }
   return upcoming;
@@ -70,47 +59,40 @@ function carryOut(scope: Scope, removal: Removal): Promise<unknown> {
   return changes ? editTerm(scope, term_id, changes) : closeTerm(scope, term_id);
 }
 
-/** The number of live bookings for each pair of term and client. */
-async function bookingsHeld(scope: Scope, termIds: string[]): Promise<Map<string, number>> {
-  const held = await scope.db
-    .selectFrom('bookings')
-    .select((eb) => ['term_id', 'client_id', eb.fn.countAll<number>().as('count')])
-    .where('term_id', 'in', termIds)
-    .where('status', '=', 'booked')
-    .groupBy(['term_id', 'client_id'])
-    .execute();
-  return new Map(held.map(({ term_id, client_id, count }) => [`${term_id} ${client_id}`, count]));
+/** Lent for a rehearsal, so that an action which the balance would stop still shows its cost. */
+const AMPLE_CREDITS = 1_000_000;
+
+/** Does the real work and takes it back, so a quote cannot differ from the charge or refund. */
+export function quoteWork(
+  store: Store,
+  studioId: string,
+  work: (scope: Scope) => Promise<unknown>,
+): Promise<CreditQuote> {
+  return rehearse(store, studioId, async (scope) => {
+    const balance = scope.studio.credit_balance;
+    scope.studio.credit_balance += AMPLE_CREDITS;
+    const termIds = await activeTermIds(scope);
+    const before = await bookingsHeld(scope, termIds);
+    const { charged, refunded } = await chargesMadeBy(scope, work);
+    const after = await bookingsHeld(scope, termIds);
+
+    const fewer = [...before].filter(([pair, count]) => (after.get(pair) ?? 0) < count);
+    const [stayed, left] = partition(fewer, ([pair]) => after.has(pair));
+    return {
+      charged,
+      refunded,
+      still_booked: stayed.length,
+      too_late: Math.max(0, left.length - refunded),
+      balance,
+      balance_after: balance + refunded - charged,
+    };
+  });
 }
 
-export async function activeTermIds(scope: Scope): Promise<string[]> {
-  const terms = await scope.db
-    .selectFrom('terms')
-    .select('id')
-    .where('status', '=', 'active')
-    .where('end_date', '>=', scope.today)
-    .execute();
-  return terms.map(({ id }) => id);
-}
-
-/** Makes the real removal and takes it back, so the quote cannot differ from the refund. */
 export function quoteRemoval(
   store: Store,
   studioId: string,
   removal: Removal,
-): Promise<RefundQuote> {
-  return rehearse(store, studioId, async (scope) => {
-    const opening = scope.studio.credit_balance;
-    const termIds = await activeTermIds(scope);
-    const before = await bookingsHeld(scope, termIds);
-    await carryOut(scope, removal);
-    const after = await bookingsHeld(scope, termIds);
-
-    const refunded = scope.studio.credit_balance - opening;
-    return {
-      refunded,
-      still_booked: [...after].filter(([pair, count]) => count !== before.get(pair)).length,
-      too_late: before.size - after.size - refunded,
-      balance_after: scope.studio.credit_balance,
-    };
-  });
+): Promise<CreditQuote> {
+  return quoteWork(store, studioId, (scope) => carryOut(scope, removal));
 }

@@ -1,10 +1,10 @@
 import i18next from 'i18next';
 
-import { formatCredits } from '../../utils/credits';
+import { formatCost } from '../../utils/credits';
 
-/** "Uses 3 credits, 17 left", or what is missing. */
+/** "Uses 3 credits, about £0.90 · 17 left", or what is missing. */
 export function costNote(needed: number, balance: number): string {
-  const credits = formatCredits(needed);
+  const credits = formatCost(needed);
   return needed > balance
     ? i18next.t('credits.cost.short', { credits, balance })
     : i18next.t('credits.cost.uses', { credits, left: balance - needed });

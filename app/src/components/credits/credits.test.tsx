@@ -42,13 +42,13 @@ describe('the cost of a booking, offline', () => {
 
   test.each<[string[], string[], Partial<Term>, string]>([
     [['amy'], [], {}, 'Already covered this term'],
-    [['amy', 'ben'], [], {}, 'Uses 1 credit, 1 left'],
-    [['ben', 'cara', 'dev'], [], {}, 'Needs 3 credits, you have 2'],
-    [['ben'], ['cara'], {}, 'Uses 1 credit, 0 left'],
+    [['amy', 'ben'], [], {}, 'Uses 1 credit, about £0.30 · 1 left'],
+    [['ben', 'cara', 'dev'], [], {}, 'Needs 3 credits, about £0.90 · you have 2'],
+    [['ben'], ['cara'], {}, 'Uses 1 credit, about £0.30 · 0 left'],
     [['ben'], ['ben'], {}, 'Already covered this term'],
     [['ben'], [], { status: 'draft' }, 'No credits until you activate the term'],
     [['ben'], [], { end_date: '2020-02-01' }, 'No credits: the term has closed'],
-    [['amy'], [], { id: 'never loaded' }, 'Uses at most 1 credit, you have 2'],
+    [['amy'], [], { id: 'never loaded' }, 'Uses at most 1 credit, about £0.30 · you have 2'],
   ])('for %j, with %j unsent, in %j: %s', async (ids, unsent, changes, note) => {
     expect(await noteFor(ids, unsent, changes)).toBe(note);
   });
@@ -58,7 +58,7 @@ describe('the note on a removal', () => {
   const nothing = { refunded: 0, still_booked: 0, too_late: 0, balance_after: 19 };
 
   test.each<[Partial<RefundQuote>, string]>([
-    [{ refunded: 2 }, '2 credits come back, so you will have 19.'],
+    [{ refunded: 2 }, '2 credits come back (about £0.60), so you will have 19.'],
     [{ still_booked: 1 }, 'another booking this term'],
     [{ refunded: 1, too_late: 3 }, 'you will have 19. No credits come back for 3 clients'],
     [{}, 'Your credit balance stays the same.'],

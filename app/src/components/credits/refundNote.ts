@@ -4,6 +4,7 @@ import i18next from 'i18next';
 import { ApiError } from '../../data/api';
 import { isOnline } from '../../data/connection';
 import { quoteRefund } from '../../data/credits';
+import { formatListPrice } from '../../utils/credits';
 
 function describe(
   { refunded, still_booked, too_late, balance_after }: RefundQuote,
@@ -16,7 +17,11 @@ function describe(
       : i18next.t('credits.refund.tooLate', { count: too_late });
   const sentences = [
     refunded > 0 &&
-      i18next.t('credits.refund.refunded', { count: refunded, balance: balance_after }),
+      i18next.t('credits.refund.refunded', {
+        count: refunded,
+        price: formatListPrice(refunded),
+        balance: balance_after,
+      }),
     still_booked > 0 && i18next.t('credits.refund.stillBooked', { count: still_booked }),
     too_late > 0 && tooLate,
   ];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStandings } from '../../data/credits';
 import { useNow, useStudio, useToday } from '../../data/sign-in';
 import { useTerm } from '../../data/terms';
-import { formatCredits } from '../../utils/credits';
+import { formatCost } from '../../utils/credits';
 import { costNote } from './costNote';
 
 interface CreditCost {
@@ -40,10 +40,10 @@ export function useCreditCost(
   const balance = Math.max(0, credit_balance - promised);
 
   function describe(): string {
-    if (clientIds.length === 0) return t('credits.cost.perClient');
+    if (clientIds.length === 0) return t('credits.cost.perClient', { credits: formatCost(1) });
     if (needed === 0) return t('credits.cost.covered');
     if (status && standings) return costNote(needed, balance);
-    return t('credits.cost.atMost', { credits: formatCredits(needed), balance });
+    return t('credits.cost.atMost', { credits: formatCost(needed), balance });
   }
   return { note: describe(), needed, balance };
 }

@@ -56,6 +56,18 @@ export async function headcountOf(
   return { termId, considered, counting: new Set(rows.map(({ client_id }) => client_id)) };
 }
 
+/** The number of live bookings for each pair of term and client. */
+export async function bookingsHeld(scope: Scope, termIds: string[]): Promise<Map<string, number>> {
+  const held = await scope.db
+    .selectFrom('bookings')
+    .select((eb) => ['term_id', 'client_id', eb.fn.countAll<number>().as('count')])
+    .where('term_id', 'in', termIds)
+    .where('status', '=', 'booked')
+    .groupBy(['term_id', 'client_id'])
+    .execute();
+  return new Map(held.map(({ term_id, client_id, count }) => [`${term_id} ${client_id}`, count]));
+}
+
 /** Every change to bookings ends here: it updates the places taken and the credits charged. */
 export async function settleBookings(
   scope: Scope,

@@ -11,7 +11,7 @@ import {
   PHONE_PROBLEM,
   searchText,
 } from '@studio/core';
-import { isEmpty, pick, uniqBy } from 'lodash-es';
+import { chunk, isEmpty, pick, uniqBy } from 'lodash-es';
 
 import { insertRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -20,6 +20,7 @@ import { invalid, notFound } from '../../refusal';
 import { rememberConsent } from './consent-history';
 
 const MAX_CLIENTS = 50_000;
+const IDS_PER_QUERY = 5000;
 
 type Findable = Pick<Client, 'first_name' | 'last_name' | 'phone' | 'email' | 'tags'>;
 
@@ -47,6 +48,15 @@ export async function findClient(scope: Scope, id: string): Promise<ClientRow> {
   const client = await requireRow(scope, 'clients', id, 'client');
   if (client.deleted_at !== null) throw notFound('client');
   return client;
+}
+
+export async function clientsWithIds(scope: Scope, ids: readonly string[]): Promise<ClientRow[]> {
+  const batches = await Promise.all(
+    chunk(ids, IDS_PER_QUERY).map((batch) =>
+      scope.db.selectFrom('clients').selectAll().where('id', 'in', batch).execute(),
+    ),
+  );
+  return batches.flat();
 }
 
 export async function requireClients(scope: Scope, ids: readonly string[]): Promise<void> {

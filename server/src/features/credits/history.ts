@@ -14,6 +14,7 @@ import {
   type TermStatement,
   termStatusOn,
 } from '@studio/core';
+import { sumBy } from 'lodash-es';
 
 import { pageOf } from '../../db/paging';
 import { rowById } from '../../db/rows';
@@ -60,6 +61,27 @@ export function listActions(scope: Scope, query: PageQuery): Promise<Page<Credit
       client_name: client_count === 1 ? name : null,
     };
   });
+}
+
+/** Does `work`, and counts the clients whom it charged and refunded. */
+export async function chargesMadeBy(
+  scope: Scope,
+  work: (scope: Scope) => Promise<unknown>,
+): Promise<{ charged: number; refunded: number }> {
+  const { last } = await scope.db
+    .selectFrom('credit_actions')
+    .select((eb) => eb.fn.max('first_seq').as('last'))
+    .executeTakeFirstOrThrow();
+  await work(scope);
+  const actions = await scope.db
+    .selectFrom('credit_actions')
+    .select('delta')
+    .where('first_seq', '>', last)
+    .execute();
+  return {
+    charged: sumBy(actions, ({ delta }) => Math.max(0, -delta)),
+    refunded: sumBy(actions, ({ delta }) => Math.max(0, delta)),
+  };
 }
 
 /** A closed term refunds nothing, so the time for a refund also ends with the term. */
