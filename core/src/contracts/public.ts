@@ -27,6 +27,8 @@ const publicSchedule = z.object({
   studio: z.object({
     name: z.string(),
     about: z.string(),
+    contact: z.string(),
+    good_to_know: z.string(),
     accent: z.enum(accentNames),
     timezone: z.string(),
     currency: z.string(),

@@ -5,7 +5,17 @@ import type { ClassRow, SessionRow, TermRow } from '../../db/tables/schedule';
 
 export type Timetabled = Pick<
   ClassRow,
-  'id' | 'name' | 'weekday' | 'start_time' | 'location' | 'drop_in_price' | 'term_price'
+  | 'id'
+  | 'name'
+  | 'weekday'
+  | 'date'
+  | 'start_time'
+  | 'duration_min'
+  | 'location'
+  | 'address'
+  | 'description'
+  | 'drop_in_price'
+  | 'term_price'
 > &
   Pick<TermRow, 'start_date' | 'end_date' | 'exclusion_dates'> & {
     term_name: string;
@@ -14,13 +24,14 @@ export type Timetabled = Pick<
     later_start: Day | null;
   };
 
-/** Each active class with a session yet to start, cancelled or not. */
+/** Each public class of an active term with a session yet to start, cancelled or not. */
 export function classesToCome({ db, now }: Scope, lastDay: Day): Promise<Timetabled[]> {
   return db
     .selectFrom('classes as c')
     .innerJoin('terms as t', 't.id', 'c.term_id')
     .innerJoin('sessions as s', 's.class_id', 'c.id')
-    .select(['c.id', 'c.name', 'c.weekday', 'c.start_time', 'c.location'])
+    .select(['c.id', 'c.name', 'c.weekday', 'c.date', 'c.start_time', 'c.duration_min'])
+    .select(['c.location', 'c.address', 'c.description'])
     .select(['c.drop_in_price', 'c.term_price'])
     .select(['t.name as term_name', 't.start_date', 't.end_date', 't.exclusion_dates'])
     .select(({ eb, fn }) => {
@@ -34,6 +45,7 @@ export function classesToCome({ db, now }: Scope, lastDay: Day): Promise<Timetab
       ];
     })
     .where('t.status', '=', 'active')
+    .where('c.listed', '=', true)
     .where('s.starts_at', '>', now)
     .groupBy(['c.studio_id', 'c.id', 't.studio_id', 't.id'])
     .orderBy('c.id')

@@ -15,7 +15,9 @@ import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
 import { decimal } from '../../amounts';
 import { oldestForm } from '../forms/forms';
+import { addressOf } from './calendar-sessions';
 import { classesToCome, sessionsToCome, type Timetabled } from './listing-facts';
+import type { Policy } from './wording';
 
 export interface ListedSession extends PublicSession {
   date: Day;
@@ -24,15 +26,21 @@ export interface ListedSession extends PublicSession {
   moved_from: Instant | null;
   /** It is not in the class's usual place. */
   relocated: boolean;
+  address: string;
 }
 
 /** A class of an active term that still has sessions to run. */
 export interface ListedClass {
   id: string;
   name: string;
+  description: string;
   weekday: number;
+  /** Of a one-off. */
+  date: Day | null;
   start_time: WallTime;
+  duration_min: number;
   location: string;
+  address: string;
   drop_in_price: string;
   term_price: string;
   term: { name: string; start_date: Day; end_date: Day };
@@ -43,7 +51,7 @@ export interface ListedClass {
 
 /** All that the public may know about a studio. Each field is named here, and none is a client's. */
 export interface Listing {
-  studio: PublicSchedule['studio'] & { country: string; public_slug: string };
+  studio: PublicSchedule['studio'] & Policy & { country: string; public_slug: string };
   signup_form_slug: string;
   today: Day;
   last_day: Day;
@@ -77,29 +85,26 @@ function listedSessions(scope: Scope, classes: Timetabled[], rows: SessionRow[])
       start_time: row.start_time,
       moved_from: row.moved_from,
       relocated: row.relocated && row.location !== template.location,
+      address: addressOf(row, template),
     };
   });
   return compact(sessions);
 }
 
 function listedClass(scope: Scope, row: Timetabled): ListedClass {
-  const { id, name, weekday, start_time, location, sessions_left } = row;
   return {
-    id,
-    name,
-    weekday,
-    start_time,
-    location,
+    ...pick(row, 'id', 'name', 'description', 'location', 'address'),
+    ...pick(row, 'weekday', 'date', 'start_time', 'duration_min', 'sessions_left'),
     drop_in_price: decimal(scope, row.drop_in_price),
     term_price: decimal(scope, row.term_price),
     term: { name: row.term_name, start_date: row.start_date, end_date: row.end_date },
-    sessions_left,
     full: (row.least_room ?? 0) <= 0,
   };
 }
 
 function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
-  const days = classes.flatMap(({ exclusion_dates, weekday, start_date, end_date }) =>
+  const weekly = classes.filter(({ date }) => date === null);
+  const days = weekly.flatMap(({ exclusion_dates, weekday, start_date, end_date }) =>
     exclusion_dates.filter(
       (day) =>
         day >= from &&
@@ -126,6 +131,10 @@ export async function publicListing(scope: Scope): Promise<Listing | null> {
       studio,
       'name',
       'about',
+      'contact',
+      'good_to_know',
+      'notice_hours',
+      'make_ups_per_term',
       'accent',
       'timezone',
       'currency',

@@ -1,79 +1,63 @@
-import ical, { escape, ICalEventStatus } from 'ical-generator';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { Scope } from '../../db/store';
-import type { SessionRow } from '../../db/tables/schedule';
-import type { RenderedPage } from '../frame/document';
+import ical, { escape, foldLines, type ICalEventData, ICalEventStatus } from 'ical-generator';
+import { chunk } from 'lodash-es';
+
+import type { CalendarSession } from '../../features/listing/calendar-sessions';
+import { placeLine } from '../../features/listing/wording';
 import { endOf } from '../../features/schedule/sessions';
+import type { RenderedPage } from '../frame/document';
 
-const MAX_EVENTS = 2000;
 const REFRESH_SECONDS = 3600;
-
-const COLUMNS = [
-  'id',
-  'name',
-  'starts_at',
-  'duration_min',
-  'location',
-  'cancelled_by',
-  'sequence',
-  'updated_at',
-] as const;
-
-type CalendarEntry = Pick<SessionRow, (typeof COLUMNS)[number]>;
+const EVENTS_PER_TURN = 25;
+const CLOSING = 'END:VCALENDAR';
 
 export interface Calendar {
   studioName: string;
+  /** Each event links here. */
   scheduleUrl: string;
-  entries: CalendarEntry[];
+  /** Paragraphs that end each event's description. */
+  advice: string[];
+  entries: CalendarSession[];
   /** A feed is named and refreshed. A file is added to a calendar that the visitor already has. */
   kind: 'feed' | 'file';
 }
 
-/** The active terms' sessions, or one of them. Past the limit, those to come are kept first. */
-export function calendarEntries({ db, today }: Scope, id?: string): Promise<CalendarEntry[]> {
-  const sessions = db
-    .selectFrom('sessions')
-    .select(COLUMNS)
-    .where('term_id', 'in', (eb) =>
-      eb.selectFrom('terms').select('terms.id').where('status', '=', 'active'),
-    );
-  return (id === undefined ? sessions : sessions.where('id', '=', id))
-    .orderBy((eb) => eb('date', '<', today))
-    .orderBy('starts_at')
-    .orderBy('id')
-    .limit(MAX_EVENTS)
-    .execute();
+function eventOf(entry: CalendarSession, calendar: Calendar): ICalEventData {
+  const cancelled = entry.cancelled_by !== null;
+  return {
+    id: `${entry.id}@fitness-studio-admin`,
+    sequence: entry.sequence,
+    stamp: new Date(entry.updated_at),
+    start: new Date(entry.starts_at),
+    end: new Date(endOf(entry)),
+    // Some calendars ignore the status.
+    summary: cancelled ? `Cancelled: ${entry.name}` : entry.name,
+    status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    description: [calendar.studioName, entry.description, ...calendar.advice]
+      .filter(Boolean)
+      .join('\n\n'),
+    location: placeLine(entry) || null,
+    url: calendar.scheduleUrl,
+  };
 }
 
-export function calendarDocument({
-  studioName,
-  scheduleUrl,
-  entries,
-  kind,
-}: Calendar): RenderedPage {
-  const calendar = ical({
+/** Written a few events at a time, so that a long feed keeps no other request waiting. */
+export async function calendarDocument(calendar: Calendar): Promise<RenderedPage> {
+  const { studioName, entries, kind } = calendar;
+  const writer = ical({
     prodId: { company: 'Fitness Studio Admin', product: 'Schedule' },
     // The library escapes the text of events, but not the calendar's name.
     ...(kind === 'feed' && { name: escape(studioName, false), ttl: REFRESH_SECONDS }),
-    events: entries.map((entry) => {
-      const cancelled = entry.cancelled_by !== null;
-      return {
-        id: `${entry.id}@fitness-studio-admin`,
-        sequence: entry.sequence,
-        stamp: new Date(entry.updated_at),
-        start: new Date(entry.starts_at),
-        end: new Date(endOf(entry)),
-        // Some calendars ignore the status.
-        summary: cancelled ? `Cancelled: ${entry.name}` : entry.name,
-        status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-        description: studioName,
-        location: entry.location || null,
-        url: scheduleUrl,
-      };
-    }),
   });
+  const parts = [Buffer.from(writer.toString().slice(0, -CLOSING.length))];
+  for (const some of chunk(entries, EVENTS_PER_TURN)) {
+    const events = some.map((entry) => writer.createEvent(eventOf(entry, calendar)).toString());
+    parts.push(Buffer.from(foldLines(events.join(''))));
+    await nextTurn();
+  }
   return {
-    body: Buffer.from(`${calendar.toString()}\r\n`),
+    body: Buffer.concat([...parts, Buffer.from(`${CLOSING}\r\n`)]),
     headers: {
       'content-type': 'text/calendar; charset=utf-8',
       'x-content-type-options': 'nosniff',

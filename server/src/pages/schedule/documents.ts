@@ -1,83 +1,94 @@
+import { createHash } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
-import { brotliDecompressSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
-import type { Packed } from './packing';
+import type { RenderedPage } from '../frame/document';
 
-const MAX_DOCUMENT_BYTES = 16_000_000;
+const MAX_DOCUMENT_BYTES = 32_000_000;
 
-const fromBrotli = {
-  br: (brotli: Uint8Array) => brotli,
-  gzip: (brotli: Uint8Array) => gzipSync(brotliDecompressSync(brotli)),
-  identity: (brotli: Uint8Array) => brotliDecompressSync(brotli),
+/** Higher qualities take many times as long for a few bytes less. */
+const BROTLI = {
+  params: { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 18 },
 };
-type Encoding = keyof typeof fromBrotli;
+
+type Encoding = 'br' | 'gzip' | 'identity';
 
 function encodingFor(accepted = ''): Encoding {
   if (/\bbr\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(accepted)) return 'br';
   return /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(accepted) ? 'gzip' : 'identity';
 }
 
-interface Encoded {
-  body: Uint8Array;
+/** A response that is rendered and compressed once, and sent many times. */
+export interface PreparedDocument {
+  tag: string;
+  /** Those of a 304. */
   headers: OutgoingHttpHeaders;
+  encoded: Record<Encoding, { body: Buffer; headers: OutgoingHttpHeaders }>;
 }
 
-/** A response that is rendered once, compressed once per encoding and sent many times. */
-export class PreparedDocument {
-  private readonly tag: string;
-  private readonly headers: OutgoingHttpHeaders;
-  private readonly encoded: Partial<Record<Encoding, Encoded>> = {};
-
-  constructor(readonly packed: Packed) {
-    this.tag = `"${packed.hash}"`;
-    this.headers = {
-      ...packed.headers,
-      etag: `W/${this.tag}`,
-      'cache-control': 'no-cache',
-      vary: 'accept-encoding',
-    };
-  }
-
-  /** Writes straight to the socket: this is the server's busiest path. */
-  send(reply: FastifyReply): void {
-    const { headers: asked } = reply.request;
-    if (asked['if-none-match']?.includes(this.tag)) {
-      reply.hijack().raw.writeHead(304, this.headers).end();
-      return;
-    }
-    const encoding = encodingFor(asked['accept-encoding']);
-    const { body, headers } = (this.encoded[encoding] ??= this.encode(encoding));
-    reply.hijack().raw.writeHead(200, headers).end(body);
-  }
-
-  private encode(encoding: Encoding): Encoded {
-    const body = fromBrotli[encoding](this.packed.brotli);
-    const headers = {
-      ...this.headers,
+/** Compresses off the main thread, so that a large document holds nobody up. */
+export async function prepare(page: RenderedPage): Promise<PreparedDocument> {
+  const tag = `"${createHash('sha256').update(page.body).digest('base64url').slice(0, 20)}"`;
+  const headers = {
+    ...page.headers,
+    etag: `W/${tag}`,
+    'cache-control': 'no-cache',
+    vary: 'accept-encoding',
+  };
+  const as = (encoding: Encoding, body: Buffer): PreparedDocument['encoded'][Encoding] => ({
+    body,
+    headers: {
+      ...headers,
       ...(encoding !== 'identity' && { 'content-encoding': encoding }),
       'content-length': body.length,
-    };
-    return { body, headers };
-  }
+    },
+  });
+  const [brotli, gzipped] = await Promise.all([
+    promisify(brotliCompress)(page.body, BROTLI),
+    promisify(gzip)(page.body),
+  ]);
+  return {
+    tag,
+    headers,
+    encoded: {
+      br: as('br', brotli),
+      gzip: as('gzip', gzipped),
+      identity: as('identity', page.body),
+    },
+  };
 }
 
-export type Make = () => Packed | Promise<Packed>;
+/** Writes straight to the socket: this is the server's busiest path. */
+export function sendDocument(reply: FastifyReply, document: PreparedDocument): void {
+  const { headers: asked } = reply.request.raw;
+  const response = reply.hijack().raw;
+  if (asked['if-none-match']?.includes(document.tag)) {
+    response.writeHead(304, document.headers).end();
+    return;
+  }
+  const { body, headers } = document.encoded[encodingFor(asked['accept-encoding'])];
+  response.writeHead(200, headers).end(body);
+}
 
-/** Keeps documents by version, so a write that changes nothing public costs no render. */
+export type Render = () => RenderedPage | Promise<RenderedPage>;
+
+/** Keeps documents under keys that hold their version, so a write that shows nowhere costs no render. */
 export class Documents {
-  private readonly kept = new LRUCache<string, PreparedDocument, Make>({
+  private readonly kept = new LRUCache<string, PreparedDocument, Render>({
     maxSize: MAX_DOCUMENT_BYTES,
-    sizeCalculation: ({ packed }) => packed.length,
-    fetchMethod: async (_key, _stale, { context: make }) => new PreparedDocument(await make()),
+    sizeCalculation: ({ encoded }) =>
+      Object.values(encoded).reduce((bytes, { body }) => bytes + body.length, 0),
+    fetchMethod: async (_key, _stale, { context: render }) => prepare(await render()),
     // One that is dropped while it is being made still reaches those who are waiting.
     ignoreFetchAbort: true,
   });
 
-  /** Everyone who asks while it is being made shares that one render. */
-  get(name: string, version: string, make: Make): Promise<PreparedDocument> {
-    return this.kept.forceFetch(`${name} ${version}`, { context: make });
+  /** At once if it is kept. Everyone who asks while it is being made shares that one render. */
+  get(key: string, render: Render): PreparedDocument | Promise<PreparedDocument> {
+    return this.kept.get(key) ?? this.kept.forceFetch(key, { context: render });
   }
 }

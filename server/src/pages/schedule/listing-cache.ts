@@ -29,12 +29,18 @@ export interface CurrentListing {
   until: Instant;
 }
 
+/** `done` is there once the read has found a schedule. */
+interface Read {
+  result: Promise<CurrentListing | null>;
+  done?: CurrentListing | null;
+}
+
 /** Reads each studio's listing once per change, however many people ask for it. */
 export class ListingCache {
   /** A slug never passes to another studio, so these never go stale. */
   private readonly studioIds = new LRUCache<string, string>({ max: MAX_SLUGS });
   /** Holds reads from their start, so that a write during one drops it like any other. */
-  private readonly reads = new LRUCache<string, Promise<CurrentListing | null>>({
+  private readonly reads = new LRUCache<string, Read>({
     max: MAX_STUDIOS,
     maxSize: MAX_LISTING_CHARACTERS,
   });
@@ -54,20 +60,33 @@ export class ListingCache {
     });
   }
 
-  /** By any slug that the studio has had. Null for an unknown slug and while switched off. */
-  atSlug(slug: string): Promise<CurrentListing | null> {
+  /**
+   * By any slug that the studio has had, and at once if it is kept. Null for an unknown slug and
+   * while switched off.
+   */
+  atSlug(slug: string): CurrentListing | Promise<CurrentListing | null> {
     const studioId = this.studioIds.get(slug);
-    return studioId === undefined ? this.firstAt(slug) : this.of(studioId);
+    if (studioId === undefined) return this.firstAt(slug);
+    const done = this.kept(studioId)?.done;
+    return done && this.stands(done) ? done : this.of(studioId);
   }
 
   async of(studioId: string): Promise<CurrentListing | null> {
-    const kept = this.store.changes.live ? this.reads.get(studioId) : undefined;
+    const kept = this.kept(studioId);
     if (!kept) return this.read(studioId);
-    const current = await kept;
-    const now = this.clock();
-    if (!current || (current.scope.now <= now && now < current.until)) return current;
+    const current = await kept.result;
+    if (!current || this.stands(current)) return current;
     if (this.reads.peek(studioId) === kept) this.reads.delete(studioId);
     return this.of(studioId);
+  }
+
+  private kept(studioId: string): Read | undefined {
+    return this.store.changes.live ? this.reads.get(studioId) : undefined;
+  }
+
+  private stands({ scope, until }: CurrentListing): boolean {
+    const now = this.clock();
+    return scope.now <= now && now < until;
   }
 
   /** A slug's first visit finds the studio and reads its row in one query. */
@@ -87,10 +106,10 @@ export class ListingCache {
   }
 
   private read(studioId: string, known?: StudioRow): Promise<CurrentListing | null> {
-    const isKept = (): boolean => this.reads.peek(studioId) === reading;
-    const reading: Promise<CurrentListing | null> = this.load(studioId, known).then(
+    const isKept = (): boolean => this.reads.peek(studioId)?.result === result;
+    const result: Promise<CurrentListing | null> = this.load(studioId, known).then(
       ({ current, size }) => {
-        if (isKept()) this.reads.set(studioId, Promise.resolve(current), { size });
+        if (isKept()) this.reads.set(studioId, { result, done: current }, { size });
         return current;
       },
       (error: unknown) => {
@@ -98,8 +117,8 @@ export class ListingCache {
         throw error;
       },
     );
-    this.reads.set(studioId, reading, { size: 1 });
-    return reading;
+    this.reads.set(studioId, { result }, { size: 1 });
+    return result;
   }
 
   private async load(

@@ -134,6 +134,8 @@ describe('the JSON feed', () => {
       studio: {
         name: 'Riverside Pilates',
         about: 'All welcome',
+        contact: '',
+        good_to_know: '',
         accent: 'violet',
         timezone: 'Europe/London',
         currency: 'GBP',

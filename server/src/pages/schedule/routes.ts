@@ -6,14 +6,15 @@ import { browserAsset } from '../frame/assets';
 import type { PageRoutes } from '../frame/routes';
 import { sendPage } from '../frame/send';
 import { sha256 } from '../../secrets';
-import { type Calendar, calendarDocument, calendarEntries } from './calendar';
-import { Documents, type Make, PreparedDocument } from './documents';
+import { calendarSessions } from '../../features/listing/calendar-sessions';
+import { studioAdvice } from '../../features/listing/wording';
+import { calendarDocument } from './calendar';
+import { Documents, prepare, type Render, sendDocument } from './documents';
 import { type CurrentListing, ListingCache } from './listing-cache';
 import { schedulePath } from './links';
 import type { ListedSession } from '../../features/listing/listing';
-import { pack } from './packing';
 import { previewImage, previewPath } from './preview-image';
-import { ROW_LAYOUTS } from './protocol';
+import { ROW_LAYOUTS, type RowLayout } from './protocol';
 import { Viewers } from './viewers';
 import { NOT_AVAILABLE, sessionGonePage, unavailablePage } from './views/notices';
 import { schedulePage } from './views/schedule-page';
@@ -50,14 +51,19 @@ function listedSession({ listing }: CurrentListing, id = ''): ListedSession | un
   return listing.sessions.find((session) => session.id === id.toLowerCase());
 }
 
-function serveAssets(app: FastifyInstance): void {
-  const embedScript = new PreparedDocument(
-    pack({
-      body: Buffer.from(browserAsset('embed.js')),
-      headers: { 'content-type': 'text/javascript; charset=utf-8' },
-    }),
+/** Goes on at once with a value that is at hand: a promise would cost a cached page a tenth of its speed. */
+function whenReady<Value>(value: Value | Promise<Value>, use: (value: Value) => unknown): unknown {
+  return value instanceof Promise ? value.then(use) : use(value);
+}
+
+async function serveAssets(app: FastifyInstance): Promise<void> {
+  const embedScript = await prepare({
+    body: Buffer.from(browserAsset('embed.js')),
+    headers: { 'content-type': 'text/javascript; charset=utf-8' },
+  });
+  app.get(EMBED_SCRIPT_PATH, { schema: HIDDEN }, (_request, reply) =>
+    sendDocument(reply, embedScript),
   );
-  app.get(EMBED_SCRIPT_PATH, { schema: HIDDEN }, (_request, reply) => embedScript.send(reply));
   for (const accent of accentNames) {
     app.get(previewPath(accent), { schema: HIDDEN }, async (_request, reply) => {
       const image = await previewImage(accent);
@@ -84,65 +90,63 @@ export const publicRoutes: PageRoutes = (app, services) => {
       refuse = refuseWithPage,
     }: { schema?: FastifySchema; refuse?: typeof refuseWithPage } = {},
   ): void {
-    app.get<Visit>(path, { schema }, async (request, reply) => {
+    app.get<Visit>(path, { schema }, (request, reply) => {
       const { slug } = request.params;
-      const current = await listingCache.atSlug(slug.toLowerCase());
-      if (!current) return refuse(reply);
-      if (slug === current.listing.studio.public_slug) return answer(current, request, reply);
-      // Not permanent: the instructor may go back to this slug.
-      const moved = request.url.replace(/^.*?\/public\/[^/?]+/, schedulePath(current.listing));
-      return reply.headers(ANY_ORIGIN).redirect(moved, 302);
+      return whenReady(listingCache.atSlug(slug.toLowerCase()), (current) => {
+        if (!current) return refuse(reply);
+        if (slug === current.listing.studio.public_slug) return answer(current, request, reply);
+        // Not permanent: the instructor may go back to this slug.
+        const moved = request.url.replace(/^.*?\/public\/[^/?]+/, schedulePath(current.listing));
+        return reply.headers(ANY_ORIGIN).redirect(moved, 302);
+      });
     });
   }
 
-  async function send(
-    reply: FastifyReply,
-    { scope, version }: Pick<CurrentListing, 'scope' | 'version'>,
-    name: string,
-    make: Make,
-  ): Promise<void> {
-    const document = await documents.get(`${scope.studio.id} ${name}`, version, make);
-    document.send(reply);
-  }
-
-  const schedule =
-    (embedded: boolean): Answer =>
-    (current, { query }, reply) => {
-      const { listing, version } = current;
-      const only = classNamed(listing, query.class);
-      return send(reply, current, `${embedded ? 'embed' : 'page'} ${only ?? ''}`, () =>
-        pack(schedulePage({ listing, version, origin: services.publicUrl(), embedded, only })),
-      );
-    };
-
-  /** It holds sessions outside the four weeks, so it has a version of its own. */
-  async function sendCalendar(
-    reply: FastifyReply,
-    current: CurrentListing,
-    id?: string,
-  ): Promise<void> {
-    const { scope, listing } = current;
-    const calendar: Calendar = {
-      studioName: listing.studio.name,
-      scheduleUrl: services.publicUrl() + schedulePath(listing),
-      entries: await calendarEntries(scope, id),
-      kind: id === undefined ? 'feed' : 'file',
-    };
-    const version = sha256(JSON.stringify(calendar));
-    await send(reply, { scope, version }, `calendar ${id ?? ''}`, () =>
-      pack(calendarDocument(calendar)),
+  /** A listing names its studio's slug, so no two studios share a version. */
+  function send(reply: FastifyReply, version: string, name: string, render: Render): unknown {
+    return whenReady(documents.get(version + name, render), (document) =>
+      sendDocument(reply, document),
     );
   }
 
-  serve('/public/:slug', schedule(false));
-  serve('/public/:slug/', schedule(false));
-  serve('/public/:slug/embed', schedule(true));
+  const schedule =
+    (layout: RowLayout): Answer =>
+    ({ listing, version }, { query }, reply) => {
+      const only = classNamed(listing, query.class);
+      const embedded = layout === 'embed';
+      return send(reply, version, only === undefined ? layout : `${layout} ${only}`, () =>
+        schedulePage({ listing, version, origin: services.publicUrl(), embedded, only }),
+      );
+    };
+
+  /** It holds sessions outside the four weeks, so the listing's version is not enough. */
+  async function sendCalendar(
+    reply: FastifyReply,
+    { scope, listing, version }: CurrentListing,
+    id?: string,
+  ): Promise<unknown> {
+    const entries = await calendarSessions(scope, id);
+    const kind = id === undefined ? 'feed' : 'file';
+    return send(reply, version, `${kind} ${sha256(JSON.stringify(entries))}`, () =>
+      calendarDocument({
+        studioName: listing.studio.name,
+        scheduleUrl: services.publicUrl() + schedulePath(listing),
+        advice: studioAdvice(listing.studio),
+        entries,
+        kind,
+      }),
+    );
+  }
+
+  serve('/public/:slug', schedule('page'));
+  serve('/public/:slug/', schedule('page'));
+  serve('/public/:slug/embed', schedule('embed'));
 
   serve('/public/:slug/sessions/:id', (current, { params }, reply) => {
     const session = listedSession(current, params.id);
     if (!session) return sendPage(reply, sessionGonePage(current), 404);
-    return send(reply, current, `session ${session.id}`, () =>
-      pack(sessionPage(current, session, services.publicUrl())),
+    return send(reply, current.version, `session ${session.id}`, () =>
+      sessionPage(current, session, services.publicUrl()),
     );
   });
 
@@ -165,12 +169,10 @@ export const publicRoutes: PageRoutes = (app, services) => {
   serve(
     path,
     (current, _request, reply) =>
-      send(reply, current, 'json', () =>
-        pack({
-          body: Buffer.from(JSON.stringify(feed.parse(current.listing))),
-          headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
-        }),
-      ),
+      send(reply, current.version, 'json', () => ({
+        body: Buffer.from(JSON.stringify(feed.parse(current.listing))),
+        headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
+      })),
     {
       refuse: refuseWithJson,
       schema: {
@@ -182,5 +184,5 @@ export const publicRoutes: PageRoutes = (app, services) => {
     },
   );
 
-  serveAssets(app);
+  return serveAssets(app);
 };

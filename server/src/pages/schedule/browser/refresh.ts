@@ -1,8 +1,10 @@
 import type { RowsChange } from '../protocol';
 import { morph } from './morph';
-import { markCurrentWeek } from './week-jumps';
 
 const TIMEOUT_MS = 15_000;
+
+/** Fired on the window after the page has been brought up to date. */
+export const REDRAWN = 'redrawn';
 
 /** The download under way, if there is one. */
 let latest: AbortController | undefined;
@@ -54,7 +56,7 @@ function show(next: Document): void {
   document.documentElement.dataset.accent = next.documentElement.dataset.accent;
   morph(shown, content, pulse);
   putBack();
-  markCurrentWeek();
+  dispatchEvent(new Event(REDRAWN));
 }
 
 /** False if the page is not the version that the rows belong to, or is about to be replaced. */

@@ -1,7 +1,13 @@
 import { type FrameHeight, HEIGHT_REQUEST } from '../protocol';
-import { refresh } from './refresh';
+import { REDRAWN, refresh } from './refresh';
 import { followChanges } from './stream';
 import { markCurrentWeek } from './week-jumps';
+
+function streamAddress(version: string): string {
+  const [slug = '', under = ''] = location.pathname.split('/').slice(2);
+  const rows = under === 'sessions' ? '' : `&rows=${under || 'page'}`;
+  return `/public/${slug}/events?since=${version}${rows}`;
+}
 
 /** Follows a filter link in place. If that fails, the browser loads it as it would have. */
 function filterInPlace(event: MouseEvent): void {
@@ -35,10 +41,11 @@ function reportHeightToEmbeddingSite(): void {
   });
 }
 
-followChanges();
+followChanges(streamAddress);
 revealChosenClass();
 markCurrentWeek();
 addEventListener('scroll', markCurrentWeek, { passive: true });
+addEventListener(REDRAWN, markCurrentWeek);
 addEventListener('hashchange', markCurrentWeek);
 addEventListener('click', filterInPlace);
 if (parent !== window) reportHeightToEmbeddingSite();

@@ -9,6 +9,10 @@ const STEADY_MS = 5000;
 const TRUSTED_MS = 120_000;
 const AGE_CHECK_MS = 2000;
 
+/** The address of the event stream, for a page that shows this version. */
+type StreamAddress = (version: string) => string;
+
+let addressFor: StreamAddress;
 let stream: EventSource | undefined;
 let openedAt = 0;
 let retry: number | undefined;
@@ -42,9 +46,7 @@ function connect(): void {
   disconnect();
   // Phones kill background streams, and a browser has only six connections for all its tabs.
   if (document.hidden) return;
-  const [slug = '', under = ''] = location.pathname.split('/').slice(2);
-  const rows = under === 'sessions' ? '' : `&rows=${under || 'page'}`;
-  stream = new EventSource(`/public/${slug}/events?since=${shownVersion()}${rows}`);
+  stream = new EventSource(addressFor(shownVersion()));
   openedAt = Date.now();
   stream.onopen = () => showLive(true);
   stream.onmessage = download;
@@ -58,7 +60,9 @@ function connect(): void {
   };
 }
 
-export function followChanges(): void {
+/** Keeps the page's `#live` element up to date. Any plain event makes the page fetch itself. */
+export function followChanges(address: StreamAddress): void {
+  addressFor = address;
   connect();
   document.addEventListener('visibilitychange', connect);
   addEventListener('online', connect);
