@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -52,6 +53,8 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
       },
     },
   });
+  // Below about a packet's worth, compressing saves no time.
+  await app.register(compress, { threshold: 1400, encodings: ['br', 'gzip'], globalDecompression: false });
   const api = new Api(app, services);
   for (const routes of apiRoutes) await routes(api, services);
   await serveWebApp(app);
