@@ -54,7 +54,11 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
     },
   });
   // Below about a packet's worth, compressing saves no time.
-  await app.register(compress, { threshold: 1400, encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    threshold: 1400,
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
   const api = new Api(app, services);
   for (const routes of apiRoutes) await routes(api, services);
   await serveWebApp(app);

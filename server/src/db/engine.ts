@@ -24,6 +24,8 @@ export interface Engine {
   name: 'sqlite' | 'postgres';
   dialect: Dialect;
   upgrades: Upgrades;
+  /** Picks out one row of any table. */
+  rowId: RawBuilder<unknown>;
   transactions: (db: Db) => Transact;
   /** Starts passing other processes' changes to the feed, and returns how to stop. */
   follow: (feed: ChangeFeed) => Promise<() => Promise<void> | void>;

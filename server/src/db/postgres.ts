@@ -57,6 +57,7 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
         await connection.executeQuery(CompiledQuery.raw('set jit = off'));
       },
     }),
+    rowId: sql`ctid`,
     transactions: (db) => (work) => db.transaction().execute(work),
     announcement: sql`pg_notify(${CHANNEL}, ${processId} || ' ' || studios.id)`,
     follow: (feed) =>

@@ -137,6 +137,7 @@ export function sqliteEngine(file: string): Engine {
     name: 'sqlite',
     upgrades: sqliteUpgrades(connection),
     dialect: new Dialect({ database, inTransaction: () => connection.inTransaction }),
+    rowId: sql`rowid`,
     transactions: groupCommits,
     // Other processes notice the commit by themselves.
     announcement: sql`null`,

@@ -5,12 +5,13 @@ import { type Day, dayIn, type Instant } from '@studio/core';
 import { Kysely } from 'kysely';
 
 import type { Log } from '../log';
-import { unauthorized } from '../refusal';
+import { notFound, unauthorized } from '../refusal';
 import type { Clock } from '../services';
 import type { Settings } from '../settings';
 import { ChangeFeed } from './change-feed';
 import { decodeRows } from './decode-rows';
 import type { Engine, Transact } from './engine';
+import { eraseStudio } from './erase';
 import { migrate } from './migrate';
 import type { UntypedDb } from './migration';
 import { postgresEngine } from './postgres';
@@ -46,6 +47,7 @@ export class Store {
 
   /** For reading. Pass a transaction only to fill a studio that it has just inserted. */
   scope(studio: StudioRow, shared: Db = this.shared): Scope {
+    if (studio.erasing_since !== null) throw notFound('studio');
     const now = this.clock();
     const db = shared.withPlugin(studioFilter(studio.id));
     return { db, shared, studio, now, today: dayIn(now, studio.timezone) };
@@ -58,6 +60,7 @@ export class Store {
         .updateTable('studios')
         .set((eb) => ({ revision: eb('revision', '+', 1) }))
         .where('id', '=', studioId)
+        .where('erasing_since', 'is', null)
         .returningAll()
         // The announcement rides on the lock, which saves each write a round trip.
         .returning(this.engine.announcement.as('announced'))
@@ -67,6 +70,11 @@ export class Store {
     });
     this.changes.emit('changed', studioId);
     return result;
+  }
+
+  async erase(studioId: string): Promise<void> {
+    await eraseStudio(this.shared, this.engine.rowId, studioId);
+    this.changes.emit('changed', studioId);
   }
 }
 

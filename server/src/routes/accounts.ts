@@ -2,8 +2,9 @@ import { accountApi } from '@studio/core';
 
 import { bearerToken, type Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
-import { deleteAccount, openStudio, updateStudio } from '../workflows/studio';
+import { openStudio, updateStudio } from '../workflows/studio';
 import { sendCode, spendCode } from '../features/accounts/codes';
+import { deleteAccount } from '../features/accounts/deletion';
 import { checkPassword, setPassword } from '../features/accounts/passwords';
 import { studioView } from '../features/accounts/studio';
 import { issueToken, revokeToken } from '../features/accounts/tokens';
@@ -52,5 +53,8 @@ export const accountRoutes: Routes = (api, services) => {
     studioView(await updateStudio(scope, body), services.publicUrl()),
   );
 
-  api.serveAction(accountApi.deleteStudio, deleteAccount, { unrecorded: true });
+  api.serveUnlocked(accountApi.deleteStudio, async ({ studio }) => {
+    await deleteAccount(services.store, studio.id);
+    return {};
+  });
 };

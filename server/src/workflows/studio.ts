@@ -61,8 +61,3 @@ export async function updateStudio(scope: Scope, changes: StudioChanges): Promis
     .returningAll()
     .executeTakeFirstOrThrow();
 }
-
-/** Every table of the studio's cascades from this row. */
-export async function deleteAccount(scope: Scope): Promise<void> {
-  await scope.db.deleteFrom('studios').execute();
-}

@@ -26,6 +26,8 @@ export interface AccountTables {
     how_to_pay: string;
     credit_balance: number;
     revision: number;
+    /** The account was deleted then, and its rows are on their way out. */
+    erasing_since: Instant | null;
     created_at: Instant;
   };
   /** Every slug ever used. It outlives its studio, so it never passes to another. */
