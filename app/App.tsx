@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashBoundary, OverlayHost } from './src/components/common';
+import { CrashBoundary, OverlayHost, TapShield } from './src/components/common';
 import { ShortfallHost } from './src/components/credits/BuyCreditsSheet';
 import { onCallFailed } from './src/data/api';
 import { queryClient } from './src/data/cache';
@@ -70,6 +70,7 @@ export function App(): ReactElement | null {
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

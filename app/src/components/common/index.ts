@@ -43,6 +43,7 @@ export { LoadFailed, Loading, NothingYet } from './layout/states';
 export { StripeRow } from './rows/StripeRow';
 export { TagsField } from './fields/TagsField';
 export type { TagsFieldProps } from './fields/TagsField';
+export { TapShield } from './buttons/TapShield';
 export { SearchField, TextField } from './fields/TextField';
 export type { TextFieldProps } from './fields/TextField';
 export { TimeField } from './fields/TimeField';

@@ -10,6 +10,7 @@ import { Touch } from './Touch';
 export interface GlyphAction extends Action {
   glyph: GlyphName;
   tone?: Ink;
+  repeats?: boolean;
 }
 
 export function GlyphButton({ glyph, tone = 'accent', ...action }: GlyphAction): ReactElement {

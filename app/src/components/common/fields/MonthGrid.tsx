@@ -49,12 +49,13 @@ export function MonthGrid(props: Props): ReactElement {
     <View style={weekStyles.wide}>
       <View style={styles.head}>
         <GlyphButton
+          repeats
           glyph="jumpBack"
           tone="muted"
           label={t('common.previousYear')}
           {...step(-12)}
         />
-        <GlyphButton glyph="chevronLeft" label={t('common.previousMonth')} {...step(-1)} />
+        <GlyphButton repeats glyph="chevronLeft" label={t('common.previousMonth')} {...step(-1)} />
         <Txt
           aria-live="polite"
           variant="strong"
@@ -64,8 +65,14 @@ export function MonthGrid(props: Props): ReactElement {
         >
           {formatMonth(shown)}
         </Txt>
-        <GlyphButton glyph="chevronRight" label={t('common.nextMonth')} {...step(1)} />
-        <GlyphButton glyph="jumpOn" tone="muted" label={t('common.nextYear')} {...step(12)} />
+        <GlyphButton repeats glyph="chevronRight" label={t('common.nextMonth')} {...step(1)} />
+        <GlyphButton
+          repeats
+          glyph="jumpOn"
+          tone="muted"
+          label={t('common.nextYear')}
+          {...step(12)}
+        />
       </View>
       <GridContext value={{ ...props, today }}>
         <Calendar

@@ -37,11 +37,13 @@ export function WeekStrip({ value, onChange, today, dots }: Props): ReactElement
           <Pill tone="accent" label={t('common.today')} onPress={() => onChange(today)} />
         )}
         <GlyphButton
+          repeats
           glyph="chevronLeft"
           label={t('common.previousWeek')}
           onPress={() => onChange(addDays(value, -7))}
         />
         <GlyphButton
+          repeats
           glyph="chevronRight"
           label={t('common.nextWeek')}
           onPress={() => onChange(addDays(value, 7))}

@@ -1,5 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useId, useRef, useSyncExternalStore } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -10,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCRIM, space, useArrival, useLook } from '../../../theme';
 import { pushLayer, useLayers } from '../../../theme/layers';
+import { admitTap, shieldLatestTap } from '../buttons/double-taps';
 import { layout } from '../layout/layout';
 import { useDismissKey } from './useDismissKey';
 import { useFocusTrap } from './useFocusTrap';
@@ -63,13 +72,22 @@ function Layer(props: Props & { shown: boolean }): ReactElement {
   const rise = useArrival(space.huge);
 
   useEffect(() => (shown ? pushLayer(id) : undefined), [id, shown]);
+  // Coming or going, it changes what lies under the finger.
+  useLayoutEffect(() => {
+    shieldLatestTap();
+    return shieldLatestTap;
+  }, []);
   useDismissKey(onTop, onClose);
   useFocusTrap(panel, onTop);
 
   return (
     <View aria-hidden={!onTop} style={[StyleSheet.absoluteFill, !shown && styles.aside]}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
-        <Pressable tabIndex={-1} onPress={onClose} style={layout.fill} />
+        <Pressable
+          tabIndex={-1}
+          onPress={(event) => admitTap(event) && onClose()}
+          style={layout.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.stage, styles[placement], { paddingTop: insets.top + space.xxl }]}>
