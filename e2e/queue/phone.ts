@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { attendanceApi, type Pack, packApi, type Register, type Session } from '@studio/core';
 
+import { readReply } from '../../app/src/data/api/read-reply';
 import { Queue } from '../../app/src/data/queue/engine';
 import { isUnsent, type QueueItem } from '../../app/src/data/queue/items';
 import { layOverPacks, layOverRegister, type RegisterView } from '../../app/src/data/queue/overlay';
@@ -108,12 +109,13 @@ export class Phone {
     const call: Caller = async (endpoint, sent, key) => {
       const fault = this.faults.shift() ?? 'none';
       if (fault === 'unreachable') throw new Error('No route to the server.');
-      if (fault === 'wifi_page') return '<h1>Village Hall Wi-Fi</h1>' as never;
       if (typeof fault === 'number') throw Object.assign(new Error('Not now.'), { status: fault });
       const api = apiCaller(this.url, this.token, { 'idempotency-key': key });
-      const reply = await api(endpoint, ...([sent] as never));
+      const answer = fault === 'wifi_page' ? '<h1>Village Hall Wi-Fi</h1>' : await api(endpoint, ...([sent] as never));
+      const reply = readReply(endpoint.reply, answer);
+      if (reply === undefined) throw new Error('That was not our server.');
       if (fault === 'lose_reply') throw new Error('The connection dropped.');
-      return reply;
+      return reply as never;
     };
     return new Queue({ storage: this.storage, call, now: () => this.now(), newId: randomUUID });
   }

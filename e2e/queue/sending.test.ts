@@ -13,7 +13,7 @@ import {
 import { expect, test } from 'vitest';
 
 import type { Mark } from '../../app/src/data/queue/items';
-import { asDropIn, overCapacity, planRemoval } from '../../app/src/data/queue/plans';
+import { asDropIn, overCapacity, planMark, planPayment, planRemoval } from '../../app/src/data/queue/plans';
 import { addClassToday, sellPack, START, useTestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 
@@ -149,6 +149,45 @@ test('a walk-in who was booked meanwhile pays on that booking, and it is never r
   await context.queue.send();
   expect(context.unsent).toEqual([]);
   expect(await api(bookingApi.get, { id })).toMatchObject({ status: 'booked', owed: '75.50' });
+});
+
+test('cash taken on a booking cancelled elsewhere goes on the drop-in charged in its place', async () => {
+  const { api, session, dee, phone, markOf } = await hall();
+  const { id } = await api(bookingApi.create, {
+    body: { client_id: dee.id, type: 'drop_in', session_id: session.id },
+  });
+  const offline = await phone();
+  const [mark] = offline.mark(session, dee.id, true);
+  const cash = { amount: '8.50', method: 'cash' } as const;
+  offline.queue.add([planPayment(offline.context(session), dee, { ref_id: id, owed: '8.50' }, cash)]);
+  await api(bookingApi.cancel, { id });
+
+  await offline.queue.send();
+  expect(offline.unsent).toMatchObject([{ refusal: { code: 'not_booked' } }, { state: 'waiting' }]);
+  const dropIn = asDropIn(mark as Mark, randomUUID);
+  offline.queue.replace(String(mark?.id), dropIn);
+  await offline.queue.send();
+  expect(offline.unsent).toEqual([]);
+  expect(await markOf(dee.id)).toBe(true);
+  expect(await api(bookingApi.get, { id: dropIn.booking_id })).toMatchObject({ paid: true });
+});
+
+test('"Mark the rest", and its undo, leave the mark of another phone standing', async () => {
+  const { session, amy, phone, markOf } = await hall();
+  const [behind, other] = [await phone(MINUTE_MS), await phone()];
+  other.mark(session, amy, true);
+  await other.queue.send();
+  await server.travelTo(addMs(server.services.clock(), 40_000));
+  const line = behind.view(session).lines[amy];
+  const absent = (line && planMark(behind.context(session), line, false)) as Mark;
+  behind.queue.add([{ ...absent, bulk: 'fill' }]);
+  await behind.read([session]);
+  expect(behind.view(session).lines[amy]?.present).toBe(true);
+
+  behind.queue.add([{ ...absent, present: null, bulk: 'undo' }]);
+  expect(await behind.queue.send()).toEqual({ sent: 1, refused: 0, overruled: [] });
+  expect(await markOf(amy)).toBe(true);
+  expect(behind.view(session).lines[amy]?.present).toBe(true);
 });
 
 test("a phone's later mark wins though its clock is set back, or is behind the mark it saw", async () => {

@@ -51,6 +51,16 @@ test.each([
   expect(phone.queue.store.getState()).toMatchObject({ unreadable: [], items: [newClient] });
 });
 
+test('a queue whose clock a Wi-Fi sign-in page spoilt opens whole, and takes more', async () => {
+  const phone = await phoneHolding({ old: JSON.stringify({ ...formatOne, clock_offset_ms: null }) });
+  phone.queue.noteServerTime('<h1>Village Hall Wi-Fi</h1>');
+  await phone.queue.save();
+  phone.queue.add([newClient]);
+  await phone.restart();
+  expect(phone.queue.items).toMatchObject([...formatOne.items, newClient]);
+  expect(phone.queue.store.getState()).toMatchObject({ clockOffsetMs: 0, unreadable: [] });
+});
+
 test('two copies left by a crash give each item once', async () => {
   const text = JSON.stringify(formatOne);
   expect((await phoneHolding({ old: text, new: text })).queue.items).toEqual(formatOne.items);

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import random from 'lodash/random';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { z } from 'zod';
 
 import { apiUrl } from '../services/app-config';
 import { http } from './api/http';
@@ -10,6 +11,7 @@ import { http } from './api/http';
 /** "Online" means that our server answers, whatever the phone says about its network. */
 
 const HEALTH_PATH = '/health';
+const health = z.object({ status: z.literal('ok') });
 const PROBE_TIMEOUT_MS = 5000;
 const ONLINE_PAUSE_MS = 30_000;
 const FIRST_OFFLINE_PAUSE_MS = 1000;
@@ -52,12 +54,10 @@ export function noteServerAnswered(): void {
 /** Asks the server now whether it is there. */
 export async function checkConnection(): Promise<void> {
   const mine = ++latest;
-  try {
-    await http.get(HEALTH_PATH, { timeout: PROBE_TIMEOUT_MS });
-    noteServerAnswered();
-  } catch {
-    if (mine === latest) settle(false);
-  }
+  const reply = await http.get(HEALTH_PATH, { timeout: PROBE_TIMEOUT_MS }).catch(() => undefined);
+  // A Wi-Fi sign-in page answers 200 as well.
+  if (health.safeParse(reply?.data).success) noteServerAnswered();
+  else if (mine === latest) settle(false);
 }
 
 function startAfresh(): void {

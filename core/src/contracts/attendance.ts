@@ -32,6 +32,8 @@ const newMark = placeOptions.extend({
   client_id: field.id,
   present: z.boolean({ error: 'Give true, false, or null to clear the mark.' }).nullable(),
   marked_at: field.instant.optional(),
+  /** Leaves a standing mark alone, and returns it. */
+  if_unmarked: field.flag.optional(),
   book_as: field.choice(singleTypes).nullish(),
   booking_id: field.id.nullish(),
 });

@@ -32,5 +32,7 @@ export function toApiError({ response, code }: AxiosError): ApiError {
     return new ApiError(timedOut ? 'timeout' : 'unreachable', 0);
   }
   const detail = shape.errorReply.safeParse(response.data).data?.error;
-  return new ApiError(response.status >= 500 ? 'server' : 'refused', response.status, detail);
+  if (response.status >= 500) return new ApiError('server', response.status, detail);
+  // A Wi-Fi sign-in page may answer with any status, and only our own server can refuse.
+  return detail ? new ApiError('refused', response.status, detail) : new ApiError('unreachable', 0);
 }

@@ -5,8 +5,9 @@ import type { z } from 'zod';
 import { newId } from '../../services/ids';
 import { checkConnection, noteServerAnswered } from '../connection';
 import { endSession, useSignInStore } from '../sign-in/store';
-import { toApiError } from './api-error';
+import { ApiError, toApiError } from './api-error';
 import { http } from './http';
+import { readReply } from './read-reply';
 
 interface CallOptions {
   /** Pass the same key again to repeat a write safely. A write without one gets a new key. */
@@ -46,7 +47,7 @@ export async function call<E extends Endpoint>(
   const { method, path } = endpoint;
   const { token } = useSignInStore.getState();
   try {
-    const response = await http.request<Reply<E>>({
+    const response = await http.request<unknown>({
       method,
       url: path.replace(/:(id|slug)/, encodeURIComponent(id ?? slug ?? '')),
       params: query,
@@ -57,11 +58,14 @@ export async function call<E extends Endpoint>(
         ...(multipart && { 'Content-Type': 'multipart/form-data' }),
       },
     });
+    const isPage = String(response.headers['content-type']).includes('html');
+    const reply = isPage ? undefined : readReply(endpoint.reply, response.data);
+    if (reply === undefined) throw new ApiError('unreachable', 0);
     noteServerAnswered();
-    return response.data;
+    return reply as Reply<E>;
   } catch (cause) {
-    if (!isAxiosError(cause)) throw cause;
-    const error = toApiError(cause);
+    const error = isAxiosError(cause) ? toApiError(cause) : cause;
+    if (!(error instanceof ApiError)) throw error;
     if (error.kind === 'refused') noteServerAnswered();
     else void checkConnection();
     if (error.status === 401 && token !== null) endSession(token);

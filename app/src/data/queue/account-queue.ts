@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { newId } from '../../services/ids';
 import { accountKey, keysStartingWith } from '../account-storage';
 import { call } from '../api';
+import { saveOverCache } from '../cache/saved-reads';
 import { currentAccountId, registerUnsentWork } from '../sign-in';
 import { Queue, type QueueState } from './engine';
 import { isUnsent } from './items';
@@ -20,7 +21,7 @@ function openQueue(accountId: string): Queue {
     storage: {
       keys: async () => (await keysStartingWith(prefix)).map((key) => key.slice(prefix.length)),
       read: (key) => AsyncStorage.getItem(prefix + key),
-      write: (key, text) => AsyncStorage.setItem(prefix + key, text),
+      write: (key, text) => saveOverCache(prefix + key, text),
       remove: (keys) => AsyncStorage.multiRemove(keys.map((key) => prefix + key)),
     },
     call: (endpoint, sent, idempotencyKey) =>

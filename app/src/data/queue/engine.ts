@@ -2,7 +2,7 @@ import { addMs, type Instant } from '@studio/core';
 import { createStore } from 'zustand/vanilla';
 
 import { type Change, isUnsent, type QueueItem } from './items';
-import { heldBehind, sendable, withoutReplacedMarks, withStandingMark } from './order';
+import { heldBehind, paymentsToCarry, sendable, withoutReplacedMarks, withStandingMark } from './order';
 import { type Caller, refusalIn, sendItem } from './requests';
 import { openSavedQueue, type QueueStorage, type Saved, type SavedQueue } from './saved-queue';
 
@@ -83,7 +83,12 @@ export class Queue {
 
   /** Sends something else in a refused item's place. A different request needs a new key. */
   replace(id: string, change: Change): void {
-    this.commit(this.items.map((item) => (item.id === id ? this.waiting(change, item.at) : item)));
+    const refused = this.items.find((item) => item.id === id);
+    if (refused === undefined) return;
+    const carried = paymentsToCarry(this.items, refused, change);
+    const instead = [{ ...change, at: refused.at }, ...carried].map((each) => this.waiting(each, each.at));
+    const rest = this.items.filter((item) => !carried.some((payment) => payment.id === item.id));
+    this.commit(rest.flatMap((item) => (item === refused ? instead : item)));
   }
 
   /** Drops an item and whatever depends on it. */
@@ -105,6 +110,7 @@ export class Queue {
 
   noteServerTime(serverNow: Instant): void {
     const clockOffsetMs = Date.parse(serverNow) - this.parts.now();
+    if (Number.isNaN(clockOffsetMs)) return;
     this.saving = this.saving.then(() => this.store.setState({ clockOffsetMs }));
     void this.save();
   }
@@ -177,7 +183,7 @@ export class Queue {
       const standing = await sendItem(this.parts.call, item);
       result.sent += 1;
       if (standing && item.kind === 'mark') {
-        if (standing.present !== item.present) result.overruled.push(item);
+        if (standing.present !== item.present && item.bulk !== 'fill') result.overruled.push(item);
         this.commit(withStandingMark(this.items, item, standing));
       } else {
         this.commit(marked({ state: 'sent' }));

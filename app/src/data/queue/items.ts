@@ -28,6 +28,8 @@ const mark = subject.extend({
   kind: z.literal('mark'),
   present: z.boolean().nullable(),
   booking_id: z.string(),
+  /** Made by "Mark the rest": it gives way to any mark that stands. Its undo gives way with it. */
+  bulk: z.enum(['fill', 'undo']).optional(),
   /** Books the place too, under `booking_id`. */
   walk_in: z
     .object({

@@ -11,13 +11,16 @@ function bookingNamedBy(change: Change): string | undefined {
   return change.kind === 'payment' ? change.ref_id : change.booking_id;
 }
 
+function onSameLine(one: QueueItem, other: QueueItem): boolean {
+  return one.client.id === other.client.id && one.session.id === other.session.id;
+}
+
 function dependsOn(item: QueueItem, earlier: QueueItem): boolean {
   if (earlier.kind === 'client') return earlier.client.id === item.client.id;
-  return (
-    earlier.kind === 'mark' &&
-    earlier.walk_in !== undefined &&
-    earlier.booking_id === bookingNamedBy(item)
-  );
+  if (earlier.kind !== 'mark' || earlier.booking_id !== bookingNamedBy(item)) return false;
+  // Money taken on a booking that has gone waits to hear what it is now for.
+  const bookingGone = item.kind === 'payment' && earlier.refusal?.code === 'not_booked';
+  return earlier.walk_in !== undefined || bookingGone;
 }
 
 /** The unsent items that cannot go until this one has. */
@@ -31,6 +34,24 @@ export function heldBehind(items: readonly QueueItem[], first: QueueItem): Queue
 export function sendable(items: readonly QueueItem[]): QueueItem[] {
   const held = new Set(items.filter(isRefused).flatMap((item) => heldBehind(items, item)));
   return items.filter((item) => item.state === 'waiting' && !held.has(item));
+}
+
+/** The unsent payments taken at a mark's register on its booking, when `change` books afresh. */
+export function paymentsToCarry(
+  items: readonly QueueItem[],
+  refused: QueueItem,
+  change: Change,
+): QueueItem[] {
+  if (refused.kind !== 'mark' || change.kind !== 'mark') return [];
+  if (refused.booking_id === change.booking_id) return [];
+  return items.flatMap((item) =>
+    item.kind === 'payment' &&
+    isUnsent(item) &&
+    item.ref_id === refused.booking_id &&
+    item.session.id === refused.session.id
+      ? { ...item, ref_id: change.booking_id }
+      : [],
+  );
 }
 
 /** The cost of everything refused for want of credits. A client is charged once in a term. */
@@ -49,9 +70,7 @@ export function withoutReplacedMarks(items: QueueItem[]): QueueItem[] {
     items
       .slice(index + 1)
       .some(
-        ({ kind, client, session }) =>
-          kind === 'mark' && client.id === item.client.id && session.id === item.session.id,
-      );
+(later) => later.kind === 'mark' && onSameLine(later, item));
   return items.filter((item, index) => !isReplaced(item, index));
 }
 
@@ -63,11 +82,13 @@ export function withStandingMark(
 ): QueueItem[] {
   const alreadyBooked = sent.walk_in !== undefined && booking_id !== sent.booking_id;
   const stranded = new Set(alreadyBooked ? heldBehind(items, sent) : []);
+  const gaveWay = sent.bulk === 'fill' && present !== sent.present;
   return items.flatMap((item): QueueItem[] => {
     if (item === sent) {
       const pack = present === sent.present ? sent.pack : undefined;
       return [{ ...sent, state: 'sent', present, at: marked_at, pack }];
     }
+    if (gaveWay && item.kind === 'mark' && item.bulk === 'undo' && onSameLine(item, sent)) return [];
     if (!stranded.has(item)) return [item];
     // Removing a walk-in must never cancel a booking that was made elsewhere.
     if (item.kind === 'removal') return [];

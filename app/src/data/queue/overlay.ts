@@ -141,6 +141,7 @@ function placeAfter(place: Place | undefined, item: QueueItem): Place | undefine
   }
   if (item.kind !== 'mark') return place;
   if (item.state === 'sent' && item.at < (place?.marked_at ?? '')) return place;
+  if (item.bulk === 'fill' && place?.present !== null) return place;
   const booked = bookedFor(item, place);
   if (booked === undefined) return undefined;
   const taken = isRefused(item) ? undefined : item.pack?.id;

@@ -11,7 +11,7 @@ import {
 
 import type { QueueItem, Refusal } from './items';
 
-/** Rejects with an error that has the reply's `status`, `code` and `message`, if one came. */
+/** Resolves only to our own server's reply. A refusal rejects with its `status`, `code` and `message`. */
 export type Caller = <E extends Endpoint>(
   endpoint: E,
   sent: Sent<E>,
@@ -20,9 +20,8 @@ export type Caller = <E extends Endpoint>(
 
 /** Resolves to the standing row for a mark. */
 export async function sendItem(call: Caller, item: QueueItem): Promise<Attendance | undefined> {
-  // A Wi-Fi sign-in page answers 200 as well, so only our own reply counts as delivery.
-  const send = async <E extends Endpoint>(endpoint: E, sent: Sent<E>): Promise<Reply<E>> =>
-    endpoint.reply.parse(await call(endpoint, sent, item.id)) as Reply<E>;
+  const send = <E extends Endpoint>(endpoint: E, sent: Sent<E>): Promise<Reply<E>> =>
+    call(endpoint, sent, item.id);
 
   switch (item.kind) {
     case 'mark': {
@@ -34,7 +33,8 @@ export async function sendItem(call: Caller, item: QueueItem): Promise<Attendanc
         override_capacity: walk_in.override_capacity,
       };
       const body = { session_id: session.id, client_id: client.id, present, marked_at: at };
-      return send(attendanceApi.mark, { body: { ...body, ...place } });
+      const condition = item.bulk === 'fill' && { if_unmarked: true };
+      return send(attendanceApi.mark, { body: { ...body, ...place, ...condition } });
     }
     case 'client': {
       const { client, phone } = item;

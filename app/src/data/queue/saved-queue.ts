@@ -15,7 +15,8 @@ const FORMAT = 1;
 
 const storedQueue = z.object({
   format: z.literal(FORMAT),
-  clock_offset_ms: z.number(),
+  // Release 0.1.0 stored null here after reading the time from a Wi-Fi sign-in page.
+  clock_offset_ms: z.number().catch(0),
   items: z.array(queueItem),
 });
 

@@ -5,8 +5,9 @@ import { ask, toast } from '../../components/common';
 import { haptic } from '../../services/haptics';
 import { newId } from '../../services/ids';
 import { currentQueue } from '../queue/account-queue';
+import { askToDiscard, moneyLostWith } from '../queue/discard';
 import { MAX_UNSENT } from '../queue/engine';
-import { type Change, isRefused } from '../queue/items';
+import { type Change, isRefused, type Mark } from '../queue/items';
 import type { RegisterLine } from '../queue/overlay';
 import {
   type RegisterContext,
@@ -111,8 +112,9 @@ export class RegisterActions {
         item.walk_in &&
         item.booking_id === line.booking.id,
     );
-    if (neverBooked) queue.discard(neverBooked.id);
-    else enqueue(planRemoval(this.context(), line), line.marked_at);
+    if (!neverBooked) enqueue(planRemoval(this.context(), line), line.marked_at);
+    else if (moneyLostWith(neverBooked).length > 0) void askToDiscard(neverBooked, this.money);
+    else queue.discard(neverBooked.id);
   }
 
   /** Gives the lines that took the mark, which leaves out those with an empty pack. */
@@ -126,7 +128,8 @@ export class RegisterActions {
       .flatMap(({ marked_at }) => marked_at ?? [])
       .sort()
       .pop();
-    const marks = planned.map(({ mark }) => mark);
+    const bulk = present === null ? 'undo' : 'fill';
+    const marks = planned.map(({ mark }): Mark => ({ ...mark, bulk }));
     return enqueue(marks, latestSeen) ? planned.map(({ line }) => line) : undefined;
   }
 

@@ -7,7 +7,7 @@ import { ask } from '../../components/common';
 import { forgetToken, readToken, saveToken } from '../../services/token-storage';
 import { removeAccountData } from '../account-storage';
 import { call } from '../api';
-import { closeCache, openCache } from '../cache/persistence';
+import { eraseCache, openCache } from '../cache/persistence';
 import { forgetStudio, readSavedStudio, saveStudio, useSignInStore } from './store';
 
 /** Picks up where the app left off, without the network. */
@@ -55,9 +55,9 @@ export async function forgetAccount(): Promise<void> {
   const accountId = useSignInStore.getState().studio?.id;
   for (const work of unsentWork) work.forget();
   useSignInStore.setState({ token: null, expired: false });
-  closeCache();
-  await Promise.all([forgetToken(), forgetStudio()]);
-  if (accountId !== undefined) await removeAccountData(accountId);
+  if (accountId === undefined) return;
+  await Promise.all([eraseCache(accountId), forgetToken(), forgetStudio()]);
+  await removeAccountData(accountId);
 }
 
 /** Warns first if anything is unsent. Works with no connection. */

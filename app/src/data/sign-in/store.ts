@@ -3,6 +3,8 @@ import { type Studio, studio as studioShape } from '@studio/core';
 import { create } from 'zustand';
 
 import { forgetToken } from '../../services/token-storage';
+import { readReply } from '../api/read-reply';
+import { saveOverCache } from '../cache/saved-reads';
 
 interface SessionState {
   /** What the phone holds has been read. */
@@ -25,11 +27,11 @@ const STUDIO_KEY = 'signed-in-studio';
 
 export async function readSavedStudio(): Promise<Studio | null> {
   const saved = await AsyncStorage.getItem(STUDIO_KEY);
-  return saved === null ? null : studioShape.parse(JSON.parse(saved));
+  return saved === null ? null : (readReply(studioShape, JSON.parse(saved)) ?? null);
 }
 
 export function saveStudio(studio: Studio): Promise<void> {
-  return AsyncStorage.setItem(STUDIO_KEY, JSON.stringify(studio));
+  return saveOverCache(STUDIO_KEY, JSON.stringify(studio));
 }
 
 export function forgetStudio(): Promise<void> {

@@ -58,6 +58,7 @@ export const sync = {
   discard: {
     title: 'Discard this change?',
     message: 'It will not be sent, and cannot be brought back.',
+    withMoney: 'The {{amount}} you took will not be recorded.',
     withHeld_one: 'The change that waits for it goes too.',
     withHeld_other: 'The {{count}} changes that wait for it go too.',
   },

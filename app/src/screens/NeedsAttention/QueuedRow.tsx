@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, ask, layout, StripeRow, Txt } from '../../components/common';
+import { ActionButton, layout, StripeRow, Txt } from '../../components/common';
 import { useOnline } from '../../data/connection';
-import { currentQueue, useQueue } from '../../data/queue/account-queue';
+import { useQueue } from '../../data/queue/account-queue';
+import { askToDiscard } from '../../data/queue/discard';
 import type { QueueItem } from '../../data/queue/items';
 import { heldBehind, sendable } from '../../data/queue/order';
 import { useMoney } from '../../data/sign-in';
+import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
 import { dotted, formatDay } from '../../utils/format';
 import { WayOut } from './WayOut';
@@ -18,6 +20,7 @@ const STUCK_AFTER = 3;
 
 export function QueuedRow({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const money = useMoney();
   const online = useOnline();
   const held = useQueue(({ items }) => heldBehind(items, item).length);
@@ -34,22 +37,12 @@ export function QueuedRow({ item }: { item: QueueItem }): ReactElement {
     return t(item.present ? 'sync.item.present' : 'sync.item.absent');
   }
 
-  async function discard(): Promise<void> {
-    const alsoGone = held > 0 ? ` ${t('sync.discard.withHeld', { count: held })}` : '';
-    const agreed = await ask({
-      title: t('sync.discard.title'),
-      message: t('sync.discard.message') + alsoGone,
-      confirmLabel: t('sync.way.discard'),
-      danger: true,
-    });
-    if (agreed) currentQueue().discard(item.id);
-  }
-
   return (
     <StripeRow
       title={fullName(item.client)}
       detail={dotted(describe(), item.session.name, formatDay(item.session.date))}
       stripe={problem ? undefined : classColour(item.session.name)}
+      onPress={() => navigation.navigate('Register', { sessionId: item.session.id })}
     >
       {problem && (
         <>
@@ -67,7 +60,7 @@ export function QueuedRow({ item }: { item: QueueItem }): ReactElement {
               compact
               kind="quiet"
               label={t('sync.way.discard')}
-              onPress={() => void discard()}
+              onPress={() => void askToDiscard(item, money)}
             />
           </View>
         </>

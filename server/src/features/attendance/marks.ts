@@ -62,6 +62,7 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
     .selectAll()
     .where((eb) => eb.and({ session_id, client_id }))
     .executeTakeFirst();
+  if (mark.if_unmarked && standing && standing.present !== null) return standing;
   const marked_at =
     mark.marked_at !== undefined && mark.marked_at < scope.now ? mark.marked_at : scope.now;
   if (standing && standing.marked_at > marked_at) return standing;
