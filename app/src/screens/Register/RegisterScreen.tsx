@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Screen } from '../../components/common';
 import { LastUpdated, QueryView } from '../../components/data';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { useRegisterRead } from '../../data/register/reads';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted, formatDay, formatWallTime } from '../../utils/format';
@@ -34,7 +35,7 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
         dotted(formatDay(session.date), formatWallTime(session.start_time), session.location)
       }
       actions={session && [menu]}
-      pinned={takesMarks && <Tally controls={controls} />}
+      pinned={takesMarks ? <Tally controls={controls} /> : session && <SyncIndicator />}
       footer={takesMarks && <RegisterFooter controls={controls} />}
     >
       <Body controls={controls} sessionId={sessionId} />
