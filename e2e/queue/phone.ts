@@ -111,7 +111,10 @@ export class Phone {
       if (fault === 'unreachable') throw new Error('No route to the server.');
       if (typeof fault === 'number') throw Object.assign(new Error('Not now.'), { status: fault });
       const api = apiCaller(this.url, this.token, { 'idempotency-key': key });
-      const answer = fault === 'wifi_page' ? '<h1>Village Hall Wi-Fi</h1>' : await api(endpoint, ...([sent] as never));
+      const answer =
+        fault === 'wifi_page'
+          ? '<h1>Village Hall Wi-Fi</h1>'
+          : await api(endpoint, ...([sent] as never));
       const reply = readReply(endpoint.reply, answer);
       if (reply === undefined) throw new Error('That was not our server.');
       if (fault === 'lose_reply') throw new Error('The connection dropped.');

@@ -13,7 +13,13 @@ import {
 import { expect, test } from 'vitest';
 
 import type { Mark } from '../../app/src/data/queue/items';
-import { asDropIn, overCapacity, planMark, planPayment, planRemoval } from '../../app/src/data/queue/plans';
+import {
+  asDropIn,
+  overCapacity,
+  planMark,
+  planPayment,
+  planRemoval,
+} from '../../app/src/data/queue/plans';
 import { addClassToday, sellPack, START, useTestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 
@@ -159,7 +165,9 @@ test('cash taken on a booking cancelled elsewhere goes on the drop-in charged in
   const offline = await phone();
   const [mark] = offline.mark(session, dee.id, true);
   const cash = { amount: '8.50', method: 'cash' } as const;
-  offline.queue.add([planPayment(offline.context(session), dee, { ref_id: id, owed: '8.50' }, cash)]);
+  offline.queue.add([
+    planPayment(offline.context(session), dee, { ref_id: id, owed: '8.50' }, cash),
+  ]);
   await api(bookingApi.cancel, { id });
 
   await offline.queue.send();

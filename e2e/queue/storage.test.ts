@@ -52,7 +52,9 @@ test.each([
 });
 
 test('a queue whose clock a Wi-Fi sign-in page spoilt opens whole, and takes more', async () => {
-  const phone = await phoneHolding({ old: JSON.stringify({ ...formatOne, clock_offset_ms: null }) });
+  const phone = await phoneHolding({
+    old: JSON.stringify({ ...formatOne, clock_offset_ms: null }),
+  });
   phone.queue.noteServerTime('<h1>Village Hall Wi-Fi</h1>');
   await phone.queue.save();
   phone.queue.add([newClient]);

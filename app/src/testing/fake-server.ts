@@ -34,7 +34,9 @@ interface Route {
 
 /** Stands behind the real `call`, in place of the network. Unknown routes answer 404. */
 export function fakeServer(): FakeServer {
-  const routes: Route[] = [{ method: 'GET', pattern: /^\/health$/, answer: () => ({ status: 'ok' }) }];
+  const routes: Route[] = [
+    { method: 'GET', pattern: /^\/health$/, answer: () => ({ status: 'ok' }) },
+  ];
   const server: FakeServer = {
     reachable: true,
     on: <E extends Endpoint>(endpoint: E, handler: Handler<E>) => {

@@ -38,7 +38,8 @@ function fitted([path, extent]: QueryKey, data: unknown): unknown {
   const reply = replies.get(path);
   if (reply === undefined) return undefined;
   if (extent === 'one') return readReply(reply, data);
-  if (extent === 'all') return (readReply(reply, { items: data }) as { items?: unknown } | undefined)?.items;
+  if (extent === 'all')
+    return (readReply(reply, { items: data }) as { items?: unknown } | undefined)?.items;
   return readReply(z.object({ pages: z.array(reply), pageParams: z.array(z.unknown()) }), data);
 }
 

@@ -2,7 +2,13 @@ import { addMs, type Instant } from '@studio/core';
 import { createStore } from 'zustand/vanilla';
 
 import { type Change, isUnsent, type QueueItem } from './items';
-import { heldBehind, paymentsToCarry, sendable, withoutReplacedMarks, withStandingMark } from './order';
+import {
+  heldBehind,
+  paymentsToCarry,
+  sendable,
+  withoutReplacedMarks,
+  withStandingMark,
+} from './order';
 import { type Caller, refusalIn, sendItem } from './requests';
 import { openSavedQueue, type QueueStorage, type Saved, type SavedQueue } from './saved-queue';
 
@@ -86,7 +92,9 @@ export class Queue {
     const refused = this.items.find((item) => item.id === id);
     if (refused === undefined) return;
     const carried = paymentsToCarry(this.items, refused, change);
-    const instead = [{ ...change, at: refused.at }, ...carried].map((each) => this.waiting(each, each.at));
+    const instead = [{ ...change, at: refused.at }, ...carried].map((each) =>
+      this.waiting(each, each.at),
+    );
     const rest = this.items.filter((item) => !carried.some((payment) => payment.id === item.id));
     this.commit(rest.flatMap((item) => (item === refused ? instead : item)));
   }

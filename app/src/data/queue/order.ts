@@ -67,10 +67,7 @@ export function withoutReplacedMarks(items: QueueItem[]): QueueItem[] {
     isRefused(item) &&
     item.kind === 'mark' &&
     item.walk_in === undefined &&
-    items
-      .slice(index + 1)
-      .some(
-(later) => later.kind === 'mark' && onSameLine(later, item));
+    items.slice(index + 1).some((later) => later.kind === 'mark' && onSameLine(later, item));
   return items.filter((item, index) => !isReplaced(item, index));
 }
 
@@ -88,7 +85,8 @@ export function withStandingMark(
       const pack = present === sent.present ? sent.pack : undefined;
       return [{ ...sent, state: 'sent', present, at: marked_at, pack }];
     }
-    if (gaveWay && item.kind === 'mark' && item.bulk === 'undo' && onSameLine(item, sent)) return [];
+    if (gaveWay && item.kind === 'mark' && item.bulk === 'undo' && onSameLine(item, sent))
+      return [];
     if (!stranded.has(item)) return [item];
     // Removing a walk-in must never cancel a booking that was made elsewhere.
     if (item.kind === 'removal') return [];

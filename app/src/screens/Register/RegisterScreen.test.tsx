@@ -131,10 +131,13 @@ test('a refetch undoes no tick, whether the tick is waiting or the answer is lat
 test('a mark that the phone could not save is shown as at risk', async () => {
   const { server } = await openRegister();
   server.reachable = false;
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full.'));
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const withRoom = setItem.getMockImplementation();
+  setItem.mockRejectedValue(new Error('The disk is full.'));
   fireEvent.press(row('Amy'));
   await screen.findByText('This phone could not save your changes');
 
+  setItem.mockImplementation(withRoom);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   await waitFor(() =>
     expect(screen.queryByText('This phone could not save your changes')).toBeNull(),
