@@ -35,6 +35,19 @@ const environment = z.object({
   MAIL_FROM: z.email('must be an email address').optional(),
   LOCAL_BILLING: z.stringbool({ error: 'must be on or off' }).optional(),
   APP_STORE_BUNDLE_ID: z.string().optional(),
+  SANDBOX_BUYERS: z
+    .string()
+    .transform((list) =>
+      list
+        .toLowerCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
+    .refine(
+      (emails) => emails.every((email) => z.email().safeParse(email).success),
+      'must list email addresses, such as review@example.com,me@example.com',
+    )
+    .optional(),
   PLAY_PACKAGE_NAME: z.string().optional(),
   PLAY_LICENCE_KEY: z.base64('must be base64').optional(),
   SMS_WEBHOOK_URL: webAddress.optional(),
@@ -69,6 +82,7 @@ export const SETTING_HELP: Record<keyof Settings, string> = {
   MAIL_FROM: 'sender of email',
   LOCAL_BILLING: 'on or off: accept free local credit purchases',
   APP_STORE_BUNDLE_ID: 'accept App Store purchases for this app',
+  SANDBOX_BUYERS: 'accounts whose free App Store Sandbox purchases are credited',
   PLAY_PACKAGE_NAME: 'accept Google Play purchases for this app',
   PLAY_LICENCE_KEY: "that app's public licence key",
   SMS_WEBHOOK_URL: 'where text messages are posted',

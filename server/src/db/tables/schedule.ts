@@ -10,6 +10,8 @@ export interface ScheduleTables {
     end_date: Day;
     exclusion_dates: Day[];
     status: TermStatus;
+    /** The first day on which it is both active and started. Null in a draft. */
+    runs_from: Day | null;
   };
   classes: Entity & {
     term_id: string;

@@ -17,6 +17,7 @@ import { isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { TermRow } from '../../db/tables/schedule';
 import { conflict, invalid } from '../../refusal';
+import { keepWithinYear } from './term-year';
 
 const MAX_TERMS = 500;
 
@@ -61,15 +62,17 @@ export async function saveTerm(scope: Scope, id: string, changes: TermChanges): 
   const term = await getTerm(scope, id);
   if (!isMatch(term, omit(changes, 'name'))) requireOpen(term);
   checkDates({ ...term, ...changes });
+  const runs_from = await keepWithinYear(scope, id, changes);
   await scope.db
     .updateTable('terms')
-    .set({ ...changes, status: term.status })
+    .set({ ...changes, status: term.status, runs_from })
     .where('id', '=', id)
     .execute();
   return getTerm(scope, id);
 }
 
 export async function setTermStatus(scope: Scope, id: string, status: TermStatus): Promise<Term> {
-  await scope.db.updateTable('terms').set({ status }).where('id', '=', id).execute();
+  const runs_from = await keepWithinYear(scope, id, { status });
+  await scope.db.updateTable('terms').set({ status, runs_from }).where('id', '=', id).execute();
   return getTerm(scope, id);
 }
