@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer } from 'node:net';
+
 import { accountApi, clientApi } from '@studio/core';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -8,6 +11,7 @@ import {
   addClient,
   apiCaller,
   install,
+  newDatabaseUrl,
   onPostgres,
   publish,
   signUp,
@@ -50,6 +54,34 @@ describe.skipIf(onPostgres)('a full disk', async () => {
   });
 });
 
+describe.runIf(onPostgres)('a PostgreSQL that hangs', () => {
+  it('is given up on with a 503, keeps nothing of that write, and serves again', async () => {
+    const database = new URL(String(await newDatabaseUrl()));
+    const { port, hostname } = database;
+    let hangsOn: string | null = null;
+    const relay = createServer((near) => {
+      const far = connect(Number(port), hostname);
+      near.on('data', (bytes) => (hangsOn !== null && bytes.includes(hangsOn)) || far.write(bytes));
+      far.pipe(near);
+      for (const event of ['close', 'error']) {
+        near.on(event, () => far.destroy());
+        far.on(event, () => near.destroy());
+      }
+    }).listen(0, '127.0.0.1');
+    await once(relay, 'listening');
+    onTestFinished(() => void relay.close());
+    database.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
+    const { api } = await signUp(await install({ DATABASE_URL: database.href }).start(), 'jo@example.com');
+
+    hangsOn = 'commit';
+    await expect(addClient(api)).rejects.toMatchObject({ status: 503, code: 'unavailable' });
+    hangsOn = null;
+
+    const later = await addClient(api, { first_name: 'Later' });
+    expect((await api(clientApi.list, { query: {} })).items).toEqual([later]);
+  });
+});
+
 describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
   it('migrate together, share sign-ins, and still push changes after it restarts', async () => {
     const postgres = await startPostgres();
@@ -66,8 +98,8 @@ describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
     const { events } = await watch(`${pageUrl}/events`);
 
     await postgres.stop();
-    await expect(addClient(api)).rejects.toMatchObject({ status: 500 });
-    expect((await fetch(`${other.url}/health`)).status).toBe(500);
+    await expect(addClient(api)).rejects.toMatchObject({ status: 503 });
+    expect((await fetch(`${other.url}/health`)).status).toBe(503);
     await postgres.start();
 
     const after = await addClient(api, { first_name: 'Later' });

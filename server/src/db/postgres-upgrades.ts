@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Upgrades } from './engine';
 
-export const postgresUpgrades: Upgrades = {
+export const postgresUpgrades: Omit<Upgrades, 'guard'> = {
   // Text sorts by code point on both engines, so pages and ranges agree.
   inDialect: (statement) => statement.replace(/ text\b/g, ' text collate "C"'),
   // Here that drops the foreign keys which point at it, and no rows.
@@ -20,7 +20,6 @@ export const postgresUpgrades: Upgrades = {
     return rows.map(({ statement }) => statement);
   },
 
-  // PostgreSQL checks foreign keys throughout, and its backups are the operator's.
+  // PostgreSQL checks foreign keys throughout.
   checkReferences: () => Promise.resolve(),
-  guard: (_isUpgrade, migrate) => migrate(),
 };

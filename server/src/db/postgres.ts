@@ -12,6 +12,7 @@ import pg from 'pg';
 import type { Log } from '../log';
 import { asJsonIfNested, type Engine } from './engine';
 import { listen } from './postgres-listener';
+import { withTimeouts } from './postgres-timeouts';
 import { postgresUpgrades } from './postgres-upgrades';
 
 const CHANNEL = 'studio_changed';
@@ -46,12 +47,15 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
   // Without both listeners, a database restart would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', lost));
 
+  let serving = false;
   const processId = randomUUID();
   return {
     name: 'postgres',
-    upgrades: postgresUpgrades,
+    upgrades: { ...postgresUpgrades,
+ // Until then a query may take any time, and a failure must show its own cause.
+ async guard(_isUpgrade, migrate) { await migrate(); serving = true; } },
     dialect: new Dialect({
-      pool,
+      pool: withTimeouts(pool, () => serving, log),
       // Compiling a query takes far longer than running any of ours.
       onCreateConnection: async (connection) => {
         await connection.executeQuery(CompiledQuery.raw('set jit = off'));
