@@ -1,5 +1,5 @@
 import Fastify from 'fastify';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import { readSettings } from '../../settings';
 import { formReaderFrom } from './choose';
@@ -11,10 +11,12 @@ const QUESTIONS: Question[] = [
 ];
 
 let reply = { status: 200, content: '' };
+let refused: string | undefined;
 let seen: { authorization: string | undefined; body: unknown };
 
 const mock = Fastify().post('/v1/chat/completions', (request, response) => {
   seen = { authorization: request.headers.authorization, body: request.body };
+  if (refused && refused in (request.body as object)) return response.code(400).send({});
   return response.code(reply.status).send({ choices: [{ message: { content: reply.content } }] });
 });
 const origin = await mock.listen({ host: '127.0.0.1', port: 0 });
@@ -63,6 +65,13 @@ it('keeps what is usable of a loose answer, and nothing that was not asked', asy
     pregnant: { value: 'no', confidence: 1 },
     age: { value: '36', confidence: 0 },
   });
+});
+
+it.each(['max_tokens', 'temperature'])('reads fenced JSON from a server that refuses %s', async (name) => {
+  refused = name;
+  onTestFinished(() => void (refused = undefined));
+  const readings = await read('```json\n{"first_name":{"value":"Ada","confidence":0.9}}\n```');
+  expect([...readings]).toEqual([['first_name', { value: 'Ada', confidence: 0.9 }]]);
 });
 
 it('fails on a refusal or a cut-off answer, without quoting it', async () => {

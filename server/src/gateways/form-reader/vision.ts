@@ -10,6 +10,10 @@ interface VisionConfig {
   key?: string | undefined;
 }
 
+/** Some servers refuse these, and are asked again without them. */
+const TUNING = { temperature: 0, max_tokens: 4000 };
+const BAD_REQUEST = [400, 422];
+
 const completion = z.object({
   choices: z.tuple([z.object({ message: z.object({ content: z.string() }) })], z.unknown()),
 });
@@ -48,37 +52,27 @@ export function createVisionReader({ url, model, key }: VisionConfig): FormReade
       const schema = z.strictObject(Object.fromEntries(keys.map((name) => [name, requested])));
       const image = { url: `data:image/jpeg;base64,${photo.toString('base64')}` };
 
-      const response = await fetch(address, {
+      const request = {
+        model,
+        messages: [{ role: 'user', content: [{ type: 'text', text: instructions(questions) }, { type: 'image_url', image_url: image }] }],
+        response_format: { type: 'json_schema', json_schema: { name: 'paper_form', schema: z.toJSONSchema(schema) } },
+      };
+      const signal = AbortSignal.timeout(READ_TIMEOUT_MS);
+      const ask = (body: object): Promise<Response> => fetch(address, {
         method: 'POST',
-        headers: {
-          'content-type': 'application/json',
-          ...(key && { authorization: `Bearer ${key}` }),
-        },
+        headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
         redirect: 'error',
-        signal: AbortSignal.timeout(READ_TIMEOUT_MS),
-        body: JSON.stringify({
-          model,
-          temperature: 0,
-          max_tokens: 4000,
-          messages: [
-            {
-              role: 'user',
-              content: [
-                { type: 'text', text: instructions(questions) },
-                { type: 'image_url', image_url: image },
-              ],
-            },
-          ],
-          response_format: {
-            type: 'json_schema',
-            json_schema: { name: 'paper_form', schema: z.toJSONSchema(schema) },
-          },
-        }),
+        signal,
+        body: JSON.stringify(body),
       });
+      let response = await ask({ ...request, ...TUNING });
+      if (BAD_REQUEST.includes(response.status)) response = await ask(request);
       if (!response.ok) throw new Error(`The vision model answered ${response.status}.`);
 
       const { content } = completion.parse(await response.json()).choices[0].message;
-      const answers = attempt(() => z.looseObject({}).parse(JSON.parse(content)));
+      // Some models put a code fence or a sentence around it.
+      const json = content.slice(content.indexOf('{'), content.lastIndexOf('}') + 1);
+      const answers = attempt(() => z.looseObject({}).parse(JSON.parse(json)));
       // The parser's own error would quote the client's details into the log.
       if (isError(answers)) throw new Error('The vision model did not answer with a JSON object.');
 
