@@ -54,7 +54,7 @@ export const accountRoutes: Routes = (api, services) => {
   );
 
   api.serveUnlocked(accountApi.deleteStudio, async ({ studio }) => {
-    await deleteAccount(services.store, studio.id);
+    await deleteAccount(services, studio.id);
     return {};
   });
 };

@@ -1,12 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Store } from '../../db/store';
+import type { Services } from '../../services';
+
+/** A usual studio is gone by then. A large one is erased after the reply. */
+const WAIT_FOR_ERASING_MS = 3000;
 
 /** The account is out of reach, and its address free, before the first row is erased. */
-export async function deleteAccount(store: Store, id: string): Promise<void> {
+export async function deleteAccount({ store, log }: Services, id: string): Promise<void> {
   await store.write(id, async ({ db, now }) => {
     await db.deleteFrom('sign_in_tokens').execute();
     await db.updateTable('studios').set({ erasing_since: now, owner_email: id }).execute();
   });
-  await store.erase(id);
+  const erasing = store.erase(id).catch((error: unknown) => {
+ log('erasing a deleted account was interrupted', error);
+ });
+  await Promise.race([erasing, sleep(WAIT_FOR_ERASING_MS, null, { ref: false })]);
 }
 
 /** Takes up what a stopped server left half erased. */
