@@ -54,6 +54,26 @@ const noDevice = {
   message: 'Screens and components reach the device through src/services.',
 };
 
+/** Node and Chromium have these, so no test would notice. */
+const notInHermes = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'isWellFormed', 'toWellFormed'].map((property) => ({
+    property,
+  })),
+  ...[
+    'Object.groupBy',
+    'Map.groupBy',
+    'Array.fromAsync',
+    'Promise.withResolvers',
+    'Intl.Segmenter',
+    'Intl.ListFormat',
+    'Intl.RelativeTimeFormat',
+    'Intl.DisplayNames',
+    'Intl.supportedValuesOf',
+  ]
+    .map((name) => name.split('.'))
+    .map(([object, property]) => ({ object, property })),
+].map((member) => ({ ...member, message: "The phone's engine, Hermes, lacks this." }));
+
 /**
  * @param {object[]} patterns
  * @returns {import('eslint').Linter.RulesRecord}
@@ -116,6 +136,11 @@ export default defineConfig(
     },
   },
 
+  {
+    files: ['{core,app}/src/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...notInHermes] },
+  },
   { files: ['core/**'], rules: forbidImports(noApp, noServer, noNode) },
   { files: ['server/**'], rules: forbidImports(noApp) },
   { ...serverLayers, ignores: TESTS },

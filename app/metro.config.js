@@ -1,9 +1,10 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 /** Zod's messages in some 60 languages. It imports English, the only one in use, by its own path. */
 const ZOD_LOCALES = /[\\/]zod[\\/]v4[\\/]locales[\\/]index\.c?js$/;
 
-const config = getDefaultConfig(__dirname);
+// Expo's own settings, with the ids that tie a crash report to its source map.
+const config = getSentryExpoConfig(__dirname);
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);

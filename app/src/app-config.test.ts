@@ -17,6 +17,12 @@ it('gives a store build its identifiers and the address of its server', () => {
   });
 });
 
+it('leaves Android 7 to 9 the storage permission that their camera needs', () => {
+  expect(expo.android.blockedPermissions).not.toContain(
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+  );
+});
+
 it.each(['', 'http://studio.example.com'])('refuses a store build with API_URL=%p', (API_URL) => {
   expect(() => buildWith({ API_URL })).toThrow('Set API_URL');
 });

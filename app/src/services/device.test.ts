@@ -47,6 +47,7 @@ test('closing the print dialog is no failure, but a printer fault is', async () 
     .mockRejectedValueOnce(new Error('Jammed'));
   await expect(printHtml('<p>Revenue</p>')).resolves.toBeUndefined();
   await expect(printHtml('<p>Revenue</p>')).rejects.toThrow('Jammed');
+  expect(jest.mocked(printAsync).mock.lastCall?.[0].margins).toMatchObject({ top: 48, left: 48 });
 });
 
 test.each([

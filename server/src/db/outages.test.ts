@@ -71,7 +71,10 @@ describe.runIf(onPostgres)('a PostgreSQL that hangs', () => {
     await once(relay, 'listening');
     onTestFinished(() => void relay.close());
     database.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
-    const { api } = await signUp(await install({ DATABASE_URL: database.href }).start(), 'jo@example.com');
+    const { api } = await signUp(
+      await install({ DATABASE_URL: database.href }).start(),
+      'jo@example.com',
+    );
 
     hangsOn = 'commit';
     await expect(addClient(api)).rejects.toMatchObject({ status: 503, code: 'unavailable' });

@@ -24,7 +24,9 @@ export function withTimeouts(pool: pg.Pool, isServing: () => boolean, log: Log):
   function timed(client: pg.PoolClient): PostgresPoolClient {
     async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
       // The driver's own timeout would lend the connection out again in mid-transaction.
-      const hangUp = isServing() ? setTimeout(() => void client.end(), QUERY_TIMEOUT_MS) : undefined;
+      const hangUp = isServing()
+        ? setTimeout(() => void client.end(), QUERY_TIMEOUT_MS)
+        : undefined;
       try {
         return await client.query(text, values);
       } catch (error) {
@@ -35,7 +37,10 @@ export function withTimeouts(pool: pg.Pool, isServing: () => boolean, log: Log):
       }
     }
     // The other form of `query` takes a cursor, and the dialect is given none.
-    return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
+    return {
+      query: query as unknown as PostgresPoolClient['query'],
+      release: () => client.release(),
+    };
   }
 
   // Kysely tells a new connection from one it has set up by the client's identity.

@@ -51,9 +51,14 @@ export function postgresEngine(connectionString: string, log: Log): Engine {
   const processId = randomUUID();
   return {
     name: 'postgres',
-    upgrades: { ...postgresUpgrades,
- // Until then a query may take any time, and a failure must show its own cause.
- async guard(_isUpgrade, migrate) { await migrate(); serving = true; } },
+    upgrades: {
+      ...postgresUpgrades,
+      // Until then a query may take any time, and a failure must show its own cause.
+      async guard(_isUpgrade, migrate) {
+        await migrate();
+        serving = true;
+      },
+    },
     dialect: new Dialect({
       pool: withTimeouts(pool, () => serving, log),
       // Compiling a query takes far longer than running any of ours.

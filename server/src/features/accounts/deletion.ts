@@ -13,8 +13,8 @@ export async function deleteAccount({ store, log }: Services, id: string): Promi
     await db.updateTable('studios').set({ erasing_since: now, owner_email: id }).execute();
   });
   const erasing = store.erase(id).catch((error: unknown) => {
- log('erasing a deleted account was interrupted', error);
- });
+    log('erasing a deleted account was interrupted', error);
+  });
   await Promise.race([erasing, sleep(WAIT_FOR_ERASING_MS, null, { ref: false })]);
 }
 

@@ -67,12 +67,15 @@ it('keeps what is usable of a loose answer, and nothing that was not asked', asy
   });
 });
 
-it.each(['max_tokens', 'temperature'])('reads fenced JSON from a server that refuses %s', async (name) => {
-  refused = name;
-  onTestFinished(() => void (refused = undefined));
-  const readings = await read('```json\n{"first_name":{"value":"Ada","confidence":0.9}}\n```');
-  expect([...readings]).toEqual([['first_name', { value: 'Ada', confidence: 0.9 }]]);
-});
+it.each(['max_tokens', 'temperature'])(
+  'reads fenced JSON from a server that refuses %s',
+  async (name) => {
+    refused = name;
+    onTestFinished(() => void (refused = undefined));
+    const readings = await read('```json\n{"first_name":{"value":"Ada","confidence":0.9}}\n```');
+    expect([...readings]).toEqual([['first_name', { value: 'Ada', confidence: 0.9 }]]);
+  },
+);
 
 it('fails on a refusal or a cut-off answer, without quoting it', async () => {
   await expect(read('{}', { status: 401 })).rejects.toThrow('The vision model answered 401.');

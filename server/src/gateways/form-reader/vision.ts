@@ -54,17 +54,32 @@ export function createVisionReader({ url, model, key }: VisionConfig): FormReade
 
       const request = {
         model,
-        messages: [{ role: 'user', content: [{ type: 'text', text: instructions(questions) }, { type: 'image_url', image_url: image }] }],
-        response_format: { type: 'json_schema', json_schema: { name: 'paper_form', schema: z.toJSONSchema(schema) } },
+        messages: [
+          {
+            role: 'user',
+            content: [
+              { type: 'text', text: instructions(questions) },
+              { type: 'image_url', image_url: image },
+            ],
+          },
+        ],
+        response_format: {
+          type: 'json_schema',
+          json_schema: { name: 'paper_form', schema: z.toJSONSchema(schema) },
+        },
       };
       const signal = AbortSignal.timeout(READ_TIMEOUT_MS);
-      const ask = (body: object): Promise<Response> => fetch(address, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
-        redirect: 'error',
-        signal,
-        body: JSON.stringify(body),
-      });
+      const ask = (body: object): Promise<Response> =>
+        fetch(address, {
+          method: 'POST',
+          headers: {
+            'content-type': 'application/json',
+            ...(key && { authorization: `Bearer ${key}` }),
+          },
+          redirect: 'error',
+          signal,
+          body: JSON.stringify(body),
+        });
       let response = await ask({ ...request, ...TUNING });
       if (BAD_REQUEST.includes(response.status)) response = await ask(request);
       if (!response.ok) throw new Error(`The vision model answered ${response.status}.`);
