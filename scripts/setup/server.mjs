@@ -70,6 +70,7 @@ export async function buildServer() {
       entryPoints: {
         cli: 'server/src/cli.ts',
         'stand-in': 'server/src/stand-in/main.ts',
+        'spreadsheet-worker': 'server/src/gateways/spreadsheets/worker.ts',
       },
       platform: 'node',
       format: 'esm',

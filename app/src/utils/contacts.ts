@@ -1,14 +1,17 @@
 import {
   type Client,
-  duplicateFinder,
   fold,
   fullName,
   type ImportedContact,
   isLandline,
+  MatchIndex,
   normaliseEmail,
   normalisePhone,
+  type Searchable,
+  storedForm,
 } from '@studio/core';
 import sortBy from 'lodash/sortBy';
+import zip from 'lodash/zip';
 
 import type { PhoneContact } from '../services/contacts.types';
 
@@ -18,7 +21,8 @@ export interface Candidate {
   /** All that leaves the phone if the contact is ticked. */
   details: ImportedContact;
   unusablePhone: boolean;
-  duplicateOf: Client | undefined;
+  /** A client, or an earlier contact. */
+  duplicateOf: Searchable | undefined;
 }
 
 /** The first usable number, passing over a landline, which takes no messages. */
@@ -36,18 +40,24 @@ export function candidatesFrom(
   clients: readonly Client[],
   country: string,
 ): Candidate[] {
-  const findDuplicate = duplicateFinder(clients, country);
+  const seen = new MatchIndex<Searchable>();
+  for (const client of clients) seen.add(client);
   const candidates = contacts.map((contact) => {
     const { id, first_name, last_name, phones, emails } = contact;
     const usable = bestPhone(phones, country);
     const phone = usable ?? phones[0];
     const email = emails.find((typed) => normaliseEmail(typed) !== null) ?? emails[0];
+    const stored = storedForm(contact, country);
+    const duplicateOf = seen.repeatedBy(stored);
+    // Once for each number and address, and at least once.
+    for (const [number = null, address = null] of zip(stored.phones, stored.emails, [null]))
+      seen.add({ first_name, last_name, phone: number, email: address });
     return {
       id,
       name: fullName(contact) || (email ?? phone ?? ''),
       details: { first_name, last_name, phone, email },
       unusablePhone: phones.length > 0 && usable === undefined,
-      duplicateOf: findDuplicate(contact),
+      duplicateOf,
     };
   });
   return sortBy(

@@ -29,7 +29,9 @@ export const client = z.object({
 });
 export type Client = z.output<typeof client>;
 
-export const tagField = field.requiredLine(40);
+export const CLIENT_LIMITS = { name: 80, tag: 40, tags: 30, notes: 5000 } as const;
+
+export const tagField = field.requiredLine(CLIENT_LIMITS.tag);
 
 export const consentFields = z
   .object({ sms_opt_in: field.flag, email_opt_in: field.flag, whatsapp_opt_in: field.flag })
@@ -37,8 +39,8 @@ export const consentFields = z
 export type ConsentChanges = z.output<typeof consentFields>;
 
 export const contactFields = z.object({
-  first_name: field.requiredLine(80),
-  last_name: field.blankable(field.line(80)).optional(),
+  first_name: field.requiredLine(CLIENT_LIMITS.name),
+  last_name: field.blankable(field.line(CLIENT_LIMITS.name)).optional(),
   phone: field.line(60).nullable().optional(),
   email: field.optionalEmail.optional(),
 });
@@ -47,9 +49,9 @@ export const clientFields = contactFields.extend({
   ...consentFields.shape,
   tags: z
     .array(tagField, { error: 'Give a list of tags.' })
-    .max(30, 'Use at most 30 tags.')
+    .max(CLIENT_LIMITS.tags, `Use at most ${CLIENT_LIMITS.tags} tags.`)
     .optional(),
-  notes: field.blankable(field.paragraph(5000)).optional(),
+  notes: field.blankable(field.paragraph(CLIENT_LIMITS.notes)).optional(),
 });
 
 export const newClient = clientFields.extend({

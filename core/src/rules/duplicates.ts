@@ -10,11 +10,13 @@ export interface Reachable {
 
 export type Sought = Reachable & Partial<Named>;
 
+const DETAILS = ['phone', 'email'] as const;
+
 export interface LikelyMatch<Known> {
   client: Known;
   name: NameLikeness;
   /** The details they have in common. */
-  shares: ('phone' | 'email')[];
+  shares: (typeof DETAILS)[number][];
 }
 
 /** `similar` is a short form, an initial, a missing surname or the two names swapped. */
@@ -66,42 +68,61 @@ function weight({ name, shares }: LikelyMatch<unknown>): number {
   return NAME_WEIGHT[name] + shares.length;
 }
 
-/**
- * Indexes the clients once, to rank who a person may be, the likeliest first. It only suggests:
- * namesakes and relatives match too. Blanks never match.
- */
+/** A person's details in their stored form, without the unusable ones. */
+export function storedForm(person: Sought, country: string): Sought {
+  return {
+    ...person,
+    phones: person.phones.flatMap((phone) => normalisePhone(phone, country) ?? []),
+    emails: person.emails.flatMap((email) => normaliseEmail(email) ?? []),
+  };
+}
+
+/** Ranks who a person may be. It takes details in their stored form, and blanks never match. */
+export class MatchIndex<Known extends Searchable> {
+  private readonly entries = new Map<string, { client: Known; name: Name }[]>();
+
+  add(client: Known): void {
+    const entry = { client, name: nameOf(client) };
+    for (const key of [client.phone, client.email, ...nameKeys(entry.name)]) {
+      if (!key) continue;
+      const entries = this.entries.get(key) ?? [];
+      if (entries.length < MOST_PER_KEY) entries.push(entry);
+      this.entries.set(key, entries);
+    }
+  }
+
+  /** The likeliest first. It only suggests: namesakes and relatives match too. */
+  rank(person: Sought): LikelyMatch<Known>[] {
+    const name = nameOf(person);
+    const keys = [...person.phones, ...person.emails, ...nameKeys(name), name.rest + name.first];
+    return [...new Set(keys.flatMap((key) => this.entries.get(key) ?? []))]
+      .map((entry) => ({
+        client: entry.client,
+        name: compareNames(name, entry.name),
+        shares: DETAILS.filter((each) => person[`${each}s`].includes(entry.client[each] ?? '')),
+      }))
+      .filter((match) => weight(match) > 0)
+      .sort((a, b) => weight(b) - weight(a));
+  }
+
+  /** Whom an import would add twice: a shared detail, or the same name and no detail that differs. */
+  repeatedBy(person: Sought): Known | undefined {
+    const differs = (client: Known): boolean =>
+      DETAILS.some((each) => client[each] !== null && person[`${each}s`].length > 0);
+    return this.rank(person).find(
+      ({ client, name, shares }) => shares.length > 0 || (name === 'same' && !differs(client)),
+    )?.client;
+  }
+}
+
+/** Indexes the clients once, to rank who a person may be from details as they were typed. */
 export function matchFinder<Known extends Searchable>(
   clients: readonly Known[],
   country: string,
 ): (person: Sought) => LikelyMatch<Known>[] {
-  const index = new Map<string | null, { client: Known; name: Name }[]>();
-  for (const client of clients) {
-    const entry = { client, name: nameOf(client) };
-    for (const key of [client.phone, client.email, ...nameKeys(entry.name)]) {
-      if (!key) continue;
-      const entries = index.get(key) ?? [];
-      if (entries.length < MOST_PER_KEY) entries.push(entry);
-      index.set(key, entries);
-    }
-  }
-  return (person) => {
-    const name = nameOf(person);
-    const details = {
-      phone: person.phones.flatMap((phone) => normalisePhone(phone, country) ?? []),
-      email: person.emails.flatMap((email) => normaliseEmail(email) ?? []),
-    };
-    const keys = [...details.phone, ...details.email, ...nameKeys(name), name.rest + name.first];
-    return [...new Set(keys.flatMap((key) => index.get(key) ?? []))]
-      .map((entry) => ({
-        client: entry.client,
-        name: compareNames(name, entry.name),
-        shares: (['phone', 'email'] as const).filter((detail) =>
-          details[detail].includes(entry.client[detail] ?? ''),
-        ),
-      }))
-      .filter((match) => weight(match) > 0)
-      .sort((a, b) => weight(b) - weight(a));
-  };
+  const index = new MatchIndex<Known>();
+  for (const client of clients) index.add(client);
+  return (person) => index.rank(storedForm(person, country));
 }
 
 /** The likeliest client who shares one of a person's details. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatPhone, normalisePhone } from './phones';
+import { formatPhone, isPhoneShort, normalisePhone } from './phones';
 
 const NUMBER = '+447700900123';
 
@@ -33,6 +33,18 @@ test.each(['', 'ask her mum', '900123', '077009001234', '07700900123 / 077009001
     expect(normalisePhone(typed, 'GB')).toBeNull();
   },
 );
+
+test.each([
+  ['07911 12345', 'GB', true],
+  ['07700 90012', 'GB', true],
+  ['085 123 456', 'IE', true],
+  ['07911 123456', 'GB', false],
+  ['07700 900123', 'GB', false],
+  ['016977 2345', 'GB', false],
+  ['030 123456', 'DE', false],
+])('%j in %s is short: %s', (typed, country, short) => {
+  expect(isPhoneShort(String(normalisePhone(typed, country)))).toBe(short);
+});
 
 test('spacing and invisible marks between the digits change nothing', () => {
   const gap = fc.constantFrom('', '', ' ', '-', '.', '\u00a0', '\u200b', '\u200e');

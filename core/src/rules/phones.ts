@@ -3,7 +3,9 @@ import {
   getCountries,
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
+  getExampleNumber,
+} from 'libphonenumber-js/max';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 
 export const PHONE_PROBLEM =
   'Check the phone number. For another country, start with + and its code.';
@@ -21,6 +23,16 @@ export function normalisePhone(typed: string, country: string): string | null {
   const text = typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
   const phone = parsePhoneNumberFromString(text, isCountry(country) ? country : undefined);
   return phone?.isPossible() ? phone.number : null;
+}
+
+/** Possible, but in no known range and shorter than the country's mobiles: a digit was missed. */
+export function isPhoneShort(stored: string): boolean {
+  const phone = parsePhoneNumberFromString(stored);
+  if (!phone || phone.isValid()) return false;
+  return phone
+    .getPossibleCountries()
+    .map((country) => getExampleNumber(country, mobileExamples)?.nationalNumber.length ?? 0)
+    .some((usual) => phone.nationalNumber.length < usual);
 }
 
 /** False too where the country's numbers do not tell. */

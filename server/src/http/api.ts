@@ -80,17 +80,22 @@ export class Api {
 
   /** A GET reads; anything else runs in the studio's transaction, once per Idempotency-Key. */
   serve<E extends Endpoint>(endpoint: E, handler: Handler<E>, options: Options = {}): void {
-    const inTransaction: Handler<E> = ({ studio }, input, exchange) =>
-      this.services.store.write(studio.id, async (scope) => {
-        if (options.unrecorded) return handler(scope, input, exchange);
-        const work = async (): Promise<unknown> =>
-          endpoint.reply.parse(await handler(scope, input, exchange));
-        return (await oncePerKey(scope, exchange.request, work)) as Reply<E>;
-      });
+    const inTransaction = this.inTransaction(endpoint, handler, options);
     this.serveUnlocked(endpoint, endpoint.method === 'GET' ? handler : inTransaction, options);
     if (!options.unrecorded) {
       this.writes.set(`${endpoint.method} ${endpoint.path}`, { endpoint, handler } as never);
     }
+  }
+
+  /** A write with slow work to do first. `prepare` does that unlocked, and returns the write. */
+  servePrepared<E extends Endpoint>(
+    endpoint: E,
+    prepare: (...given: Parameters<Handler<E>>) => Promise<Handler<E>>,
+    options: Options = {},
+  ): void {
+    const handler: Handler<E> = async (...given) =>
+      this.inTransaction(endpoint, await prepare(...given), options)(...given);
+    this.serveUnlocked(endpoint, handler, options);
   }
 
   /** What a request would do in its transaction, for a caller who will roll that back. */
@@ -139,6 +144,20 @@ export class Api {
     handler: (input: Parsed<E>, exchange: Exchange) => Promise<Reply<E>>,
   ): void {
     this.route(endpoint, { onRequest: guard, schema: { security: [] } }, handler);
+  }
+
+  private inTransaction<E extends Endpoint>(
+    endpoint: E,
+    handler: Handler<E>,
+    options: Options,
+  ): Handler<E> {
+    return ({ studio }, input, exchange) =>
+      this.services.store.write(studio.id, async (scope) => {
+        if (options.unrecorded) return handler(scope, input, exchange);
+        const work = async (): Promise<unknown> =>
+          endpoint.reply.parse(await handler(scope, input, exchange));
+        return (await oncePerKey(scope, exchange.request, work)) as Reply<E>;
+      });
   }
 
   private route<E extends Endpoint>(

@@ -1,6 +1,8 @@
-import { clientApi, contactApi } from '@studio/core';
+import { clientApi, contactApi, MAX_SHEET_BYTES } from '@studio/core';
 
 import type { Routes } from '../http/api';
+import { rateGuard } from '../http/limits';
+import { uploadedFile } from '../http/uploads';
 import { deleteClient } from '../workflows/deletion';
 import {
   createClient,
@@ -9,15 +11,30 @@ import {
   settlePendingContact,
   updateClient,
 } from '../features/clients/clients';
-import { IMPORT_BODY_BYTES, importContacts } from '../features/clients/import';
+import { IMPORT_BODY_BYTES, importContacts, readContacts } from '../features/clients/import';
 import { listClients } from '../features/clients/search';
+import { previewSpreadsheet } from '../features/clients/spreadsheet/preview';
 
-export const clientRoutes: Routes = (api) => {
+const SPREADSHEET = { field: 'file', noun: 'spreadsheet', maxBytes: MAX_SHEET_BYTES };
+const SPREADSHEET_RATE = { max: 120, minutes: 1 };
+
+export const clientRoutes: Routes = (api, services) => {
   api.serve(clientApi.list, (scope, { query }) => listClients(scope, query));
   api.serve(clientApi.create, (scope, { body }) => createClient(scope, body));
-  api.serve(contactApi.import, (scope, { body }) => importContacts(scope, body.contacts), {
-    bodyLimit: IMPORT_BODY_BYTES,
-  });
+  api.servePrepared(
+    contactApi.import,
+    async (unlocked, { body }) => {
+      const contacts = await readContacts(unlocked, body.contacts);
+      return (scope) => importContacts(scope, contacts);
+    },
+    { bodyLimit: IMPORT_BODY_BYTES },
+  );
+  api.serveUnlocked(
+    contactApi.previewFile,
+    async (scope, { query }, { request }) =>
+      previewSpreadsheet(scope, await uploadedFile(request, SPREADSHEET), query),
+    { guard: rateGuard(api.app, services, SPREADSHEET_RATE) },
+  );
   api.serve(clientApi.get, (scope, { id }) => findClient(scope, id));
   api.serve(clientApi.update, (scope, { id, body }) => updateClient(scope, id, body));
   api.serveAction(clientApi.remove, (scope, { id }) => deleteClient(scope, id));

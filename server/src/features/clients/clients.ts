@@ -6,6 +6,7 @@ import {
   type ConsentChanges,
   fold,
   fullName,
+  type Instant,
   type NewClient,
   normalisePhone,
   PHONE_PROBLEM,
@@ -24,10 +25,10 @@ const IDS_PER_QUERY = 5000;
 
 type Findable = Pick<Client, 'first_name' | 'last_name' | 'phone' | 'email' | 'tags'>;
 
+type LookupColumns = Pick<ClientRow, 'sort_name' | 'search_text' | 'tag_text'>;
+
 /** The columns that sorting, search and the tag filter read. */
-function lookupColumns(
-  client: Findable,
-): Pick<ClientRow, 'sort_name' | 'search_text' | 'tag_text'> {
+function lookupColumns(client: Findable): LookupColumns {
   return {
     sort_name: fold(fullName(client)),
     search_text: searchText(client),
@@ -69,12 +70,15 @@ export async function requireClients(scope: Scope, ids: readonly string[]): Prom
     throw notFound('client');
 }
 
-export async function addClients(scope: Scope, inputs: readonly NewClient[]): Promise<Client[]> {
-  const clients = inputs.map((input) => ({
+export type NewClientRow = Omit<Client, 'studio_id'> & LookupColumns & { created_at: Instant };
+
+/** From details that are already clean. */
+export function newClientRow(scope: Scope, input: NewClient): NewClientRow {
+  const client = {
     id: input.id ?? randomUUID(),
     first_name: input.first_name,
     last_name: input.last_name ?? '',
-    phone: phoneNumber(scope, input.phone),
+    phone: input.phone ?? null,
     email: input.email ?? null,
     sms_opt_in: input.sms_opt_in ?? false,
     email_opt_in: input.email_opt_in ?? false,
@@ -86,15 +90,22 @@ export async function addClients(scope: Scope, inputs: readonly NewClient[]): Pr
     pending_email: null,
     created_at: scope.now,
     deleted_at: null,
-  }));
+  };
+  return { ...client, ...lookupColumns(client) };
+}
+
+export async function insertClients(scope: Scope, rows: readonly NewClientRow[]): Promise<Client[]> {
   const current = scope.db.selectFrom('clients').where('deleted_at', 'is', null);
-  await requireRoom(current, { limit: MAX_CLIENTS, of: 'clients', adding: clients.length });
-  await insertRows(
+  await requireRoom(current, { limit: MAX_CLIENTS, of: 'clients', adding: rows.length });
+  await insertRows(scope, 'clients', rows);
+  return rows.map((client) => ({ ...client, studio_id: scope.studio.id }));
+}
+
+export function addClients(scope: Scope, inputs: readonly NewClient[]): Promise<Client[]> {
+  return insertClients(
     scope,
-    'clients',
-    clients.map((client) => ({ ...client, ...lookupColumns(client) })),
+    inputs.map((input) => newClientRow(scope, { ...input, phone: phoneNumber(scope, input.phone) })),
   );
-  return clients.map((client) => ({ ...client, studio_id: scope.studio.id }));
 }
 
 export async function createClient(scope: Scope, input: NewClient): Promise<Client> {

@@ -1,74 +1,58 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  type FlaggedContact,
-  type ImportedContact,
-  type ImportResult,
-  type NewClient,
-  normaliseEmail,
-  normalisePhone,
-} from '@studio/core';
+import type { FlaggedContact, ImportedContact, ImportResult } from '@studio/core';
+import { normaliseEmail, normalisePhone } from '@studio/core';
 import { compact, truncate } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
-import { addClients } from './clients';
+import { mapInSteps } from '../../steps';
+import { insertClients, type NewClientRow, newClientRow } from './clients';
+import { fitted, tidy } from './imported-text';
 
-export const IMPORT_BODY_BYTES = 5 * 1024 * 1024;
+/** Room for a spreadsheet at its limit, once its rows are JSON. */
+export const IMPORT_BODY_BYTES = 8 * 1024 * 1024;
 
-const MAX_NAME = 80;
 const NOTED = { length: 500 };
 
-interface Row extends Omit<FlaggedContact, 'index' | 'client_id'> {
-  client: NewClient | undefined;
+interface ReadContact extends Pick<FlaggedContact, 'problems'> {
+  client: NewClientRow | undefined;
 }
 
-function tidy(text: string | null | undefined): string {
-  return (text ?? '').replace(/[\s\0\p{Surrogate}]+/gu, ' ').trim();
-}
-
-/** Tidied again, as the cut may fall inside an emoji. */
-function shortName(name: string): string {
-  return tidy(name.slice(0, MAX_NAME));
-}
-
-function readContact(contact: ImportedContact, country: string): Row {
+function readContact(scope: Scope, contact: ImportedContact): ReadContact {
   const names = compact([tidy(contact.first_name), tidy(contact.last_name)]);
   const given = { name: names.join(' '), phone: tidy(contact.phone), email: tidy(contact.email) };
-  const phone = normalisePhone(given.phone, country);
-  const email = normaliseEmail(given.email);
+  const details = {
+    phone: normalisePhone(given.phone, scope.studio.country),
+    email: normaliseEmail(given.email),
+  };
+  const [first_name = given.email || given.phone, last_name = ''] = names;
+  const tags = contact.tags ?? [];
+  const { cut } = fitted({ first_name, last_name, tags: [], notes: '' });
   const problems = compact([
-    (names.length === 0 || names.some((name) => name !== shortName(name))) && ('name' as const),
-    given.phone !== '' && phone === null && ('phone' as const),
-    given.email !== '' && email === null && ('email' as const),
+    (names.length === 0 || cut.length > 0) && ('name' as const),
+    given.phone !== '' && details.phone === null && ('phone' as const),
+    given.email !== '' && details.email === null && ('email' as const),
   ]);
-  const [first = given.email || given.phone, last = ''] = names;
-  if (first === '') return { client: undefined, problems };
+  if (first_name === '') return { client: undefined, problems };
 
-  const notes = problems
+  const unusable = problems
     .filter((detail) => given[detail] !== '')
     .map((detail) => `In contacts, the ${detail} was: ${truncate(given[detail], NOTED)}`);
-  return {
-    problems,
-    client: {
-      id: randomUUID(),
-      first_name: shortName(first),
-      last_name: shortName(last),
-      phone,
-      email,
-      notes: notes.join('\n'),
-      source: 'contacts',
-    },
-  };
+  const notes = compact([contact.notes, ...unusable]).join('\n');
+  const { fields } = fitted({ first_name, last_name, tags, notes });
+  return { problems, client: newClientRow(scope, { ...fields, ...details, source: 'contacts' }) };
 }
 
-export async function importContacts(
+/** The slow half of an import, which needs no lock. */
+export function readContacts(
   scope: Scope,
   contacts: readonly ImportedContact[],
-): Promise<ImportResult> {
-  const rows = contacts.map((contact) => readContact(contact, scope.studio.country));
+): Promise<ReadContact[]> {
+  return mapInSteps(contacts, (contact) => readContact(scope, contact));
+}
+
+export async function importContacts(scope: Scope, read: ReadContact[]): Promise<ImportResult> {
   return {
-    items: await addClients(scope, compact(rows.map(({ client }) => client))),
-    flagged: rows
+    items: await insertClients(scope, compact(read.map(({ client }) => client))),
+    flagged: read
       .map(({ client, problems }, index) => ({ index, client_id: client?.id ?? null, problems }))
       .filter(({ problems }) => problems.length > 0),
   };

@@ -1,4 +1,4 @@
-import { type Client, type ClientQuery, fold, type Page, searchTerms } from '@studio/core';
+import { type Client, type ClientQuery, fold, type Page, type Searchable, searchTerms } from '@studio/core';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
@@ -30,6 +30,15 @@ export function clientsMatching(
     );
   }
   return clients;
+}
+
+/** Every current client, with only what matching them needs. */
+export function knownPeople(scope: Scope): Promise<Searchable[]> {
+  return scope.db
+    .selectFrom('clients')
+    .select(['first_name', 'last_name', 'phone', 'email'])
+    .where('deleted_at', 'is', null)
+    .execute();
 }
 
 export async function listClients(scope: Scope, query: ClientQuery): Promise<Page<Client>> {
