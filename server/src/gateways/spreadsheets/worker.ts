@@ -18,7 +18,9 @@ async function readCsv(job: Job): Promise<Outcome> {
   ]);
   const text = iconv.decode(Buffer.from(job.bytes), chardet.detect(job.bytes) ?? 'utf-8');
   if (text.includes('\0')) return { fault: 'unreadable' };
-  const { data, errors } = papa.parse<string[]>(text, { skipEmptyLines: true });
+  const { data, errors } = papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+    skipEmptyLines: true,
+  });
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) return { fault: 'quotes', row: (broken.row ?? 0) + 1 };
   return { sheets: [{ name: '', rows: filled(data, job) }] };

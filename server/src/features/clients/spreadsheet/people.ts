@@ -87,7 +87,8 @@ export function personIn(
   const email = emailAmong(values('email'));
   if (phone.value === null && email.value === null) {
     const label = tidy(row.find((cell) => cell.trim() !== '')).slice(0, 80);
-    if (fullName(name) === '' || TOTALS.test(label) || countHeadings(row) > 1) return undefined;
+    const nameless = !/\p{L}/u.test(fullName(name));
+    if (nameless || TOTALS.test(label) || countHeadings(row) > 1) return undefined;
   }
 
   const written = under('notes').map(({ heading, cell }) =>

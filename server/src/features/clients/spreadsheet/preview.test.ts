@@ -49,6 +49,7 @@ describe('a file as people save it gives the rows of a clean one', () => {
   it.each<[string, string | Uint8Array]>([
     ['clean', CLEAN],
     ['CSV UTF-8', `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
+    ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ['a code page and semicolons', iconv.encode(CLEAN.replaceAll(',', ';'), 'windows-1252')],
     ['Unicode text', iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf16')],
     [
