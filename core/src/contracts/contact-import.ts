@@ -13,7 +13,9 @@ const importedContact = z.object({
   last_name: detail,
   phone: detail,
   email: detail,
-  tags: z.array(z.string({ error: 'Enter this as text.' }), { error: 'Give a list of tags.' }).nullish(),
+  tags: z
+    .array(z.string({ error: 'Enter this as text.' }), { error: 'Give a list of tags.' })
+    .nullish(),
   notes: detail,
 });
 export type ImportedContact = z.output<typeof importedContact>;
@@ -82,7 +84,8 @@ export const contactApi = {
   import: {
     method: 'POST',
     path: '/clients/import',
-    summary: "Add clients from an address book or a spreadsheet. An unusable detail goes into the client's notes",
+    summary:
+      "Add clients from an address book or a spreadsheet. An unusable detail goes into the client's notes",
     body: z.object({
       contacts: z
         .array(importedContact, { error: 'Give a list of contacts.' })

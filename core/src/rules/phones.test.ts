@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatPhone, isPhoneShort, normalisePhone } from './phones';
+import { checkPhone, formatPhone, normalisePhone } from './phones';
 
 const NUMBER = '+447700900123';
 
@@ -43,7 +43,7 @@ test.each([
   ['016977 2345', 'GB', false],
   ['030 123456', 'DE', false],
 ])('%j in %s is short: %s', (typed, country, short) => {
-  expect(isPhoneShort(String(normalisePhone(typed, country)))).toBe(short);
+  expect(checkPhone(typed, country)?.short).toBe(short);
 });
 
 test('spacing and invisible marks between the digits change nothing', () => {

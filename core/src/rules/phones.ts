@@ -3,7 +3,7 @@ import {
   getCountries,
   isSupportedCountry,
   parsePhoneNumberFromString,
-  getExampleNumber,
+  type PhoneNumber,
 } from 'libphonenumber-js/max';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 
@@ -18,21 +18,28 @@ export function countryCodes(): string[] {
   return getCountries();
 }
 
-/** E.164, or null. "Possible" is enough: number plans change faster than their tables. */
-export function normalisePhone(typed: string, country: string): string | null {
+function parsePhone(typed: string, country: string): PhoneNumber | undefined {
   const text = typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
   const phone = parsePhoneNumberFromString(text, isCountry(country) ? country : undefined);
-  return phone?.isPossible() ? phone.number : null;
+  return phone?.isPossible() ? phone : undefined;
 }
 
-/** Possible, but in no known range and shorter than the country's mobiles: a digit was missed. */
-export function isPhoneShort(stored: string): boolean {
-  const phone = parsePhoneNumberFromString(stored);
-  if (!phone || phone.isValid()) return false;
-  return phone
+/** E.164, or null. "Possible" is enough: number plans change faster than their tables. */
+export function normalisePhone(typed: string, country: string): string | null {
+  return parsePhone(typed, country)?.number ?? null;
+}
+
+/** As `normalisePhone`. A `short` number is in no known range, and shorter than a mobile's. */
+export function checkPhone(
+  typed: string,
+  country: string,
+): { number: string; short: boolean } | null {
+  const phone = parsePhone(typed, country);
+  if (!phone) return null;
+  const isShorter = phone
     .getPossibleCountries()
-    .map((country) => getExampleNumber(country, mobileExamples)?.nationalNumber.length ?? 0)
-    .some((usual) => phone.nationalNumber.length < usual);
+    .some((each) => phone.nationalNumber.length < mobileExamples[each].length);
+  return { number: phone.number, short: isShorter && !phone.isValid() };
 }
 
 /** False too where the country's numbers do not tell. */

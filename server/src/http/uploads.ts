@@ -1,8 +1,7 @@
 import multipart from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { invalid, tooLarge } from '../refusal';
-import type { Routes } from './api';
 
 /** Room for what multipart wraps around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
@@ -20,9 +19,9 @@ export interface Upload {
   mimetype: string;
 }
 
-export const acceptUploads: Routes = async ({ app }) => {
-  await app.register(multipart);
-};
+export async function acceptUploads(app: FastifyInstance): Promise<void> {
+  if (!app.hasPlugin('@fastify/multipart')) await app.register(multipart);
+}
 
 /** The one file of a multipart request, held in memory only. */
 export async function uploadedFile(

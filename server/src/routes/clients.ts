@@ -2,7 +2,7 @@ import { clientApi, contactApi, MAX_SHEET_BYTES } from '@studio/core';
 
 import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
-import { uploadedFile } from '../http/uploads';
+import { acceptUploads, uploadedFile } from '../http/uploads';
 import { deleteClient } from '../workflows/deletion';
 import {
   createClient,
@@ -18,7 +18,8 @@ import { previewSpreadsheet } from '../features/clients/spreadsheet/preview';
 const SPREADSHEET = { field: 'file', noun: 'spreadsheet', maxBytes: MAX_SHEET_BYTES };
 const SPREADSHEET_RATE = { max: 120, minutes: 1 };
 
-export const clientRoutes: Routes = (api, services) => {
+export const clientRoutes: Routes = async (api, services) => {
+  await acceptUploads(api.app);
   api.serve(clientApi.list, (scope, { query }) => listClients(scope, query));
   api.serve(clientApi.create, (scope, { body }) => createClient(scope, body));
   api.servePrepared(

@@ -15,11 +15,9 @@ import { scanRoutes } from './scan';
 import { scheduleRoutes } from './schedule';
 import { signupRoutes } from './signups';
 import type { Routes } from '../http/api';
-import { acceptUploads } from '../http/uploads';
 import { fontRoutes, type PageRoutes } from '../pages/frame/routes';
 
 export const apiRoutes: Routes[] = [
-  acceptUploads,
   accountRoutes,
   scheduleRoutes,
   clientRoutes,

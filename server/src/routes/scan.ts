@@ -2,7 +2,7 @@ import { MAX_SCAN_BYTES, scanApi } from '@studio/core';
 
 import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
-import { uploadedFile } from '../http/uploads';
+import { acceptUploads, uploadedFile } from '../http/uploads';
 import { Refusal } from '../refusal';
 import { findForm, oldestForm } from '../features/forms/forms';
 import { draftFields } from '../features/scan/draft';
@@ -18,9 +18,10 @@ const UNREAD = new Refusal(502, {
 
 const PHOTO = { field: 'image', noun: 'photo', maxBytes: MAX_SCAN_BYTES };
 
-export const scanRoutes: Routes = (api, services) => {
+export const scanRoutes: Routes = async (api, services) => {
   const { formReader } = services.gateways;
   const enqueue = createScanQueue();
+  await acceptUploads(api.app);
   api.app.addHook('onClose', () => formReader.close());
 
   api.serveUnlocked(

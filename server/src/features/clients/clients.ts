@@ -94,7 +94,10 @@ export function newClientRow(scope: Scope, input: NewClient): NewClientRow {
   return { ...client, ...lookupColumns(client) };
 }
 
-export async function insertClients(scope: Scope, rows: readonly NewClientRow[]): Promise<Client[]> {
+export async function insertClients(
+  scope: Scope,
+  rows: readonly NewClientRow[],
+): Promise<Client[]> {
   const current = scope.db.selectFrom('clients').where('deleted_at', 'is', null);
   await requireRoom(current, { limit: MAX_CLIENTS, of: 'clients', adding: rows.length });
   await insertRows(scope, 'clients', rows);
@@ -104,7 +107,9 @@ export async function insertClients(scope: Scope, rows: readonly NewClientRow[])
 export function addClients(scope: Scope, inputs: readonly NewClient[]): Promise<Client[]> {
   return insertClients(
     scope,
-    inputs.map((input) => newClientRow(scope, { ...input, phone: phoneNumber(scope, input.phone) })),
+    inputs.map((input) =>
+      newClientRow(scope, { ...input, phone: phoneNumber(scope, input.phone) }),
+    ),
   );
 }
 

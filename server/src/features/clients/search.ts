@@ -1,4 +1,11 @@
-import { type Client, type ClientQuery, fold, type Page, type Searchable, searchTerms } from '@studio/core';
+import {
+  type Client,
+  type ClientQuery,
+  fold,
+  type Page,
+  type Searchable,
+  searchTerms,
+} from '@studio/core';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';

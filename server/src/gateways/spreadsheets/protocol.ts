@@ -12,9 +12,7 @@ export interface Job {
 }
 
 export type Outcome =
-  | { sheets: Sheet[] }
-  | { fault: 'unreadable' | 'too_large' }
-  | { fault: 'quotes'; row: number };
+  { sheets: Sheet[] } | { fault: 'unreadable' | 'too_large' } | { fault: 'quotes'; row: number };
 
 export const MAX_UNPACKED_BYTES = 25 * 1024 * 1024;
 export const MAX_COLUMNS = 200;

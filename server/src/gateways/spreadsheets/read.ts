@@ -56,7 +56,7 @@ export async function readSheets(job: Job): Promise<Sheet[]> {
       });
     case 'unreadable':
       throw invalid({
-        file: 'This file could not be read as a spreadsheet. Save it again as .xlsx or as CSV UTF-8, with no password.',
+        file: 'This file could not be read as a spreadsheet. Save the sheet of clients as CSV UTF-8, and try that.',
       });
   }
 }

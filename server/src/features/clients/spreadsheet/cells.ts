@@ -1,4 +1,4 @@
-import { isPhoneShort, type Named, normalisePhone } from '@studio/core';
+import { checkPhone, type Named, normalisePhone } from '@studio/core';
 
 /** A spreadsheet's own way of keeping `=1` or `+44` as text, which our export uses too. */
 export function withoutTextMark(cell: string): string {
@@ -56,10 +56,10 @@ export function readPhone(written: string, country: string): PhoneReading {
       .replace(/^(\d{7,})[.,]0+$/, '$1')
       .replace(/^\d{1,3}(,\d{3}){2,}$/, (grouped) => grouped.replaceAll(',', ''));
 
-  const phone = normalisePhone(plain, country);
-  if (phone !== null) {
+  const checked = checkPhone(plain, country);
+  if (checked) {
     const problem = `The phone number ${written} looks too short.`;
-    return { written, phone, ...(isPhoneShort(phone) && { problem }) };
+    return { written, phone: checked.number, ...(checked.short && { problem }) };
   }
   const abroad = /^\d{11,}$/.test(plain) ? normalisePhone(`+${plain}`, country) : null;
   const problem = abroad

@@ -130,7 +130,13 @@ Cara Clark,07700 900002,"Mat; Monday","Knee\nand hip",yes
 Cara Clark,07700 900003,,,yes
 C Clark,07700 900002,,,yes`,
   );
-  expect(rows.map(({ matches }) => matches)).toEqual(['Amy Adams', 'Ben', null, null, 'Cara Clark']);
+  expect(rows.map(({ matches }) => matches)).toEqual([
+    'Amy Adams',
+    'Ben',
+    null,
+    null,
+    'Cara Clark',
+  ]);
   expect((await api(clientApi.list, { query: {} })).items).toHaveLength(2);
 
   const contacts = rows.filter(({ duplicate }) => !duplicate);
@@ -171,7 +177,10 @@ describe('limits', () => {
 
   it('takes 5,000 rows, and refuses one more or over 5 MB', async () => {
     expect((await previewFile(caller, list(5000))).rows).toHaveLength(5000);
-    await expect(previewFile(caller, list(5001))).rejects.toMatchObject({ status: 413, limit: 5000 });
+    await expect(previewFile(caller, list(5001))).rejects.toMatchObject({
+      status: 413,
+      limit: 5000,
+    });
     await expect(previewFile(caller, 'x'.repeat(5 * 2 ** 20 + 1))).rejects.toMatchObject({
       status: 413,
     });
