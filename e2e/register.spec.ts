@@ -221,14 +221,20 @@ test("a draft term's register offers Activate, and a cancelled one says so", asy
   await expect(button(page, 'Add drop-in')).toBeHidden();
 });
 
-test('Today points out unmarked registers until they are taken', async ({ page, api, signIn }) => {
+test('Today points out unmarked registers until they are taken', async ({
+  page,
+  api,
+  signIn,
+  setClock,
+}) => {
   await addClassToday(api);
+  await setClock('2027-02-18T09:00:00.000Z');
   await signIn();
   await button(page, '2 past registers have no marks').click();
-  await page.getByRole('dialog').getByRole('button', { name: '3 Feb' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: '17 Feb' }).click();
   await row(page, 'Amy Adams').click();
   await button(page, 'Back').click();
-  await expect(button(page, /1 past register has no marks.*27 Jan/)).toBeVisible();
+  await expect(button(page, /1 past register has no marks.*10 Feb/)).toBeVisible();
 });
 
 test("Today turns over at the studio's midnight", async ({ page, api, signIn, setClock }) => {

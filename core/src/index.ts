@@ -2,6 +2,7 @@ export * from './colours';
 export * from './intake-form';
 
 export * from './contracts/accounts';
+export * from './contracts/alerts';
 export * from './contracts/assistants';
 export * from './contracts/attendance';
 export * from './contracts/bookings';
@@ -27,6 +28,7 @@ export type { ErrorDetail, Page } from './contracts/shapes';
 export * from './contracts/signups';
 export * from './contracts/terms';
 
+export * from './rules/alerts';
 export * from './rules/answers';
 export * from './rules/calendar';
 export * from './rules/charges';

@@ -17,6 +17,8 @@ const question = z.object({
   label: z.string(),
   type: z.enum(questionTypes),
   required: z.boolean(),
+  /** Its answers raise health alerts. */
+  flag: z.boolean().optional(),
 });
 export type Question = z.output<typeof question>;
 
@@ -54,6 +56,8 @@ const questionFields = z.object({
   label: field.requiredLine(300),
   type: field.choice(questionTypes),
   required: field.flag.default(false),
+  /** Left out of an edit, it stays as it was. */
+  flag: field.flag.optional(),
 });
 
 export const formFields = z.object({
@@ -145,6 +149,12 @@ export const formApi = {
     body: newResponse,
     reply: formResponse,
     creates: true,
+  },
+  removeResponse: {
+    method: 'DELETE',
+    path: '/form-responses/:id',
+    summary: "Delete a client's answers to one form, and the alerts they raised",
+    reply: field.nothing,
   },
   addClientWithAnswers: {
     method: 'POST',

@@ -74,6 +74,7 @@ async function furnished(): Promise<TestAccount & { ids: Ids }> {
     pack: pack.id,
     payment: payment.id,
     form: form.id,
+    'form-responses': (await api(formApi.listResponses, { query: {} })).items[0]?.id ?? '',
     request: (await pendingRequests(api))[0]?.id ?? '',
     batch: batch.id,
     delivery: batch.deliveries[0]?.id ?? '',

@@ -1,8 +1,9 @@
-import { formApi } from '@studio/core';
+import { alertApi, formApi } from '@studio/core';
 
 import { rowById } from '../db/rows';
 import type { Routes } from '../http/api';
 import { createClient } from '../features/clients/clients';
+import { dismissAlert, listAlerts } from '../features/forms/alerts';
 import {
   createForm,
   deleteForm,
@@ -12,7 +13,7 @@ import {
   updateForm,
 } from '../features/forms/forms';
 import { issuePersonalLink } from '../features/forms/personal-links';
-import { listResponses, savePaperAnswers } from '../features/forms/responses';
+import { deleteResponse, listResponses, savePaperAnswers } from '../features/forms/responses';
 
 export const formRoutes: Routes = (api, { publicUrl }) => {
   api.serve(formApi.list, (scope, { query }) => listForms(scope, query, publicUrl()));
@@ -26,6 +27,9 @@ export const formRoutes: Routes = (api, { publicUrl }) => {
   api.serveAction(formApi.remove, (scope, { id }) => deleteForm(scope, id));
   api.serve(formApi.listResponses, (scope, { query }) => listResponses(scope, query));
   api.serve(formApi.saveResponse, (scope, { body }) => savePaperAnswers(scope, body));
+  api.serveAction(formApi.removeResponse, (scope, { id }) => deleteResponse(scope, id));
+  api.serve(alertApi.list, (scope, { query }) => listAlerts(scope, query));
+  api.serveAction(alertApi.dismiss, (scope, { id, body }) => dismissAlert(scope, id, body));
   api.serve(
     formApi.addClientWithAnswers,
     async (scope, { body: { form_id, answers, ...details } }) => {

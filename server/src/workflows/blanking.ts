@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { requireRow } from '../db/rows';
 import type { Scope, Store } from '../db/store';
 import { storeClient } from '../features/clients/clients';
+import { blankAnswersOf } from '../features/forms/responses';
 import { blankMessagesTo } from '../features/messages/batches';
 
 const KEPT_AFTER_DELETION_MS = 30 * DAY_MS;
@@ -20,11 +21,7 @@ async function blankClient(scope: Scope, id: string): Promise<void> {
     tags: [],
   });
   await blankMessagesTo(scope, id);
-  await scope.db
-    .updateTable('form_responses')
-    .set({ answers: {} })
-    .where('client_id', '=', id)
-    .execute();
+  await blankAnswersOf(scope, id);
 }
 
 /** Removes everything personal about clients deleted 30 days ago. Purchases and counts stay. */

@@ -11,6 +11,7 @@ import { assistants } from './009-assistants';
 import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
 import { seats } from './013-seats';
+import { alerts } from './015-alerts';
 import { storeRefunds } from './018-store-refunds';
 import { oneRecord } from './019-clients';
 import { erasing } from './021-erasing';
@@ -30,6 +31,7 @@ export const migrations: Record<string, Migration> = {
   '010-sessions-to-come': sessionsToCome,
   '011-studio-policies': studioPolicies,
   '013-seats': seats,
+  '015-alerts': alerts,
   '018-store-refunds': storeRefunds,
   '019-clients': oneRecord,
   '021-erasing': erasing,

@@ -2,7 +2,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { accountApi, attendanceApi, clientApi, revenueApi, searchText } from '@studio/core';
+import {
+  accountApi,
+  alertApi,
+  attendanceApi,
+  clientApi,
+  formApi,
+  revenueApi,
+  searchText,
+} from '@studio/core';
 import { Kysely, type TableMetadata, type UnknownRow } from 'kysely';
 import { expect, it } from 'vitest';
 
@@ -13,6 +21,9 @@ import { apiCaller, install, newDatabaseUrl, runOnPostgres } from '../../testing
 import { engineFrom } from '../store';
 
 type AnyDb = Kysely<Record<string, UnknownRow>>;
+
+/** What the upgrade adds to a health question, inside a form's stored JSON. */
+const ADDED_FLAG = String.raw`,\"flag\":true`;
 
 function released(name: string): Buffer {
   return gunzipSync(readFileSync(new URL(`${name}.gz`, import.meta.url)));
@@ -33,7 +44,7 @@ async function contents(db: AnyDb, tables: TableMetadata[]): Promise<Record<stri
     // Search text is derived, and each release may spell it its own way.
     const columns = table.columns.map(({ name }) => name).filter((name) => name !== 'search_text');
     const rows = await db.selectFrom(table.name).select(columns).execute();
-    found[table.name] = rows.map((row) => JSON.stringify(row)).sort();
+    found[table.name] = rows.map((row) => JSON.stringify(row).replaceAll(ADDED_FLAG, '')).sort();
   }
   return found;
 }
@@ -67,5 +78,8 @@ it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
   );
   expect(stored).toEqual(clients.map((client) => ({ search_text: searchText(client) })));
   expect((await api(attendanceApi.list, { query: { limit: 500 } })).items).toHaveLength(145);
+  expect((await api(alertApi.list, { query: {} })).items).toHaveLength(9);
+  const questions = (await api(formApi.list, { query: {} })).items.flatMap(({ fields }) => fields);
+  expect(questions.filter(({ flag }) => flag)).toHaveLength(3);
   expect(await api(revenueApi.report, { query: {} })).toMatchObject({ total: '3867.00' });
 });

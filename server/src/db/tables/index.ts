@@ -1,6 +1,7 @@
 import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from './accounts';
+import type { AlertTables } from './alerts';
 import type { AssistantTables } from './assistants';
 import type { BookingTables } from './bookings';
 import type { ClientTables } from './clients';
@@ -12,6 +13,7 @@ import type { SignupTables } from './signups';
 export interface Tables
   extends
     AccountTables,
+    AlertTables,
     AssistantTables,
     MessageTables,
     BookingTables,

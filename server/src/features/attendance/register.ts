@@ -4,8 +4,10 @@ import { keyBy } from 'lodash-es';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
 import { bookingView, describedBookings, mayCover } from '../bookings/bookings';
+import { alertsOf } from '../forms/alerts';
 import { sessionView } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
+import { broughtInTo } from './regulars';
 
 /** Everyone booked, and anyone else marked there, by name. */
 export async function registerOf(scope: Scope, session: SessionRow): Promise<Register> {
@@ -43,14 +45,24 @@ export async function registerOf(scope: Scope, session: SessionRow): Promise<Reg
     .orderBy('id')
     .execute();
 
+  const alerts = await alertsOf(scope, [...bookingOf.keys()]);
+  const wasBroughtIn = await broughtInTo(scope, session.class_id);
   const markOf = keyBy(marks, 'client_id');
   const entries = clients.flatMap((client) => {
     const booking = bookingOf.get(client.id);
     const { present = null, marked_at = null, pack_id = null } = markOf[client.id] ?? {};
-    const first_visit = client.earlier_visit === null;
-    return booking
-      ? { client, booking: bookingView(scope, booking), present, marked_at, pack_id, first_visit }
-      : [];
+    if (!booking) return [];
+    const isRegular =
+      booking.type === 'term' && client.source !== 'self' && wasBroughtIn(booking.created_at);
+    return {
+      client,
+      booking: bookingView(scope, booking),
+      present,
+      marked_at,
+      pack_id,
+      first_visit: client.earlier_visit === null && !isRegular,
+      alerts: alerts[client.id] ?? [],
+    };
   });
   return { session: sessionView(scope, session), term_status: term.status, entries };
 }

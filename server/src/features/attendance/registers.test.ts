@@ -1,13 +1,21 @@
 import {
   addDays,
   attendanceApi,
+  bookingApi,
   MAX_REGISTERS_A_PAGE,
   registerApi,
   sessionApi,
 } from '@studio/core';
 import { expect, test } from 'vitest';
 
-import { addActiveTerm, addClass, addClassToday, TODAY, useTestServer } from '../../testing';
+import {
+  addActiveTerm,
+  addClass,
+  addClassToday,
+  addClient,
+  TODAY,
+  useTestServer,
+} from '../../testing';
 
 const server = await useTestServer();
 
@@ -45,20 +53,31 @@ test('registers come a bounded page at a time, for a bounded run of days', async
   }
 });
 
+test('a studio that moves in mid-term has no past registers to take, and only newcomers are new', async () => {
+  const { api } = await server.signUp();
+  const { session, template } = await addClassToday(api, { enrolled: 2 });
+  const { id } = await addClient(api, { first_name: 'Zoe', source: 'self' });
+  await api(bookingApi.enrol, { id: template.id, body: { client_ids: [id] } });
+  expect((await api(registerApi.unmarked)).items).toEqual([]);
+  const { entries } = await api(attendanceApi.register, { id: session.id });
+  expect(entries.map(({ first_visit }) => first_visit)).toEqual([false, false, true]);
+});
+
 test('a session is unmarked once it has ended with bookings and no marks', async () => {
   const { api } = await server.signUp();
   const { term, sessions, clients } = await addClassToday(api);
   await addClass(api, term, { name: 'Nobody booked' });
   const unmarked = async (): Promise<string[]> =>
     (await api(registerApi.unmarked)).items.map(({ date }) => date);
-  expect(await unmarked()).toEqual(['2027-02-03', '2027-01-27']);
+  await server.travelTo('2027-02-24T09:00:00.000Z');
+  expect(await unmarked()).toEqual(['2027-02-17', TODAY]);
 
-  const mark = { session_id: String(sessions[0]?.id), client_id: String(clients[0]?.id) };
+  const mark = { session_id: String(sessions[2]?.id), client_id: String(clients[0]?.id) };
   await api(attendanceApi.mark, { body: { ...mark, present: false } });
-  await api(sessionApi.cancel, { id: String(sessions[1]?.id) });
-  await server.travelTo(`${TODAY}T19:00:00.000Z`);
-  expect(await unmarked()).toEqual([TODAY]);
+  await api(sessionApi.cancel, { id: String(sessions[3]?.id) });
+  await server.travelTo('2027-02-24T19:00:00.000Z');
+  expect(await unmarked()).toEqual(['2027-02-24']);
 
   await api(attendanceApi.mark, { body: { ...mark, present: null } });
-  expect(await unmarked()).toEqual([TODAY, '2027-01-27']);
+  expect(await unmarked()).toEqual(['2027-02-24', TODAY]);
 });

@@ -29,7 +29,7 @@ export async function listRegisters(scope: Scope, query: RegisterQuery): Promise
   return { ...sessions, items };
 }
 
-/** Latest first. */
+/** Latest first. One that was over before anyone was entered for it could not have been taken. */
 export async function unmarkedSessions(scope: Scope): Promise<Session[]> {
   const sessions = await scope.db
     .selectFrom('sessions')
@@ -39,6 +39,15 @@ export async function unmarkedSessions(scope: Scope): Promise<Session[]> {
     .where('sessions.date', '>=', addDays(scope.today, -UNMARKED_DAYS))
     .where('sessions.date', '<=', scope.today)
     .where('sessions.booked_count', '>', 0)
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('bookings')
+          .select('bookings.id')
+          .whereRef('bookings.class_id', '=', 'sessions.class_id')
+          .whereRef('bookings.created_at', '<=', 'sessions.starts_at'),
+      ),
+    )
     .where((eb) =>
       eb.not(
         eb.exists(

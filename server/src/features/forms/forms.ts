@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Form, FormChanges, NewForm, Page, PageQuery } from '@studio/core';
+import {
+  canBeFlagged,
+  type Form,
+  type FormChanges,
+  type NewForm,
+  type Page,
+  type PageQuery,
+  type Question,
+} from '@studio/core';
 
 import { pageOf } from '../../db/paging';
 import { hasRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
@@ -8,8 +16,9 @@ import type { Scope } from '../../db/store';
 import type { Db } from '../../db/tables';
 import type { StudioRow } from '../../db/tables/accounts';
 import type { FormRow } from '../../db/tables/clients';
-import { conflict } from '../../refusal';
+import { conflict, invalid } from '../../refusal';
 import { newSlug } from '../../secrets';
+import { followFlags } from './alerts';
 
 const MAX_FORMS = 100;
 
@@ -61,7 +70,14 @@ export function listForms(scope: Scope, query: PageQuery, publicUrl: string): Pr
   return pageOf(forms, query, { by: ['created_at', 'id'] }, (form) => formView(form, publicUrl));
 }
 
+function checkFlags(questions: readonly Question[]): void {
+  const index = questions.findIndex(({ flag, type }) => flag && !canBeFlagged(type));
+  if (index < 0) return;
+  throw invalid({ [`fields.${index}.flag`]: 'Only a yes/no or text question can be flagged.' });
+}
+
 export async function createForm(scope: Scope, input: NewForm): Promise<FormRow> {
+  checkFlags(input.fields);
   const id = input.id ?? randomUUID();
   if (!(await isRepeat(scope, 'forms', input.id, input))) {
     await requireRoom(scope.db.selectFrom('forms'), { limit: MAX_FORMS, of: 'forms' });
@@ -81,14 +97,26 @@ async function requireSignupForm(scope: Scope): Promise<void> {
   );
 }
 
+function keepingFlag(question: Question, before: FormRow): Question {
+  const wasFlagged = before.fields.some(({ key, flag }) => key === question.key && flag);
+  return question.flag === undefined && wasFlagged && canBeFlagged(question.type)
+    ? { ...question, flag: true }
+    : question;
+}
+
 export async function updateForm(scope: Scope, id: string, changes: FormChanges): Promise<FormRow> {
+  const before = await findForm(scope, id);
+  const fields = (changes.fields ?? before.fields).map((each) => keepingFlag(each, before));
+  checkFlags(fields);
   await scope.db
     .updateTable('forms')
-    .set({ ...changes, id })
+    .set({ ...changes, fields })
     .where('id', '=', id)
     .execute();
   await requireSignupForm(scope);
-  return findForm(scope, id);
+  const after = await findForm(scope, id);
+  await followFlags(scope, before, after);
+  return after;
 }
 
 export async function deleteForm(scope: Scope, id: string): Promise<void> {

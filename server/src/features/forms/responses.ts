@@ -12,10 +12,12 @@ import type { z } from 'zod';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
+import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { FormRow } from '../../db/tables/clients';
 import { invalid } from '../../refusal';
 import { findClient } from '../clients/clients';
+import { eraseAlerts, raiseAlerts } from './alerts';
 import { findForm } from './forms';
 
 export async function listResponses(
@@ -41,13 +43,13 @@ export function problemsIn(
   return problems;
 }
 
-export function storeResponse(
+export async function storeResponse(
   scope: Scope,
   form: FormRow,
   clientId: string,
   answers: Answers,
 ): Promise<FormResponse> {
-  return scope.db
+  const response = await scope.db
     .insertInto('form_responses')
     .values({
       id: randomUUID(),
@@ -60,6 +62,22 @@ export function storeResponse(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await raiseAlerts(scope, response);
+  return response;
+}
+
+export async function deleteResponse(scope: Scope, id: string): Promise<void> {
+  await requireRow(scope, 'form_responses', id, 'response');
+  await scope.db.deleteFrom('form_responses').where('id', '=', id).execute();
+}
+
+export async function blankAnswersOf(scope: Scope, clientId: string): Promise<void> {
+  await eraseAlerts(scope, clientId);
+  await scope.db
+    .updateTable('form_responses')
+    .set({ answers: {} })
+    .where('client_id', '=', clientId)
+    .execute();
 }
 
 export async function savePaperAnswers(scope: Scope, input: NewResponse): Promise<FormResponse> {

@@ -1,0 +1,13 @@
+import type { Answers, QuestionType } from '../contracts/forms';
+
+const NOTHING_TO_REPORT = /^(no|none|n ?\/? ?a) ?[.!]*$/i;
+
+export function canBeFlagged(type: QuestionType): boolean {
+  return type === 'yes_no' || type === 'text';
+}
+
+/** Whether an answer to a flagged question is one that the instructor should know about. */
+export function raisesAlert(answer: Answers[string] | undefined): answer is string | true {
+  if (typeof answer !== 'string') return answer === true;
+  return !NOTHING_TO_REPORT.test(answer.normalize('NFKC').trim());
+}
