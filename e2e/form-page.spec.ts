@@ -43,7 +43,7 @@ test('the button joins the waiting list when the chosen place is full', async ({
   await page.getByRole('radio', { name: /Rest of term.*Full/ }).check();
   await giveDetails(page);
   await page.getByRole('button', { name: 'Join the waiting list' }).click();
-  await expect(page.getByRole('heading', { name: 'You are on the waiting list' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'This class is full for now' })).toBeVisible();
 });
 
 test('all five kinds of answer survive a mistake elsewhere', async ({ page, api }) => {

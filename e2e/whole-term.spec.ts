@@ -87,7 +87,7 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
 
     await page.goto('/app/');
     await press(page, 'Accept, Uses 1 credit, about £0.30 · 19 left');
-    await press(page.getByRole('dialog', { name: 'Maya is booked' }), 'Not now');
+    await expect(page.getByText('Maya is booked')).toBeVisible();
   });
 
   await test.step('enrol until the credits run out', async () => {

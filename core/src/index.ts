@@ -7,6 +7,7 @@ export * from './contracts/assistants';
 export * from './contracts/attendance';
 export * from './contracts/bookings';
 export * from './contracts/classes';
+export * from './contracts/client-pages';
 export * from './contracts/clients';
 export * from './contracts/contact-import';
 export * from './contracts/credits';

@@ -4,7 +4,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { MINUTE_MS } from '@studio/core';
+import { channels, MINUTE_MS } from '@studio/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -93,6 +93,10 @@ export async function startServer(
   });
   let url = '';
   const services = { ...environment, publicUrl: (): string => settings.PUBLIC_URL ?? url };
+  store.sending = {
+    channels: channels.filter((channel) => environment.gateways.messaging[channel]),
+    dailyLimit: settings.DAILY_MESSAGE_LIMIT,
+  };
 
   drainOnClose(app, store.close);
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);

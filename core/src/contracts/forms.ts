@@ -178,6 +178,7 @@ export const formApi = {
     path: '/forms/:slug/submit',
     summary: 'Fill in a form, with no account. The reply is the same for new and known people',
     body: submission,
-    reply: field.nothing,
+    /** With a place asked for, the address of this submission's status page. */
+    reply: z.object({ status_url: z.string().optional() }),
   },
 } as const satisfies Endpoints;

@@ -98,6 +98,9 @@ export type BatchSummary = z.output<typeof batchSummary>;
 const messageBatch = batchSummary.extend({ deliveries: z.array(messageDelivery) });
 export type MessageBatch = z.output<typeof messageBatch>;
 
+const handOff = z.object({ items: z.array(z.object({ id: shape.id, body: z.string() })) });
+export type HandOff = z.output<typeof handOff>;
+
 export const messageApi = {
   preview: {
     method: 'POST',
@@ -126,6 +129,12 @@ export const messageApi = {
     path: '/messages/batches/:id',
     summary: "Read a message with each recipient's status",
     reply: messageBatch,
+  },
+  handOff: {
+    method: 'POST',
+    path: '/messages/batches/:id/hand-off',
+    summary: 'Fill in {my_link} for the deliveries that are still to go from the phone',
+    reply: handOff,
   },
   confirm: {
     method: 'POST',

@@ -40,7 +40,14 @@ export type SignupRequest = z.output<typeof signupRequest>;
 const signupQuery = field.pageQuery.extend({ status: field.choice(signupStatuses).optional() });
 export type SignupQuery = z.output<typeof signupQuery>;
 
-const acceptance = placeOptions.extend({ book_as: field.choice(singleTypes).optional() });
+/** `notify` sends the client a notice, or lists them as yet to be told. */
+const telling = z.object({ notify: field.flag.optional() });
+export type Telling = z.output<typeof telling>;
+
+const acceptance = placeOptions.extend({
+  ...telling.shape,
+  book_as: field.choice(singleTypes).optional(),
+});
 export type Acceptance = z.output<typeof acceptance>;
 
 export const signupApi = {
@@ -62,6 +69,7 @@ export const signupApi = {
     method: 'POST',
     path: '/signup-requests/:id/decline',
     summary: 'Decline a sign-up request',
+    body: telling,
     reply: signupRequest,
   },
 } as const satisfies Endpoints;

@@ -1,6 +1,23 @@
-export const placeholders = ['first_name', 'class', 'date', 'time', 'studio', 'link'] as const;
+export const placeholders = [
+  'first_name',
+  'class',
+  'date',
+  'time',
+  'studio',
+  'link',
+  'my_link',
+] as const;
 export type Placeholder = (typeof placeholders)[number];
 export type PlaceholderValues = Partial<Record<Placeholder, string>>;
+
+const OF_A_CLASS: readonly Placeholder[] = ['class', 'date', 'time'];
+
+/** Stands for `{my_link}` wherever a message is shown or kept, until the moment it goes out. */
+export const MY_LINK_DUMMY = '[link to their own page]';
+
+export function withMyLink(body: string, url: string): string {
+  return body.split(MY_LINK_DUMMY).join(url);
+}
 
 /** Doubled braces, the habit of other mail-merge tools, count as single ones. */
 const MARK = /\{\{?([^{}]*)\}\}?/g;
@@ -25,7 +42,7 @@ export function placeholderProblem(body: string): string | null {
 /** The placeholders that an audience of this type can fill. */
 export function placeholdersFor(audienceType: string): Placeholder[] {
   const ofAClass = audienceType === 'class' || audienceType === 'session';
-  return ofAClass ? [...placeholders] : ['first_name', 'studio', 'link'];
+  return placeholders.filter((name) => ofAClass || !OF_A_CLASS.includes(name));
 }
 
 /** One pass, so a value that looks like a placeholder stays as it is. */

@@ -1,9 +1,11 @@
 import { type Channel, channels, type Client } from '../contracts/clients';
 import type { ExclusionReason } from '../contracts/messages';
 
+type Contactable = Pick<Client, 'deleted_at' | 'phone' | 'email' | `${Channel}_opt_in`>;
+
 /** Where the client may be sent a message on this channel, or why they may not. */
 export function reach(
-  client: Client,
+  client: Contactable,
   channel: Channel,
 ): { to: string } | { reason: ExclusionReason } {
   if (client.deleted_at !== null) return { reason: 'deleted' };
@@ -17,7 +19,7 @@ export function detailFor(channel: Channel): 'email' | 'phone' {
   return channel === 'email' ? 'email' : 'phone';
 }
 
-export function channelsTo(client: Client): Channel[] {
+export function channelsTo(client: Contactable): Channel[] {
   return channels.filter((channel) => 'to' in reach(client, channel));
 }
 

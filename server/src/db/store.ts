@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type Day, dayIn, type Instant } from '@studio/core';
+import { type Channel, type Day, dayIn, type Instant } from '@studio/core';
 import { Kysely } from 'kysely';
 
 import type { Log } from '../log';
@@ -20,6 +20,13 @@ import { studioFilter } from './studio-filter';
 import type { Db, Tables } from './tables';
 import type { StudioRow } from './tables/accounts';
 
+/** What this process can send by itself. */
+interface Sending {
+  channels: readonly Channel[];
+  /** For each studio, in 24 hours. */
+  dailyLimit: number;
+}
+
 /** What an operation works with: one studio at one moment. */
 export interface Scope {
   /** Sees and writes only this studio's rows. */
@@ -29,9 +36,14 @@ export interface Scope {
   studio: StudioRow;
   now: Instant;
   today: Day;
+  sending: Sending;
+  /** A client is acting for themselves, on their own page or a form. */
+  byClient?: true;
 }
 
 export class Store {
+  /** Set by the server. A command sends nothing. */
+  sending: Sending = { channels: [], dailyLimit: 0 };
   private readonly transact: Transact;
 
   constructor(
@@ -50,7 +62,7 @@ export class Store {
     if (studio.erasing_since !== null) throw notFound('studio');
     const now = this.clock();
     const db = shared.withPlugin(studioFilter(studio.id));
-    return { db, shared, studio, now, today: dayIn(now, studio.timezone) };
+    return { db, shared, studio, now, today: dayIn(now, studio.timezone), sending: this.sending };
   }
 
   /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */

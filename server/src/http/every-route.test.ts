@@ -2,12 +2,14 @@ import {
   accountApi,
   attendanceApi,
   clientApi,
+  clientPageApi,
   type Endpoint,
   formApi,
   mcpTokenApi,
   messageApi,
   paymentApi,
   publicApi,
+  signupApi,
 } from '@studio/core';
 import fc from 'fast-check';
 import { cloneDeep, get, invert, set } from 'lodash-es';
@@ -59,6 +61,9 @@ async function furnished(): Promise<TestAccount & { ids: Ids }> {
     body: { ref_id: booking_id, amount: 1, method: 'cash' },
   });
   const form = await publishForm(api);
+  await fillIn(api, form, { first_name: 'Untold', session_id: session.id });
+  const declined = String((await pendingRequests(api))[0]?.id);
+  await api(signupApi.decline, { id: declined, body: { notify: true } });
   await fillIn(api, form, { class_id: template.id });
   const batch = await api(messageApi.send, {
     body: { channel: 'sms', body: 'Hello', audience: { type: 'manual', client_ids: [client_id] } },
@@ -76,6 +81,7 @@ async function furnished(): Promise<TestAccount & { ids: Ids }> {
     form: form.id,
     'form-responses': (await api(formApi.listResponses, { query: {} })).items[0]?.id ?? '',
     request: (await pendingRequests(api))[0]?.id ?? '',
+    notice: (await api(clientPageApi.listNotices, { query: {} })).items[0]?.id ?? '',
     batch: batch.id,
     delivery: batch.deliveries[0]?.id ?? '',
     token: token.id,

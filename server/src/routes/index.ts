@@ -2,11 +2,13 @@ import { accountRoutes } from './accounts';
 import { assistantRoutes } from './assistants';
 import { attendanceRoutes } from './attendance';
 import { bookingRoutes } from './bookings';
+import { clientPageRoutes } from './client-pages';
 import { clientRoutes } from './clients';
 import { creditRoutes } from './credits';
 import { formPageRoutes } from '../pages/form/routes';
 import { formRoutes } from './forms';
 import { messageRoutes } from './messages';
+import { statusRoutes } from '../pages/status/routes';
 import { unsubscribeRoutes } from '../pages/unsubscribe/routes';
 import { paymentRoutes } from './payments';
 import { publicRoutes } from '../pages/schedule/routes';
@@ -21,6 +23,7 @@ export const apiRoutes: Routes[] = [
   accountRoutes,
   scheduleRoutes,
   clientRoutes,
+  clientPageRoutes,
   bookingRoutes,
   attendanceRoutes,
   messageRoutes,
@@ -38,5 +41,6 @@ export const pageRoutes: PageRoutes[] = [
   fontRoutes,
   formPageRoutes,
   publicRoutes,
+  statusRoutes,
   unsubscribeRoutes,
 ];

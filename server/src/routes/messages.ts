@@ -5,6 +5,7 @@ import { confirmDelivery, sendBatch } from '../features/messages/batches';
 import { callbackRoutes } from './message-callbacks';
 import { startCourier } from '../features/messages/courier';
 import { getBatch, listBatches } from '../features/messages/history';
+import { handOff } from '../features/messages/my-link';
 import { previewMessage } from '../features/messages/preview';
 
 export const messageRoutes: Routes = async (api, services) => {
@@ -12,6 +13,9 @@ export const messageRoutes: Routes = async (api, services) => {
   api.serve(messageApi.send, (scope, { body }) => sendBatch(scope, services, body));
   api.serve(messageApi.list, (scope, { query }) => listBatches(scope, query));
   api.serve(messageApi.get, (scope, { id }) => getBatch(scope, id));
+  api.serve(messageApi.handOff, (scope, { id }) => handOff(scope, id, services.publicUrl()), {
+    unrecorded: true,
+  });
   api.serveAction(messageApi.confirm, (scope, { id, body }) =>
     confirmDelivery(scope, id, body.sent),
   );

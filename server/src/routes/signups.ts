@@ -7,5 +7,5 @@ import { acceptRequest, declineRequest } from '../features/signups/requests';
 export const signupRoutes: Routes = (api) => {
   api.serve(signupApi.list, (scope, { query }) => listRequests(scope, query));
   api.serve(signupApi.accept, (scope, { id, body }) => acceptRequest(scope, id, body));
-  api.serve(signupApi.decline, (scope, { id }) => declineRequest(scope, id));
+  api.serve(signupApi.decline, (scope, { id, body }) => declineRequest(scope, id, body));
 };

@@ -33,6 +33,7 @@ const KIND_BY_SEGMENT: Record<string, string> = {
   payments: 'payment',
   forms: 'form',
   'signup-requests': 'request',
+  notices: 'notice',
   batches: 'batch',
   deliveries: 'delivery',
   'mcp-tokens': 'token',

@@ -11,6 +11,7 @@ import {
   messageApi,
   type MessageBatch,
 } from '@studio/core';
+import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect } from 'vitest';
 
 import type { Api } from '../../../testing/api-caller';
@@ -87,4 +88,38 @@ export async function useWebhookReceiver(): Promise<Receiver> {
     server.close().closeAllConnections();
   });
   return receiver;
+}
+
+interface MailServer {
+  url: string;
+  inbox: { to: string[]; raw: string }[];
+  /** The code with which to refuse an address. Both are emptied at the start of each test. */
+  refusals: Map<string, number>;
+}
+
+export async function useSmtpServer(): Promise<MailServer> {
+  const inbox: MailServer['inbox'] = [];
+  const refusals = new Map<string, number>();
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    onRcptTo({ address }, _session, done) {
+      const responseCode = refusals.get(address);
+      done(responseCode ? Object.assign(new Error(`No ${address} here`), { responseCode }) : null);
+    },
+    onData(stream, { envelope }, done) {
+      void text(stream).then((raw) => {
+        inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
+        done();
+      });
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  afterAll(() => smtp.close());
+  beforeEach(() => {
+    inbox.length = 0;
+    refusals.clear();
+  });
+  const { port } = smtp.server.address() as AddressInfo;
+  return { url: `smtp://127.0.0.1:${port}`, inbox, refusals };
 }

@@ -3,6 +3,8 @@ import type { Instant } from '@studio/core';
 import type { Store } from '../db/store';
 import { forgetOldAttempts } from '../features/accounts/attempts';
 import { forgetIdleTokens } from '../features/accounts/tokens';
+import { forgetOldChanges } from '../features/signups/client-changes';
+import { forgetOldNotices } from '../features/signups/notices';
 import { forgetExpiredFormKeys } from '../features/signups/submissions';
 import { forgetOldPreviews } from '../features/assistants/previews';
 import { forgetOldKeys } from '../features/idempotency/keys';
@@ -18,6 +20,8 @@ const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
   ({ shared }, now) => forgetOldAttempts(shared, now),
   ({ shared }, now) => forgetIdleTokens(shared, now),
   ({ shared }, now) => forgetExpiredFormKeys(shared, now),
+  ({ shared }, now) => forgetOldNotices(shared, now),
+  ({ shared }, now) => forgetOldChanges(shared, now),
 ];
 
 /** Does whatever time has made due. Each chore is safe to repeat, in any number of processes. */

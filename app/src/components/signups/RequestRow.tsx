@@ -1,6 +1,6 @@
 import { classColour, dayIn, packsStretchTo, type SignupRequest } from '@studio/core';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { space, TEXT_SCALE } from '../../theme';
 import { formatShortDate } from '../../utils/format';
 import { SharedDetailsNotice } from '../clients/SharedDetailsNotice';
-import { ActionButton, StripeRow } from '../common';
+import { ActionButton, CheckRow, StripeRow } from '../common';
 import type { PillProps } from '../common/rows/Pill';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton } from '../data';
@@ -48,7 +48,8 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
   const client = useClient(client_id).data;
   const { note } = useCreditCost(request.term_id, [client_id]);
   const packs = usePacks(client_id).data ?? [];
-  const { accept, decline, accepting, declining } = useAnswerRequest(request, client);
+  const [notify, setNotify] = useState(true);
+  const { accept, decline, accepting, declining } = useAnswerRequest(request, notify);
 
   const hasPack = session_id !== null && date !== null && !booked && packsStretchTo(packs, [date]);
   const asked = t('signups.asked', {
@@ -67,6 +68,7 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
       onPress={() => navigation.navigate('Client', { clientId: client_id })}
     >
       {client && <SharedDetailsNotice client={client} tone="warning" />}
+      <CheckRow label={t('signups.notify')} value={notify} onChange={setNotify} />
       {hasPack && !cancelled && (
         <OnlineButton
           {...accepts}

@@ -1,11 +1,9 @@
-import { type Acceptance, channelsTo, type Client, type SignupRequest } from '@studio/core';
+import type { Acceptance, SignupRequest } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useAcceptRequest, useDeclineRequest } from '../../data/signups';
-import { useNavigation } from '../../navigation/use-navigation';
 import { haptic } from '../../services/haptics';
-import { ask } from '../common';
-import { replyTo } from './wording';
+import { toast } from '../common';
 
 interface Answering {
   accept: (bookAs?: Acceptance['book_as']) => Promise<void>;
@@ -14,42 +12,24 @@ interface Answering {
   declining: boolean;
 }
 
-/** Answers a request, then offers to tell the person. */
-export function useAnswerRequest(request: SignupRequest, client: Client | undefined): Answering {
+/** With `notify`, the server tells the person, or lists them on Today as yet to be told. */
+export function useAnswerRequest(request: SignupRequest, notify: boolean): Answering {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const accept = useAcceptRequest();
   const decline = useDeclineRequest();
-  const { id, client_id, client_name } = request;
+  const { id, client_name } = request;
 
-  async function offerToTell(status: 'accepted' | 'declined'): Promise<void> {
+  function confirm(status: 'accepted' | 'declined'): void {
     haptic(status === 'accepted' ? 'success' : 'tick');
-    const [channel] = client ? channelsTo(client) : [];
-    const way = client && !channel ? 'inPerson' : 'byMessage';
-    const wanted = await ask({
-      title: t(`signups.tell.${status}`, { name: client_name }),
-      message: t(`signups.tell.${way}.message`),
-      confirmLabel: t(`signups.tell.${way}.confirm`),
-      cancelLabel: t('signups.tell.skip'),
-    });
-    if (!wanted) return;
-    if (way === 'inPerson') {
-      navigation.navigate('Client', { clientId: client_id });
-    } else {
-      navigation.navigate('Compose', {
-        ...(channel && { channel }),
-        audience: { type: 'manual', client_ids: [client_id] },
-        body: replyTo(request, status),
-      });
-    }
+    toast({ message: t(`signups.answered.${status}`, { name: client_name }) });
   }
 
   return {
     accept: async (book_as) => {
-      if (await accept.run({ id, body: { book_as } })) await offerToTell('accepted');
+      if (await accept.run({ id, body: { book_as, notify } })) confirm('accepted');
     },
     decline: async () => {
-      if (await decline.run({ id })) await offerToTell('declined');
+      if (await decline.run({ id, body: { notify } })) confirm('declined');
     },
     accepting: accept.busy,
     declining: decline.busy,

@@ -23,6 +23,7 @@ export const messages = {
     time: 'Time',
     studio: 'Studio',
     link: 'Schedule link',
+    my_link: 'Their own page',
   },
   preview: 'Preview',
   recipients_one: '{{count}} recipient',

@@ -1,6 +1,6 @@
 export const signups = {
   title: 'Sign-up requests',
-  help: 'People ask for a place on your public schedule. Nothing is booked, and no credit is used, until you accept.\n\nRequests for a full class are its waiting list. When a place comes free, whoever has waited longest moves to the top.',
+  help: 'People ask for a place on your public schedule. Nothing is booked, and no credit is used, until you accept, unless Settings lets them book at once.\n\nRequests for a full class are its waiting list. When a place comes free, whoever has waited longest moves to the top.',
   seeAll: 'See all {{count}}',
   emptyTitle: 'No requests waiting',
   emptyMessage: 'They arrive here when someone signs up on your public schedule.',
@@ -22,25 +22,6 @@ export const signups = {
   acceptDropIn: 'Accept as a drop-in',
   usePack: 'Accept on their pack',
   decline: 'Decline',
-  tell: {
-    accepted: '{{name}} is booked',
-    declined: 'Request from {{name}} declined',
-    byMessage: {
-      message: 'They are waiting to hear from you. Send a message?',
-      confirm: 'Write message',
-    },
-    inPerson: {
-      message: 'They are waiting to hear from you, but have not agreed to messages.',
-      confirm: 'See their details',
-    },
-    skip: 'Not now',
-  },
-  reply: {
-    session: '{{name}} on {{day}} at {{time}}',
-    term: '{{name}} for the term, from {{day}} at {{time}}',
-    accepted: 'Hi {first_name}, you are booked for {{place}}. See you there!',
-    cancelled: 'Hi {first_name}, thank you for asking. Sorry, {{place}} is cancelled.',
-    declined:
-      'Hi {first_name}, thank you for asking. Sorry, I cannot offer you a place in {{place}}.',
-  },
+  notify: 'Let them know',
+  answered: { accepted: '{{name}} is booked', declined: 'Request from {{name}} declined' },
 } as const;

@@ -1,4 +1,4 @@
-import { type Channel, messageApi, type MessageBatch } from '@studio/core';
+import { type Channel, messageApi, type MessageBatch, MY_LINK_DUMMY } from '@studio/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
@@ -9,7 +9,7 @@ import { BatchScreen } from './BatchScreen';
 
 const openURL = jest.spyOn(Linking, 'openURL');
 
-async function openBatch(channel: Channel, to: string): Promise<unknown[]> {
+async function openBatch(channel: Channel, to: string, ending = ''): Promise<unknown[]> {
   const batch: MessageBatch = {
     id: 'b1',
     channel,
@@ -26,7 +26,7 @@ async function openBatch(channel: Channel, to: string): Promise<unknown[]> {
       client_id: name,
       name,
       to,
-      body: `Tea & ${name}`,
+      body: `Tea & ${name}${ending}`,
       status: 'queued',
       provider_id: null,
       error: null,
@@ -34,6 +34,7 @@ async function openBatch(channel: Channel, to: string): Promise<unknown[]> {
   };
   const server = fakeServer();
   server.on(messageApi.get, () => structuredClone(batch));
+  server.on(messageApi.handOff, () => ({ items: [{ id: 'Amy', body: 'Yours' }] }));
   const confirmed = server.on(messageApi.confirm, ({ id }) => {
     for (const delivery of batch.deliveries) if (delivery.id === id) delivery.status = 'sent';
     return {};
@@ -61,6 +62,16 @@ test.each([
 
   await screen.findByText('Next: Ben');
   expect(confirmed).toMatchObject([{ id: 'Amy', body: { sent: true } }]);
+});
+
+test("a client's link is filled in as the draft opens", async () => {
+  openURL.mockResolvedValue(true);
+  await openBatch('whatsapp', '+447700900123', MY_LINK_DUMMY);
+
+  fireEvent.press(await screen.findByText('Open WhatsApp'));
+
+  await screen.findByText('I sent it');
+  expect(openURL).toHaveBeenLastCalledWith('whatsapp://send?phone=447700900123&text=Yours');
 });
 
 test('says so when the app is not installed', async () => {

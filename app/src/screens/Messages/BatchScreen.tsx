@@ -13,6 +13,7 @@ import {
   Txt,
 } from '../../components/common';
 import { QueryView } from '../../components/data';
+import { useOutgoingText } from '../../data/client-pages';
 import { useClients } from '../../data/clients';
 import { useBatch, useBatches } from '../../data/messages';
 import { useStudio } from '../../data/sign-in';
@@ -44,6 +45,7 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
   const { batchId, unreached } = route.params;
   const read = useBatch(batchId);
   const clients = useClients().data;
+  const textFor = useOutgoingText();
   const byPhone = read.data?.route === 'phone' ? read.data : undefined;
   const next = byPhone?.deliveries.find(({ status }) => status === 'queued');
 
@@ -59,7 +61,10 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
       title={t('messages.body')}
       scroll={false}
       footer={
-        byPhone && next && <PhoneStep key={next.id} channel={byPhone.channel} delivery={next} />
+        byPhone &&
+        next && (
+          <PhoneStep key={next.id} channel={byPhone.channel} delivery={next} textFor={textFor} />
+        )
       }
     >
       <QueryView read={read}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
+import type { OutgoingText } from '../../data/client-pages';
 import { useConfirmDelivery } from '../../data/messages';
 import { useStudio } from '../../data/sign-in';
 import { openDraft } from '../../services/messaging-apps';
@@ -12,20 +13,22 @@ import { shownName } from '../../utils/clients';
 interface Props {
   channel: Channel;
   delivery: MessageDelivery;
+  textFor: OutgoingText;
 }
 
 /** One recipient of a message that goes from the phone. Only the instructor knows if it went. */
-export function PhoneStep({ channel, delivery }: Props): ReactElement {
+export function PhoneStep({ channel, delivery, textFor }: Props): ReactElement {
   const { t } = useTranslation();
   const studio = useStudio();
   const confirm = useConfirmDelivery();
   const [opened, setOpened] = useState(false);
-  const { id, to, body, error } = delivery;
+  const { id, to, error } = delivery;
   const name = shownName(delivery.name);
   const app = { channel: t(`messages.channels.${channel}`) };
 
   async function open(): Promise<void> {
-    if (to === null) return;
+    const body = await textFor(delivery);
+    if (to === null || body === undefined) return;
     if (await openDraft(channel, { to, body, subject: studio.name })) setOpened(true);
     else toast({ message: t('messages.step.cannotOpen', app) });
   }

@@ -12,6 +12,7 @@ import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
 import { seats } from './013-seats';
 import { alerts } from './015-alerts';
+import { clientPages } from './017-client-pages';
 import { storeRefunds } from './018-store-refunds';
 import { oneRecord } from './019-clients';
 import { erasing } from './021-erasing';
@@ -32,6 +33,7 @@ export const migrations: Record<string, Migration> = {
   '011-studio-policies': studioPolicies,
   '013-seats': seats,
   '015-alerts': alerts,
+  '017-client-pages': clientPages,
   '018-store-refunds': storeRefunds,
   '019-clients': oneRecord,
   '021-erasing': erasing,

@@ -7,6 +7,8 @@ export interface ClientTables {
   clients: OfStudio &
     Omit<Client, 'studio_id'> &
     Record<`had_${Channel}_opt_in`, Generated<boolean>> & {
+      /** Consent given with a pending phone or email, which counts once that is approved. */
+      pending_opt_ins: Generated<Channel[]>;
       /** The folded full name. */
       sort_name: string;
       search_text: string;

@@ -15,6 +15,7 @@ export interface CreditTables {
     client_id: string | null;
     store_txn_id: string | null;
     balance_after: number;
+    by_client: boolean;
     created_at: Instant;
   };
   /** One row for each run of ledger rows written together, so that Billing never sums the ledger. */
@@ -25,6 +26,7 @@ export interface CreditTables {
     term_id: string | null;
     delta: number;
     balance_after: number;
+    by_client: boolean;
     created_at: Instant;
   };
   credit_term_totals: OfStudio & { term_id: string; charged: number; refunded: number };

@@ -4,6 +4,7 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { AssistantTables } from './assistants';
 import type { BookingTables } from './bookings';
+import type { ClientPageTables } from './client-pages';
 import type { ClientTables } from './clients';
 import type { CreditTables } from './credits';
 import type { MessageTables } from './messages';
@@ -17,6 +18,7 @@ export interface Tables
     AssistantTables,
     MessageTables,
     BookingTables,
+    ClientPageTables,
     ClientTables,
     CreditTables,
     ScheduleTables,
@@ -37,6 +39,7 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   Record<ColumnsHolding<object>, 'json'> = {
   answers: 'json',
   audience: 'json',
+  by_client: 'flag',
   email_opt_in: 'flag',
   ended: 'flag',
   exclusion_dates: 'json',
@@ -48,6 +51,7 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   listed: 'flag',
   lost_session: 'flag',
   onboarded: 'flag',
+  pending_opt_ins: 'json',
   present: 'flag',
   public_enabled: 'flag',
   relocated: 'flag',

@@ -127,7 +127,7 @@ export async function createClient(scope: Scope, input: NewClient): Promise<Clie
 export function storeClient(
   scope: Scope,
   client: ClientRow,
-  changes: Partial<Client>,
+  changes: Partial<Client & Pick<ClientRow, 'pending_opt_ins'>>,
 ): Promise<ClientRow> {
   return scope.db
     .updateTable('clients')
@@ -173,9 +173,11 @@ export async function settlePendingContact(
   const approved = {
     phone: client.pending_phone ?? client.phone,
     email: client.pending_email ?? client.email,
+    ...Object.fromEntries(client.pending_opt_ins.map((channel) => [`${channel}_opt_in`, true])),
   };
   return storeClient(scope, client, {
     ...(approve && approved),
+    pending_opt_ins: [],
     pending_phone: null,
     pending_email: null,
   });

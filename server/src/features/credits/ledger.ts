@@ -50,7 +50,7 @@ export async function appendToLedger(
     .executeTakeFirst();
   const firstSeq = (last?.seq ?? 0) + 1;
   const opening = scope.studio.credit_balance;
-  const common = { term_id: termId, created_at: scope.now };
+  const common = { term_id: termId, by_client: scope.byClient ?? false, created_at: scope.now };
 
   let balance = opening;
   const rows = entries.map(({ delta, client_id = null, store_txn_id = null }, index) => {

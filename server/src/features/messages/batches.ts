@@ -5,6 +5,7 @@ import { sumBy } from 'lodash-es';
 
 import { insertRows, isRepeat, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
+import type { BatchRow } from '../../db/tables/messages';
 import { conflict, invalid, rateLimited } from '../../refusal';
 import { newToken } from '../../secrets';
 import type { Services } from '../../services';
@@ -12,14 +13,25 @@ import { WHY_NOT_SENT } from './audience';
 import { getBatch } from './history';
 import { previewMessage } from './preview';
 
-async function requireAllowance(scope: Scope, limit: number, adding: number): Promise<void> {
-  const recent = await scope.db
+type NewBatchRow = Pick<BatchRow, 'channel' | 'audience' | 'body' | 'route' | 'audience_name'>;
+
+function sentInLastDay(scope: Scope): Promise<Pick<BatchRow, 'recipient_count' | 'created_at'>[]> {
+  return scope.db
     .selectFrom('message_batches')
     .select(['recipient_count', 'created_at'])
     .where('route', '=', 'server')
     .where('created_at', '>', addMs(scope.now, -DAY_MS))
     .orderBy('created_at')
     .execute();
+}
+
+export async function allowanceLeft(scope: Scope): Promise<number> {
+  return scope.sending.dailyLimit - sumBy(await sentInLastDay(scope), 'recipient_count');
+}
+
+async function requireAllowance(scope: Scope, adding: number): Promise<void> {
+  const limit = scope.sending.dailyLimit;
+  const recent = await sentInLastDay(scope);
   const left = limit - sumBy(recent, 'recipient_count');
   if (adding <= left) return;
 
@@ -33,6 +45,35 @@ async function requireAllowance(scope: Scope, limit: number, adding: number): Pr
 }
 
 /** Queues one delivery for each recipient. The courier sends them after the commit. */
+export async function queueBatch(
+  scope: Scope,
+  batch: NewBatchRow,
+  recipients: readonly { client_id: string; body: string }[],
+  id: string = randomUUID(),
+): Promise<string> {
+  const { channel, route } = batch;
+  const byServer = route === 'server';
+  await insertRows(scope, 'message_batches', [
+    { ...batch, id, recipient_count: recipients.length, created_at: scope.now },
+  ]);
+  await insertRows(
+    scope,
+    'message_deliveries',
+    recipients.map(({ client_id, body }) => ({
+      id: randomUUID(),
+      batch_id: id,
+      client_id,
+      channel,
+      body,
+      status: 'queued' as const,
+      attempts: 0,
+      due_at: byServer ? scope.now : null,
+      unsubscribe_token: byServer && channel === 'email' ? newToken() : null,
+    })),
+  );
+  return id;
+}
+
 export async function sendBatch(
   scope: Scope,
   services: Services,
@@ -53,29 +94,8 @@ export async function sendBatch(
   if (recipient_count === 0) {
     throw invalid({ audience: 'Nobody in this group has both the contact detail and consent.' });
   }
-  const byServer = route === 'server';
-  if (byServer) {
-    await requireAllowance(scope, services.settings.DAILY_MESSAGE_LIMIT, recipient_count);
-  }
-
-  await insertRows(scope, 'message_batches', [
-    { id, channel, audience, body, route, audience_name, recipient_count, created_at: scope.now },
-  ]);
-  await insertRows(
-    scope,
-    'message_deliveries',
-    recipients.map((recipient) => ({
-      id: randomUUID(),
-      batch_id: id,
-      client_id: recipient.client_id,
-      channel,
-      body: recipient.body,
-      status: 'queued' as const,
-      attempts: 0,
-      due_at: byServer ? scope.now : null,
-      unsubscribe_token: byServer && channel === 'email' ? newToken() : null,
-    })),
-  );
+  if (route === 'server') await requireAllowance(scope, recipient_count);
+  await queueBatch(scope, { channel, audience, body, route, audience_name }, recipients, id);
   return getBatch(scope, id);
 }
 

@@ -1,9 +1,10 @@
-import { addMs, HOUR_MS, MINUTE_MS, reach } from '@studio/core';
+import { addMs, HOUR_MS, MINUTE_MS, MY_LINK_DUMMY, reach, withMyLink } from '@studio/core';
 import { random } from 'lodash-es';
 
 import type { DeliveryRow } from '../../db/tables/messages';
 import { SendFailure } from '../../gateways/messaging/gateway';
 import type { Services } from '../../services';
+import { issueLink } from '../clients/links';
 import { WHY_NOT_SENT } from './audience';
 
 export const CALLBACK_PATH = '/messages/callback';
@@ -38,8 +39,18 @@ async function record({ store }: Services, claimed: DeliveryRow, outcome: Outcom
     .execute();
 }
 
+async function outgoingBody(
+  { store, publicUrl }: Services,
+  delivery: DeliveryRow,
+): Promise<string> {
+  const { studio_id, client_id, body } = delivery;
+  if (!body.includes(MY_LINK_DUMMY)) return body;
+  const link = await store.write(studio_id, (scope) => issueLink(scope, client_id, publicUrl()));
+  return withMyLink(body, link);
+}
+
 async function handOver(services: Services, delivery: DeliveryRow): Promise<Outcome> {
-  const { id, channel, body, unsubscribe_token } = delivery;
+  const { id, channel, unsubscribe_token } = delivery;
   const client = await services.store.shared
     .selectFrom('clients')
     .innerJoin('studios', 'studios.id', 'clients.studio_id')
@@ -58,7 +69,7 @@ async function handOver(services: Services, delivery: DeliveryRow): Promise<Outc
   const { providerId } = await gateway.send({
     id,
     channel,
-    body,
+    body: await outgoingBody(services, delivery),
     to: contact.to,
     sender: client.sender,
     subject: `A message from ${client.sender}`,

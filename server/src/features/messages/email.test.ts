@@ -1,43 +1,23 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { inspect } from 'node:util';
 
 import { accountApi, addMs, clientApi, messageApi, MINUTE_MS } from '@studio/core';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { apiCaller, START, useTestServer } from '../../testing';
-import { addWillingClients, sendTo, settled, withRealGateways } from '../../testing/messaging';
+import {
+  addWillingClients,
+  sendTo,
+  settled,
+  useSmtpServer,
+  withRealGateways,
+} from '../../testing/messaging';
 
-const inbox: { to: string[]; raw: string }[] = [];
-const refusals = new Map<string, number>();
+const { url: SMTP_URL, inbox, refusals } = await useSmtpServer();
 const logged: unknown[] = [];
-
-const smtp = new SMTPServer({
-  disabledCommands: ['STARTTLS', 'AUTH'],
-  disableReverseLookup: true,
-  onRcptTo({ address }, _session, done) {
-    const responseCode = refusals.get(address);
-    done(responseCode ? Object.assign(new Error(`No ${address} here`), { responseCode }) : null);
-  },
-  onData(stream, { envelope }, done) {
-    void text(stream).then((raw) => {
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
-      done();
-    });
-  },
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => smtp.close());
-beforeEach(() => {
-  inbox.length = 0;
-  refusals.clear();
-});
 
 const server = await useTestServer({
   env: {
-    SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    SMTP_URL,
     MAIL_FROM: 'classes@example.com',
   },
   adjust: (environment) => ({

@@ -4,6 +4,7 @@ import {
   MAX_RECIPIENTS,
   type Message,
   type MessagePreview,
+  MY_LINK_DUMMY,
   placeholdersIn,
   type PlaceholderValues,
   reach,
@@ -35,7 +36,7 @@ export async function previewMessage(
   const { studio } = scope;
   const members = await membersOf(scope, audience);
   const link = scheduleUrl(services.publicUrl(), studio);
-  const values = { ...members.values, studio: studio.name, link };
+  const values = { ...members.values, studio: studio.name, link, my_link: MY_LINK_DUMMY };
   requireFillable(message, values);
 
   const outcomes = members.clients.map((client) => ({

@@ -127,7 +127,7 @@ describe('answering', () => {
     await Promise.all([accept(request), accept(request)]);
     expect(await bookingsOf(request)).toMatchObject([{ type: 'drop_in', owed: '8.50' }]);
     expect(await balance()).toBe(19);
-    await expect(api(signupApi.decline, { id: request.id })).rejects.toMatchObject({
+    await expect(api(signupApi.decline, { id: request.id, body: {} })).rejects.toMatchObject({
       code: 'already_answered',
     });
   });
@@ -179,7 +179,7 @@ describe('answering', () => {
     const { id } = await ask('Maya', { session_id: session.id });
     const { api: other } = await server.signUp();
     await expect(other(signupApi.accept, { id, body: {} })).rejects.toMatchObject({ status: 404 });
-    await expect(other(signupApi.decline, { id })).rejects.toMatchObject({ status: 404 });
+    await expect(other(signupApi.decline, { id, body: {} })).rejects.toMatchObject({ status: 404 });
   });
 });
 
@@ -220,7 +220,7 @@ describe('the waiting list', () => {
     const { session } = await addClassToday(api, { enrolled: 1, capacity: 1 });
     const { id } = await ask('Maya', { session_id: session.id });
     await ask('Owen', { session_id: session.id });
-    await api(signupApi.decline, { id });
+    await api(signupApi.decline, { id, body: {} });
     await server.travelTo(addMs(START, HOUR_MS));
     expect(await ask('Maya', { session_id: session.id })).toMatchObject({ id, position: 2 });
   });

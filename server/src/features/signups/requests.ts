@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Acceptance, SignupRequest } from '@studio/core';
+import type { Acceptance, SignupRequest, Telling } from '@studio/core';
 
 import type { Scope } from '../../db/store';
 import type { SignupRow } from '../../db/tables/signups';
@@ -8,9 +8,11 @@ import { conflict, invalid, Refusal } from '../../refusal';
 import { createBooking } from '../bookings/book';
 import { publicListing } from '../listing/listing';
 import { getTerm, requireOpen } from '../schedule/terms';
-import { type OpenPlace, placeFor, openPlaces, type Wish } from './open-places';
+import { dropNotice, sendNotice } from './notices';
+import { type OpenPlace, placeFor, openPlaces, type Target, type Wish } from './open-places';
 import { termPlaces } from './places';
 import { getRequest } from './request-list';
+import { answerStatusPages } from './status-pages';
 
 export const NOT_ON_OFFER = 'That class is no longer open for sign-up.';
 
@@ -29,36 +31,51 @@ async function change(scope: Scope, id: string, changes: Partial<SignupRow>): Pr
   await scope.db.updateTable('signup_requests').set(changes).where('id', '=', id).execute();
 }
 
+export function requestFor(
+  scope: Scope,
+  client_id: string,
+  { class_id, session_id }: Target,
+): Promise<SignupRow | undefined> {
+  return scope.db
+    .selectFrom('signup_requests')
+    .selectAll()
+    .where((eb) => eb.and({ client_id, class_id, session_id }))
+    .executeTakeFirst();
+}
+
 /**
- * One request per client and target. Asking again keeps a place in the queue; after a refusal, or
- * once the place has been given up, it joins the back.
+ * One request per client and target, whose id this gives. Asking again keeps a place in the queue;
+ * after an answer, it joins the back.
  */
-export async function askForPlace(scope: Scope, clientId: string, offer: OpenPlace): Promise<void> {
-  const { class_id, session_id, spaces_left } = offer;
+export async function askForPlace(
+  scope: Scope,
+  client_id: string,
+  place: Pick<OpenPlace, 'class_id' | 'session_id' | 'spaces_left'>,
+): Promise<string> {
+  const { class_id, session_id, spaces_left } = place;
   const asked = {
     status: 'pending',
     was_full: spaces_left === 0,
     requested_at: scope.now,
   } as const;
-  const target = { client_id: clientId, class_id, session_id };
-  const earlier = await scope.db
-    .selectFrom('signup_requests')
-    .select(['id', 'status'])
-    .where((eb) => eb.and(target))
-    .executeTakeFirst();
+  const earlier = await requestFor(scope, client_id, place);
+  const id = earlier?.id ?? randomUUID();
   if (!earlier) {
     await scope.db
       .insertInto('signup_requests')
-      .values({ ...target, ...asked, id: randomUUID() })
+      .values({ ...asked, id, client_id, class_id, session_id })
       .execute();
-  } else if (earlier.status !== 'pending' && !(await getRequest(scope, earlier.id)).booked) {
-    await change(scope, earlier.id, asked);
+  } else if (earlier.status !== 'pending') {
+    await change(scope, id, asked);
+    await dropNotice(scope, id);
   }
+  return id;
 }
 
 async function book(scope: Scope, request: SignupRequest, acceptance: Acceptance): Promise<void> {
   const { client_id, class_id, session_id, name } = request;
-  const { book_as, ...options } = acceptance;
+  const { book_as, amount, override_capacity } = acceptance;
+  const options = { amount, override_capacity };
   if (session_id !== null) {
     await createBooking(scope, { ...options, client_id, session_id, type: book_as ?? 'drop_in' });
     return;
@@ -76,6 +93,7 @@ async function answer(
   scope: Scope,
   id: string,
   status: 'accepted' | 'declined',
+  { notify }: Telling,
   act?: (request: SignupRequest) => Promise<void>,
 ): Promise<SignupRequest> {
   const request = await getRequest(scope, id);
@@ -88,7 +106,13 @@ async function answer(
   }
   await act?.(request);
   await change(scope, id, { status });
-  return getRequest(scope, id);
+  const answered = await getRequest(scope, id);
+  // Someone who had the place all along is never told "Sorry".
+  const booked = answered.booked && !answered.cancelled;
+  await answerStatusPages(scope, id, booked ? 'booked' : 'not_booked');
+  const refusal = answered.cancelled ? 'cancelled' : 'declined';
+  if (notify) await sendNotice(scope, answered, booked ? 'booked' : refusal);
+  return answered;
 }
 
 export function acceptRequest(
@@ -96,11 +120,15 @@ export function acceptRequest(
   id: string,
   acceptance: Acceptance,
 ): Promise<SignupRequest> {
-  return answer(scope, id, 'accepted', async (request) => {
+  return answer(scope, id, 'accepted', acceptance, async (request) => {
     if (!request.booked) await book(scope, request, acceptance);
   });
 }
 
-export function declineRequest(scope: Scope, id: string): Promise<SignupRequest> {
-  return answer(scope, id, 'declined');
+export function declineRequest(
+  scope: Scope,
+  id: string,
+  telling: Telling = {},
+): Promise<SignupRequest> {
+  return answer(scope, id, 'declined', telling);
 }

@@ -49,7 +49,12 @@ async function knownClient(scope: Scope, person: Person): Promise<ClientRow | un
 function updateFromPublicLink(scope: Scope, client: ClientRow, person: Person): Promise<ClientRow> {
   const proposed = (detail: 'phone' | 'email'): string | null =>
     matches(person, client, detail) ? null : person[detail];
+  const awaitsApproval = (channel: Channel): boolean =>
+    proposed(DETAIL_FOR[channel]) === null
+      ? client.pending_opt_ins.includes(channel)
+      : person[`${channel}_opt_in`] === true;
   return storeClient(scope, client, {
+    pending_opt_ins: channels.filter(awaitsApproval),
     ...consentGiven(
       person,
       (channel) => matches(person, client, DETAIL_FOR[channel]) && !hasWithdrawn(client, channel),
@@ -72,6 +77,9 @@ function updateFromPersonalLink(
     ...consentGiven(person, (channel) => details[DETAIL_FOR[channel]] !== null),
     first_name: person.first_name,
     last_name: person.last_name || client.last_name,
+    pending_opt_ins: client.pending_opt_ins.filter(
+      (channel) => person[DETAIL_FOR[channel]] === null,
+    ),
     pending_phone: person.phone === null ? client.pending_phone : null,
     pending_email: person.email === null ? client.pending_email : null,
     source: 'self',

@@ -13,14 +13,14 @@ import {
 import { isEmpty } from 'lodash-es';
 import { z } from 'zod';
 
-import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Db } from '../../db/tables';
 import type { FormRow } from '../../db/tables/clients';
 import { invalid } from '../../refusal';
 import { sha256 } from '../../secrets';
 import { hasWish } from './open-places';
-import { askForPlace, requireOpenPlace } from './requests';
+import { askAgainByForm, askByForm } from './form-requests';
+import { requireOpenPlace } from './requests';
 import { linkHolder } from '../forms/personal-links';
 import { problemsIn, storeResponse } from '../forms/responses';
 import { type Person, register } from './self-registration';
@@ -68,15 +68,16 @@ function fingerprintOf(form: FormRow, filled: Filled): string {
   return sha256(JSON.stringify(parts));
 }
 
-function isDoubleSubmit(scope: Scope, fingerprint: string): Promise<boolean> {
-  return hasRows(
-    scope.db
-      .selectFrom('recent_submissions')
-      .innerJoin('clients', 'clients.id', 'recent_submissions.client_id')
-      .where('fingerprint', '=', fingerprint)
-      .where('expires_at', '>', scope.now)
-      .where('deleted_at', 'is', null),
-  );
+/** The client who has just sent the very same, if one has. */
+function justSentBy(scope: Scope, fingerprint: string): Promise<{ id: string } | undefined> {
+  return scope.db
+    .selectFrom('recent_submissions')
+    .innerJoin('clients', 'clients.id', 'recent_submissions.client_id')
+    .select('clients.id')
+    .where('fingerprint', '=', fingerprint)
+    .where('expires_at', '>', scope.now)
+    .where('deleted_at', 'is', null)
+    .executeTakeFirst();
 }
 
 async function remember(scope: Scope, clientId: string, fingerprint: string): Promise<void> {
@@ -89,30 +90,31 @@ async function remember(scope: Scope, clientId: string, fingerprint: string): Pr
 }
 
 /**
- * Gives nothing back, and refuses nothing, that depends on whether the person is known. `found`
- * holds problems that the caller has already found.
+ * Gives the path of a status page, if a place was asked for. It tells nothing, and refuses nothing,
+ * that depends on whether the person is known. `found` holds problems that the caller has found.
  */
 export async function submitForm(
   scope: Scope,
   form: FormRow,
   body: unknown,
   found: Problems = {},
-): Promise<void> {
+): Promise<string | undefined> {
   const filled = readSubmission(scope, form, body, found);
   const holder = filled.token ? await linkHolder(scope, form, filled.token) : undefined;
   if (filled.token && !holder) throw invalid({ token: LINK_EXPIRED });
   const offer = hasWish(filled) ? await requireOpenPlace(scope, filled) : undefined;
   const fingerprint = fingerprintOf(form, filled);
-  if (await isDoubleSubmit(scope, fingerprint)) return;
+  const repeater = await justSentBy(scope, fingerprint);
+  if (repeater) return offer && askAgainByForm(scope, repeater.id, offer);
 
   const client = await register(scope, filled.person, holder);
   await storeResponse(scope, form, client.id, filled.answers);
-  if (offer) await askForPlace(scope, client.id, offer);
   await remember(scope, client.id, fingerprint);
+  return offer && askByForm(scope, client.id, offer);
 }
 
 export async function forgetExpiredFormKeys(db: Db, now: Instant): Promise<void> {
-  for (const table of ['personal_links', 'recent_submissions'] as const) {
+  for (const table of ['personal_links', 'recent_submissions', 'status_pages'] as const) {
     await db.deleteFrom(table).where('expires_at', '<=', now).execute();
   }
 }

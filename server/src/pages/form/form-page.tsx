@@ -6,14 +6,13 @@ import { type RenderedPage, renderPage } from '../frame/document';
 import { formatsFor } from '../../formats';
 import { Icon } from '../frame/icons';
 import { messagePage } from '../frame/message-page';
-import type { OpenPlace } from '../../features/signups/open-places';
 import { Answer, type Entries, Line, Tick } from './inputs';
-import { type PlaceChoice, PlaceSection, Summary } from './place-choice';
+import { type PlaceChoice, PlaceSection } from './place-choice';
 import { answerName, HONEYPOT } from './posted';
 
 /** No client is among these, so no page can show one. */
 export interface FormSetting {
-  studio: Pick<StudioRow, 'name' | 'accent' | 'country' | 'currency' | 'timezone'>;
+  studio: Pick<StudioRow, 'name' | 'accent' | 'self_booking' | 'country' | 'currency' | 'timezone'>;
   form: FormRow;
   /** The way back to the schedule, while it is on. */
   back: { href: string; target?: string } | undefined;
@@ -93,7 +92,14 @@ function FormPage(props: FormSetting & FormState): JSX.Element {
         <h1>{form.title}</h1>
       </header>
       <Problems {...props} />
-      <form method="post" action={`/forms/${form.slug}/submit`}>
+      <form
+        method="post"
+        action={`/forms/${form.slug}/submit`}
+        autocomplete="off"
+        data-address={[`/f/${form.slug}`, hidden.linked].filter(Boolean).join('?')}
+      >
+        {/* A browser refills only a form whose first fields have the names that it remembers. */}
+        <input type="hidden" name={`visit-${String(hidden.visit)}`} />
         <PlaceSection {...choice} formats={formatsFor(studio)} />
         <section class="card">
           <div>
@@ -140,7 +146,7 @@ function FormPage(props: FormSetting & FormState): JSX.Element {
         <SendButton {...choice} />
         <p class="muted footnote">
           {choice.offers.length > 0 &&
-            'Your instructor will confirm your place. There is nothing to pay now. '}
+            `${studio.self_booking === 'anyone' ? 'The next page says whether you are booked' : 'Your instructor will confirm your place'}. There is nothing to pay now. `}
           Your details go only to {studio.name}.
         </p>
       </form>
@@ -151,49 +157,33 @@ function FormPage(props: FormSetting & FormState): JSX.Element {
 export function formPage(setting: FormSetting, state: FormState): RenderedPage {
   const { studio, form } = setting;
   return renderPage(
-    { ...PAGE, title: `${form.title} · ${studio.name}`, accent: studio.accent },
+    { ...PAGE, script: 'form.js', title: `${form.title} · ${studio.name}`, accent: studio.accent },
     <FormPage {...setting} {...state} />,
   );
 }
 
-function confirmation(
-  studio: string,
-  offer: OpenPlace | undefined,
-): { title: string; text: string } {
-  if (!offer)
-    return { title: 'Thank you', text: `${studio} has your details. You can close this page.` };
-  if (offer.spaces_left === 0) {
-    return {
-      title: 'You are on the waiting list',
-      text: `This class is full for now. ${studio} will confirm if a place comes free.`,
-    };
-  }
-  return {
-    title: 'Request sent',
-    text: `Thank you. ${studio} will confirm your place. It is not booked until then.`,
-  };
-}
-
-/** It depends only on what is public, so it is the same for new and known people. */
-export function sentPage(
-  { studio, back }: FormSetting,
-  offer: OpenPlace | undefined,
-): RenderedPage {
+/** For a form that asked for no place. One that did leads to its status page. */
+export function sentPage({ studio, back }: FormSetting): RenderedPage {
   return messagePage({
     ...PAGE,
-    ...confirmation(studio.name, offer),
+    title: 'Thank you',
+    text: `${studio.name} has your details. You can close this page.`,
     accent: studio.accent,
-    icon: offer?.spaces_left === 0 ? 'clock' : 'check',
-    actions: (
-      <>
-        {offer && <Summary offer={offer} formats={formatsFor(studio)} />}
-        {back && (
-          <a class="button plain" {...back}>
-            See all classes
-          </a>
-        )}
-      </>
+    icon: 'check',
+    actions: back && (
+      <a class="button plain" {...back}>
+        See all classes
+      </a>
     ),
+  });
+}
+
+/** Someone filled it in while it was being deleted. */
+export function deletedFormPage(): RenderedPage {
+  return messagePage({
+    title: 'This form is no longer in use',
+    text: 'Your answers were not sent. Ask your instructor for a new link.',
+    frameable: true,
   });
 }
 

@@ -221,3 +221,15 @@ form .button {
 .summary p {
   margin: 0;
 }
+
+.summary section {
+  margin-top: 8px;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+  text-wrap: wrap;
+}
+
+.summary section p,
+.as-typed {
+  white-space: pre-line;
+}

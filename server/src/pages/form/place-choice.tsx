@@ -2,7 +2,6 @@ import { groupBy } from 'lodash-es';
 import type { JSX } from 'preact';
 
 import type { Formats } from '../../formats';
-import { Icon } from '../frame/icons';
 import type { OpenPlace } from '../../features/signups/open-places';
 import { placeValue } from './posted';
 
@@ -23,31 +22,12 @@ function whatIs({ term }: OpenPlace): string {
   return term.begun ? 'Rest of term' : 'Whole term';
 }
 
-export function whenIs({ term, date, start_time }: OpenPlace, formats: Formats): string {
+function whenIs({ term, date, start_time }: OpenPlace, formats: Formats): string {
   const time = formats.time(start_time);
   if (!term) return `${formats.day(date)}, ${time}`;
   if (term.sessions_left === 1) return `1 session, on ${formats.day(date)}`;
   const count = `${term.sessions_left} sessions from ${formats.date(date)}`;
   return `${formats.weekday(term.weekday)}s, ${time} · ${count}`;
-}
-
-/** What is being asked for, in one line. */
-export function Summary({ offer, formats }: { offer: OpenPlace; formats: Formats }): JSX.Element {
-  return (
-    <div class="card summary">
-      <h2>{offer.name}</h2>
-      <p>
-        <Icon name="calendar" />
-        {whenIs(offer, formats)}
-      </p>
-      {offer.location && (
-        <p>
-          <Icon name="place" />
-          {offer.location}
-        </p>
-      )}
-    </div>
-  );
 }
 
 function Spaces({ left }: { left: number }): JSX.Element | null {

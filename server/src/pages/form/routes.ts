@@ -1,7 +1,6 @@
 import formBody from '@fastify/formbody';
 import { formApi, shape } from '@studio/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { pickBy } from 'lodash-es';
 
 import { rateGuard } from '../../http/limits';
 import type { RenderedPage } from '../frame/document';
@@ -10,16 +9,9 @@ import { sendPage } from '../frame/send';
 import { notFound, Refusal } from '../../refusal';
 import { findForm, formAt, type HostedForm } from '../../features/forms/forms';
 import { submitForm } from '../../features/signups/submissions';
-import { missingFormPage } from './form-page';
-import {
-  detailsWanted,
-  HONEYPOT,
-  type Posted,
-  postedIn,
-  postedWish,
-  submissionFrom,
-} from './posted';
-import { blankForm, refusedForm, sentForm, type Visit, visitTo } from './visit';
+import { deletedFormPage, missingFormPage, sentPage } from './form-page';
+import { detailsWanted, HONEYPOT, type Posted, postedIn, submissionFrom } from './posted';
+import { blankForm, refusedForm, type Visit, visitTo } from './visit';
 
 const MAX_SUBMISSION_BYTES = 64 * 1024;
 
@@ -34,13 +26,6 @@ type FormRequest = FastifyRequest<AtForm>;
 
 function isFormPost({ headers }: FormRequest): boolean {
   return /^application\/x-www-form-urlencoded/i.test(headers['content-type'] ?? '');
-}
-
-/** Reloading the confirmation sends nothing again. */
-function sentPath(slug: string, posted: Posted): string {
-  const { session_id, class_id } = postedWish(posted);
-  const query = pickBy({ session: session_id, class: class_id }) as Record<string, string>;
-  return [`/f/${slug}/sent`, new URLSearchParams(query).toString()].filter(Boolean).join('?');
 }
 
 export const formPageRoutes: PageRoutes = async (app, services) => {
@@ -66,10 +51,10 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
     { studio, form }: HostedForm,
     body: unknown,
     found?: Record<string, string>,
-  ): Promise<void> {
+  ): Promise<string | undefined> {
     await countSubmission(request);
-    if (postedIn(body)[HONEYPOT]) return;
-    await store.write(studio.id, async (scope) =>
+    if (postedIn(body)[HONEYPOT]) return undefined;
+    return store.write(studio.id, async (scope) =>
       submitForm(scope, await findForm(scope, form.id), body, found),
     );
   }
@@ -81,7 +66,9 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
   ): Promise<FastifyReply> {
     const posted = postedIn(request.body);
     try {
-      await submit(request, hosted, submissionFrom(posted), detailsWanted(posted));
+      const next = await submit(request, hosted, submissionFrom(posted), detailsWanted(posted));
+      // Reloading the confirmation sends nothing again.
+      return await reply.redirect(next ?? `/f/${hosted.form.slug}/sent`, 303);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const visit = await visitTo(store.scope(hosted.studio), hosted.form, request);
@@ -91,11 +78,10 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
         error.status,
       );
     }
-    return reply.redirect(sentPath(hosted.form.slug, posted), 303);
   }
 
   servePage('/f/:slug', blankForm);
-  servePage('/f/:slug/sent', sentForm);
+  servePage('/f/:slug/sent', sentPage);
 
   const { path, summary, body, reply: received } = formApi.submit;
   app.post<AtForm>(
@@ -108,10 +94,11 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
     },
     async (request, reply) => {
       const hosted = await formAt(store.shared, request.params.slug);
+      if (!hosted && isFormPost(request)) return sendPage(reply, deletedFormPage(), 404);
       if (!hosted) throw notFound('form');
       if (isFormPost(request)) return submitFromPage(request, reply, hosted);
-      await submit(request, hosted, request.body);
-      return {};
+      const statusPath = await submit(request, hosted, request.body);
+      return { status_url: statusPath && services.publicUrl() + statusPath };
     },
   );
 };

@@ -1,11 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 
 import type { Scope } from '../../db/store';
+import type { StudioRow } from '../../db/tables/accounts';
 import type { FormRow } from '../../db/tables/clients';
 import type { RenderedPage } from '../frame/document';
 import type { Refusal } from '../../refusal';
 import { newSlug } from '../../secrets';
-import { schedulePath } from '../schedule/links';
+import { scheduleUrl } from '../../features/accounts/studio';
 import { publicListing } from '../../features/listing/listing';
 import {
   hasWish,
@@ -17,7 +18,7 @@ import {
 import { NOT_ON_OFFER } from '../../features/signups/requests';
 import { linkHolder } from '../../features/forms/personal-links';
 import { LINK_EXPIRED } from '../../features/signups/submissions';
-import { formPage, type FormSetting, sentPage } from './form-page';
+import { formPage, type FormSetting } from './form-page';
 import type { PlaceChoice } from './place-choice';
 import { linkedWish, placeValue, type Posted, postedWish } from './posted';
 
@@ -27,26 +28,26 @@ export interface Visit extends FormSetting {
   offers: OpenPlace[];
 }
 
+/** To the schedule, while it is on. Only the embed may be shown in a frame. */
+export function wayBack(studio: StudioRow, request: FastifyRequest): FormSetting['back'] {
+  if (!studio.public_enabled) return undefined;
+  const path = scheduleUrl('', studio);
+  const framed = request.headers['sec-fetch-dest'] === 'iframe';
+  return framed ? { href: `${path}/embed` } : { href: path, target: '_top' };
+}
+
 export async function visitTo(
   scope: Scope,
   form: FormRow,
   request: FastifyRequest,
 ): Promise<Visit> {
-  const listing = await publicListing(scope);
-  // Only the embed may be shown in a frame.
-  const framed = request.headers['sec-fetch-dest'] === 'iframe';
-  const path = listing ? schedulePath(listing) : undefined;
+  const offers = await openPlaces(scope, await publicListing(scope));
   return {
     scope,
     form,
     studio: scope.studio,
-    offers: (await openPlaces(scope, listing)).filter(({ advertised }) => advertised),
-    back:
-      path === undefined
-        ? undefined
-        : framed
-          ? { href: `${path}/embed` }
-          : { href: path, target: '_top' },
+    offers: offers.filter(({ advertised }) => advertised),
+    back: wayBack(scope.studio, request),
   };
 }
 
@@ -103,8 +104,4 @@ export function refusedForm(visit: Visit, posted: Posted, { detail }: Refusal): 
       linked: posted.linked,
     },
   });
-}
-
-export function sentForm(visit: Visit, query: Posted): RenderedPage {
-  return sentPage(visit, placeFor(visit.offers, linkedWish(query)));
 }

@@ -1,0 +1,32 @@
+import type { Scope } from '../../db/store';
+import { recordChange } from './client-changes';
+import type { OpenPlace } from './open-places';
+import { getRequest } from './request-list';
+import { acceptRequest, askForPlace, requestFor } from './requests';
+import { asClient, booksAtOnce } from './self-booking';
+import { openStatusPage } from './status-pages';
+
+/** Asks for the place, or books it, as it would for a stranger. Gives the status page's path. */
+export async function askByForm(scope: Scope, clientId: string, place: OpenPlace): Promise<string> {
+  const id = await askForPlace(scope, clientId, place);
+  if (place.spaces_left === 0) return openStatusPage(scope, id, place, 'waiting');
+  const { term_id, booked } = await getRequest(scope, id);
+  if (!place.advertised || !(await booksAtOnce(scope, term_id, null))) {
+    return openStatusPage(scope, id, place, 'pending');
+  }
+  await acceptRequest(asClient(scope), id, { notify: !booked });
+  if (!booked) await recordChange(scope, clientId, 'booked', place);
+  return openStatusPage(scope, id, place, 'booked');
+}
+
+/** A double submit undoes no yes. After a no, it is a new request. */
+export async function askAgainByForm(
+  scope: Scope,
+  clientId: string,
+  place: OpenPlace,
+): Promise<string> {
+  const earlier = await requestFor(scope, clientId, place);
+  return earlier?.status === 'accepted' && (await getRequest(scope, earlier.id)).booked
+    ? openStatusPage(scope, earlier.id, place, 'booked')
+    : askByForm(scope, clientId, place);
+}
