@@ -91,6 +91,7 @@ export async function draftNotice(scope: Scope, id: string, origin: string): Pro
 }
 
 export async function markTold(scope: Scope, id: string): Promise<void> {
+  await requireRow(scope, 'notices', id, 'notice');
   await scope.db.deleteFrom('notices').where('id', '=', id).execute();
 }
 
