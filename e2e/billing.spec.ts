@@ -82,18 +82,18 @@ test('Today warns of a draft that starts soon, then offers to activate it once p
   await addDraftWithClients(api, 30, { name: 'Winter', start_date: addDays(TODAY, 15) });
   await signIn();
   await expect(page.getByText('Autumn needs 75 credits')).toBeVisible();
-  await expect(page.getByText('is still a draft')).toBeHidden();
-  await button(page, 'Buy credits').click();
+  await expect(page.getByText('Still a draft')).toBeHidden();
+  await button(page, 'Autumn needs 75 credits').click();
   await button(page, 'Buy 100 credits for £30.00, 2 × 50 · 45 to spare').click();
   await expect(button(page, '120 credits. Open Billing')).toBeVisible();
   await expect(page.getByText('Autumn needs')).toBeHidden();
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await expect(page.getByText('is still a draft')).toHaveText(['Autumn is still a draft']);
+  await expect(page.getByText('Still a draft')).toHaveCount(1);
   await button(page, 'Activate Autumn').click();
   await button(page, 'Activate, Uses 75 credits, about £22.50 · 45 left').click();
   await expect(button(page, '45 credits. Open Billing')).toBeVisible();
-  await expect(page.getByText('is still a draft')).toBeHidden();
+  await expect(page.getByText('Still a draft')).toBeHidden();
 });
 
 test('Today points out a draft that has started, even with nobody booked', async ({
@@ -103,7 +103,7 @@ test('Today points out a draft that has started, even with nobody booked', async
 }) => {
   await addDraftTerm(api);
   await signIn();
-  await expect(page.getByText(/^It has started, but its classes are not/)).toBeVisible();
+  await expect(page.getByText(/^It has started, but a draft is not public/)).toBeVisible();
   await expect(button(page, 'Activate Spring')).toBeVisible();
 });
 
@@ -227,6 +227,7 @@ test('so does accepting a sign-up', async ({ page, api, signIn }) => {
   const { session } = await addClassToday(api, { enrolled: 20, capacity: 30 });
   await fillIn(api, await publishForm(api), { session_id: session.id });
   await signIn();
+  await button(page, '1 sign-up request').click();
   await button(page, 'Accept, Needs 1 credit, about £0.30 · you have 0').click();
   await button(page, 'Buy 50 credits for').click();
   await expect(page.getByText('Zoë Marsden is booked')).toBeVisible();

@@ -27,7 +27,7 @@ test('a new studio publishes from Today, renames its link and switches off', asy
   await addClassToday(api);
   const firstLink = account.studio.public_url;
   await signIn();
-  await press(page, 'Set up my page');
+  await press(page, /^Put your classes online/);
   await press(page, 'Publish my schedule');
   await expect(page.getByText(firstLink)).toBeVisible();
   await expect(page.getByText('Nothing to show yet')).toBeHidden();

@@ -81,7 +81,7 @@ for (const scale of [1, 2]) {
       const form = await publishForm(api);
       for (const first_name of ['Maya', 'Owen']) await fillIn(api, form, { first_name, class_id });
       await signIn();
-      await visit(page, ['See all 2'], 'To answer');
+      await visit(page, [/^2 sign-up requests/], 'To answer');
 
       await pressEach(page, 'Back', 'Revenue');
       await page.getByRole('radio', { name: 'Unpaid' }).click();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAmountsHidden } from '../../data/discretion';
 import { useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatCredits } from '../../utils/credits';
@@ -11,7 +12,7 @@ export function CreditPill(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { credit_balance } = useStudio();
-  const credits = formatCredits(credit_balance);
+  const credits = useAmountsHidden() ? t('today.credits') : formatCredits(credit_balance);
   return (
     <Pill
       glyph="credits"

@@ -3,8 +3,7 @@ export const publishing = {
   help: 'Your page lists the next four weeks of your active terms, with prices and spaces left, and changes as you take bookings. Sign-ups arrive on Today for you to accept.',
   invite: {
     title: 'Put your classes online',
-    message: 'Get a free page with your times, prices and spaces left, where people can sign up.',
-    start: 'Set up my page',
+    message: 'A free page where people see your times and sign up.',
     dismiss: 'Not now',
   },
   toggle: 'Show my schedule',

@@ -4,31 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, Screen } from '../../components/common';
-import { ActivateNudge } from '../../components/credits/ActivateNudge';
 import { CreditPill } from '../../components/credits/CreditPill';
-import { CreditWarning } from '../../components/credits/CreditWarning';
 import { QueryView } from '../../components/data';
 import { MoneyStrip } from '../../components/revenue/MoneyStrip';
-import { PublishInvite } from '../../components/publishing/PublishInvite';
-import { NextTermNudge } from '../../components/schedule/NextTermNudge';
-import { SignupRequestsCard } from '../../components/signups/SignupRequestsCard';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
+import { ToDoList } from '../../components/to-do/ToDoList';
 import { refreshReads } from '../../data/cache';
+import { setAmountsHidden, useAmountsHidden } from '../../data/discretion';
 import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
 import { DayBanner } from './DayBanner';
 import { DaySessions } from './DaySessions';
-import { UnmarkedRegisters } from './UnmarkedRegisters';
+import { useToDos } from './useToDos';
 
 const DAYS_AHEAD = 7;
+
+/** Holds the list's many reads, so that they redraw nothing else. */
+function ThingsToDo(): ReactElement {
+  return <ToDoList toDos={useToDos()} />;
+}
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const hidden = useAmountsHidden();
   const week = useSessionsBetween(today, addDays(today, DAYS_AHEAD));
   const comingDays = [...new Set(week.data?.map(({ date }) => date))].filter((day) => day > today);
 
@@ -37,6 +40,11 @@ export function TodayScreen(): ReactElement {
       title={t('today.title')}
       help={t('today.help')}
       actions={[
+        {
+          glyph: hidden ? 'hide' : 'show',
+          label: t(hidden ? 'today.showAmounts' : 'today.hideAmounts'),
+          onPress: () => setAmountsHidden(!hidden),
+        },
         {
           glyph: 'revenue',
           label: t('today.revenue'),
@@ -58,15 +66,10 @@ export function TodayScreen(): ReactElement {
       <QueryView read={week}>
         {(sessions) => (
           <>
-            <DayBanner sessions={sessions.filter(({ date }) => date === today)} />
-            <MoneyStrip />
+            <DayBanner sessions={sessions} />
+            {!hidden && <MoneyStrip />}
             <DaySessions day={today} sessions={sessions} />
-            <UnmarkedRegisters />
-            <NextTermNudge />
-            <ActivateNudge />
-            <CreditWarning />
-            <PublishInvite />
-            <SignupRequestsCard />
+            <ThingsToDo />
             {comingDays.map((day) => (
               <DaySessions key={day} day={day} sessions={sessions} />
             ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
@@ -23,9 +23,12 @@ const FIGURE_DIGIT_WIDTH = 24;
 export function SummaryBanner({
   title,
   figures,
+  children,
 }: {
   title: string;
   figures: readonly Figure[];
+  /** Between the title and the figures. */
+  children?: ReactNode;
 }): ReactElement {
   const { width, scale, cramped } = useTextRoom();
   const across = cramped ? 1 : figures.length;
@@ -35,6 +38,7 @@ export function SummaryBanner({
     <View style={styles.banner}>
       <AccentGradient radius={corner.banner} />
       <Txt tone="onAccent">{title}</Txt>
+      {children}
       <View style={!cramped && styles.figures}>
         {figures.map(({ label, value }, index) => (
           <View

@@ -1,0 +1,17 @@
+import { useDraftToDos } from '../../components/credits/useDraftToDos';
+import { usePublishToDos } from '../../components/publishing/usePublishToDos';
+import { useNextTermToDos } from '../../components/schedule/useNextTermToDos';
+import { useRequestToDos } from '../../components/signups/useRequestToDos';
+import type { ToDo } from '../../components/to-do/to-do';
+import { useUnmarkedToDos } from './useUnmarkedToDos';
+
+/** Among items of one urgency, this is the order. */
+export function useToDos(): ToDo[] {
+  return [
+    ...useDraftToDos(),
+    ...useRequestToDos(),
+    ...useUnmarkedToDos(),
+    ...useNextTermToDos(),
+    ...usePublishToDos(),
+  ];
+}
