@@ -3,5 +3,7 @@ import 'react-native-gesture-handler';
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
+import { watchForUpdates } from './src/data/app-update';
 
 registerRootComponent(App);
+watchForUpdates();

@@ -1,4 +1,4 @@
-// Redraws app/assets from the brand mark: npx tsx scripts/draw-icons.ts
+// Redraws the app's icons from the brand mark: npx tsx scripts/draw-icons.ts
 import { fileURLToPath } from 'node:url';
 
 import { accents, ON_ACCENT } from '@studio/core';
@@ -7,11 +7,14 @@ import sharp from 'sharp';
 import { brandArt } from '../app/src/components/common/art/brandArt';
 
 const pictures = [
-  { file: 'icon.png', pixels: 1024, corner: 0, scale: 1 },
+  { file: 'assets/icon.png', pixels: 1024, corner: 0, scale: 1 },
   // Android crops an adaptive icon to its middle two thirds.
-  { file: 'adaptive-icon.png', pixels: 1024, corner: 0, scale: 0.66 },
-  { file: 'splash.png', pixels: 512, corner: 28, scale: 1 },
-  { file: 'favicon.png', pixels: 64, corner: 24, scale: 1.1 },
+  { file: 'assets/adaptive-icon.png', pixels: 1024, corner: 0, scale: 0.66 },
+  { file: 'assets/splash.png', pixels: 512, corner: 28, scale: 1 },
+  { file: 'assets/favicon.png', pixels: 64, corner: 24, scale: 1.1 },
+  { file: 'public/icon-192.png', pixels: 192, corner: 24, scale: 1 },
+  { file: 'public/icon-512.png', pixels: 512, corner: 24, scale: 1 },
+  { file: 'public/icon-maskable.png', pixels: 512, corner: 0, scale: 0.85 },
 ];
 
 const { body, bodyWidth, head } = brandArt;
@@ -33,5 +36,5 @@ for (const { file, pixels, corner, scale } of pictures) {
   const picture = sharp(Buffer.from(svg));
   // The App Store refuses an icon with an alpha channel.
   if (corner === 0) picture.removeAlpha();
-  await picture.toFile(fileURLToPath(new URL(`../app/assets/${file}`, import.meta.url)));
+  await picture.toFile(fileURLToPath(new URL(`../app/${file}`, import.meta.url)));
 }

@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#F7F7FA" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#111018" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon-maskable.png" />
     <style>
       html {
         color-scheme: light dark;

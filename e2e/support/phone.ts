@@ -21,4 +21,6 @@ export const phoneOptions = {
   timezoneId: ZONE,
   hasTouch: true,
   isMobile: true,
+  // Each new phone would download the whole app again. `installed-app.spec.ts` lets it.
+  serviceWorkers: 'block',
 } satisfies BrowserContextOptions;

@@ -24,6 +24,30 @@ async function writeCompressedCopies(file) {
 }
 
 /**
+ * The worker holds one whole version of the app's files, and never touches the API.
+ *
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,ttf,png,ico}', 'manifest.json'],
+    // Expo puts the fonts under assets/, in a folder named after node_modules.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    ignoreURLParametersMatching: [/./],
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    swDest: join(folder, 'service-worker.js'),
+    inlineWorkboxRuntime: true,
+    mode: 'production',
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join(' '));
+}
+
+/**
  * Exports beside the app and moves the result in whole, so a running server never serves a part.
  *
  * @returns {Promise<void>}
@@ -35,6 +59,7 @@ async function exportWebApp() {
     cwd: inProject('app'),
     env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  await writeServiceWorker(draft);
   await Promise.all(
     readdirSync(draft, { recursive: true, encoding: 'utf8' })
       .filter((file) => COMPRESSIBLE.test(file))

@@ -19,7 +19,10 @@ export function usePublishToDos(): ToDo[] {
       label: t('publishing.invite.title'),
       detail: t('publishing.invite.message'),
       onPress: () => navigation.navigate('PublicSchedule'),
-      dismiss: { label: t('publishing.invite.dismiss'), onPress: () => endPublishInvite(studio.id) },
+      dismiss: {
+        label: t('publishing.invite.dismiss'),
+        onPress: () => endPublishInvite(studio.id),
+      },
     },
   ];
 }

@@ -20,6 +20,8 @@ export const today = {
     asked: '{{client}} asked for {{name}}',
     placeFreed: 'A place in {{name}} is free for {{client}}',
     waiting: '{{count}} on the waiting list',
+    update: 'Update the app',
+    updateDetail: 'A new version is ready. Nothing is lost.',
   },
   revenue: 'Revenue',
   settings: 'Settings',

@@ -4,6 +4,7 @@ import { useNextTermToDos } from '../../components/schedule/useNextTermToDos';
 import { useRequestToDos } from '../../components/signups/useRequestToDos';
 import type { ToDo } from '../../components/to-do/to-do';
 import { useUnmarkedToDos } from './useUnmarkedToDos';
+import { useUpdateToDos } from './useUpdateToDos';
 
 /** Among items of one urgency, this is the order. */
 export function useToDos(): ToDo[] {
@@ -12,6 +13,7 @@ export function useToDos(): ToDo[] {
     ...useRequestToDos(),
     ...useUnmarkedToDos(),
     ...useNextTermToDos(),
+    ...useUpdateToDos(),
     ...usePublishToDos(),
   ];
 }

@@ -28,7 +28,9 @@ export function useUnmarkedToDos(): ToDo[] {
   return [
     {
       ...toDo,
-      sheet: (close) => <MenuSheet title={t('today.unmarkedTitle')} items={items} onClose={close} />,
+      sheet: (close) => (
+        <MenuSheet title={t('today.unmarkedTitle')} items={items} onClose={close} />
+      ),
     },
   ];
 }
