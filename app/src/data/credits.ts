@@ -4,7 +4,9 @@ import {
   type CreditAction,
   creditApi,
   type CreditQuote,
+  type CreditUsage,
   type Endpoint,
+  type FullStatement,
   type RefundQuote,
   type Removal,
   type Sent,
@@ -35,6 +37,18 @@ export function useActionClients(seq: number): PagedRead<ActionClient> {
 
 export function useStatements(): PagedRead<TermStatement> {
   return usePagedRead(creditApi.statements, { query: { limit: PAGE_SIZE } });
+}
+
+export function useStatement(termId: string): Read<FullStatement> {
+  return useRead(creditApi.statement, { id: termId });
+}
+
+export function fetchStatementCsv(termId: string): Promise<string> {
+  return call(creditApi.statementCsv, { id: termId });
+}
+
+export function useCreditUsage(): Read<CreditUsage> {
+  return useRead(creditApi.usage, {});
 }
 
 export function useTermCharge(termId: string): Read<TermCharge> {

@@ -5,7 +5,7 @@ import { classChanges } from './classes';
 import { client } from './clients';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
-import { receipt } from './receipts';
+import { appStoreNotification, receipt, receiptStores } from './receipts';
 import * as shape from './shapes';
 import { term, termChanges } from './terms';
 
@@ -26,7 +26,16 @@ export type LedgerRow = z.output<typeof ledgerRow>;
 const creditAction = z.object({
   /** The position of its first row in the ledger, which identifies it. */
   seq: z.number(),
-  cause: z.enum(['signup', 'purchase', 'grant', 'activation', 'booking', 'removal']),
+  cause: z.enum([
+    'signup',
+    'purchase',
+    'grant',
+    'activation',
+    'booking',
+    'removal',
+    'store_refund',
+    'refund_reversed',
+  ]),
   delta: z.number(),
   balance_after: z.number(),
   term_id: shape.id.nullable(),
@@ -60,6 +69,31 @@ const termStatement = ofTerm.extend({
 });
 export type TermStatement = z.output<typeof termStatement>;
 
+const statementLine = z.object({
+  created_at: shape.instant,
+  client_id: shape.id,
+  /** Empty once it has been blanked. */
+  name: z.string(),
+  /** -1 for a charge, 1 for a refund. */
+  delta: z.number(),
+});
+
+const fullStatement = termStatement.extend({ lines: z.array(statementLine) });
+export type FullStatement = z.output<typeof fullStatement>;
+
+/** The last 12 months. */
+const creditUsage = z.object({
+  /** Charged less refunded. */
+  credits: z.number(),
+  /** In the studio's currency. */
+  takings: shape.money,
+  /** The cost at the list price, per cent. Null with no takings, or takings in another currency. */
+  share_of_takings: z.number().nullable(),
+  /** Null with too little history. */
+  pace: z.object({ credits_per_month: z.number(), months_left: z.number() }).nullable(),
+});
+export type CreditUsage = z.output<typeof creditUsage>;
+
 const upcomingCharge = ofTerm.extend({ needed: z.number() });
 export type UpcomingCharge = z.output<typeof upcomingCharge>;
 
@@ -67,7 +101,11 @@ const billing = z.object({
   credit_balance: z.number(),
   upcoming: z.array(upcomingCharge),
   /** The stores whose receipts this server takes. */
-  stores: z.array(z.enum(['local', 'app_store', 'play'])),
+  stores: z.array(z.enum(receiptStores)),
+  /** Refunded by a store after they were spent. They come out of the next purchase. */
+  credits_owed: z.number(),
+  /** The next session of an active term, when the balance is so low that it may stop a walk-in. */
+  session_at_risk: shape.instant.nullable(),
 });
 export type Billing = z.output<typeof billing>;
 
@@ -197,6 +235,24 @@ export const creditApi = {
     query: field.pageQuery,
     reply: shape.pageOf(termStatement),
   },
+  statement: {
+    method: 'GET',
+    path: '/terms/:id/statement',
+    summary: 'Read every charge and refund in a term, oldest first',
+    reply: fullStatement,
+  },
+  statementCsv: {
+    method: 'GET',
+    path: '/terms/:id/statement.csv',
+    summary: "Export a term's charges and refunds as CSV",
+    reply: z.string(),
+  },
+  usage: {
+    method: 'GET',
+    path: '/billing/usage',
+    summary: 'See what the last 12 months cost, and how long the balance should last',
+    reply: creditUsage,
+  },
   packs: {
     method: 'GET',
     path: '/billing/packs',
@@ -210,5 +266,12 @@ export const creditApi = {
     summary: 'Verify a store receipt and add its credits, once',
     body: receipt,
     reply: redemption,
+  },
+  appStoreNotification: {
+    method: 'POST',
+    path: '/billing/app-store-notifications',
+    summary: "Take the App Store's word that a purchase was refunded, or a refund reversed",
+    body: appStoreNotification,
+    reply: field.nothing,
   },
 } as const satisfies Endpoints;

@@ -10,6 +10,8 @@ const signedText = z
   .min(1, SIGNED_PROBLEM)
   .max(20_000, 'This is too long to be a store receipt.');
 
+export const receiptStores = ['local', 'app_store', 'play'] as const;
+
 /** Proof of a purchase of credits, as each store hands it to the app. */
 export const receipt = z.discriminatedUnion(
   'store',
@@ -26,3 +28,11 @@ export const receipt = z.discriminatedUnion(
 );
 export type Receipt = z.output<typeof receipt>;
 export type ReceiptStore = Receipt['store'];
+
+/** As Apple sends it. It holds a signed transaction, and each has its chain of certificates. */
+export const appStoreNotification = z.object({
+  signedPayload: z
+    .string({ error: SIGNED_PROBLEM })
+    .min(1, SIGNED_PROBLEM)
+    .max(60_000, 'This is too long to be a notification.'),
+});

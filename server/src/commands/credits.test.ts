@@ -71,6 +71,19 @@ test.each([
   });
 });
 
+test('revoke-purchase takes a purchase back once, and can be undone', async () => {
+  const body = { store: 'local', product_id: 'credits_50', transaction_id: 'paid' } as const;
+  await api(creditApi.redeem, { body });
+  const revoked = { status: 0, output: `The balance of ${OWNER} is now 48.\n` };
+  expect(run('revoke-purchase', 'local', 'paid')).toEqual(revoked);
+  expect(run('revoke-purchase', 'local', 'paid')).toEqual(revoked);
+  expect(run('revoke-purchase', 'local', 'paid', '--undo').output).toContain('is now 98');
+  expect(run('revoke-purchase', 'play', 'paid')).toEqual({
+    status: 1,
+    output: expect.stringContaining('No studio holds the play purchase paid') as string,
+  });
+});
+
 test('audit passes a sound studio, then names each mismatch and exits non-zero', async () => {
   expect(run('audit')).toEqual({ status: 0, output: 'Studios audited: 1. Mismatches: 0.\n' });
 

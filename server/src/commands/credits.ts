@@ -1,13 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { field } from '@studio/core';
+import { field, type ReceiptStore, receiptStores } from '@studio/core';
 import { type Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
 import { databaseFile, type Store } from '../db/store';
 import { studioOwnedBy } from '../features/accounts/studio';
 import { appendToLedger } from '../features/credits/ledger';
+import { takeRefundNotice, transactionNamed } from '../features/credits/store-refunds';
+import { WHOLE_SHARE } from '../gateways/receipts/verdict';
 import { readSettings } from '../settings';
 import { auditStudio } from '../workflows/credit-audit';
 import { openEnvironment } from './environment';
@@ -48,6 +51,21 @@ async function grant(store: Store, email: string, credits: number): Promise<void
   console.log(`Granted ${credits} to ${email}. The balance is now ${balance}.`);
 }
 
+async function revoke(store: Store, from: ReceiptStore, id: string, share: number): Promise<void> {
+  const now = new Date().toISOString();
+  const transaction_id = await transactionNamed(store.shared, from, id);
+  const notice = { store: from, transaction_id, notice_id: randomUUID(), share, signed_at: now };
+  const outcome = await takeRefundNotice(store, notice, now);
+  if (outcome === null) {
+    throw new Error(
+      `No studio holds the ${from} purchase ${id}, so check the id. This is noted in case its receipt comes later.`,
+    );
+  }
+  const { email, balance, owed } = outcome;
+  const rest = owed > 0 ? ` ${owed} more will come out of the next purchase.` : '';
+  console.log(`The balance of ${email} is now ${balance}.${rest}`);
+}
+
 async function audit(store: Store): Promise<void> {
   const studios = await store.shared.selectFrom('studios').select(['id', 'owner_email']).execute();
   let mismatches = 0;
@@ -67,6 +85,15 @@ export function addCreditCommands(program: Command): void {
     .argument('<email>', "the owner's email address", readAs(field.email))
     .argument('<credits>', `how many, from 1 to ${MAX_GRANT}`, readAs(creditCount))
     .action((email: string, credits: number) => withStore((store) => grant(store, email, credits)));
+  program
+    .command('revoke-purchase')
+    .description('take back the credits of a purchase that its store refunded')
+    .argument('<store>', receiptStores.join(', '), readAs(field.choice(receiptStores)))
+    .argument('<transaction>', "its id; for Play, the order's id or the purchase token")
+    .option('--undo', 'give the credits back')
+    .action((from: ReceiptStore, id: string, { undo }: { undo?: boolean }) =>
+      withStore((store) => revoke(store, from, id.trim(), undo ? 0 : WHOLE_SHARE)),
+    );
   program
     .command('audit')
     .description("check every studio's credits against its ledger and bookings")

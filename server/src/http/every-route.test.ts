@@ -2,6 +2,7 @@ import {
   accountApi,
   attendanceApi,
   clientApi,
+  creditApi,
   clientPageApi,
   type Endpoint,
   formApi,
@@ -40,6 +41,7 @@ const server = await useTestServer();
 const OPEN: Endpoint[] = [
   accountApi.requestCode,
   accountApi.verify,
+  creditApi.appStoreNotification,
   formApi.submit,
   publicApi.schedule,
 ];

@@ -57,9 +57,15 @@ async function issue(name: string, issuer: Link | null, traits: LinkTraits): Pro
 }
 
 interface TestAppStore {
-  config: Required<AppStoreConfig>;
+  config: AppStoreConfig & { rootFingerprint: string };
   /** A new purchase of `credits_50`. `claims` and `header` replace parts of what is signed. */
   receipt(studioId: string, claims?: Claims, header?: Claims): Promise<ReceiptFrom<'app_store'>>;
+  /** A server notification about a transaction. `claims` replace parts of what is signed. */
+  notification(
+    type: string,
+    about: ReceiptFrom<'app_store'>,
+    claims?: Claims,
+  ): Promise<{ signedPayload: string }>;
 }
 
 /** Its certificates ran from 2020 to 2025, and it signs as of June 2024. */
@@ -76,6 +82,13 @@ export async function createTestAppStore(flaws: ChainFlaws = {}): Promise<TestAp
   });
   const x5c = [leaf, intermediate, root].map((link) => link.certificate.toString('base64'));
 
+  function signAsStore(claims: Claims, header?: Claims): Promise<string> {
+    const payload = JSON.stringify({ signedDate: Date.parse('2024-06-01'), ...claims });
+    return new CompactSign(Buffer.from(payload))
+      .setProtectedHeader({ alg: 'ES256', x5c, ...header })
+      .sign(leaf.keys.privateKey);
+  }
+
   return {
     config: {
       bundleId: APP_ID,
@@ -84,21 +97,22 @@ export async function createTestAppStore(flaws: ChainFlaws = {}): Promise<TestAp
         .digest('hex'),
     },
     async receipt(studioId, claims, header) {
-      const payload = JSON.stringify({
+      const bought = {
         transactionId: randomUUID(),
         bundleId: APP_ID,
         productId: 'credits_50',
         type: 'Consumable',
         quantity: 1,
         environment: 'Production',
-        signedDate: Date.parse('2024-06-01'),
         appAccountToken: studioId,
         ...claims,
-      });
-      const signed = await new CompactSign(Buffer.from(payload))
-        .setProtectedHeader({ alg: 'ES256', x5c, ...header })
-        .sign(leaf.keys.privateKey);
-      return { store: 'app_store', signed_transaction: signed };
+      };
+      return { store: 'app_store', signed_transaction: await signAsStore(bought, header) };
+    },
+    async notification(notificationType, { signed_transaction }, claims) {
+      const data = { bundleId: APP_ID, signedTransactionInfo: signed_transaction };
+      const notice = { notificationType, notificationUUID: randomUUID(), data, ...claims };
+      return { signedPayload: await signAsStore(notice) };
     },
   };
 }

@@ -56,7 +56,7 @@ export function BuyCreditsSheet({ needed, message, onDone, ...given }: Props): R
   }, [shortfall, onDone]);
   if (shortfall <= 0) return null;
 
-  const basket = smallestPurchase(shortfall, shop.packs.data ?? []);
+  const basket = smallestPurchase(shortfall + shop.owed, shop.packs.data ?? []);
   return (
     <Sheet
       title={t('credits.buy')}
@@ -105,7 +105,7 @@ function BasketButton({ shop, basket, shortfall }: BasketProps): ReactElement | 
       })}
       note={dotted(
         packs.length > 1 ? contents : t('credits.shortfall.smallest'),
-        t('credits.shortfall.spare', { count: credits - shortfall }),
+        t('credits.shortfall.spare', { count: credits - shortfall - shop.owed }),
       )}
       busy={shop.busy}
       disabled={shop.closed !== null}

@@ -20,7 +20,7 @@ interface Props {
 /** Says why nothing can be bought, or that buying is free, and what became of earlier purchases. */
 export function ShopNotices({ shop, localAction }: Props): ReactElement {
   const { t } = useTranslation();
-  const { closed, local, refused } = shop;
+  const { closed, local, pending, owed, refused } = shop;
 
   async function discard(saved: SavedReceipt): Promise<void> {
     const agreed = await ask({
@@ -39,6 +39,20 @@ export function ShopNotices({ shop, localAction }: Props): ReactElement {
           {...CLOSED_LOOKS[closed]}
           title={t(`credits.store.closed.${closed}Title`)}
           message={t(`credits.store.closed.${closed}`)}
+        />
+      )}
+      {pending && (
+        <Notice
+          glyph="waiting"
+          title={t('credits.store.pendingTitle')}
+          message={t('credits.store.pending')}
+        />
+      )}
+      {owed > 0 && (
+        <Notice
+          tone="warning"
+          title={t('credits.store.owedTitle', { count: owed })}
+          message={t('credits.store.owed')}
         />
       )}
       {closed === null && local && (

@@ -86,7 +86,7 @@ describe('Buy credits', () => {
 
   /** The phone last saw 99 credits, but the server has just refused with 3. */
   async function refuse(stores: Billing['stores']): Promise<void> {
-    billing = { credit_balance: 3, upcoming: [], stores };
+    billing = { credit_balance: 3, upcoming: [], credits_owed: 0, session_at_risk: null, stores };
     resumed.mockClear();
     server.on(creditApi.billing, () => billing);
     await renderScreen(<ShortfallHost />);

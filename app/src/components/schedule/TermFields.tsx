@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { weeksIn } from '../../utils/terms';
-import { DateField, layout } from '../common';
+import { DateField, layout, Txt } from '../common';
 import { FormDates, FormText, useField } from '../editing';
 import type { TermForm } from './useTermForm';
 
@@ -55,6 +55,9 @@ export function TermFields({ form, saved = false }: Props): ReactElement {
           style={layout.half}
         />
       </View>
+      <Txt variant="detail" tone="secondary">
+        {t('credits.oneTerm')}
+      </Txt>
       <FormDates
         form={form}
         name="exclusion_dates"

@@ -11,6 +11,8 @@ export class ApiError extends Error {
   readonly fields: Record<string, string>;
   readonly needed: number | undefined;
   readonly balance: number | undefined;
+  /** Why a receipt was refused. */
+  readonly reason: unknown;
 
   constructor(
     readonly kind: FailureKind,
@@ -23,6 +25,7 @@ export class ApiError extends Error {
     this.fields = detail?.fields ?? {};
     this.needed = detail?.needed;
     this.balance = detail?.balance;
+    this.reason = detail?.reason;
   }
 }
 

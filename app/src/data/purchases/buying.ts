@@ -1,13 +1,9 @@
-import { creditApi } from '@studio/core';
-import i18next from 'i18next';
+import type { Receipt, Redemption } from '@studio/core';
 import noop from 'lodash/noop';
+import { z } from 'zod';
 
-import { toast } from '../../components/common';
-import { billingFor } from '../../services/billing';
-import { formatCredits } from '../../utils/credits';
-import { ApiError, call } from '../api';
-import { refreshReads } from '../cache';
-import { currentAccountId } from '../sign-in';
+import type { BillingService } from '../../services/billing/billing-service';
+import { loadPending, setPending } from './pending-purchase';
 import {
   dropReceipt,
   loadReceipts,
@@ -16,70 +12,99 @@ import {
   saveReceipt,
 } from './saved-receipts';
 
-/** `waiting` is saved on the phone and will be sent again. */
-type Delivery = 'added' | 'waiting' | 'refused';
+/** `waiting` is saved on the phone and will be sent again. `pending` waits for the store. */
+type Delivery = 'added' | 'waiting' | 'pending' | 'refused';
 
 /** Any other failure says nothing about the receipt itself. */
-const VERDICT_STATUSES = [409, 422];
+const verdict = z.object({
+  status: z.literal([409, 422]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).default({}),
+  reason: z.string().optional(),
+});
 
-async function send(saved: SavedReceipt): Promise<Delivery> {
-  // Another account's token would put the credits in the wrong studio.
-  if (currentAccountId() !== saved.accountId) return 'waiting';
-  try {
-    const { credit_balance } = await call(creditApi.redeem, { body: saved.receipt });
+/** No money stands behind these, and left unfinished they would block the next purchase. */
+const UNPAID_REASONS: unknown[] = ['revoked', 'sandbox'];
+
+interface BuyerParts {
+  accountId: string;
+  billing: BillingService;
+  redeem: (receipt: Receipt) => Promise<Redemption>;
+  onAdded: (redemption: Redemption) => Promise<void>;
+}
+
+/** Carries one account's purchases from the store to the server, losing none on the way. */
+export class Buyer {
+  private readonly sending = new Map<string, Promise<Delivery>>();
+
+  constructor(private readonly parts: BuyerParts) {}
+
+  /** Takes the payment, saves the receipt, and only then sends it. */
+  async buy(packId: string): Promise<Delivery | 'cancelled' | 'failed'> {
+    const { accountId, billing } = this.parts;
+    const purchase = await billing.purchase(packId).catch(() => 'failed' as const);
+    if (purchase === null) return 'cancelled';
+    if (purchase === 'pending') await setPending(accountId, true);
+    if (typeof purchase === 'string') return purchase;
+    const saved = { ...purchase, accountId };
+    await saveReceipt(saved);
+    return this.deliver(saved);
+  }
+
+  async sendWaiting(): Promise<void> {
+    const waiting = receiptsOf(this.parts.accountId).filter(({ refusal }) => refusal === undefined);
+    await Promise.all(waiting.map((saved) => this.deliver(saved)));
+  }
+
+  /** Sends every receipt that the phone or the store still holds, and says how many there were. */
+  async restore(): Promise<number> {
+    const { accountId, billing } = this.parts;
+    await Promise.all([loadReceipts(), loadPending(accountId)]);
+    for (const purchase of await billing.restore()) {
+      const known = receiptsOf(accountId).find(({ id }) => id === purchase.id);
+      await saveReceipt({ ...known, ...purchase, accountId });
+      // A purchase that the phone has not seen is the one that it was waiting for.
+      if (!known) await setPending(accountId, false);
+    }
+    return (await Promise.all(receiptsOf(accountId).map((saved) => this.deliver(saved)))).length;
+  }
+
+  /** Asking again for a receipt that is on its way shares that attempt. */
+  private deliver(saved: SavedReceipt): Promise<Delivery> {
+    const { id } = saved;
+    const attempt = this.sending.get(id) ?? this.send(saved).finally(() => this.sending.delete(id));
+    this.sending.set(id, attempt);
+    return attempt;
+  }
+
+  private async send(saved: SavedReceipt): Promise<Delivery> {
+    const { billing, redeem, onAdded } = this.parts;
+    let redemption: Redemption;
+    try {
+      redemption = await redeem(saved.receipt);
+    } catch (error) {
+      return this.afterFailure(saved, error);
+    }
     // If the store misses this it offers the purchase again, which credits nothing more.
-    await billingFor(saved.accountId).finish(saved.id).catch(noop);
+    await billing.finish(saved.id).catch(noop);
     await dropReceipt(saved);
-    toast({
-      message: i18next.t('credits.store.added', { credits: formatCredits(credit_balance) }),
-    });
-    await refreshReads();
+    await onAdded(redemption);
     return 'added';
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    if (!VERDICT_STATUSES.includes(error.status)) return 'waiting';
-    await saveReceipt({ ...saved, refusal: Object.values(error.fields)[0] ?? error.message });
+  }
+
+  private async afterFailure(saved: SavedReceipt, error: unknown): Promise<Delivery> {
+    const refused = verdict.safeParse(error).data;
+    if (refused === undefined) return 'waiting';
+    if (refused.reason === 'pending') {
+      // Play signs the purchase again once it is paid.
+      await dropReceipt(saved);
+      await setPending(saved.accountId, true);
+      return 'pending';
+    }
+    await saveReceipt({ ...saved, refusal: Object.values(refused.fields)[0] ?? refused.message });
+    if (UNPAID_REASONS.includes(refused.reason)) {
+      await this.parts.billing.finish(saved.id).catch(noop);
+    }
     return 'refused';
   }
-}
-
-const sending = new Map<string, Promise<Delivery>>();
-
-/** Asking again for a receipt that is on its way shares that attempt. */
-function deliver(saved: SavedReceipt): Promise<Delivery> {
-  const attempt = sending.get(saved.id) ?? send(saved).finally(() => sending.delete(saved.id));
-  sending.set(saved.id, attempt);
-  return attempt;
-}
-
-/** Takes the payment, saves the receipt, and only then sends it. */
-export async function buyPack(
-  accountId: string,
-  packId: string,
-): Promise<Delivery | 'cancelled' | 'failed'> {
-  const purchase = await billingFor(accountId)
-    .purchase(packId)
-    .catch(() => 'failed' as const);
-  if (purchase === null) return 'cancelled';
-  if (purchase === 'failed') return purchase;
-  const saved = { ...purchase, accountId };
-  await saveReceipt(saved);
-  return deliver(saved);
-}
-
-export async function sendWaitingReceipts(accountId: string): Promise<void> {
-  await Promise.all(
-    receiptsOf(accountId)
-      .filter(({ refusal }) => refusal === undefined)
-      .map(deliver),
-  );
-}
-
-/** Sends every receipt that the phone or the store still holds, and says how many there were. */
-export async function restorePurchases(accountId: string): Promise<number> {
-  await loadReceipts();
-  for (const purchase of await billingFor(accountId).restore()) {
-    await saveReceipt({ ...purchase, accountId });
-  }
-  return (await Promise.all(receiptsOf(accountId).map(deliver))).length;
 }

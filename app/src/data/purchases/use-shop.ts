@@ -9,7 +9,8 @@ import { type Read, refreshReads } from '../cache';
 import { useOnline } from '../connection';
 import { useBilling } from '../credits';
 import { useStudio } from '../sign-in';
-import { buyPack, restorePurchases } from './buying';
+import { buyerFor } from './account-buyer';
+import { usePendingPurchase } from './pending-purchase';
 import { receiptsOf, type SavedReceipt, useSavedReceipts } from './saved-receipts';
 
 export interface Shop {
@@ -18,6 +19,10 @@ export interface Shop {
   local: boolean;
   /** Why nothing can be bought now. `waiting`: an earlier purchase is still to be credited. */
   closed: 'offline' | 'off' | 'waiting' | null;
+  /** The store is waiting for an approval or a payment. */
+  pending: boolean;
+  /** Credits that a store refunded after they were spent. */
+  owed: number;
   refused: SavedReceipt[];
   busy: boolean;
   /** Buys each in turn, and stops at the first that is not added. */
@@ -35,7 +40,8 @@ export function useShop(): Shop {
     queryFn: service.listPacks,
     networkMode: 'always',
   });
-  const stores = useBilling().data?.stores;
+  const { stores, credits_owed: owed = 0 } = useBilling().data ?? {};
+  const pending = usePendingPurchase((all) => all[accountId] ?? false);
   const receipts = receiptsOf(accountId, useSavedReceipts());
   const online = useOnline();
   const [busy, setBusy] = useState(false);
@@ -63,16 +69,21 @@ export function useShop(): Shop {
 
   async function buy(chosen: readonly CreditPack[]): Promise<void> {
     for (const pack of chosen) {
-      const outcome = await buyPack(accountId, pack.id);
+      const outcome = await buyerFor(accountId).buy(pack.id);
       if (outcome === 'failed') explainFailure('purchase');
       if (outcome !== 'added') return;
     }
   }
 
   async function restore(): Promise<void> {
-    const found = await restorePurchases(accountId).catch(() => explainFailure('restore'));
+    const found = await buyerFor(accountId)
+      .restore()
+      .catch(() => explainFailure('restore'));
     await refreshReads();
-    if (found === 0) toast({ message: t('credits.store.nothingToRestore') });
+    if (found !== 0) return;
+    toast({
+      message: t(pending ? 'credits.store.pendingTitle' : 'credits.store.nothingToRestore'),
+    });
   }
 
   function whyClosed(): Shop['closed'] {
@@ -85,6 +96,8 @@ export function useShop(): Shop {
     packs,
     local: service.store === 'local',
     closed: whyClosed(),
+    pending,
+    owed,
     refused: receipts.filter(({ refusal }) => refusal !== undefined),
     busy,
     buy: (chosen) => oneAtATime(() => buy(chosen)),

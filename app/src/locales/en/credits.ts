@@ -61,6 +61,16 @@ export const credits = {
     message_other:
       'You have {{balance}}, too few to activate them all. The first is due on {{date}}.',
   },
+  low: {
+    title_zero: 'No credits left',
+    title_one: 'Only {{count}} credit left',
+    title_other: 'Only {{count}} credits left',
+    message: 'Anyone new to the term needs one before you can book them or save their mark.',
+    ahead: 'Credits are used only when someone new to a term is booked.',
+  },
+  notice: { channel: 'Credits running out' },
+  oneTerm:
+    'Each term costs a credit per client, so two half-term blocks cost twice as much as one term with a week off.',
   shortfall: {
     needed: 'Needed',
     balance: 'You have',
@@ -76,6 +86,12 @@ export const credits = {
     buyPack: 'Buy {{credits}}',
     local: 'Purchases here are local and free.',
     added: 'Purchase added. You have {{credits}}.',
+    pendingTitle: 'Waiting for the store',
+    pending:
+      'Your purchase still needs an approval or a payment. The credits arrive by themselves once it has that.',
+    owedTitle_one: '{{count}} credit comes out of your next purchase',
+    owedTitle_other: '{{count}} credits come out of your next purchase',
+    owed: 'The store refunded a purchase after its credits were spent. Everyone booked stays booked.',
     nothingToRestore: 'Every purchase is already in your ledger.',
     closed: {
       offlineTitle: 'You are offline',

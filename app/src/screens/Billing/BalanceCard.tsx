@@ -1,11 +1,18 @@
+import type { CreditUsage } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, layout, Txt } from '../../components/common';
 import { useTextRoom } from '../../theme';
+import { paceNote } from './wording';
 
-export function BalanceCard({ balance }: { balance: number }): ReactElement {
+interface Props {
+  balance: number;
+  usage: CreditUsage | undefined;
+}
+
+export function BalanceCard({ balance, usage }: Props): ReactElement {
   const { t } = useTranslation();
   const { cramped } = useTextRoom();
   return (
@@ -21,6 +28,7 @@ export function BalanceCard({ balance }: { balance: number }): ReactElement {
           </Txt>
         </View>
       </View>
+      {usage && balance > 0 && <Txt variant="detail">{paceNote(usage)}</Txt>}
     </Card>
   );
 }

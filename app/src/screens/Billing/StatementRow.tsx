@@ -3,13 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StripeRow } from '../../components/common';
-import { useNavigation } from '../../navigation/use-navigation';
 import { formatDateRange } from '../../utils/format';
 
-export function StatementRow({ statement }: { statement: TermStatement }): ReactElement {
+interface Props {
+  statement: TermStatement;
+  onOpen: (statement: TermStatement) => void;
+}
+
+export function StatementRow({ statement, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { term_id, name, start_date, end_date, charged, refunded, net } = statement;
+  const { name, start_date, end_date, charged, refunded, net } = statement;
   return (
     <StripeRow
       title={name}
@@ -22,7 +25,7 @@ export function StatementRow({ statement }: { statement: TermStatement }): React
         },
       ]}
       value={t('billing.statement.net', { count: net })}
-      onPress={() => navigation.navigate('Term', { termId: term_id })}
+      onPress={() => onOpen(statement)}
     />
   );
 }

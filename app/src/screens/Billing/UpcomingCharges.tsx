@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupHeading, StripeRow } from '../../components/common';
 import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
-import { formatCredits } from '../../utils/credits';
-import { formatDate } from '../../utils/format';
+import { formatCredits, formatListPrice } from '../../utils/credits';
+import { dotted, formatDate } from '../../utils/format';
 
 /** What each draft term will cost. A row opens to who is charged. */
-export function UpcomingCharges({ upcoming, credit_balance }: Billing): ReactElement {
+export function UpcomingCharges({
+  upcoming,
+  credit_balance,
+}: Pick<Billing, 'upcoming' | 'credit_balance'>): ReactElement {
   const { t } = useTranslation();
   const [termId, setTermId] = useState<string | null>(null);
   return (
@@ -18,7 +21,10 @@ export function UpcomingCharges({ upcoming, credit_balance }: Billing): ReactEle
         <StripeRow
           key={term_id}
           title={name}
-          detail={t('billing.upcoming.starts', { date: formatDate(start_date) })}
+          detail={dotted(
+            t('billing.upcoming.starts', { date: formatDate(start_date) }),
+            needed > 0 && t('billing.about', { price: formatListPrice(needed) }),
+          )}
           value={formatCredits(needed)}
           pill={
             needed > credit_balance

@@ -1,4 +1,12 @@
-import { type ActionClient, type CreditAction, DAY_MS, HOUR_MS, type Instant } from '@studio/core';
+import {
+  type ActionClient,
+  type CreditAction,
+  type CreditUsage,
+  DAY_MS,
+  HOUR_MS,
+  type Instant,
+} from '@studio/core';
+import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
 import type { Tone } from '../../theme';
@@ -28,4 +36,18 @@ export function refundPill(
   }
   const ms = Date.parse(refundable_until) - Date.parse(now);
   return { label: timeLeft(ms), tone: ms < DAY_MS ? 'warning' : 'accent' };
+}
+
+/** "0.8%". */
+export function formatShare(percent: number): string {
+  const style = { style: 'percent', maximumSignificantDigits: 2 } as const;
+  return new Intl.NumberFormat(getLocales()[0].languageTag, style).format(percent / 100);
+}
+
+/** How long the balance should last. Rounds down, so that it never promises too much. */
+export function paceNote({ pace }: CreditUsage): string {
+  if (pace === null) return i18next.t('billing.pace.unknown');
+  const count = Math.floor(pace.months_left);
+  if (count >= 24) return i18next.t('billing.pace.years', { count: Math.floor(count / 12) });
+  return count === 0 ? i18next.t('billing.pace.soon') : i18next.t('billing.pace.months', { count });
 }

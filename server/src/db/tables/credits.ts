@@ -1,5 +1,7 @@
 import type { CreditAction, Instant, LedgerRow, ReceiptStore } from '@studio/core';
+import type { Generated } from 'kysely';
 
+import type { RefundNotice } from '../../gateways/receipts/verdict';
 import type { Entity, OfStudio } from './columns';
 
 export type LedgerReason = LedgerRow['reason'];
@@ -30,12 +32,18 @@ export interface CreditTables {
     created_at: Instant;
   };
   credit_term_totals: OfStudio & { term_id: string; charged: number; refunded: number };
-  /** Spans studios: every store transaction that has ever been credited. */
+  /** Spans studios: every store transaction that has ever been credited or refunded. */
   store_transactions: {
     store: ReceiptStore;
     transaction_id: string;
-    credited_to: string;
-    credits: number;
+    order_id: string | null;
+    /** Null while only its refund has arrived. */
+    credited_to: string | null;
+    credits: Generated<number>;
+    /** How many of its credits the store's latest notice takes back. */
+    refunded: Generated<number>;
     created_at: Instant;
   };
+  /** Spans studios, and is only added to. They come repeated and out of order. */
+  store_refund_notices: RefundNotice;
 }

@@ -25,6 +25,12 @@ export function studioOwnedBy(db: Db, email: string): Promise<StudioRow | undefi
   return db.selectFrom('studios').selectAll().where('owner_email', '=', email).executeTakeFirst();
 }
 
+/** Saves changes to the studio, which the rest of this write then sees. */
+export async function storeStudio(scope: Scope, changes: Partial<StudioRow>): Promise<StudioRow> {
+  await scope.db.updateTable('studios').set(changes).execute();
+  return Object.assign(scope.studio, changes);
+}
+
 /** A slug stays with the studio that first used it, because it may be printed on posters. */
 export async function claimSlug(scope: Scope, slug: string): Promise<void> {
   await scope.db

@@ -1,6 +1,7 @@
-import { sumBy } from 'lodash-es';
+import { compact, sumBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
+import { creditsOwed } from './store-refunds';
 
 async function balanceMismatches(scope: Scope): Promise<string[]> {
   const balance = scope.studio.credit_balance;
@@ -42,7 +43,29 @@ async function termMismatches(scope: Scope): Promise<string[]> {
   return found;
 }
 
+async function storeMismatches(scope: Scope): Promise<string[]> {
+  const { sold } = await scope.shared
+    .selectFrom('store_transactions')
+    .select((eb) => eb.fn.coalesce(eb.fn.sum<number>('credits'), eb.lit(0)).as('sold'))
+    .where('credited_to', '=', scope.studio.id)
+    .executeTakeFirstOrThrow();
+  const { bought } = await scope.db
+    .selectFrom('credit_actions')
+    .select((eb) => eb.fn.coalesce(eb.fn.sum<number>('delta'), eb.lit(0)).as('bought'))
+    .where('cause', '=', 'purchase')
+    .executeTakeFirstOrThrow();
+  const owed = await creditsOwed(scope);
+  return compact([
+    sold !== bought && `The stores sold ${sold} credits but the ledger shows ${bought}.`,
+    owed < 0 && `${-owed} more credits were taken back than the stores refunded.`,
+  ]);
+}
+
 /** Checks every kept figure against the ledger itself. */
 export async function ledgerMismatches(scope: Scope): Promise<string[]> {
-  return [...(await balanceMismatches(scope)), ...(await termMismatches(scope))];
+  return [
+    ...(await balanceMismatches(scope)),
+    ...(await termMismatches(scope)),
+    ...(await storeMismatches(scope)),
+  ];
 }

@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { CreditCause, LedgerReason } from '../../db/tables/credits';
+import { storeStudio } from '../accounts/studio';
 
 const REASONS: Record<CreditCause, LedgerReason> = {
   signup: 'signup',
   purchase: 'purchase',
   grant: 'purchase',
+  store_refund: 'purchase',
+  refund_reversed: 'purchase',
   activation: 'term_charge',
   booking: 'term_charge',
   removal: 'refund',
@@ -80,6 +83,5 @@ export async function appendToLedger(
     },
   ]);
   if (termId !== null) await addToTermTotals(scope, termId, delta);
-  await scope.db.updateTable('studios').set({ credit_balance: balance }).execute();
-  scope.studio.credit_balance = balance;
+  await storeStudio(scope, { credit_balance: balance });
 }

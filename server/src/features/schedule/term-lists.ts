@@ -1,4 +1,4 @@
-import type { Term } from '@studio/core';
+import type { Instant, Term } from '@studio/core';
 
 import type { Scope } from '../../db/store';
 
@@ -10,6 +10,19 @@ export async function activeTermIds(scope: Scope): Promise<string[]> {
     .where('end_date', '>=', scope.today)
     .execute();
   return terms.map(({ id }) => id);
+}
+
+/** When the next session of any active term starts. */
+export async function nextSessionStart(scope: Scope): Promise<Instant | null> {
+  const { next } = await scope.db
+    .selectFrom('sessions')
+    .select((eb) => eb.fn.min<Instant | null>('starts_at').as('next'))
+    .where('term_id', 'in', await activeTermIds(scope))
+    .where('date', '>=', scope.today)
+    .where('starts_at', '>', scope.now)
+    .where('cancelled_by', 'is', null)
+    .executeTakeFirstOrThrow();
+  return next;
 }
 
 type Draft = Pick<Term, 'name' | 'start_date' | 'end_date'> & { term_id: string };

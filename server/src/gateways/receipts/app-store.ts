@@ -1,31 +1,26 @@
-import { X509Certificate } from 'node:crypto';
-
-import { X509Certificate as CertificateDetails } from '@peculiar/x509';
-import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
-import { attempt, isError } from 'lodash-es';
 import { z } from 'zod';
 
-import { accepted, isForStudio, refused, type Verdict } from './verdict';
+import { readSigned } from './apple-signature';
+import {
+  accepted,
+  type Buyer,
+  isForStudio,
+  type NotificationVerdict,
+  type Refused,
+  refused,
+  type Verdict,
+  WHOLE_SHARE,
+} from './verdict';
 
 export interface AppStoreConfig {
   bundleId: string;
   /** SHA-256 of the root certificate in hex, with or without colons. Apple's unless given. */
   rootFingerprint?: string | undefined;
+  /** Sandbox purchases are free to every TestFlight user, but App Review's must be credited. */
+  sandboxBuyers?: readonly string[] | undefined;
 }
 
-/** Apple Root CA - G3. */
-const APPLE_ROOT = '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179';
-
-// The same root vouches for every developer's certificates. These mark the App Store's own.
-const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
-const RECEIPT_ISSUER_OID = '1.2.840.113635.100.6.2.1';
-
-/** App Review makes Sandbox purchases against production servers. */
 const ENVIRONMENTS = ['Production', 'Sandbox'];
-
-const certificate = z.base64().transform((der) => new X509Certificate(Buffer.from(der, 'base64')));
-const header = z.object({ x5c: z.tuple([certificate, certificate, certificate]) });
-type Chain = z.output<typeof header>['x5c'];
 
 const transaction = z.object({
   transactionId: z.string().min(1),
@@ -37,65 +32,43 @@ const transaction = z.object({
   signedDate: z.number(),
   appAccountToken: z.string().optional(),
   revocationDate: z.number().optional(),
+  revocationType: z.string().optional(),
+  revocationPercentage: z.int().min(0).max(WHOLE_SHARE).optional(),
 });
 
-function plainHex(fingerprint: string): string {
-  return fingerprint.replace(/[\s:]/g, '').toLowerCase();
-}
+type Transaction = z.output<typeof transaction>;
 
-function isIssuedBy(subject: X509Certificate, issuer: X509Certificate): boolean {
-  return issuer.ca && subject.checkIssued(issuer) && subject.verify(issuer.publicKey);
-}
+const notification = z.object({
+  notificationType: z.string(),
+  notificationUUID: z.string().min(1),
+  signedDate: z.number(),
+  data: z.object({ bundleId: z.string(), signedTransactionInfo: z.string().optional() }).optional(),
+});
 
-function hasExtension(subject: X509Certificate, oid: string): boolean {
-  return new CertificateDetails(subject.raw).getExtension(oid) !== null;
-}
-
-/** Judged at the time of signing, so a receipt outlives the certificate that signed it. */
-function isTrusted(chain: Chain, rootFingerprint: string, signedAt: number): boolean {
-  const [leaf, intermediate, root] = chain;
-  return (
-    plainHex(root.fingerprint256) === plainHex(rootFingerprint) &&
-    isIssuedBy(intermediate, root) &&
-    isIssuedBy(leaf, intermediate) &&
-    hasExtension(intermediate, RECEIPT_ISSUER_OID) &&
-    hasExtension(leaf, RECEIPT_SIGNER_OID) &&
-    chain.every(
-      (link) => Date.parse(link.validFrom) <= signedAt && signedAt <= Date.parse(link.validTo),
-    )
-  );
-}
-
-async function isSignedBy(signed: string, leaf: X509Certificate): Promise<boolean> {
-  try {
-    await compactVerify(signed, leaf.publicKey, { algorithms: ['ES256'] });
-    return true;
-  } catch {
-    return false;
-  }
+async function readTransaction(
+  signed: string,
+  { bundleId, rootFingerprint }: AppStoreConfig,
+): Promise<{ ok: true; payload: Transaction } | Refused> {
+  const read = await readSigned(signed, transaction, rootFingerprint);
+  if (!read.ok) return read;
+  if (read.payload.bundleId !== bundleId) return refused('wrong_app');
+  return ENVIRONMENTS.includes(read.payload.environment) ? read : refused('wrong_environment');
 }
 
 export async function verifyAppStore(
   signed: string,
-  studioId: string,
-  { bundleId, rootFingerprint = APPLE_ROOT }: AppStoreConfig,
+  { studioId, email }: Buyer,
+  config: AppStoreConfig,
 ): Promise<Verdict> {
-  const decoded = attempt(() => ({
-    chain: header.parse(decodeProtectedHeader(signed)).x5c,
-    bought: transaction.parse(decodeJwt(signed)),
-  }));
-  if (isError(decoded)) return refused('malformed');
-
-  const { chain, bought } = decoded;
-  if (attempt(() => isTrusted(chain, rootFingerprint, bought.signedDate)) !== true) {
-    return refused('untrusted');
-  }
-  if (!(await isSignedBy(signed, chain[0]))) return refused('untrusted');
-  if (bought.bundleId !== bundleId) return refused('wrong_app');
-  if (!ENVIRONMENTS.includes(bought.environment)) return refused('wrong_environment');
+  const read = await readTransaction(signed, config);
+  if (!read.ok) return read;
+  const bought = read.payload;
   if (bought.type !== 'Consumable') return refused('wrong_type');
   if (!isForStudio(bought.appAccountToken, studioId)) return refused('wrong_studio');
   if (bought.revocationDate !== undefined) return refused('revoked');
+  if (bought.environment === 'Sandbox' && !config.sandboxBuyers?.includes(email)) {
+    return refused('sandbox');
+  }
 
   return accepted({
     store: 'app_store',
@@ -103,4 +76,33 @@ export async function verifyAppStore(
     product_id: bought.productId,
     quantity: bought.quantity,
   });
+}
+
+function shareRefunded({ revocationType, revocationPercentage }: Transaction): number {
+  return revocationType === 'REFUND_PRORATED' ? (revocationPercentage ?? WHOLE_SHARE) : WHOLE_SHARE;
+}
+
+export async function readNotification(
+  signed: string,
+  config: AppStoreConfig,
+): Promise<NotificationVerdict> {
+  const outer = await readSigned(signed, notification, config.rootFingerprint);
+  if (!outer.ok) return outer;
+  const { notificationType, notificationUUID, signedDate, data } = outer.payload;
+  if (data && data.bundleId !== config.bundleId) return refused('wrong_app');
+  const reversed = notificationType === 'REFUND_REVERSED';
+  if (notificationType !== 'REFUND' && !reversed) return { ok: true, refund: null };
+
+  const inner = await readTransaction(data?.signedTransactionInfo ?? '', config);
+  if (!inner.ok) return inner;
+  return {
+    ok: true,
+    refund: {
+      store: 'app_store',
+      notice_id: notificationUUID,
+      transaction_id: inner.payload.transactionId,
+      share: reversed ? 0 : shareRefunded(inner.payload),
+      signed_at: new Date(signedDate).toISOString(),
+    },
+  };
 }

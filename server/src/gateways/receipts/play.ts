@@ -19,6 +19,7 @@ const PENDING = 4;
 
 const purchase = z.object({
   purchaseToken: z.string().min(1),
+  orderId: z.string().optional(),
   packageName: z.string(),
   productId: z.string(),
   purchaseState: z.number(),
@@ -55,6 +56,7 @@ export function createPlayCheck({ packageName, licenceKey }: PlayConfig): PlayCh
       store: 'play',
       // Unlike the order id, every purchase has one.
       transaction_id: bought.purchaseToken,
+      order_id: bought.orderId,
       product_id: bought.productId,
       quantity: bought.quantity,
     });

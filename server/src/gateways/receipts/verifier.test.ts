@@ -11,6 +11,7 @@ import {
 import { createReceiptVerifier, type ReceiptConfig } from './verifier';
 
 const STUDIO = '5b0c1f0e-8a3d-4c57-9d0b-2f6a7e1c9ab4';
+const BUYER = { studioId: STUDIO, email: 'owner@example.com', direct: false };
 const OTHER_STUDIO = '00000000-0000-4000-8000-000000000000';
 
 const apple = await createTestAppStore();
@@ -20,7 +21,7 @@ const allStores = { local: true, appStore: apple.config, play: google.config };
 const verifier = createReceiptVerifier(allStores);
 
 async function outcome(receipt: Receipt, config: Partial<ReceiptConfig> = {}): Promise<string> {
-  const verdict = await createReceiptVerifier({ ...allStores, ...config }).verify(receipt, STUDIO);
+  const verdict = await createReceiptVerifier({ ...allStores, ...config }).verify(receipt, BUYER);
   return verdict.ok ? 'accepted' : verdict.problem;
 }
 
@@ -34,8 +35,8 @@ function encoded(part: unknown): string {
 
 describe('configuration', () => {
   it('takes a local receipt at its word when allowed', async () => {
-    expect(verifier.stores).toEqual(['local', 'app_store', 'play']);
-    expect(await verifier.verify(local, STUDIO)).toEqual({
+    expect(verifier.storesFor(BUYER)).toEqual(['local', 'app_store', 'play']);
+    expect(await verifier.verify(local, BUYER)).toEqual({
       ok: true,
       purchase: { ...local, quantity: 1 },
     });
@@ -43,9 +44,9 @@ describe('configuration', () => {
 
   it('refuses every store that is not configured', async () => {
     const closed = createReceiptVerifier({ local: false });
-    expect(closed.stores).toEqual([]);
+    expect(closed.storesFor(BUYER)).toEqual([]);
     for (const receipt of [local, await apple.receipt(STUDIO), google.receipt(STUDIO)]) {
-      expect(await closed.verify(receipt, STUDIO)).toEqual({
+      expect(await closed.verify(receipt, BUYER)).toEqual({
         ok: false,
         problem: 'store_off',
         message: 'This server does not take purchases from that store.',
@@ -62,7 +63,7 @@ describe('configuration', () => {
 describe('App Store', () => {
   it('reads a purchase whose certificates were valid when it was signed', async () => {
     const receipt = await apple.receipt(STUDIO, { transactionId: '2000000123', quantity: 3 });
-    expect(await verifier.verify(receipt, STUDIO)).toEqual({
+    expect(await verifier.verify(receipt, BUYER)).toEqual({
       ok: true,
       purchase: {
         store: 'app_store',
@@ -74,13 +75,13 @@ describe('App Store', () => {
   });
 
   it.each([
-    [{ environment: 'Sandbox' }, 'accepted'],
+    [{ environment: 'Sandbox' }, 'sandbox'],
     [{ appAccountToken: STUDIO.toUpperCase() }, 'accepted'],
     [{ environment: 'Xcode' }, 'wrong_environment'],
     [{ bundleId: 'com.example.other' }, 'wrong_app'],
     [{ type: 'Auto-Renewable Subscription' }, 'wrong_type'],
     [{ appAccountToken: OTHER_STUDIO }, 'wrong_studio'],
-    [{ appAccountToken: undefined }, 'wrong_studio'],
+    [{ appAccountToken: undefined }, 'accepted'],
     [{ revocationDate: 0 }, 'revoked'],
     [{ signedDate: Date.parse('2019-12-31') }, 'untrusted'],
     [{ signedDate: Date.parse('2025-01-02') }, 'untrusted'],
@@ -141,9 +142,15 @@ describe('App Store', () => {
 describe('Google Play', () => {
   it('reads a purchase', async () => {
     const receipt = google.receipt(STUDIO, { purchaseToken: 'token', orderId: 'GPA.1' });
-    expect(await verifier.verify(receipt, STUDIO)).toEqual({
+    expect(await verifier.verify(receipt, BUYER)).toEqual({
       ok: true,
-      purchase: { store: 'play', transaction_id: 'token', product_id: 'credits_50', quantity: 1 },
+      purchase: {
+        store: 'play',
+        transaction_id: 'token',
+        order_id: 'GPA.1',
+        product_id: 'credits_50',
+        quantity: 1,
+      },
     });
   });
 
@@ -153,7 +160,7 @@ describe('Google Play', () => {
     [{ purchaseState: undefined }, 'malformed'],
     [{ packageName: 'com.example.other' }, 'wrong_app'],
     [{ obfuscatedAccountId: OTHER_STUDIO }, 'wrong_studio'],
-    [{ obfuscatedAccountId: undefined }, 'wrong_studio'],
+    [{ obfuscatedAccountId: undefined }, 'accepted'],
     [{ quantity: 1.5 }, 'malformed'],
   ])('judges %o as %s', async (claims, expected) => {
     expect(await outcome(google.receipt(STUDIO, claims))).toBe(expected);

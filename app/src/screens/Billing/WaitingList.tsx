@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupHeading, StripeRow } from '../../components/common';
+import { BuyCreditsSheet } from '../../components/credits/BuyCreditsSheet';
+import { OnlineButton } from '../../components/data';
+import {
+  activateOnPurchase,
+  creditsFor,
+  finishWaiting,
+  type Waiting,
+} from '../../data/waiting-for-credits';
+import { useLook } from '../../theme';
+import { formatCost, formatCredits } from '../../utils/credits';
+import { dotted, formatDay } from '../../utils/format';
+
+interface Props {
+  waiting: readonly Waiting[];
+  balance: number;
+}
+
+/** All that the balance has stopped, and one button that finishes it. */
+export function WaitingList({ waiting, balance }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { ink } = useLook();
+  const [buying, setBuying] = useState(false);
+  const [finishing, setFinishing] = useState(false);
+  const needed = creditsFor(waiting);
+  useEffect(() => () => activateOnPurchase([]), []);
+
+  async function finish(): Promise<void> {
+    setFinishing(true);
+    await finishWaiting().finally(() => setFinishing(false));
+  }
+
+  function buy(): void {
+    activateOnPurchase(waiting);
+    setBuying(true);
+  }
+
+  function closeShop(): void {
+    activateOnPurchase([]);
+    setBuying(false);
+  }
+
+  return (
+    <>
+      <GroupHeading title={t('billing.waiting.title')} count={waiting.length} />
+      {waiting.map(({ kind, key, who, place, date, since, needed: cost }) => (
+        <StripeRow
+          key={`${key} ${since}`}
+          title={who}
+          detail={dotted(t(`billing.waiting.${kind}`), place, date && formatDay(date))}
+          stripe={ink.warning}
+          value={formatCredits(cost)}
+        />
+      ))}
+      <OnlineButton
+        kind="main"
+        label={t(needed > balance ? 'billing.waiting.buy' : 'billing.waiting.finish')}
+        note={formatCost(needed)}
+        busy={finishing}
+        onPress={needed > balance ? buy : () => void finish()}
+      />
+      {buying && (
+        <BuyCreditsSheet
+          needed={needed}
+          balance={balance}
+          message={t('billing.waiting.explain')}
+          onDone={closeShop}
+        />
+      )}
+    </>
+  );
+}
