@@ -21,3 +21,4 @@ export { intake } from './intake';
 export { revenue } from './revenue';
 export { settings } from './settings';
 export { publishing } from './publishing';
+export { clientPages } from './client-pages';

@@ -2,6 +2,7 @@ import { type Client, fullName } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOwnPageItems } from '../../components/client-pages/useOwnPageItems';
 import { MenuSheet, Notice, Screen, toast } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { ClientAnswers } from '../../components/forms/ClientAnswers';
@@ -26,6 +27,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const intakeForm = useSendIntakeForm(client);
+  const ownPageItems = useOwnPageItems(client);
   const removal = useDeleteClient();
   const [sheet, setSheet] = useState<'menu' | 'enrol' | 'book'>();
   const close = (): void => setSheet(undefined);
@@ -98,6 +100,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
               label: t('clients.page.intake'),
               onPress: () => void intakeForm.send(),
             },
+            ...ownPageItems,
             {
               glyph: 'delete',
               label: t('clients.page.remove'),

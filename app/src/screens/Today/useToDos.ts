@@ -1,3 +1,4 @@
+import { useClientToDos } from '../../components/client-pages/useClientToDos';
 import { useDraftToDos } from '../../components/credits/useDraftToDos';
 import { usePublishToDos } from '../../components/publishing/usePublishToDos';
 import { useNextTermToDos } from '../../components/schedule/useNextTermToDos';
@@ -11,6 +12,7 @@ export function useToDos(): ToDo[] {
   return [
     ...useDraftToDos(),
     ...useRequestToDos(),
+    ...useClientToDos(),
     ...useUnmarkedToDos(),
     ...useNextTermToDos(),
     ...useUpdateToDos(),
