@@ -14,7 +14,17 @@ export function decimal(scope: Scope, minor: number): string {
   return toDecimal(minor, scope.studio.currency);
 }
 
-/** How a booking or pack reports its unpaid purchase, if it has one. */
-export function debtView(scope: Scope, owed: number | null): { paid: boolean; owed: string } {
-  return { paid: owed === null, owed: decimal(scope, owed ?? 0) };
+/** A booking's or pack's row of `item_totals`, as a left join gives it. */
+export type Totals = Record<'price' | 'waived' | 'owed', number | null>;
+
+export function totalsView(
+  scope: Scope,
+  { price, waived, owed }: Totals,
+): Record<keyof Totals, string> & { paid: boolean } {
+  return {
+    price: decimal(scope, price ?? 0),
+    waived: decimal(scope, waived ?? 0),
+    owed: decimal(scope, owed ?? 0),
+    paid: !owed,
+  };
 }

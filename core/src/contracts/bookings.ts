@@ -19,6 +19,9 @@ export const booking = z.object({
   type: z.enum(bookingTypes),
   status: z.enum(bookingStatuses),
   starts_on: shape.day.nullable(),
+  price: shape.money,
+  waived: shape.money,
+  /** Nothing is owed on it, whether it was paid, waived or free. */
   paid: z.boolean(),
   owed: shape.money,
   class_name: z.string(),
@@ -52,7 +55,32 @@ const enrolment = placeOptions.extend({
 });
 export type Enrolment = z.output<typeof enrolment>;
 
-const bookingMove = z.object({ session_id: field.id, override_capacity: field.flag.optional() });
+const bookingChanges = z.object({ price: field.typedMoney.optional() });
+export type BookingChanges = z.output<typeof bookingChanges>;
+
+/** `keep` is the price that stands. */
+const cancellation = z.object({ keep: field.typedMoney.nullish() });
+export type Cancellation = z.output<typeof cancellation>;
+
+/** The figures for cancelling or moving a booking now. */
+const leaving = z.object({
+  price: shape.money,
+  paid: shape.money,
+  waived: shape.money,
+  attended: z.boolean(),
+  sessions: z.number(),
+  sessions_so_far: z.number(),
+  price_so_far: shape.money,
+  /** What stands if the cancellation gives no `keep`. */
+  default_keep: shape.money,
+});
+export type Leaving = z.output<typeof leaving>;
+
+/** A drop-in takes `session_id`. A term place takes `class_id`, and may take an `amount`. */
+const bookingMove = placeOptions.extend({
+  session_id: field.id.optional(),
+  class_id: field.id.optional(),
+});
 export type BookingMove = z.output<typeof bookingMove>;
 
 const bookingQuery = field.pageQuery.extend({
@@ -83,16 +111,30 @@ export const bookingApi = {
     creates: true,
   },
   get: { method: 'GET', path: '/bookings/:id', summary: 'Read a booking', reply: booking },
+  update: {
+    method: 'PATCH',
+    path: '/bookings/:id',
+    summary: "Change a booking's price",
+    body: bookingChanges,
+    reply: booking,
+  },
+  leaving: {
+    method: 'GET',
+    path: '/bookings/:id/leaving',
+    summary: 'Work out what price would stand if a booking ended now',
+    reply: leaving,
+  },
   cancel: {
     method: 'POST',
     path: '/bookings/:id/cancel',
     summary: 'Cancel a booking',
+    body: cancellation.optional(),
     reply: booking,
   },
   move: {
     method: 'POST',
     path: '/bookings/:id/move',
-    summary: 'Carry a drop-in and its payment to another session',
+    summary: 'Move a drop-in to another session, or a term place to another class, with its money',
     body: bookingMove,
     reply: booking,
   },

@@ -12,6 +12,7 @@ export const pack = z.object({
   sessions_left: z.number(),
   expires_on: shape.day.nullable(),
   price: shape.money,
+  waived: shape.money,
   paid: z.boolean(),
   owed: shape.money,
   created_at: shape.instant,

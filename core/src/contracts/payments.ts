@@ -12,7 +12,7 @@ export const purchase = z.object({
   id: shape.id,
   client_id: shape.id,
   type: z.enum(bookingTypes),
-  /** The booking or pack that was bought. */
+  /** The booking or pack, or the payment itself for money that never paid for one. */
   ref_id: shape.id,
   /** The class's or the pack's. */
   name: z.string(),
@@ -22,6 +22,9 @@ export const purchase = z.object({
   /** Booked in a term that is still a draft: payable, but not due yet. */
   in_draft: z.boolean(),
   session_date: shape.day.nullable(),
+  /** Money that pays for nothing now. It is filed under what it last paid for. */
+  on_account: z.boolean(),
+  /** Negative for a refund. */
   amount: shape.money,
   method: z.enum(paymentMethods).nullable(),
   paid_at: shape.instant.nullable(),
@@ -29,15 +32,96 @@ export const purchase = z.object({
 });
 export type Purchase = z.output<typeof purchase>;
 
-export const newPayment = z.object({
-  id: field.id.optional(),
-  ref_id: field.id,
-  amount: field.typedMoney,
+const transfer = z.object({
   method: field.choice(paymentMethods),
-  /** When the money changed hands, for a payment taken offline. Capped at the server's time. */
+  /** When the money changed hands. Capped at the server's time. */
   paid_at: field.instant.optional(),
 });
+
+/** Names a booking or pack, or only the client, whose oldest due debt is then paid first. */
+export const newPayment = transfer.extend({
+  id: field.id.optional(),
+  ref_id: field.id.nullish(),
+  client_id: field.id.nullish(),
+  amount: field.typedMoney,
+  /** Puts more than is owed on account, where it would be refused. */
+  keep_excess: field.flag.optional(),
+});
 export type NewPayment = z.output<typeof newPayment>;
+
+export const MAX_PAYMENTS_AT_ONCE = 500;
+
+const paymentBatch = transfer.extend({
+  ref_ids: z
+    .array(field.id, { error: 'Give a list of booking or pack ids.' })
+    .max(MAX_PAYMENTS_AT_ONCE, `Choose at most ${MAX_PAYMENTS_AT_ONCE} at once.`),
+});
+export type PaymentBatch = z.output<typeof paymentBatch>;
+
+/** With `ref_id` and `price`, that booking or pack takes the new price in the same write. */
+export const newRefund = transfer.extend({
+  id: field.id.optional(),
+  client_id: field.id,
+  amount: field.typedMoney,
+  ref_id: field.id.nullish(),
+  price: field.typedMoney.nullish(),
+});
+export type NewRefund = z.output<typeof newRefund>;
+
+export const statementKinds = [
+  'sold',
+  'priced',
+  'cancelled',
+  'restored',
+  'share_repaid',
+  'share_restored',
+  'waived',
+  'payment',
+  'refund',
+] as const;
+
+const itemLabel = purchase.pick({
+  type: true,
+  ref_id: true,
+  name: true,
+  weekday: true,
+  term_name: true,
+  in_draft: true,
+  session_date: true,
+});
+
+const accountItem = itemLabel.extend({
+  price: shape.money,
+  paid: shape.money,
+  waived: shape.money,
+  owed: shape.money,
+});
+export type StatementItem = z.output<typeof accountItem>;
+
+const statementEntry = z.object({
+  id: shape.id,
+  kind: z.enum(statementKinds),
+  at: shape.instant,
+  ref_id: shape.id.nullable(),
+  /** What was paid, refunded or waived, or else the new price. */
+  amount: shape.money,
+  /** The price before a change. */
+  was: shape.money.nullable(),
+  method: z.enum(paymentMethods).nullable(),
+  undone_at: shape.instant.nullable(),
+});
+export type StatementEntry = z.output<typeof statementEntry>;
+
+const clientAccount = z.object({
+  /** What is due: a draft term's debts are left out. */
+  owed: shape.money,
+  on_account: shape.money,
+  /** Newest first. */
+  entries: z.array(statementEntry),
+  /** The bookings and packs that the entries name, oldest first. */
+  items: z.array(accountItem),
+});
+export type ClientAccount = z.output<typeof clientAccount>;
 
 const purchaseQuery = field.pageQuery.extend({
   client_id: field.id.optional(),
@@ -61,10 +145,32 @@ export const paymentApi = {
     reply: purchase,
     creates: true,
   },
+  recordMany: {
+    method: 'POST',
+    path: '/payments/batch',
+    summary: 'Record what is owed on each booking or pack as paid, all or none',
+    body: paymentBatch,
+    reply: shape.listOf(purchase),
+    creates: true,
+  },
+  refund: {
+    method: 'POST',
+    path: '/refunds',
+    summary: 'Record money given back to a client',
+    body: newRefund,
+    reply: purchase,
+    creates: true,
+  },
+  account: {
+    method: 'GET',
+    path: '/clients/:id/account',
+    summary: "Read a client's balance and statement",
+    reply: clientAccount,
+  },
   undo: {
     method: 'POST',
     path: '/payments/:id/undo',
-    summary: 'Undo a payment, by its purchase id',
+    summary: 'Undo a payment, refund or waiver that was recorded by mistake',
     reply: field.nothing,
   },
   waive: {

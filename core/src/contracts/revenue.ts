@@ -39,7 +39,8 @@ const revenue = z.object({
   /** The two parts of `unpaid_total`: outside draft terms, and in them. */
   due_total: shape.money,
   draft_total: shape.money,
-  /** Whatever the period: the payments for drop-ins whose session was cancelled. */
+  /** Whatever the period: the money held for all clients now, and its parts. */
+  on_account: shape.money,
   to_refund: z.array(clientPurchase),
 });
 export type Revenue = z.output<typeof revenue>;
@@ -72,7 +73,7 @@ export const revenueApi = {
   payments: {
     method: 'GET',
     path: '/revenue/payments',
-    summary: 'List the payments in a period, latest first',
+    summary: 'List the payments and refunds in a period, latest first',
     query: paymentQuery,
     reply: shape.pageOf(clientPurchase),
   },
@@ -81,6 +82,12 @@ export const revenueApi = {
     path: '/revenue/payments.csv',
     summary: 'Export the payments in a period as CSV, oldest first',
     query: period,
+    reply: z.string(),
+  },
+  unpaidCsv: {
+    method: 'GET',
+    path: '/revenue/unpaid.csv',
+    summary: 'Export what is unpaid as CSV, oldest first',
     reply: z.string(),
   },
 } as const satisfies Endpoints;

@@ -1,18 +1,23 @@
 import { bookingApi, packApi } from '@studio/core';
 
 import type { Routes } from '../http/api';
-import { createBooking, moveDropIn } from '../features/bookings/book';
+import { createBooking } from '../features/bookings/book';
 import { getBooking, listBookings } from '../features/bookings/bookings';
 import { cancelBooking } from '../features/bookings/cancel';
 import { enrol } from '../features/bookings/enrol';
+import { moveBooking } from '../features/bookings/move';
 import { deletePack, getPack, listPacks, sellPack, updatePack } from '../features/bookings/packs';
+import { priceBooking } from '../features/bookings/reprice';
+import { quoteLeaving } from '../features/bookings/standing';
 
 export const bookingRoutes: Routes = (api) => {
   api.serve(bookingApi.list, (scope, { query }) => listBookings(scope, query));
   api.serve(bookingApi.create, (scope, { body }) => createBooking(scope, body));
   api.serve(bookingApi.get, (scope, { id }) => getBooking(scope, id));
-  api.serve(bookingApi.cancel, (scope, { id }) => cancelBooking(scope, id));
-  api.serve(bookingApi.move, (scope, { id, body }) => moveDropIn(scope, id, body));
+  api.serve(bookingApi.update, (scope, { id, body }) => priceBooking(scope, id, body));
+  api.serve(bookingApi.leaving, (scope, { id }) => quoteLeaving(scope, id));
+  api.serve(bookingApi.cancel, (scope, { id, body }) => cancelBooking(scope, id, body));
+  api.serve(bookingApi.move, (scope, { id, body }) => moveBooking(scope, id, body));
   api.serve(bookingApi.enrol, async (scope, { id, body }) => ({
     items: await enrol(scope, id, body),
   }));

@@ -4,7 +4,8 @@ import { bookingsWhere } from '../features/bookings/bookings';
 import { withdraw } from '../features/bookings/cancel';
 import { settleBookings } from '../features/bookings/settle';
 import { findClient, storeClient } from '../features/clients/clients';
-import { dropDebts, paidByRef } from '../features/money/purchases';
+import { voidPrices } from '../features/money/prices';
+import { withPayments } from '../features/money/purchases';
 import { classesOfTerm, findClass } from '../features/schedule/classes';
 import { getTerm, termView } from '../features/schedule/terms';
 import { conflict, type Refusal } from '../refusal';
@@ -22,9 +23,9 @@ export async function deleteClass(scope: Scope, id: string): Promise<void> {
     .where('booking_id', 'in', bookingIds)
     .where('present', 'is not', null);
   if (await hasRows(marks)) throw hasHistory(name, 'attendance marks');
-  if ((await paidByRef(scope, bookingIds)).size > 0) throw hasHistory(name, 'payments');
+  if ((await withPayments(scope, bookingIds)).size > 0) throw hasHistory(name, 'payments');
 
-  await dropDebts(scope, bookingIds);
+  await voidPrices(scope, bookingIds);
   await scope.db.deleteFrom('classes').where('id', '=', id).execute();
   await settleBookings(scope, bookings);
 }

@@ -1,4 +1,4 @@
-import type { BookingType, CoveringBooking, Day, Instant, PaymentMethod } from '@studio/core';
+import type { CoveringBooking, Day, Instant } from '@studio/core';
 import type { Selectable } from 'kysely';
 
 import type { Entity } from './columns';
@@ -7,7 +7,7 @@ export interface BookingTables {
   bookings: Entity &
     CoveringBooking & {
       term_id: string;
-      /** Its session was cancelled: the client is still to be told, and any payment returned. */
+      /** Its session was cancelled: the client is still to be told, and it can be moved. */
       lost_session: boolean;
       created_at: Instant;
     };
@@ -17,7 +17,6 @@ export interface BookingTables {
     sessions_total: number;
     sessions_left: number;
     expires_on: Day | null;
-    price: number;
     created_at: Instant;
   };
   attendance: Entity & {
@@ -29,22 +28,8 @@ export interface BookingTables {
     pack_id: string | null;
     marked_at: Instant;
   };
-  /** A booking or pack has at most one unpaid row, and one paid row per payment. */
-  purchases: Entity & {
-    client_id: string;
-    type: BookingType;
-    ref_id: string;
-    /** The booking's term; null for a pack. */
-    term_id: string | null;
-    amount: number;
-    method: PaymentMethod | null;
-    paid_at: Instant | null;
-    /** When the booking or pack was sold. */
-    created_at: Instant;
-  };
 }
 
 export type BookingRow = Selectable<BookingTables['bookings']>;
 export type PackRow = Selectable<BookingTables['packs']>;
 export type AttendanceRow = Selectable<BookingTables['attendance']>;
-export type PurchaseRow = Selectable<BookingTables['purchases']>;

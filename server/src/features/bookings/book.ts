@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Booking,
-  type BookingMove,
   bookingsByClient,
   type Day,
   type NewBooking,
@@ -19,11 +16,11 @@ import type { SessionRow } from '../../db/tables/schedule';
 import { conflict, invalid } from '../../refusal';
 import { findClient } from '../clients/clients';
 import { findSession, requireRunning, sessionLabel } from '../schedule/sessions';
-import { findBooking, getBooking, mayCover } from './bookings';
+import { getBooking, mayCover } from './bookings';
 import { withdraw } from './cancel';
 import { enrol } from './enrol';
 import { packsOf, packUnavailable } from './packs';
-import { classFull, newPlace, type Place, priceFrom, savePlaces } from './places';
+import { classFull, newPlace, type Place, type Pricing, savePlaces } from './places';
 import { settleBookings } from './settle';
 
 interface SinglePlace extends PlaceOptions {
@@ -34,6 +31,8 @@ interface SinglePlace extends PlaceOptions {
   attending?: boolean;
   /** A booking that this one takes the place of. */
   replaces?: BookingRow;
+  /** For a move, which has cancelled `replaces` and prices both bookings itself. */
+  pricing?: Pricing;
 }
 
 export async function coveringBooking(
@@ -83,8 +82,7 @@ export async function bookSession(
   const { id, client_id, type, replaces } = wanted;
   await findClient(scope, client_id);
   requireRunning(scope, session);
-  const price = type === 'pack' ? 0 : priceFrom(scope, wanted, session.drop_in_price);
-  if (replaces?.status === 'booked') await withdraw(scope, [replaces]);
+  if (replaces?.status === 'booked' && !wanted.pricing) await withdraw(scope, [replaces]);
   if (await coveringBooking(scope, session, client_id)) {
     throw conflict('already_booked', 'This client is already booked for that session.');
   }
@@ -95,7 +93,9 @@ export async function bookSession(
   }
   const { term_id, class_id } = session;
   const place = newPlace(scope, { id, client_id, type, term_id, class_id, session_id: session.id });
-  await savePlaces(scope, [place], price);
+  const pricing =
+    type === 'pack' ? { usual: 0 } : { usual: session.drop_in_price, agreed: wanted.amount };
+  await savePlaces(scope, [place], wanted.pricing ?? pricing);
   await settleBookings(scope, replaces ? [replaces, place] : [place]);
   return place;
 }
@@ -122,36 +122,4 @@ export async function createBooking(scope: Scope, input: NewBooking): Promise<Bo
   const [booking] = await enrol(scope, class_id, { ...input, client_ids: [client_id] }, id);
   if (!booking) throw conflict('already_booked', 'This client is already enrolled in that class.');
   return booking;
-}
-
-/** Books the other session, and takes what was paid or is owed along. */
-export async function moveDropIn(scope: Scope, id: string, move: BookingMove): Promise<Booking> {
-  const booking = await findBooking(scope, id);
-  const session = await findSession(scope, move.session_id);
-  if (booking.type !== 'drop_in' || (booking.status === 'cancelled' && !booking.lost_session)) {
-    throw conflict(
-      'not_movable',
-      'Only a drop-in that is booked, or whose session was cancelled, can be moved.',
-    );
-  }
-  const movedId = randomUUID();
-  await scope.db
-    .updateTable('bookings')
-    .set({ lost_session: false })
-    .where('id', '=', id)
-    .execute();
-  await scope.db
-    .updateTable('purchases')
-    .set({ ref_id: movedId, term_id: session.term_id })
-    .where('ref_id', '=', id)
-    .execute();
-  await bookSession(scope, session, {
-    ...move,
-    id: movedId,
-    client_id: booking.client_id,
-    type: 'drop_in',
-    amount: 0,
-    replaces: booking,
-  });
-  return getBooking(scope, movedId);
 }

@@ -10,18 +10,19 @@ import type { Db, Tables } from '../../db/tables';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { SessionRow } from '../../db/tables/schedule';
 import { notFound } from '../../refusal';
-import { debtView } from '../../amounts';
-import { owedOn } from '../money/purchases';
+import { type Totals, totalsView } from '../../amounts';
 
 type DescribedBooking = BookingRow &
-  Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & { owed: number | null };
+  Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & Totals;
 
 export function describedBookings(
   db: Db,
 ): SelectQueryBuilder<Tables, 'bookings', DescribedBooking> {
   return db
     .selectFrom('bookings')
+    .leftJoin('item_totals', 'item_totals.ref_id', 'bookings.id')
     .selectAll('bookings')
+    .select(['item_totals.price', 'item_totals.waived', 'item_totals.owed'])
     .select((eb) => [
       eb
         .selectFrom('classes')
@@ -42,12 +43,11 @@ export function describedBookings(
         .select('date')
         .whereRef('sessions.id', '=', 'bookings.session_id')
         .as('session_date'),
-      owedOn('bookings.id').as('owed'),
     ]);
 }
 
 export function bookingView(scope: Scope, booking: DescribedBooking): Booking {
-  return { ...booking, ...debtView(scope, booking.owed) };
+  return { ...booking, ...totalsView(scope, booking) };
 }
 
 export function findBooking(scope: Scope, id: string): Promise<BookingRow> {
@@ -78,7 +78,7 @@ export async function listBookings(scope: Scope, query: BookingQuery): Promise<P
     type,
     status,
   }).$if(paid !== undefined, (rows) =>
-    rows.where(owedOn('bookings.id'), paid ? 'is' : 'is not', null),
+    rows.where(sql.ref('item_totals.owed'), paid ? '=' : '>', 0),
   );
   return pageOf(bookings, query, { by: ['created_at', 'id'] }, (row) => bookingView(scope, row));
 }

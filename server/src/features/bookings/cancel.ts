@@ -1,14 +1,15 @@
-import type { Booking } from '@studio/core';
-import { difference } from 'lodash-es';
+import type { Booking, Cancellation } from '@studio/core';
 
-import { rowById } from '../../db/rows';
+import { decimal, minorUnits } from '../../amounts';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
-import { reopenPayment } from '../money/payments';
-import { dropDebts } from '../money/purchases';
+import { invalid } from '../../refusal';
+import { itemOf } from '../money/account';
+import { endPrices } from '../money/prices';
 import { findBooking, getBooking } from './bookings';
 import { returnPackSession } from './packs';
 import { settleBookings } from './settle';
+import { defaultKeep, reviewStanding, useOf } from './standing';
 
 /** Clears the marks on these bookings or sessions, and returns the pack sessions they took. */
 export async function clearMarks(
@@ -19,7 +20,7 @@ export async function clearMarks(
   if (ids.length === 0) return;
   const marks = await scope.db
     .selectFrom('attendance')
-    .select('pack_id')
+    .select(['pack_id', 'booking_id', 'present'])
     .where(of, 'in', ids)
     .execute();
   for (const { pack_id } of marks) if (pack_id !== null) await returnPackSession(scope, pack_id);
@@ -28,53 +29,71 @@ export async function clearMarks(
     .set({ present: null, pack_id: null })
     .where(of, 'in', ids)
     .execute();
+  await reviewStanding(
+    scope,
+    marks.filter(({ present }) => present).map(({ booking_id }) => booking_id),
+  );
 }
 
-async function dropUnattendedDebts(scope: Scope, bookingIds: readonly string[]): Promise<void> {
-  const attended = await scope.db
-    .selectFrom('attendance')
-    .select('booking_id')
-    .where('booking_id', 'in', bookingIds)
-    .where('present', '=', true)
+interface Withdrawal {
+  /** The price that stands. Without it, the default for each booking does. */
+  keep?: number | 'whole';
+  /** Their session is cancelled, so nothing stands. */
+  lostSession?: boolean;
+  keepMarks?: boolean;
+}
+
+/** Cancels live bookings and leaves their prices to the caller. */
+export async function markCancelled(
+  scope: Scope,
+  bookings: readonly BookingRow[],
+  { lostSession = false, keepMarks = false }: Withdrawal = {},
+): Promise<void> {
+  const onPacks = bookings.filter(({ type }) => type === 'pack').map(({ id }) => id);
+  if (!keepMarks) await clearMarks(scope, 'booking_id', onPacks);
+  await scope.db
+    .updateTable('bookings')
+    .set({ status: 'cancelled', cancelled_at: scope.now, lost_session: lostSession })
+    .where(
+      'id',
+      'in',
+      bookings.map(({ id }) => id),
+    )
     .execute();
-  await dropDebts(
-    scope,
-    difference(
-      bookingIds,
-      attended.map(({ booking_id }) => booking_id),
-    ),
-  );
 }
 
 /** Cancels live bookings. The caller settles them, once, with whatever else it changed. */
 export async function withdraw(
   scope: Scope,
   bookings: readonly BookingRow[],
-  { lostSession = false, keepMarks = false } = {},
+  how: Withdrawal = {},
 ): Promise<void> {
   if (bookings.length === 0) return;
+  await markCancelled(scope, bookings, how);
+  const keep = how.lostSession ? 0 : how.keep;
   const ids = bookings.map(({ id }) => id);
-  const onPacks = bookings.filter(({ type }) => type === 'pack').map(({ id }) => id);
-  if (!keepMarks) await clearMarks(scope, 'booking_id', onPacks);
-  await dropUnattendedDebts(scope, ids);
-  await scope.db
-    .updateTable('bookings')
-    .set({ status: 'cancelled', cancelled_at: scope.now, lost_session: lostSession })
-    .where('id', 'in', ids)
-    .execute();
+  if (keep === undefined) {
+    const use = await useOf(scope, bookings);
+    await endPrices(scope, ids, (item) => defaultKeep(item, use));
+  } else {
+    await endPrices(scope, ids, ({ price }) => (keep === 'whole' ? price : keep));
+  }
 }
 
-export async function cancelBooking(scope: Scope, id: string): Promise<Booking> {
+export async function cancelBooking(
+  scope: Scope,
+  id: string,
+  cancellation: Cancellation = {},
+): Promise<Booking> {
   const booking = await findBooking(scope, id);
   if (booking.status === 'booked') {
-    await withdraw(scope, [booking]);
+    const keep = cancellation.keep == null ? undefined : minorUnits(scope, 'keep', cancellation.keep);
+    const { price } = await itemOf(scope, id);
+    if (keep !== undefined && keep > price) {
+      throw invalid({ keep: `That is more than its price, ${decimal(scope, price)}.` });
+    }
+    await withdraw(scope, [booking], { keep });
     await settleBookings(scope, [booking]);
   }
   return getBooking(scope, id);
-}
-
-/** On a cancelled booking that was never used this is a refund, so nothing is owed after it. */
-export async function undoPayment(scope: Scope, purchaseId: string): Promise<void> {
-  const booking = await rowById(scope, 'bookings', await reopenPayment(scope, purchaseId));
-  if (booking?.status === 'cancelled') await dropUnattendedDebts(scope, [booking.id]);
 }

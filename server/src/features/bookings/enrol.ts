@@ -5,6 +5,7 @@ import {
   type Enrolment,
   meetingDays,
   proRataPrice,
+  sessionsFrom,
 } from '@studio/core';
 
 import type { Scope } from '../../db/store';
@@ -13,13 +14,13 @@ import type { ClassRow, SessionRow } from '../../db/tables/schedule';
 import { formatsFor } from '../../formats';
 import { conflict, invalid } from '../../refusal';
 import { requireClients } from '../clients/clients';
-import { paidByRef } from '../money/purchases';
+import { withPayments } from '../money/purchases';
 import { findClass } from '../schedule/classes';
 import { isYetToStart, sessionLabel, sessionsWhere, sessionView } from '../schedule/sessions';
 import { getTerm, requireOpen } from '../schedule/terms';
 import { bookingsWhere, getBookings } from './bookings';
 import { withdraw } from './cancel';
-import { classFull, newPlace, type Place, priceFrom, savePlaces } from './places';
+import { classFull, newPlace, type Place, type Pricing, savePlaces } from './places';
 import { settleBookings } from './settle';
 
 interface ClassState {
@@ -60,7 +61,7 @@ async function replacedBy(
   });
   if (overlapping.length === 0) return [];
   const ids = overlapping.map(({ id }) => id);
-  const paid = await paidByRef(scope, ids);
+  const paid = await withPayments(scope, ids);
   const marks = await scope.db
     .selectFrom('attendance')
     .select('booking_id')
@@ -76,7 +77,7 @@ async function replacedBy(
 export async function enrol(
   scope: Scope,
   classId: string,
-  enrolment: Enrolment,
+  enrolment: Enrolment & { pricing?: Pricing },
   bookingId?: string,
 ): Promise<Booking[]> {
   const template = await findClass(scope, classId);
@@ -116,10 +117,14 @@ export async function enrol(
     template.weekday,
     sessions.map((session) => sessionView(scope, session)),
   );
-  const price = priceFrom(scope, enrolment, proRataPrice(template.term_price, days, starts_on));
   if (!enrolment.override_capacity) requireSpace(scope, state, places);
   await withdraw(scope, await replacedBy(scope, state, places));
-  await savePlaces(scope, places, price);
+  await savePlaces(scope, places, {
+    usual: proRataPrice(template.term_price, days, starts_on),
+    agreed: enrolment.amount,
+    shares: sessionsFrom(days, starts_on ?? ''),
+    ...enrolment.pricing,
+  });
   await settleBookings(scope, places);
   return getBookings(
     scope,

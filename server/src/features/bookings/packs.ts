@@ -19,17 +19,18 @@ import type { Tables } from '../../db/tables';
 import type { PackRow } from '../../db/tables/bookings';
 import { conflict, invalid, notFound, type Refusal } from '../../refusal';
 import { findClient } from '../clients/clients';
-import { debtView, decimal, minorUnits } from '../../amounts';
-import { dropDebts, owedOn, paidByRef, recordSales } from '../money/purchases';
+import { decimal, minorUnits, type Totals, totalsView } from '../../amounts';
+import { recordSales, setPrices, voidPrices } from '../money/prices';
+import { withPayments } from '../money/purchases';
 
-type OwingPack = PackRow & { owed: number | null };
+type OwingPack = PackRow & Totals;
 
 function owingPacks(scope: Scope): SelectQueryBuilder<Tables, 'packs', OwingPack> {
-  return scope.db.selectFrom('packs').selectAll().select(owedOn('packs.id').as('owed'));
+  return scope.db.selectFrom('packs').leftJoin('item_totals', 'item_totals.ref_id', 'packs.id').selectAll('packs').select(['item_totals.price', 'item_totals.waived', 'item_totals.owed']);
 }
 
 function packView(scope: Scope, pack: OwingPack): Pack {
-  return { ...pack, price: decimal(scope, pack.price), ...debtView(scope, pack.owed) };
+  return { ...pack, ...totalsView(scope, pack) };
 }
 
 export function packUnavailable(): Refusal {
@@ -55,59 +56,39 @@ export function packsOf(scope: Scope, clientId: string): Promise<PackRow[]> {
   return scope.db.selectFrom('packs').selectAll().where('client_id', '=', clientId).execute();
 }
 
-async function owe(
-  scope: Scope,
-  pack: Pick<PackRow, 'id' | 'client_id' | 'created_at'>,
-  amount: number,
-): Promise<void> {
-  const sale = {
-    ref_id: pack.id,
-    client_id: pack.client_id,
-    type: 'pack',
-    term_id: null,
-    amount,
-  } as const;
-  await recordSales(scope, [sale], pack.created_at);
-}
-
-export async function sellPack(scope: Scope, input: NewPack): Promise<Pack> {
-  await findClient(scope, input.client_id);
-  const details = {
-    ...input,
-    price: minorUnits(scope, 'price', input.price),
-    expires_on: input.expires_on ?? null,
-  };
-  const pack = {
-    ...details,
-    id: input.id ?? randomUUID(),
-    sessions_left: input.sessions_total,
-    created_at: scope.now,
-  };
-  if (!(await isRepeat(scope, 'packs', input.id, details))) {
-    await scope.db.insertInto('packs').values(pack).execute();
-    await owe(scope, pack, pack.price);
+export async function sellPack(scope: Scope, { price: typed, ...input }: NewPack): Promise<Pack> {
+  const { id = randomUUID(), client_id } = input;
+  await findClient(scope, client_id);
+  const price = minorUnits(scope, 'price', typed);
+  const details = { ...input, expires_on: input.expires_on ?? null };
+  if (await isRepeat(scope, 'packs', input.id, details)) {
+    const pack = await getPack(scope, id);
+    if (pack.price === decimal(scope, price)) return pack;
+    throw conflict('id_in_use', 'A pack with this id is already saved, at another price.');
   }
-  return getPack(scope, pack.id);
+  await scope.db
+    .insertInto('packs')
+    .values({ ...details, id, sessions_left: input.sessions_total, created_at: scope.now })
+    .execute();
+  await recordSales(scope, [{ ref_id: id, client_id, type: 'pack', term_id: null, price }]);
+  return getPack(scope, id);
 }
 
-export async function updatePack(scope: Scope, id: string, changes: PackChanges): Promise<Pack> {
+export async function updatePack(
+  scope: Scope,
+  id: string,
+  { price, ...changes }: PackChanges,
+): Promise<Pack> {
   const pack = await requireRow(scope, 'packs', id, 'pack');
   const used = pack.sessions_total - pack.sessions_left;
   const sessions_left = (changes.sessions_total ?? pack.sessions_total) - used;
   if (sessions_left < 0) throw invalid({ sessions_total: `${used} sessions are already used.` });
-
-  const price =
-    changes.price === undefined ? pack.price : minorUnits(scope, 'price', changes.price);
-  if (price !== pack.price) {
-    const paid = (await paidByRef(scope, [id])).get(id) ?? 0;
-    if (price < paid)
-      throw invalid({ price: `${decimal(scope, paid)} is already paid. Undo that payment first.` });
-    await dropDebts(scope, [id]);
-    await owe(scope, pack, price - paid);
+  if (price !== undefined) {
+    await setPrices(scope, [{ ref_id: id, price: minorUnits(scope, 'price', price) }]);
   }
   await scope.db
     .updateTable('packs')
-    .set({ ...changes, price, sessions_left })
+    .set({ ...changes, sessions_left })
     .where('id', '=', id)
     .execute();
   return getPack(scope, id);
@@ -115,10 +96,10 @@ export async function updatePack(scope: Scope, id: string, changes: PackChanges)
 
 export async function deletePack(scope: Scope, id: string): Promise<void> {
   const pack = await requireRow(scope, 'packs', id, 'pack');
-  if (pack.sessions_left < pack.sessions_total || (await paidByRef(scope, [id])).size > 0) {
+  if (pack.sessions_left < pack.sessions_total || (await withPayments(scope, [id])).has(id)) {
     throw conflict('has_history', 'This pack has been used or paid for, so it cannot be deleted.');
   }
-  await dropDebts(scope, [id]);
+  await voidPrices(scope, [id]);
   await scope.db.deleteFrom('packs').where('id', '=', id).execute();
 }
 

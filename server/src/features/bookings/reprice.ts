@@ -1,6 +1,10 @@
+import type { Booking, BookingChanges } from '@studio/core';
+
+import { minorUnits } from '../../amounts';
 import type { Scope } from '../../db/store';
 import type { ClassRow } from '../../db/tables/schedule';
-import { dropDebts, owedOn, paidByRef, recordSales } from '../money/purchases';
+import { setPrices } from '../money/prices';
+import { findBooking, getBooking } from './bookings';
 
 /** Moves term places to the class's new price. An agreed price, or any payment, keeps a place as it is. */
 export async function repricePlaces(
@@ -9,26 +13,30 @@ export async function repricePlaces(
   oldPrice: number,
 ): Promise<void> {
   if (template.term_price === oldPrice) return;
-  const places = await scope.db
+  const untouched = await scope.db
     .selectFrom('bookings')
-    .select(['id as ref_id', 'client_id', 'type', 'term_id'])
+    .innerJoin('item_totals', 'item_totals.ref_id', 'bookings.id')
+    .select('ref_id')
     .where('class_id', '=', template.id)
     .where('type', '=', 'term')
     .where('status', '=', 'booked')
-    .where((eb) => eb(eb.fn.coalesce(owedOn('bookings.id'), eb.lit(0)), '=', oldPrice))
+    .where('price', '=', oldPrice)
+    .where('owed', '=', oldPrice)
     .execute();
-  const paid = await paidByRef(
+  await setPrices(
     scope,
-    places.map(({ ref_id }) => ref_id),
+    untouched.map(({ ref_id }) => ({ ref_id, price: template.term_price })),
   );
-  const untouched = places.filter(({ ref_id }) => !paid.has(ref_id));
-  // Sold afresh, as a free place has no purchase to update.
-  await dropDebts(
-    scope,
-    untouched.map(({ ref_id }) => ref_id),
-  );
-  await recordSales(
-    scope,
-    untouched.map((place) => ({ ...place, amount: template.term_price })),
-  );
+}
+
+export async function priceBooking(
+  scope: Scope,
+  id: string,
+  { price }: BookingChanges,
+): Promise<Booking> {
+  await findBooking(scope, id);
+  if (price !== undefined) {
+    await setPrices(scope, [{ ref_id: id, price: minorUnits(scope, 'price', price) }]);
+  }
+  return getBooking(scope, id);
 }

@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import { invalid, Refusal } from '../../refusal';
+import { rework } from './account';
 
 /** Prices keep the figure that was typed, rounded where the new currency has fewer digits. */
 export async function changeCurrency(scope: Scope, currency: string): Promise<void> {
@@ -27,12 +28,12 @@ export async function changeCurrency(scope: Scope, currency: string): Promise<vo
     .execute();
   await scope.db.updateTable('sessions').set(dropIn).execute();
   await scope.db
-    .updateTable('packs')
-    .set({ price: rescaled('price') })
-    .execute();
-  await scope.db.deleteFrom('purchases').where(rescaled('amount'), '=', 0).execute();
-  await scope.db
-    .updateTable('purchases')
+    .updateTable('account_entries')
     .set({ amount: rescaled('amount') })
     .execute();
+  const clients = await scope.db.selectFrom('clients').select('id').execute();
+  await rework(
+    scope,
+    clients.map(({ id }) => id),
+  );
 }

@@ -1,81 +1,145 @@
 import { randomUUID } from 'node:crypto';
 
-import type { NewPayment, Purchase } from '@studio/core';
-import { omit } from 'lodash-es';
+import type { Instant, NewPayment, NewRefund, PaymentBatch, Purchase } from '@studio/core';
+import { sumBy, uniq } from 'lodash-es';
 
+import { decimal, minorUnits } from '../../amounts';
 import { isRepeat, requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import type { PurchaseRow } from '../../db/tables/bookings';
-import { invalid } from '../../refusal';
-import { decimal, minorUnits } from '../../amounts';
-import { dropDebts, getPurchase } from './purchases';
+import type { Entry, Transfer } from '../../db/tables/money';
+import { conflict, invalid, notFound } from '../../refusal';
+import { entriesOf, itemOf, itemsById, type NewEntry, record } from './account';
+import { balancesOf } from './balances';
+import { getTransfers } from './purchases';
+import { owedOn, paidOn, totalOf, workOut } from './work-out';
 
-async function debtOn(scope: Scope, refId: string): Promise<PurchaseRow | undefined> {
-  if (!(await rowById(scope, 'bookings', refId)))
-    await requireRow(scope, 'packs', refId, 'booking or pack');
-  return scope.db
-    .selectFrom('purchases')
-    .selectAll()
-    .where('ref_id', '=', refId)
-    .where('paid_at', 'is', null)
-    .executeTakeFirst();
+function dated(scope: Scope, paidAt: Instant = scope.now): Instant {
+  return paidAt < scope.now ? paidAt : scope.now;
 }
 
-async function updatePurchase(
-  scope: Scope,
-  id: string,
-  changes: Partial<PurchaseRow>,
-): Promise<void> {
-  await scope.db.updateTable('purchases').set(changes).where('id', '=', id).execute();
+function positiveAmount(scope: Scope, { amount: typed }: NewPayment | NewRefund): number {
+  const amount = minorUnits(scope, 'amount', typed);
+  if (amount === 0) throw invalid({ amount: 'Enter an amount above zero.' });
+  return amount;
+}
+
+async function getTransfer(scope: Scope, id: string): Promise<Purchase> {
+  const [transfer] = await getTransfers(scope, [id]);
+  if (!transfer) throw conflict('id_in_use', 'That was recorded before, and has been undone.');
+  return transfer;
+}
+
+interface Target {
+  client_id: string;
+  ref_id: string | null;
+  owed: number;
+}
+
+async function targetOf(scope: Scope, payment: NewPayment): Promise<Target> {
+  const { ref_id, client_id, keep_excess } = payment;
+  const item = ref_id ? (await itemsById(scope, [ref_id])).get(ref_id) : undefined;
+  if (item) {
+    // Kept money follows its booking, which a merge may have given to another client.
+    if (client_id && client_id !== item.sale.client_id && !keep_excess) {
+      await requireRow(scope, 'clients', client_id, 'client');
+      throw invalid({ ref_id: "That booking or pack is another client's." });
+    }
+    return { client_id: item.sale.client_id, ref_id: item.sale.ref_id, owed: owedOn(item) };
+  }
+  // Cash taken offline is kept even if the booking that it was for never came to be.
+  if (ref_id && !(client_id && keep_excess)) throw notFound('booking or pack');
+  if (!client_id) throw invalid({ ref_id: 'Name a booking or pack, or a client.' });
+  await requireRow(scope, 'clients', client_id, 'client');
+  const owed = (await balancesOf(scope, [client_id])).get(client_id)?.owed ?? 0;
+  return { client_id, ref_id: null, owed };
 }
 
 export async function recordPayment(scope: Scope, payment: NewPayment): Promise<Purchase> {
-  const { id, ref_id, method, paid_at = scope.now } = payment;
-  const debt = await debtOn(scope, ref_id);
-  const amount = minorUnits(scope, 'amount', payment.amount);
-  if (id && (await isRepeat(scope, 'purchases', id, { ref_id, amount, method })))
-    return getPurchase(scope, id);
+  const { id = randomUUID(), method, keep_excess } = payment;
+  const { client_id, ref_id, owed } = await targetOf(scope, payment);
+  const amount = positiveAmount(scope, payment);
+  const entry = { kind: 'payment', id, client_id, amount, method } as const;
+  if (await isRepeat(scope, 'account_entries', payment.id, entry)) return getTransfer(scope, id);
 
-  if (amount === 0) throw invalid({ amount: 'Enter an amount above zero.' });
-  if (!debt) throw invalid({ amount: 'Nothing is owed on this.' });
-  if (amount > debt.amount) {
-    throw invalid({ amount: `That is more than the ${decimal(scope, debt.amount)} owed.` });
+  if (amount > owed && !keep_excess) {
+    const tooMuch = `That is more than the ${decimal(scope, owed)} owed.`;
+    throw invalid({ amount: owed === 0 ? 'Nothing is owed on this.' : tooMuch });
   }
-
-  const inFull = amount === debt.amount;
-  const paid = {
-    id: id ?? (inFull ? debt.id : randomUUID()),
-    amount,
-    method,
-    paid_at: paid_at < scope.now ? paid_at : scope.now,
-  };
-  if (inFull) {
-    await updatePurchase(scope, debt.id, paid);
-  } else {
-    await updatePurchase(scope, debt.id, { amount: debt.amount - amount });
-    await scope.db
-      .insertInto('purchases')
-      .values({ ...omit(debt, 'studio_id'), ...paid })
-      .execute();
-  }
-  return getPurchase(scope, paid.id);
+  await record(scope, [{ ...entry, ref_id, paid_at: dated(scope, payment.paid_at) }]);
+  return getTransfer(scope, id);
 }
 
-/** Makes the amount owed again, and returns the id of its booking or pack. */
-export async function reopenPayment(scope: Scope, purchaseId: string): Promise<string> {
-  const payment = await requireRow(scope, 'purchases', purchaseId, 'payment');
-  if (payment.paid_at !== null) {
-    const rest = (await debtOn(scope, payment.ref_id))?.amount ?? 0;
-    await dropDebts(scope, [payment.ref_id]);
-    await updatePurchase(scope, payment.id, {
-      amount: payment.amount + rest,
-      method: null,
-      paid_at: null,
-    });
+export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise<Purchase[]> {
+  const items = await itemsById(scope, batch.ref_ids);
+  const taken = { method: batch.method, paid_at: dated(scope, batch.paid_at) };
+  const payments = uniq(batch.ref_ids).flatMap((ref_id) => {
+    const item = items.get(ref_id);
+    if (!item) throw notFound('booking or pack');
+    const { client_id } = item.sale;
+    const amount = owedOn(item);
+    const id = randomUUID();
+    return amount > 0 ? ({ kind: 'payment', id, client_id, ref_id, amount, ...taken } as const) : [];
+  });
+  await record(scope, payments);
+  return getTransfers(
+    scope,
+    payments.map(({ id }) => id),
+  );
+}
+
+export async function recordRefund(scope: Scope, refund: NewRefund): Promise<Purchase> {
+  const { id = randomUUID(), client_id, ref_id = null, method } = refund;
+  await requireRow(scope, 'clients', client_id, 'client');
+  const account = workOut(await entriesOf(scope, [client_id]));
+  const item = account.items.get(ref_id ?? '');
+  if (ref_id !== null && !item) throw notFound('booking or pack');
+  const amount = positiveAmount(scope, refund);
+  const entry = { kind: 'refund', id, client_id, ref_id, amount, method } as const;
+  if (await isRepeat(scope, 'account_entries', refund.id, entry)) return getTransfer(scope, id);
+
+  const entries: NewEntry[] = [{ ...entry, paid_at: dated(scope, refund.paid_at) }];
+  let available = totalOf(account.onAccount);
+  if (refund.price != null) {
+    if (!item) throw invalid({ ref_id: 'Name the booking or pack that takes the new price.' });
+    const price = minorUnits(scope, 'price', refund.price);
+    available += Math.max(0, paidOn(item) - price);
+    entries.unshift({ kind: 'priced', client_id, ref_id: item.sale.ref_id, amount: price });
   }
-  return payment.ref_id;
+  if (amount > available) {
+    const tooMuch = `That is more than the ${decimal(scope, available)} on account.`;
+    throw invalid({ amount: available === 0 ? 'There is no money on account.' : tooMuch });
+  }
+  await record(scope, entries);
+  return getTransfer(scope, id);
+}
+
+function standingTotal(entries: readonly Entry[], kind: Transfer['kind']): number {
+  const undone = new Set(entries.flatMap((entry) => (entry.kind === 'undo' ? entry.undoes : [])));
+  return sumBy(entries, (entry) =>
+    entry.kind === kind && !undone.has(entry.id) ? entry.amount : 0,
+  );
+}
+
+/** Takes the id of a payment, refund or waiver, or of any purchase that is part of one. */
+export async function undoEntry(scope: Scope, id: string): Promise<void> {
+  const part = await rowById(scope, 'purchases', id);
+  if (part?.state === 'owed') return;
+  const undone = await requireRow(scope, 'account_entries', part?.entry_id ?? id, 'payment');
+  const { kind, client_id, ref_id } = undone;
+  if (kind !== 'payment' && kind !== 'refund' && kind !== 'waived') throw notFound('payment');
+  const entries = await entriesOf(scope, [client_id]);
+  if (entries.some((entry) => entry.kind === 'undo' && entry.undoes === undone.id)) return;
+
+  const left = standingTotal(entries, 'payment') - (undone.amount ?? 0);
+  if (kind === 'payment' && left < standingTotal(entries, 'refund')) {
+    throw conflict('refunded', 'Some of that money has been refunded. Undo the refund first.');
+  }
+  await record(scope, [{ kind: 'undo', client_id, ref_id, undoes: undone.id }]);
 }
 
 export async function waiveDebt(scope: Scope, refId: string): Promise<void> {
-  if (await debtOn(scope, refId)) await dropDebts(scope, [refId]);
+  const item = await itemOf(scope, refId);
+  const amount = owedOn(item);
+  if (amount === 0) return;
+  await record(scope, [{ kind: 'waived', client_id: item.sale.client_id, ref_id: refId, amount }]);
 }

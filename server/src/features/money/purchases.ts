@@ -1,18 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Instant, Page, Purchase, PurchaseQuery, TermStatus } from '@studio/core';
-import { type AliasableExpression, expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Page, Purchase, PurchaseQuery, TermStatus } from '@studio/core';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
-import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
-import type { PurchaseRow } from '../../db/tables/bookings';
-import { notFound } from '../../refusal';
+import type { PurchaseRow } from '../../db/tables/money';
 import { decimal } from '../../amounts';
-
-type Sale = Pick<PurchaseRow, 'client_id' | 'type' | 'ref_id' | 'term_id' | 'amount'>;
 
 export type NamedPurchase = PurchaseRow &
   Pick<Purchase, 'name' | 'weekday' | 'term_name' | 'session_date'> & {
@@ -41,12 +35,42 @@ export function namedPurchases(
 }
 
 export function purchaseView(scope: Scope, row: NamedPurchase): Purchase {
-  return { ...row, amount: decimal(scope, row.amount), in_draft: row.term_status === 'draft' };
+  return {
+    ...row,
+    amount: decimal(scope, row.amount),
+    in_draft: row.term_status === 'draft',
+    on_account: row.state === 'on_account',
+  };
 }
 
-export async function getPurchase(scope: Scope, id: string): Promise<Purchase> {
-  const query = namedPurchases(scope).where('purchases.id', '=', id);
-  return purchaseView(scope, await query.executeTakeFirstOrThrow(() => notFound('purchase')));
+/** Narrows purchases to one for each real payment or refund, with the `whole` of its amount. */
+export function transfersAmong<Row>(
+  purchases: SelectQueryBuilder<Tables, 'purchases', Row>,
+): SelectQueryBuilder<Tables, 'purchases', Row & { whole: number }> {
+  return purchases
+    .whereRef('purchases.id', '=', 'purchases.entry_id')
+    .select((eb) =>
+      eb
+        .selectFrom('account_entries')
+        .select('account_entries.amount')
+        .whereRef('account_entries.id', '=', 'purchases.id')
+        .$asScalar()
+        .$notNull()
+        .as('whole'),
+    );
+}
+
+export function asWhole<Row extends { amount: number; whole: number }>(row: Row): Row {
+  return { ...row, amount: Math.sign(row.amount) * row.whole };
+}
+
+/** These payments or refunds, in order. One that was undone is left out. */
+export async function getTransfers(scope: Scope, ids: readonly string[]): Promise<Purchase[]> {
+  const rows = await transfersAmong(namedPurchases(scope))
+    .where('purchases.id', 'in', ids)
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, purchaseView(scope, asWhole(row))]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 export async function listPurchases(scope: Scope, query: PurchaseQuery): Promise<Page<Purchase>> {
@@ -59,55 +83,13 @@ export async function listPurchases(scope: Scope, query: PurchaseQuery): Promise
   return pageOf(purchases, query, order, (row) => purchaseView(scope, row));
 }
 
-/** What is owed on the outer query's booking or pack, or null once it is paid. */
-export function owedOn(ref: 'bookings.id' | 'packs.id'): AliasableExpression<number | null> {
-  return expressionBuilder<Tables>()
-    .selectFrom('purchases')
-    .select((eb) => eb.fn.sum<number | null>('amount').as('owed'))
-    .where('ref_id', '=', sql.ref<string>(ref))
-    .where('paid_at', 'is', null)
-    .$asScalar();
-}
-
-/** Records what is owed for each sale. A free one owes nothing and leaves no row. */
-export async function recordSales(
-  scope: Scope,
-  sales: readonly Sale[],
-  soldAt: Instant = scope.now,
-): Promise<void> {
-  const priced = sales.filter(({ amount }) => amount > 0);
-  await insertRows(
-    scope,
-    'purchases',
-    priced.map((sale) => ({
-      ...sale,
-      id: randomUUID(),
-      method: null,
-      paid_at: null,
-      created_at: soldAt,
-    })),
-  );
-}
-
-export async function dropDebts(scope: Scope, refIds: readonly string[]): Promise<void> {
-  await scope.db
-    .deleteFrom('purchases')
-    .where('ref_id', 'in', refIds)
-    .where('paid_at', 'is', null)
-    .execute();
-}
-
-/** What has been paid on each of these bookings or packs that has any payment. */
-export async function paidByRef(
-  scope: Scope,
-  refIds: readonly string[],
-): Promise<Map<string, number>> {
+/** Those of these bookings and packs that money stands on, or was last paid for. */
+export async function withPayments(scope: Scope, refIds: readonly string[]): Promise<Set<string>> {
   const rows = await scope.db
     .selectFrom('purchases')
-    .select((eb) => ['ref_id', eb.fn.sum<number>('amount').as('paid')])
+    .select('ref_id')
     .where('ref_id', 'in', refIds)
     .where('paid_at', 'is not', null)
-    .groupBy('ref_id')
     .execute();
-  return new Map(rows.map(({ ref_id, paid }) => [ref_id, paid]));
+  return new Set(rows.map(({ ref_id }) => ref_id));
 }

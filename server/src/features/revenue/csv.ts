@@ -1,25 +1,19 @@
-import { type BookingType, fullName, type Period } from '@studio/core';
+import { type BookingType, dayIn, fullName, type Period } from '@studio/core';
 import { stringify } from 'csv-stringify/sync';
 import type { NotNull } from 'kysely';
-import { capitalize } from 'lodash-es';
+import { capitalize, compact, groupBy, sumBy, uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import { decimal } from '../../amounts';
 import { dayReader, paidWithin } from './days';
-import { clientPurchases } from './lists';
+import { clientPurchases, listUnpaid } from './lists';
 import { NO_TERM, placeInTerms } from './report';
 
-const HEADINGS = [
-  'Date',
-  'Client',
-  'Type',
-  'For',
-  'Session',
-  'Term',
-  'Method',
-  'Amount',
-  'Currency',
-];
+const DELETED_CLIENT = 'Deleted client';
+
+function headingsWith(own: string): string[] {
+  return ['Date', 'Client', 'Type', 'For', 'Session', 'Term', own, 'Amount', 'Currency'];
+}
 
 const TYPE_NAMES: Record<BookingType, string> = {
   drop_in: 'Drop-in',
@@ -27,32 +21,60 @@ const TYPE_NAMES: Record<BookingType, string> = {
   pack: 'Class pack',
 };
 
-export async function paymentsCsv(scope: Scope, period: Period): Promise<string> {
-  const payments = await clientPurchases(scope)
-    .where(paidWithin(scope, period))
-    .orderBy('purchases.paid_at')
-    .orderBy('purchases.id')
-    .$narrowType<{ paid_at: NotNull }>()
-    .execute();
-  const { termOf } = await placeInTerms(scope, payments);
-  const dayOf = dayReader(scope.studio.timezone);
-  const rows = payments.map((payment) => [
-    dayOf(payment.paid_at),
-    fullName(payment) || 'Deleted client',
-    TYPE_NAMES[payment.type],
-    payment.name,
-    payment.session_date,
-    termOf(payment)?.name ?? NO_TERM,
-    capitalize(payment.method ?? ''),
-    decimal(scope, payment.amount),
-    scope.studio.currency,
-  ]);
-  return stringify([HEADINGS, ...rows], {
+/** A cell for a payment that paid for several things names each once. */
+function eachOnce<Part>(parts: Part[], read: (part: Part) => string | null | undefined): string {
+  return uniq(compact(parts.map(read))).join(' + ');
+}
+
+function toCsv(headings: string[], rows: string[][]): string {
+  const amountColumn = headings.indexOf('Amount');
+  return stringify([headings, ...rows], {
     // Without the mark, Excel misreads accented names.
     bom: true,
-    escape_formulas: true,
+    // A refund's minus sign is the one that must reach a spreadsheet as it is.
+    cast: { string: (value, { index }) => ({ value, escape_formulas: index !== amountColumn }) },
     // Some spreadsheets also split an unquoted cell at a semicolon.
     quoted_match: ';',
     record_delimiter: 'windows',
   });
+}
+
+/** One line for each real payment or refund. */
+export async function paymentsCsv(scope: Scope, period: Period): Promise<string> {
+  const purchases = await clientPurchases(scope)
+    .where(paidWithin(scope, period))
+    .orderBy('purchases.paid_at')
+    .orderBy('purchases.entry_id')
+    .orderBy('purchases.created_at')
+    .$narrowType<{ paid_at: NotNull }>()
+    .execute();
+  const { termOf } = await placeInTerms(scope, purchases);
+  const dayOf = dayReader(scope.studio.timezone);
+  const rows = Object.values(groupBy(purchases, 'entry_id')).map((parts) => [
+    eachOnce(parts, ({ paid_at }) => dayOf(paid_at)),
+    eachOnce(parts, (part) => fullName(part) || DELETED_CLIENT),
+    eachOnce(parts, ({ name, type }) => (name === '' ? 'On account' : TYPE_NAMES[type])),
+    eachOnce(parts, ({ name }) => name),
+    eachOnce(parts, ({ session_date }) => session_date),
+    eachOnce(parts, (part) => termOf(part)?.name ?? NO_TERM),
+    eachOnce(parts, ({ method }) => capitalize(method ?? '')),
+    decimal(scope, sumBy(parts, 'amount')),
+    scope.studio.currency,
+  ]);
+  return toCsv(headingsWith('Method'), rows);
+}
+
+export async function unpaidCsv(scope: Scope): Promise<string> {
+  const rows = (await listUnpaid(scope)).map((debt) => [
+    dayIn(debt.created_at, scope.studio.timezone),
+    debt.client_name || DELETED_CLIENT,
+    TYPE_NAMES[debt.type],
+    debt.name,
+    debt.session_date ?? '',
+    debt.term_name ?? '',
+    debt.in_draft ? 'Not yet' : 'Yes',
+    debt.amount,
+    scope.studio.currency,
+  ]);
+  return toCsv(headingsWith('Due'), rows);
 }

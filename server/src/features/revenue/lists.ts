@@ -5,7 +5,7 @@ import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { ClientRow } from '../../db/tables/clients';
-import { type NamedPurchase, namedPurchases, purchaseView } from '../money/purchases';
+import { asWhole, type NamedPurchase, namedPurchases, purchaseView, transfersAmong } from '../money/purchases';
 import { paidWithin } from './days';
 
 type ClientPurchaseRow = NamedPurchase & Pick<ClientRow, 'first_name' | 'last_name' | 'deleted_at'>;
@@ -29,7 +29,7 @@ function view(scope: Scope, row: ClientPurchaseRow): ClientPurchase {
 
 export async function listUnpaid(scope: Scope): Promise<ClientPurchase[]> {
   const rows = await clientPurchases(scope)
-    .where('purchases.paid_at', 'is', null)
+    .where('purchases.state', '=', 'owed')
     .orderBy('purchases.created_at')
     .orderBy('clients.sort_name')
     .orderBy('purchases.id')
@@ -37,15 +37,9 @@ export async function listUnpaid(scope: Scope): Promise<ClientPurchase[]> {
   return rows.map((row) => view(scope, row));
 }
 
-export async function listToRefund(scope: Scope): Promise<ClientPurchase[]> {
-  const lostDropIns = scope.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('type', '=', 'drop_in')
-    .where('lost_session', '=', true);
+export async function listOnAccount(scope: Scope): Promise<ClientPurchase[]> {
   const rows = await clientPurchases(scope)
-    .where('purchases.ref_id', 'in', lostDropIns)
-    .where(paidWithin(scope, {}))
+    .where('purchases.state', '=', 'on_account')
     .orderBy('purchases.paid_at')
     .orderBy('purchases.id')
     .execute();
@@ -53,7 +47,7 @@ export async function listToRefund(scope: Scope): Promise<ClientPurchase[]> {
 }
 
 export function listPayments(scope: Scope, query: PaymentQuery): Promise<Page<ClientPurchase>> {
-  const payments = clientPurchases(scope).where(paidWithin(scope, query));
+  const payments = transfersAmong<ClientPurchaseRow>(clientPurchases(scope)).where(paidWithin(scope, query));
   const order = { by: ['purchases.paid_at', 'purchases.id'], descending: true };
-  return pageOf(payments, query, order, (row) => view(scope, row));
+  return pageOf(payments, query, order, (row) => view(scope, asWhole(row)));
 }

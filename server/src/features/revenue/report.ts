@@ -13,10 +13,11 @@ import { groupBy, keyBy, partition, sumBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
-import type { PurchaseRow } from '../../db/tables/bookings';
+import type { PurchaseRow } from '../../db/tables/money';
 import { decimal } from '../../amounts';
+import { isDue } from '../money/balances';
 import { dayReader, paidWithin } from './days';
-import { listToRefund, listUnpaid } from './lists';
+import { listOnAccount, listUnpaid } from './lists';
 import { type DatedTerm, termsOfSales } from './pack-terms';
 
 export const NO_TERM = 'No term';
@@ -27,17 +28,10 @@ type Payment = Pick<PurchaseRow, 'type' | 'term_id' | 'amount' | 'created_at'> &
 
 type Condition = ExpressionOrFactory<Tables, 'purchases', SqlBool>;
 
-const unpaid: Condition = (eb) => eb('paid_at', 'is', null);
+const unpaid: Condition = (eb) => eb('state', '=', 'owed');
 
-/** Unpaid, and not in a draft term. A pack has no term. */
-function due(scope: Scope): Condition {
-  const drafts = scope.db.selectFrom('terms').select('id').where('status', '=', 'draft');
-  return (eb) =>
-    eb('paid_at', 'is', null).and(eb('term_id', 'is', null).or('term_id', 'not in', drafts));
-}
-
-function totalOwed(scope: Scope, debts: ClientPurchase[]): string {
-  const minor = sumBy(debts, ({ amount }) => fromDecimal(amount, scope.studio.currency));
+function sumOf(scope: Scope, purchases: ClientPurchase[]): string {
+  const minor = sumBy(purchases, ({ amount }) => fromDecimal(amount, scope.studio.currency));
   return decimal(scope, minor);
 }
 
@@ -66,12 +60,12 @@ export async function placeInTerms(
     .orderBy('id')
     .execute();
   const byId = keyBy(terms, 'id');
-  const packSales = payments.filter(({ term_id }) => term_id === null).map((p) => p.created_at);
+  const packSales = payments.filter(({ type }) => type === 'pack').map((p) => p.created_at);
   const bySale = termsOfSales(packSales, terms, scope.studio.timezone);
   return {
     terms,
-    termOf: ({ term_id, created_at }) =>
-      term_id === null ? bySale.get(created_at) : byId[term_id],
+    termOf: ({ type, term_id, created_at }) =>
+      term_id === null && type === 'pack' ? bySale.get(created_at) : byId[term_id ?? ''],
   };
 }
 
@@ -100,6 +94,7 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
     .execute();
   const ofType: Partial<Record<BookingType, Payment[]>> = groupBy(payments, 'type');
   const debts = await listUnpaid(scope);
+  const held = await listOnAccount(scope);
   const [inDraft, dueNow] = partition(debts, 'in_draft');
   return {
     total: totalOf(scope, payments),
@@ -111,10 +106,11 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
     by_month: totalsByMonth(scope, payments),
     by_term: await totalsByTerm(scope, payments),
     unpaid: debts,
-    unpaid_total: totalOwed(scope, debts),
-    due_total: totalOwed(scope, dueNow),
-    draft_total: totalOwed(scope, inDraft),
-    to_refund: await listToRefund(scope),
+    unpaid_total: sumOf(scope, debts),
+    due_total: sumOf(scope, dueNow),
+    draft_total: sumOf(scope, inDraft),
+    on_account: sumOf(scope, held),
+    to_refund: held,
   };
 }
 
@@ -124,6 +120,6 @@ export async function glanceAtRevenue(
 ): Promise<RevenueGlance> {
   const month = scope.today.slice(0, 7);
   const paid = await sumWhere(scope, paidWithin(scope, { from: `${month}-01`, to: scope.today }));
-  const owed = await sumWhere(scope, drafts ? unpaid : due(scope));
+  const owed = await sumWhere(scope, drafts ? unpaid : isDue());
   return { month, paid: decimal(scope, paid), owed: decimal(scope, owed) };
 }

@@ -1,0 +1,109 @@
+import type { Leaving } from '@studio/core';
+import { groupBy, uniq } from 'lodash-es';
+
+import { decimal } from '../../amounts';
+import type { Scope } from '../../db/store';
+import type { BookingRow } from '../../db/tables/bookings';
+import { itemOf, itemsById } from '../money/account';
+import { setPrices } from '../money/prices';
+import { type AccountItem, paidOn, priceOfShares, waivedOn } from '../money/work-out';
+import { findBooking } from './bookings';
+
+/** What price stands of a booking that ends. */
+
+/** What some bookings have had, by booking. */
+export interface Use {
+  attended: Set<string>;
+  sessionsSoFar: Map<string, string[]>;
+}
+
+/** The ids of each booking's sessions that started while it was live, less cancelled ones. */
+async function sessionsSoFar(
+  scope: Scope,
+  bookings: readonly BookingRow[],
+): Promise<Map<string, string[]>> {
+  const started = await scope.db
+    .selectFrom('sessions')
+    .select(['id', 'class_id', 'date', 'starts_at'])
+    .where('class_id', 'in', uniq(bookings.map(({ class_id }) => class_id)))
+    .where('starts_at', '<=', scope.now)
+    .where('cancelled_by', 'is', null)
+    .execute();
+  const ofClass = groupBy(started, 'class_id');
+  return new Map(
+    bookings.map(({ id, class_id, session_id, starts_on, cancelled_at }) => {
+      const had = (ofClass[class_id] ?? []).filter(
+        (session) =>
+          (session_id ?? session.id) === session.id &&
+          session.date >= (starts_on ?? '') &&
+          session.starts_at <= (cancelled_at ?? scope.now),
+      );
+      return [id, had.map((session) => session.id)];
+    }),
+  );
+}
+
+export async function useOf(scope: Scope, bookings: readonly BookingRow[]): Promise<Use> {
+  const ids = bookings.map(({ id }) => id);
+  const marks = await scope.db
+    .selectFrom('attendance')
+    .select('booking_id')
+    .where('booking_id', 'in', ids)
+    .where('present', '=', true)
+    .execute();
+  return {
+    attended: new Set(marks.map(({ booking_id }) => booking_id)),
+    sessionsSoFar: await sessionsSoFar(scope, bookings),
+  };
+}
+
+function countSoFar({ sale, repaid }: AccountItem, use: Use): number {
+  return (use.sessionsSoFar.get(sale.ref_id) ?? []).filter((id) => !repaid.has(id)).length;
+}
+
+export function priceSoFar(item: AccountItem, use: Use): number {
+  return priceOfShares(item, countSoFar(item, use));
+}
+
+/** All of it if they ever came. Otherwise only what they paid for the sessions so far. */
+export function defaultKeep(item: AccountItem, use: Use): number {
+  if (use.attended.has(item.sale.ref_id)) return item.price;
+  return Math.min(paidOn(item), priceSoFar(item, use));
+}
+
+/** For after present marks are cleared: a cancelled booking left with none takes the default. */
+export async function reviewStanding(scope: Scope, bookingIds: readonly string[]): Promise<void> {
+  if (bookingIds.length === 0) return;
+  const cancelled = await scope.db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('id', 'in', bookingIds)
+    .where('status', '=', 'cancelled')
+    .execute();
+  if (cancelled.length === 0) return;
+  const use = await useOf(scope, cancelled);
+  const items = await itemsById(
+    scope,
+    cancelled.map(({ id }) => id),
+  );
+  await setPrices(
+    scope,
+    [...items].map(([ref_id, item]) => ({ ref_id, price: defaultKeep(item, use) })),
+  );
+}
+
+export async function quoteLeaving(scope: Scope, id: string): Promise<Leaving> {
+  const use = await useOf(scope, [await findBooking(scope, id)]);
+  const item = await itemOf(scope, id);
+  const sessions = Math.max(1, item.sale.shares - item.repaid.size);
+  return {
+    price: decimal(scope, item.price),
+    paid: decimal(scope, paidOn(item)),
+    waived: decimal(scope, waivedOn(item)),
+    attended: use.attended.has(id),
+    sessions,
+    sessions_so_far: Math.min(sessions, countSoFar(item, use)),
+    price_so_far: decimal(scope, priceSoFar(item, use)),
+    default_keep: decimal(scope, defaultKeep(item, use)),
+  };
+}

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+
+import { differenceBy, groupBy, uniq } from 'lodash-es';
+
+import { insertRows } from '../../db/rows';
+import type { Scope } from '../../db/store';
+import type { Entry, EntryDetails, PurchaseRow } from '../../db/tables/money';
+import { notFound } from '../../refusal';
+import { contentOf, purchasesOf, totalsOf } from './derived';
+import { type Account, type AccountItem, workOut } from './work-out';
+
+/** The only code that writes the accounts and what is worked out from them. */
+
+export type NewEntry = EntryDetails & { client_id: string; id?: string };
+
+export function entriesOf(scope: Scope, clientIds: readonly string[]): Promise<Entry[]> {
+  return scope.db
+    .selectFrom('account_entries')
+    .selectAll()
+    .where('client_id', 'in', clientIds)
+    .orderBy('client_id')
+    .orderBy('step')
+    .orderBy('position')
+    .$castTo<Entry>()
+    .execute();
+}
+
+export function storedPurchases(
+  scope: Scope,
+  clientIds: readonly string[],
+): Promise<PurchaseRow[]> {
+  return scope.db.selectFrom('purchases').selectAll().where('client_id', 'in', clientIds).execute();
+}
+
+/** By client. */
+export function accountsFrom(entries: readonly Entry[]): [string, Account][] {
+  return Object.entries(groupBy(entries, 'client_id')).map(([id, own]) => [id, workOut(own)]);
+}
+
+/** These bookings and packs as their accounts have them. */
+export async function itemsById(
+  scope: Scope,
+  refIds: readonly string[],
+): Promise<Map<string, AccountItem>> {
+  if (refIds.length === 0) return new Map();
+  const owners = await scope.db
+    .selectFrom('account_entries')
+    .select('client_id')
+    .where('ref_id', 'in', refIds)
+    .execute();
+  const entries = await entriesOf(scope, uniq(owners.map(({ client_id }) => client_id)));
+  const wanted = new Set(refIds);
+  const items = accountsFrom(entries).flatMap(([, account]) => [...account.items]);
+  return new Map(items.filter(([refId]) => wanted.has(refId)));
+}
+
+export async function itemOf(scope: Scope, refId: string): Promise<AccountItem> {
+  const item = (await itemsById(scope, [refId])).get(refId);
+  if (!item) throw notFound('booking or pack');
+  return item;
+}
+
+/** Writes the purchases that differ, and the totals of their items and of those `touched`. */
+async function storeDerived(
+  scope: Scope,
+  entries: readonly Entry[],
+  stored: readonly PurchaseRow[],
+  touched: readonly Entry[],
+): Promise<void> {
+  const accounts = accountsFrom(entries);
+  const storedFor = groupBy(stored, 'client_id');
+  const wanted = accounts.flatMap(([id, account]) => purchasesOf(account, storedFor[id] ?? []));
+  const stale = differenceBy(stored, wanted, contentOf);
+  const fresh = differenceBy(wanted, stored, contentOf);
+  const staleIds = stale.map(({ id }) => id);
+  if (staleIds.length > 0) {
+    await scope.db.deleteFrom('purchases').where('id', 'in', staleIds).execute();
+  }
+  await insertRows(scope, 'purchases', fresh);
+
+  const changed = new Set(
+    [...stale, ...fresh, ...touched].flatMap((row) => ('ref_id' in row ? row.ref_id : [])),
+  );
+  const items = accounts.flatMap(([, account]) => [...account.items.values()]);
+  // A move ties two bookings' waivers together.
+  for (const { sale } of items) {
+    if (sale.moved_from && changed.has(sale.moved_from)) changed.add(sale.ref_id);
+    if (sale.moved_from && changed.has(sale.ref_id)) changed.add(sale.moved_from);
+  }
+  const totals = items.filter(({ sale }) => changed.has(sale.ref_id)).map(totalsOf);
+  if (totals.length === 0) return;
+  const refIds = totals.map(({ ref_id }) => ref_id);
+  await scope.db.deleteFrom('item_totals').where('ref_id', 'in', refIds).execute();
+  await insertRows(scope, 'item_totals', totals);
+}
+
+/** A plain sale, or a term falling due, meets the past only through money on account. */
+async function whosePastMatters(scope: Scope, entries: readonly Entry[]): Promise<string[]> {
+  const standsAlone = (entry: Entry): boolean =>
+    entry.kind === 'term_due' || (entry.kind === 'sold' && entry.moved_from === null);
+  const clientIds = uniq(entries.map(({ client_id }) => client_id));
+  if (!entries.every(standsAlone)) return clientIds;
+  const holders = await scope.db
+    .selectFrom('purchases')
+    .select('client_id')
+    .where('state', '=', 'on_account')
+    .where('client_id', 'in', clientIds)
+    .execute();
+  return uniq(holders.map(({ client_id }) => client_id));
+}
+
+/** Adds the entries as one step, for any number of clients. */
+export async function record(scope: Scope, added: readonly NewEntry[]): Promise<void> {
+  if (added.length === 0) return;
+  const latest = await scope.db
+    .selectFrom('account_entries')
+    .select('step')
+    .orderBy('step', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const step = (latest?.step ?? 0) + 1;
+  const entries = added.map((entry, position) => ({
+    ...entry,
+    id: entry.id ?? randomUUID(),
+    step,
+    position,
+    made_at: scope.now,
+  }));
+  const clientIds = await whosePastMatters(scope, entries);
+  const past = clientIds.length > 0 ? await entriesOf(scope, clientIds) : [];
+  const stored = clientIds.length > 0 ? await storedPurchases(scope, clientIds) : [];
+  for (const alike of Object.values(groupBy(entries, 'kind'))) {
+    await insertRows(scope, 'account_entries', alike);
+  }
+  await storeDerived(scope, [...past, ...entries], stored, entries);
+}
+
+/** Works these accounts out afresh, after their entries changed hands or currency. */
+export async function rework(scope: Scope, clientIds: readonly string[]): Promise<void> {
+  const entries = await entriesOf(scope, clientIds);
+  await storeDerived(scope, entries, await storedPurchases(scope, clientIds), entries);
+}
+
+/** For a merge: the two accounts become one, in the order that things happened. */
+export async function moveAccount(scope: Scope, fromId: string, toId: string): Promise<void> {
+  for (const table of ['account_entries', 'purchases'] as const) {
+    await scope.db
+      .updateTable(table)
+      .set({ client_id: toId })
+      .where('client_id', '=', fromId)
+      .execute();
+  }
+  await rework(scope, [toId]);
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { groupBy, keyBy, sumBy } from 'lodash-es';
+
+import type { Row } from '../../db/tables';
+import type { Entry, PurchaseRow, PurchaseState, Sale, Transfer } from '../../db/tables/money';
+import { type Account, type AccountItem, owedOn, type Part, waivedOn } from './work-out';
+
+/** An account as the rows that Revenue and the register read. */
+
+export type DerivedPurchase = Omit<PurchaseRow, 'studio_id'>;
+export type ItemTotals = Omit<Row<'item_totals'>, 'studio_id'>;
+
+type Unnamed = Omit<DerivedPurchase, 'id'>;
+type Subject = Pick<Unnamed, 'client_id' | 'type' | 'ref_id' | 'term_id' | 'created_at'>;
+
+function subjectOf({ client_id, type, ref_id, term_id, made_at }: Entry<Sale>): Subject {
+  return { client_id, type, ref_id, term_id, created_at: made_at };
+}
+
+/** Money that never paid for anything stands for itself. */
+function subjectOfPart({ sale, payment: { id, client_id, made_at } }: Part): Subject {
+  if (sale) return subjectOf(sale);
+  return { client_id, type: 'drop_in', ref_id: id, term_id: null, created_at: made_at };
+}
+
+function rowOf(state: PurchaseState, part: Part, entry: Entry<Transfer> = part.payment): Unnamed {
+  const amount = state === 'refund' ? -part.amount : part.amount;
+  const { id: entry_id, method, paid_at } = entry;
+  return { ...subjectOfPart(part), state, entry_id, amount, method, paid_at };
+}
+
+function debtOf(item: AccountItem): Unnamed {
+  const unpaid = { state: 'owed', entry_id: null, method: null, paid_at: null } as const;
+  return { ...subjectOf(item.sale), ...unpaid, amount: owedOn(item) };
+}
+
+const keyOf = ({ state, entry_id, ref_id }: Unnamed): string => `${state} ${entry_id} ${ref_id}`;
+
+/** Everything that a row says, for comparing it with another. */
+export function contentOf(row: DerivedPurchase): string {
+  const { id, client_id, type, term_id, amount, method, paid_at, created_at } = row;
+  return [keyOf(row), id, client_id, type, term_id, amount, method, paid_at, created_at].join();
+}
+
+/** A row keeps the id it is stored under, and one part of each payment has the payment's. */
+function named(rows: Unnamed[], stored: readonly DerivedPurchase[]): DerivedPurchase[] {
+  const storedAs = keyBy(stored, keyOf);
+  const storedId = (row: Unnamed): string | undefined => storedAs[keyOf(row)]?.id;
+  const headed = new Set(rows.map(storedId));
+  return rows.map((row) => {
+    if (row.entry_id === null || headed.has(row.entry_id)) {
+      return { ...row, id: storedId(row) ?? randomUUID() };
+    }
+    headed.add(row.entry_id);
+    return { ...row, id: row.entry_id };
+  });
+}
+
+export function purchasesOf(
+  { items, onAccount, refunds }: Account,
+  stored: readonly DerivedPurchase[],
+): DerivedPurchase[] {
+  const pieces = [
+    ...[...items.values()].flatMap((item) => [
+      ...item.parts.map((part) => rowOf('paid', part)),
+      ...(owedOn(item) > 0 ? [debtOf(item)] : []),
+    ]),
+    ...onAccount.map((part) => rowOf('on_account', part)),
+    ...refunds.flatMap(({ entry, parts }) =>
+      parts.flatMap((part) => [rowOf('refunded', part), rowOf('refund', part, entry)]),
+    ),
+  ];
+  const joined = Object.values(groupBy(pieces, keyOf)).flatMap((alike) =>
+    alike.slice(0, 1).map((row) => ({ ...row, amount: sumBy(alike, 'amount') })),
+  );
+  return named(joined, stored);
+}
+
+export function totalsOf(item: AccountItem): ItemTotals {
+  const { sale, price } = item;
+  return { ref_id: sale.ref_id, price, waived: waivedOn(item), owed: owedOn(item) };
+}
