@@ -5,13 +5,13 @@ import { invalid } from './refusal';
 
 /** The typed amount in the studio's minor unit; a refusal names the field. */
 export function minorUnits(scope: Scope, fieldName: string, typed: TypedMoney): number {
-  const reading = readMoney(typed, scope.studio.currency);
+  const reading = readMoney(typed, scope.studio);
   if ('problem' in reading) throw invalid({ [fieldName]: reading.problem });
   return reading.minor;
 }
 
 export function decimal(scope: Scope, minor: number): string {
-  return toDecimal(minor, scope.studio.currency);
+  return toDecimal(minor, scope.studio);
 }
 
 /** A booking's or pack's row of `item_totals`, as a left join gives it. */

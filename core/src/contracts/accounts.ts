@@ -22,6 +22,8 @@ export const studio = z.object({
   accent: z.enum(accentNames),
   timezone: z.string(),
   currency: z.string(),
+  /** The decimal places of this studio's amounts. */
+  currency_digits: z.number(),
   country: z.string(),
   onboarded: z.boolean(),
   public_slug: z.string(),

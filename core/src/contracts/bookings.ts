@@ -128,7 +128,7 @@ export const bookingApi = {
     method: 'POST',
     path: '/bookings/:id/cancel',
     summary: 'Cancel a booking',
-    body: cancellation.optional(),
+    body: cancellation,
     reply: booking,
   },
   move: {

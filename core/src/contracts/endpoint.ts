@@ -24,10 +24,13 @@ type Part<E, Key extends string, Side extends 'sent' | 'parsed'> =
     ? Record<Key, Side extends 'sent' ? z.input<Schema> : z.output<Schema>>
     : unknown;
 
+/** A body with no required field may be left out. */
+type Body<Whole> = Record<'body', Record<string, never>> extends Whole ? Partial<Whole> : Whole;
+
 /** What a caller sends: `{ id?, slug?, query?, body? }`. */
 export type Sent<E extends Endpoint> = Params<E> &
   Part<E, 'query', 'sent'> &
-  Part<E, 'body', 'sent'>;
+  Body<Part<E, 'body', 'sent'>>;
 
 /** The same after validation, as a handler receives it. */
 export type Parsed<E extends Endpoint> = Params<E> &

@@ -5,40 +5,50 @@ export const MAX_AMOUNT = 1_000_000_000;
 
 type MoneyReading = { minor: number } | { problem: string };
 
-const formats = new Map<string, Intl.NumberFormat>();
+/** A studio keeps the digits that its amounts were written with. A bare code has the table's. */
+export type Currency = string | { currency: string; currency_digits?: number };
 
-/** Made once, as making a format costs far more than using it. */
-function formatOf(currency: string, locale?: string): Intl.NumberFormat {
-  const key = [currency, locale].join();
-  const format = formats.get(key) ?? new Intl.NumberFormat(locale, { style: 'currency', currency });
-  formats.set(key, format);
-  return format;
-}
+/** ISO 4217's minor units, where they are not 2. Intl's differ from one runtime to the next. */
+const CODES_BY_DIGITS = [
+  [0, 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'],
+  [3, 'BHD IQD JOD KWD LYD OMR TND'],
+  [4, 'CLF UYW'],
+] as const;
 
-const digitsByCurrency = new Map<string, number>();
+const DIGITS = new Map(
+  CODES_BY_DIGITS.flatMap(([digits, codes]) => codes.split(' ').map((code) => [code, digits])),
+);
 
-export function currencyDigits(currency: string): number {
-  let digits = digitsByCurrency.get(currency);
-  if (digits === undefined) {
-    digits = formatOf(currency, 'en').resolvedOptions().maximumFractionDigits ?? 2;
-    digitsByCurrency.set(currency, digits);
-  }
-  return digits;
+const codeOf = (unit: Currency): string => (typeof unit === 'string' ? unit : unit.currency);
+
+export function currencyDigits(unit: Currency): number {
+  const stored = typeof unit === 'string' ? undefined : unit.currency_digits;
+  return stored ?? DIGITS.get(codeOf(unit)) ?? 2;
 }
 
 /** `850` in GBP is `"8.50"`. */
-export function toDecimal(minor: number, currency: string): string {
-  const digits = currencyDigits(currency);
+export function toDecimal(minor: number, unit: Currency): string {
+  const digits = currencyDigits(unit);
   return (minor / 10 ** digits).toFixed(digits);
 }
 
 /** Reads a decimal string that the API gave. For typed text use `readMoney`. */
-export function fromDecimal(decimal: string, currency: string): number {
-  return Math.round(Number(decimal) * 10 ** currencyDigits(currency));
+export function fromDecimal(decimal: string, unit: Currency): number {
+  return Math.round(Number(decimal) * 10 ** currencyDigits(unit));
 }
 
+/** Each is made once, as making a format costs far more than using it. */
+const formats = new Map<string, Intl.NumberFormat>();
+
+/** Shows as many decimal places as the API gave. */
 export function formatMoney(decimal: string, currency: string, locale?: string): string {
-  return formatOf(currency, locale).format(Number(decimal));
+  const digits = decimal.split('.')[1]?.length ?? 0;
+  const key = [currency, locale, digits].join();
+  const places = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+  const format =
+    formats.get(key) ?? new Intl.NumberFormat(locale, { style: 'currency', currency, ...places });
+  formats.set(key, format);
+  return format.format(Number(decimal));
 }
 
 const UNIT = String.raw`[a-z]{0,3}\p{Sc}|\p{L}{1,3}[./]?`;
@@ -72,11 +82,12 @@ function belongsTo(unit: string, currency: string): boolean {
 }
 
 /** Reads an amount as people type it: `8.5`, `8,50`, `£8.50`, `1 200,00 €`. */
-export function readMoney(typed: string | number, currency: string): MoneyReading {
-  const digits = currencyDigits(currency);
+export function readMoney(typed: string | number, kept: Currency): MoneyReading {
+  const currency = codeOf(kept);
+  const digits = currencyDigits(kept);
   const text = closedUp(String(typed));
   const unreadable = {
-    problem: `Enter an amount such as ${digits > 0 ? toDecimal(8.5 * 10 ** digits, currency) : '800'}.`,
+    problem: `Enter an amount such as ${digits > 0 ? toDecimal(8.5 * 10 ** digits, kept) : '800'}.`,
   };
   if (text === null) return unreadable;
   if (/^\D*[-−]/.test(text)) return { problem: 'The amount cannot be negative.' };

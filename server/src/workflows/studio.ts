@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { FIRST_STUDIO_DETAILS, SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
+import { currencyDigits, FIRST_STUDIO_DETAILS, SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
 
 import type { Scope } from '../db/store';
 import type { StudioRow } from '../db/tables/accounts';
 import { claimSlug, studioOwnedBy } from '../features/accounts/studio';
 import { appendToLedger } from '../features/credits/ledger';
 import { createForm } from '../features/forms/forms';
-import { changeCurrency } from '../features/money/currency';
 import { moveToZone } from '../features/schedule/sessions';
 import { unauthorized } from '../refusal';
 import { newSlug } from '../secrets';
 import type { Services } from '../services';
+import { changeCurrency } from './currency';
 
 /** The owner's studio, made with its free credits and sign-up form if this is their first visit. */
 export function openStudio(
@@ -23,6 +23,7 @@ export function openStudio(
       .insertInto('studios')
       .values({
         ...FIRST_STUDIO_DETAILS,
+        currency_digits: currencyDigits(FIRST_STUDIO_DETAILS.currency),
         id: randomUUID(),
         owner_id: randomUUID(),
         owner_email: email,
@@ -53,11 +54,12 @@ export async function updateStudio(scope: Scope, changes: StudioChanges): Promis
   const { studio } = scope;
   const { timezone, currency, public_slug } = { ...studio, ...changes };
   if (timezone !== studio.timezone) await moveToZone(scope, timezone);
-  if (currency !== studio.currency) await changeCurrency(scope, currency);
+  const keepsCurrency = currency === studio.currency;
+  if (!keepsCurrency) await changeCurrency(scope, currency);
   if (public_slug !== studio.public_slug) await claimSlug(scope, public_slug);
   return scope.db
     .updateTable('studios')
-    .set({ ...changes, timezone })
+    .set({ ...changes, currency_digits: currencyDigits(keepsCurrency ? studio : currency) })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

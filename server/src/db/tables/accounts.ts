@@ -14,6 +14,8 @@ export interface AccountTables {
     accent: AccentName;
     timezone: string;
     currency: string;
+    /** The decimal places that its amounts are stored with. */
+    currency_digits: number;
     country: string;
     onboarded: boolean;
     public_slug: string;

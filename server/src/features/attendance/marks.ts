@@ -13,6 +13,7 @@ import { bookSession, coveringBooking } from '../bookings/book';
 import { findBooking } from '../bookings/bookings';
 import { returnPackSession, takePackSession } from '../bookings/packs';
 import type { Place } from '../bookings/places';
+import { reviewStanding } from '../bookings/standing';
 import { findSession, requireRunning } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
 
@@ -89,6 +90,7 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
         .doUpdateSet({ present, marked_at, booking_id, pack_id }),
     )
     .execute();
+  if (standing?.present && !present) await reviewStanding(scope, [standing.booking_id]);
   return row;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Expression } from 'kysely';
 import { differenceBy, groupBy, uniq } from 'lodash-es';
 
 import { insertRows } from '../../db/rows';
@@ -136,7 +137,7 @@ export async function record(scope: Scope, added: readonly NewEntry[]): Promise<
 }
 
 /** Works these accounts out afresh, after their entries changed hands or currency. */
-export async function rework(scope: Scope, clientIds: readonly string[]): Promise<void> {
+async function rework(scope: Scope, clientIds: readonly string[]): Promise<void> {
   const entries = await entriesOf(scope, clientIds);
   await storeDerived(scope, entries, await storedPurchases(scope, clientIds), entries);
 }
@@ -151,4 +152,14 @@ export async function moveAccount(scope: Scope, fromId: string, toId: string): P
       .execute();
   }
   await rework(scope, [toId]);
+}
+
+/** For a change of currency, which is allowed only before any money has changed hands. */
+export async function convertAccounts(scope: Scope, amount: Expression<number>): Promise<void> {
+  const entries = await scope.db
+    .updateTable('account_entries')
+    .set({ amount })
+    .returning('client_id')
+    .execute();
+  await rework(scope, uniq(entries.map(({ client_id }) => client_id)));
 }

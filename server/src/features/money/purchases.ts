@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
+import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { PurchaseRow } from '../../db/tables/money';
@@ -92,4 +93,8 @@ export async function withPayments(scope: Scope, refIds: readonly string[]): Pro
     .where('paid_at', 'is not', null)
     .execute();
   return new Set(rows.map(({ ref_id }) => ref_id));
+}
+
+export function hasTakenMoney(scope: Scope): Promise<boolean> {
+  return hasRows(scope.db.selectFrom('purchases').where('paid_at', 'is not', null));
 }

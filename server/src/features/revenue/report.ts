@@ -31,7 +31,7 @@ type Condition = ExpressionOrFactory<Tables, 'purchases', SqlBool>;
 const unpaid: Condition = (eb) => eb('state', '=', 'owed');
 
 function sumOf(scope: Scope, purchases: ClientPurchase[]): string {
-  const minor = sumBy(purchases, ({ amount }) => fromDecimal(amount, scope.studio.currency));
+  const minor = sumBy(purchases, ({ amount }) => fromDecimal(amount, scope.studio));
   return decimal(scope, minor);
 }
 
