@@ -1,4 +1,10 @@
-import { type Client, FIRST_STUDIO_DETAILS, type Session, type Studio, type Term } from '@studio/core';
+import {
+  type Client,
+  FIRST_STUDIO_DETAILS,
+  type Session,
+  type Studio,
+  type Term,
+} from '@studio/core';
 
 import { newId } from '../services/ids';
 
@@ -14,6 +20,7 @@ export function aStudio(changes: Partial<Studio> = {}): Studio {
     public_slug: 'riverside',
     public_enabled: true,
     public_url: 'https://example.com/public/riverside',
+    currency_digits: 2,
     credit_balance: 20,
     ...changes,
   };

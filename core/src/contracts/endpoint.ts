@@ -25,7 +25,11 @@ type Part<E, Key extends string, Side extends 'sent' | 'parsed'> =
     : unknown;
 
 /** A body with no required field may be left out. */
-type Body<Whole> = Record<'body', Record<string, never>> extends Whole ? Partial<Whole> : Whole;
+type Body<Whole> = Whole extends { body: infer Fields }
+  ? Partial<Fields> extends Fields
+    ? Partial<Whole>
+    : Whole
+  : Whole;
 
 /** What a caller sends: `{ id?, slug?, query?, body? }`. */
 export type Sent<E extends Endpoint> = Params<E> &

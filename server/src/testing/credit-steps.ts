@@ -5,9 +5,10 @@ import { range, uniq } from 'lodash-es';
 
 import type { Scope } from '../db/store';
 import { markAttendance } from '../features/attendance/marks';
-import { createBooking, moveDropIn } from '../features/bookings/book';
+import { createBooking } from '../features/bookings/book';
 import { cancelBooking } from '../features/bookings/cancel';
 import { enrol } from '../features/bookings/enrol';
+import { moveBooking } from '../features/bookings/move';
 import { createClient } from '../features/clients/clients';
 import { redeem } from '../features/credits/purchases';
 import { createClass } from '../features/schedule/classes';
@@ -130,7 +131,7 @@ const moveOne: Plan = ({ pick, sessions, model: { bookings } }) => {
   const place = placeIn(to, from.client);
   return {
     async run(scope) {
-      place.id = (await moveDropIn(scope, from.id, { session_id: to.id })).id;
+      place.id = (await moveBooking(scope, from.id, { session_id: to.id })).id;
     },
     expect(model) {
       model.remove(({ id }) => id === from.id);

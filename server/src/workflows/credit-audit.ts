@@ -17,10 +17,13 @@ async function unsettledCharges(scope: Scope): Promise<string[]> {
   return found;
 }
 
-/** Says what is wrong with a studio's credits. It holds the lock, so the server may be running. */
+const CHECKS = [ledgerMismatches, unsettledCharges];
+
+/** Says what is wrong with a studio's kept figures. It holds the lock, so the server may be running. */
 export function auditStudio(store: Store, studioId: string): Promise<string[]> {
-  return rehearse(store, studioId, async (scope) => [
-    ...(await ledgerMismatches(scope)),
-    ...(await unsettledCharges(scope)),
-  ]);
+  return rehearse(store, studioId, async (scope) => {
+    const found: string[] = [];
+    for (const check of CHECKS) found.push(...(await check(scope)));
+    return found;
+  });
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { currencyDigits, FIRST_STUDIO_DETAILS, SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
+import {
+  currencyDigits,
+  FIRST_STUDIO_DETAILS,
+  SIGNUP_CREDITS,
+  type StudioChanges,
+} from '@studio/core';
 
 import type { Scope } from '../db/store';
 import type { StudioRow } from '../db/tables/accounts';

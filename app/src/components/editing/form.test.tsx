@@ -35,6 +35,7 @@ async function open(refusal?: Error) {
       id: 'pack',
       price: '0',
       owed: '0',
+      waived: '0.00',
       paid: true,
       sessions_left: 5,
       expires_on: null,

@@ -19,6 +19,7 @@ function aDebt(n: number): ClientPurchase {
     client_name: n === 0 ? '' : `Client ${n}`,
     client_deleted: n === 0,
     in_draft: false,
+    on_account: false,
     type: 'pack',
     name: 'Ten classes',
     weekday: null,
@@ -40,6 +41,7 @@ const revenue: Revenue = {
   unpaid_total: '5000.00',
   due_total: '5000.00',
   draft_total: '0.00',
+  on_account: '0.00',
   to_refund: [],
 };
 

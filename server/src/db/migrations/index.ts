@@ -10,6 +10,7 @@ import { messages } from './008-messages';
 import { assistants } from './009-assistants';
 import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
+import { clientAccounts } from './012-client-accounts';
 import { seats } from './013-seats';
 import { alerts } from './015-alerts';
 import { clientPages } from './017-client-pages';
@@ -31,6 +32,7 @@ export const migrations: Record<string, Migration> = {
   '009-assistants': assistants,
   '010-sessions-to-come': sessionsToCome,
   '011-studio-policies': studioPolicies,
+  '012-client-accounts': clientAccounts,
   '013-seats': seats,
   '015-alerts': alerts,
   '017-client-pages': clientPages,

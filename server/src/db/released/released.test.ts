@@ -25,6 +25,9 @@ type AnyDb = Kysely<Record<string, UnknownRow>>;
 /** What the upgrade adds to a health question, inside a form's stored JSON. */
 const ADDED_FLAG = String.raw`,\"flag\":true`;
 
+/** Each release spells search text its own way, and a pack's price is now on its client's account. */
+const REWRITTEN = new Set(['search_text', 'price']);
+
 function released(name: string): Buffer {
   return gunzipSync(readFileSync(new URL(`${name}.gz`, import.meta.url)));
 }
@@ -41,8 +44,7 @@ function inspect<Result>(
 async function contents(db: AnyDb, tables: TableMetadata[]): Promise<Record<string, string[]>> {
   const found: Record<string, string[]> = {};
   for (const table of tables) {
-    // Search text is derived, and each release may spell it its own way.
-    const columns = table.columns.map(({ name }) => name).filter((name) => name !== 'search_text');
+    const columns = table.columns.map(({ name }) => name).filter((name) => !REWRITTEN.has(name));
     const rows = await db.selectFrom(table.name).select(columns).execute();
     found[table.name] = rows.map((row) => JSON.stringify(row).replaceAll(ADDED_FLAG, '')).sort();
   }

@@ -8,6 +8,7 @@ import type { ClientPageTables } from './client-pages';
 import type { ClientTables } from './clients';
 import type { CreditTables } from './credits';
 import type { MessageTables } from './messages';
+import type { MoneyTables } from './money';
 import type { ScheduleTables } from './schedule';
 import type { SignupTables } from './signups';
 
@@ -17,6 +18,7 @@ export interface Tables
     AlertTables,
     AssistantTables,
     MessageTables,
+    MoneyTables,
     BookingTables,
     ClientPageTables,
     ClientTables,
@@ -48,6 +50,7 @@ export const encodedColumns: Record<ColumnsHolding<boolean>, 'flag'> &
   had_email_opt_in: 'flag',
   had_sms_opt_in: 'flag',
   had_whatsapp_opt_in: 'flag',
+  in_draft: 'flag',
   listed: 'flag',
   lost_session: 'flag',
   onboarded: 'flag',

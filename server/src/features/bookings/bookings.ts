@@ -13,7 +13,8 @@ import { notFound } from '../../refusal';
 import { type Totals, totalsView } from '../../amounts';
 
 type DescribedBooking = BookingRow &
-  Pick<Booking, 'class_name' | 'term_name' | 'session_date'> & Totals;
+  Pick<Booking, 'class_name' | 'term_name' | 'session_date'> &
+  Totals;
 
 export function describedBookings(
   db: Db,

@@ -87,7 +87,8 @@ export async function cancelBooking(
 ): Promise<Booking> {
   const booking = await findBooking(scope, id);
   if (booking.status === 'booked') {
-    const keep = cancellation.keep == null ? undefined : minorUnits(scope, 'keep', cancellation.keep);
+    const keep =
+      cancellation.keep == null ? undefined : minorUnits(scope, 'keep', cancellation.keep);
     const { price } = await itemOf(scope, id);
     if (keep !== undefined && keep > price) {
       throw invalid({ keep: `That is more than its price, ${decimal(scope, price)}.` });

@@ -45,7 +45,11 @@ async function firstDayIn(scope: Scope, classId: string, old: BookingRow): Promi
   return max([old.starts_on, last && addDays(last.date, 1)]) ?? null;
 }
 
-async function moveTermPlace(scope: Scope, old: BookingRow, move: BookingMove & { class_id: string }): Promise<Booking> {
+async function moveTermPlace(
+  scope: Scope,
+  old: BookingRow,
+  move: BookingMove & { class_id: string },
+): Promise<Booking> {
   const target = await findClass(scope, move.class_id);
   if (target.term_id !== old.term_id) {
     throw invalid({ class_id: 'Choose a class in the same term.' });

@@ -26,7 +26,11 @@ import { withPayments } from '../money/purchases';
 type OwingPack = PackRow & Totals;
 
 function owingPacks(scope: Scope): SelectQueryBuilder<Tables, 'packs', OwingPack> {
-  return scope.db.selectFrom('packs').leftJoin('item_totals', 'item_totals.ref_id', 'packs.id').selectAll('packs').select(['item_totals.price', 'item_totals.waived', 'item_totals.owed']);
+  return scope.db
+    .selectFrom('packs')
+    .leftJoin('item_totals', 'item_totals.ref_id', 'packs.id')
+    .selectAll('packs')
+    .select(['item_totals.price', 'item_totals.waived', 'item_totals.owed']);
 }
 
 function packView(scope: Scope, pack: OwingPack): Pack {

@@ -62,15 +62,15 @@ it('records a payment with its own id once, at the time it was taken', async () 
   expect(await purchases()).toEqual(['10.00 cash', '74.00 owed']);
 });
 
-it('owes again after an undo, unless the booking was cancelled unused', async () => {
+it('owes again after an undo, but no more than the price that stands', async () => {
   const [first, second] = [await pay('30'), await pay('20')];
   await api(paymentApi.undo, { id: first.id });
   await api(paymentApi.undo, { id: first.id });
   expect(await purchases()).toEqual(['20.00 cash', '64.00 owed']);
   await api(bookingApi.cancel, { id: booking.id });
-  expect(await purchases()).toEqual(['20.00 cash']);
+  expect(await purchases()).toEqual(['14.00 cash', '6.00 cash']);
   await api(paymentApi.undo, { id: second.id });
-  expect(await purchases()).toEqual([]);
+  expect(await purchases()).toEqual(['14.00 owed']);
 });
 
 it('waives only what is unpaid', async () => {

@@ -35,21 +35,16 @@ interface Target {
   owed: number;
 }
 
-async function targetOf(scope: Scope, payment: NewPayment): Promise<Target> {
-  const { ref_id, client_id, keep_excess } = payment;
-  const item = ref_id ? (await itemsById(scope, [ref_id])).get(ref_id) : undefined;
-  if (item) {
-    // Kept money follows its booking, which a merge may have given to another client.
-    if (client_id && client_id !== item.sale.client_id && !keep_excess) {
-      await requireRow(scope, 'clients', client_id, 'client');
+async function targetOf(scope: Scope, { ref_id, client_id }: NewPayment): Promise<Target> {
+  if (client_id) await requireRow(scope, 'clients', client_id, 'client');
+  if (ref_id) {
+    const item = await itemOf(scope, ref_id);
+    if (client_id && client_id !== item.sale.client_id) {
       throw invalid({ ref_id: "That booking or pack is another client's." });
     }
-    return { client_id: item.sale.client_id, ref_id: item.sale.ref_id, owed: owedOn(item) };
+    return { client_id: item.sale.client_id, ref_id, owed: owedOn(item) };
   }
-  // Cash taken offline is kept even if the booking that it was for never came to be.
-  if (ref_id && !(client_id && keep_excess)) throw notFound('booking or pack');
   if (!client_id) throw invalid({ ref_id: 'Name a booking or pack, or a client.' });
-  await requireRow(scope, 'clients', client_id, 'client');
   const owed = (await balancesOf(scope, [client_id])).get(client_id)?.owed ?? 0;
   return { client_id, ref_id: null, owed };
 }
@@ -78,7 +73,9 @@ export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise
     const { client_id } = item.sale;
     const amount = owedOn(item);
     const id = randomUUID();
-    return amount > 0 ? ({ kind: 'payment', id, client_id, ref_id, amount, ...taken } as const) : [];
+    return amount > 0
+      ? ({ kind: 'payment', id, client_id, ref_id, amount, ...taken } as const)
+      : [];
   });
   await record(scope, payments);
   return getTransfers(

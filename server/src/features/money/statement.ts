@@ -26,7 +26,9 @@ async function labelsOf(scope: Scope, clientId: string): Promise<Map<string, Lab
     .where('client_id', '=', clientId)
     .execute();
   const ofNoClass = { weekday: null, term_name: null, session_date: null };
-  return new Map([...bookings, ...packs].map(({ id, ...label }) => [id, { ...ofNoClass, ...label }]));
+  return new Map(
+    [...bookings, ...packs].map(({ id, ...label }) => [id, { ...ofNoClass, ...label }]),
+  );
 }
 
 /** Leaves out what changed no figure, such as a place paid for with a pack session. */

@@ -5,7 +5,13 @@ import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { ClientRow } from '../../db/tables/clients';
-import { asWhole, type NamedPurchase, namedPurchases, purchaseView, transfersAmong } from '../money/purchases';
+import {
+  asWhole,
+  type NamedPurchase,
+  namedPurchases,
+  purchaseView,
+  transfersAmong,
+} from '../money/purchases';
 import { paidWithin } from './days';
 
 type ClientPurchaseRow = NamedPurchase & Pick<ClientRow, 'first_name' | 'last_name' | 'deleted_at'>;
@@ -47,7 +53,9 @@ export async function listOnAccount(scope: Scope): Promise<ClientPurchase[]> {
 }
 
 export function listPayments(scope: Scope, query: PaymentQuery): Promise<Page<ClientPurchase>> {
-  const payments = transfersAmong<ClientPurchaseRow>(clientPurchases(scope)).where(paidWithin(scope, query));
+  const payments = transfersAmong<ClientPurchaseRow>(clientPurchases(scope)).where(
+    paidWithin(scope, query),
+  );
   const order = { by: ['purchases.paid_at', 'purchases.id'], descending: true };
   return pageOf(payments, query, order, (row) => view(scope, asWhole(row)));
 }

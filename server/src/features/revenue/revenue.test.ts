@@ -79,6 +79,7 @@ describe('totals', () => {
       unpaid_total: '123.70',
       due_total: '123.70',
       draft_total: '0.00',
+      on_account: '0.00',
       to_refund: [],
     });
     const owing = { client_id: zara.id, client_name: 'Zara Young' };
