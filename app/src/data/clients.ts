@@ -1,15 +1,21 @@
 import {
   type Client,
   clientApi,
+  type ColumnUse,
   contactApi,
   duplicateFinder,
   filterBySearch,
   fold,
+  type LikelyMatch,
+  matchFinder,
+  type Searchable,
+  type SheetPreview,
 } from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useCallback, useMemo } from 'react';
 
+import { call } from './api';
 import { type Read, useEntity, useReadAll } from './cache/reads';
 import { writeHook } from './cache/use-write';
 import { useQueue } from './queue/account-queue';
@@ -49,6 +55,30 @@ export function useDuplicate(
     [clients, ownId, country],
   );
   return find({ phones: [phone ?? ''], emails: [email ?? ''] });
+}
+
+type Typed = { [Detail in Exclude<keyof Searchable, 'tags'>]?: string | null };
+
+/** The clients, other than `ownId`, who may be this person, the likeliest first. */
+export function useLikelyMatches(person: Typed, ownId?: string): LikelyMatch<Client>[] {
+  const { country } = useStudio();
+  const clients = useClients().data;
+  const find = useMemo(() => matchFinder(clients ?? [], country), [clients, country]);
+  return find({
+    first_name: person.first_name ?? '',
+    last_name: person.last_name ?? '',
+    phones: [person.phone ?? ''],
+    emails: [person.email ?? ''],
+  }).filter(({ client }) => client.id !== ownId);
+}
+
+/** Has the server read a spreadsheet into rows. Nothing is saved. */
+export function previewSpreadsheet(
+  multipart: FormData,
+  { sheet, columns }: { sheet?: string; columns?: ColumnUse[] },
+): Promise<SheetPreview> {
+  const query = { sheet, columns: columns?.join(), unnamed: 'true' };
+  return call(contactApi.previewFile, { query }, { multipart });
 }
 
 export const useCreateClient = writeHook(clientApi.create);

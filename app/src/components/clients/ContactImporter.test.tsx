@@ -63,6 +63,16 @@ it('acceptance check 4: a contact with a known number is flagged and left untick
   );
 });
 
+it('flags the second of one person who is in the address book twice', async () => {
+  await openWith({ granted: true }, [
+    person('Ann', '07700 900777', '07700 900778'),
+    person('Annie', '+447700900778'),
+  ]);
+  fireEvent.press(await screen.findByRole('button', { name: 'Select all' }));
+  expect(screen.getByRole('checkbox', { name: /^Ann,/, checked: true })).toBeTruthy();
+  expect(screen.getByRole('checkbox', { name: /Annie.*Matches Ann/, checked: false })).toBeTruthy();
+});
+
 it('takes the mobile, by its digits or else by its label', async () => {
   const labelled = [
     { label: 'home', number: '+1 202 555 0101' },

@@ -8,10 +8,12 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { openSystemSettings } from '../../services/system-settings';
 import { space } from '../../theme';
 import { ActionButton, Chrome, layout, LinkRow, LoadFailed, Loading, NothingYet } from '../common';
-import { QueryView } from '../data';
+import { OnlineButton, QueryView } from '../data';
 import { ContactChecklist } from './ContactChecklist';
 import { ImportSummary } from './ImportSummary';
+import { SpreadsheetRows } from './SpreadsheetRows';
 import { useAddressBook } from './useAddressBook';
+import { useSpreadsheet } from './useSpreadsheet';
 
 /** The whole import, as the body of a `<Screen scroll={false}>`. */
 export function ContactImporter({ onDone }: { onDone?: () => void }): ReactElement {
@@ -19,19 +21,49 @@ export function ContactImporter({ onDone }: { onDone?: () => void }): ReactEleme
   const navigation = useNavigation();
   const clients = useClients();
   const { book, retry } = useAddressBook();
+  const spreadsheet = useSpreadsheet();
   const [result, setResult] = useState<ImportResult>();
   const settings = { label: t('intake.openSettings'), onPress: () => void openSystemSettings() };
   const byHand = { label: t('intake.byHand'), onPress: () => navigation.navigate('ClientEditor') };
+  const fromFile = {
+    glyph: 'grid',
+    label: t('intake.sheet.pick'),
+    onPress: spreadsheet.pick,
+  } as const;
 
   if (result) {
     const finish = (): void => {
       setResult(undefined);
+      // A workbook may hold a sheet for each class, so it stays open for the next.
+      if ((spreadsheet.open?.preview.sheets.length ?? 0) > 1) return spreadsheet.readAgain({});
+      spreadsheet.close();
       onDone?.();
     };
     return (
       <ScrollView contentContainerStyle={styles.page}>
         <ImportSummary result={result} onDone={finish} />
       </ScrollView>
+    );
+  }
+  if (spreadsheet.busy) return <Loading />;
+  if (spreadsheet.open) {
+    const { preview } = spreadsheet.open;
+    return (
+      <View style={[layout.fill, layout.column, styles.page]}>
+        <SpreadsheetRows
+          preview={preview}
+          onChoose={spreadsheet.readAgain}
+          onImported={setResult}
+        />
+        <Chrome>
+          <ActionButton
+            kind="quiet"
+            compact
+            label={t('intake.sheet.close')}
+            onPress={spreadsheet.close}
+          />
+        </Chrome>
+      </View>
     );
   }
   if (book === 'loading') return <Loading />;
@@ -48,9 +80,10 @@ export function ContactImporter({ onDone }: { onDone?: () => void }): ReactEleme
           glyph="contacts"
           title={t(`intake.contacts.${why}Title`)}
           message={t(`intake.contacts.${why}Message`)}
-          action={settingsHelp ? settings : byHand}
+          action={settingsHelp ? settings : fromFile}
         >
-          {settingsHelp && <ActionButton kind="quiet" {...byHand} />}
+          {settingsHelp && <OnlineButton kind="outlined" {...fromFile} />}
+          <ActionButton kind="quiet" {...byHand} />
         </NothingYet>
       </ScrollView>
     );
@@ -58,6 +91,7 @@ export function ContactImporter({ onDone }: { onDone?: () => void }): ReactEleme
   return (
     <View style={[layout.fill, layout.column, styles.page]}>
       <Chrome>
+        <LinkRow {...fromFile} />
         {access === 'limited' && <LinkRow {...settings} label={t('intake.contacts.limited')} />}
       </Chrome>
       <QueryView read={clients} quiet>

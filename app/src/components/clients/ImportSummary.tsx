@@ -3,7 +3,8 @@ import truncate from 'lodash/truncate';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, NothingYet, Notice } from '../common';
+import { ActionButton, NothingYet, Notice, Sheet } from '../common';
+import { ClassThenPrice } from '../schedule/EnrolSheet';
 import { ConsentSheet } from './ConsentSheet';
 
 interface Props {
@@ -13,7 +14,9 @@ interface Props {
 
 export function ImportSummary({ result: { items, flagged }, onDone }: Props): ReactElement {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<'consent' | 'class'>();
+  const close = (): void => setAsking(undefined);
+  const clientIds = items.map(({ id }) => id);
   const flaggedIds = new Set(flagged.map(({ client_id }) => client_id));
   const toCheck = items.filter(({ id }) => flaggedIds.has(id)).map(fullName);
   const names = truncate(toCheck.join(', '), { length: 200, separator: ', ' });
@@ -27,16 +30,22 @@ export function ImportSummary({ result: { items, flagged }, onDone }: Props): Re
         tone="good"
         title={t('intake.contacts.done', { count: items.length })}
         message={t('intake.contacts.consent')}
-        action={{ label: t('clients.consent.record'), onPress: () => setAsking(true) }}
+        action={{ label: t('clients.consent.record'), onPress: () => setAsking('consent') }}
       >
+        <ActionButton
+          kind="outlined"
+          label={t('intake.contacts.enrol')}
+          onPress={() => setAsking('class')}
+        />
         <ActionButton kind="quiet" label={t('common.done')} onPress={onDone} />
       </NothingYet>
-      {asking && (
-        <ConsentSheet
-          clientIds={items.map(({ id }) => id)}
-          onClose={() => setAsking(false)}
-          onRecorded={onDone}
-        />
+      {asking === 'consent' && (
+        <ConsentSheet clientIds={clientIds} onClose={close} onRecorded={close} />
+      )}
+      {asking === 'class' && (
+        <Sheet title={t('intake.contacts.enrol')} onClose={close}>
+          <ClassThenPrice imported clientIds={clientIds} onClose={close} />
+        </Sheet>
       )}
     </>
   );

@@ -28,18 +28,25 @@ export function EnrolSheet({ client, visible, onClose }: Props): ReactElement {
       title={t('enrolment.ofClient', { name: client.first_name })}
       onClose={onClose}
     >
-      <ClassThenPrice client={client} onClose={onClose} />
+      <ClassThenPrice clientIds={[client.id]} onClose={onClose} />
     </Sheet>
   );
 }
 
-function ClassThenPrice({ client, onClose }: Props): ReactElement {
+interface ChoiceProps {
+  clientIds: string[];
+  /** They were just imported, and may have paid before the studio came here. */
+  imported?: boolean;
+  onClose: () => void;
+}
+
+export function ClassThenPrice({ clientIds, imported, onClose }: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<ClassTemplate>();
   const read = allOf({
     terms: useTerms(),
     classes: useClasses(),
-    places: useBookings({ client_id: client.id, type: 'term', status: 'booked' }),
+    places: useBookings({ client_id: clientIds[0], type: 'term', status: 'booked' }),
   });
 
   const row = (template: ClassTemplate, isEnrolled = false): ReactElement => (
@@ -58,7 +65,12 @@ function ClassThenPrice({ client, onClose }: Props): ReactElement {
       <>
         {row(chosen)}
         <LinkRow label={t('enrolment.otherClass')} onPress={() => setChosen(undefined)} />
-        <EnrolmentForm template={chosen} clientIds={[client.id]} onEnrolled={onClose} />
+        <EnrolmentForm
+          template={chosen}
+          clientIds={clientIds}
+          offersPaid={imported}
+          onEnrolled={onClose}
+        />
       </>
     );
   }

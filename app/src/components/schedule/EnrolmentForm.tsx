@@ -10,7 +10,7 @@ import {
   type Term,
   toDecimal,
 } from '@studio/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ import { useMoney, useStudio, useToday } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
 import { joiningDay } from '../../utils/terms';
-import { DateField, layout, toast, Txt } from '../common';
+import { DateField, layout, SwitchRow, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton, QueryView } from '../data';
 import { FormMoney, useField, useZodForm } from '../editing';
@@ -31,6 +31,8 @@ const termsOfJoining = bookingApi.enrol.body.pick({ starts_on: true, amount: tru
 interface Props {
   template: ClassTemplate;
   clientIds: string[];
+  /** Offers to enrol them as having paid elsewhere, which is at no price. */
+  offersPaid?: boolean;
   onEnrolled: () => void;
 }
 
@@ -62,11 +64,13 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
   const startField = useField({ form, name: 'starts_on' });
   const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;
   const left = sessionsFrom(days, startsOn);
+  const [paid, setPaid] = useState(false);
   const enrol = useEnrol({ form });
   const cost = useCreditCost(term.id, clientIds);
 
   const confirm = form.submit(async (values) => {
-    const booked = await enrol.run({ id: template.id, body: { ...values, client_ids: clientIds } });
+    const body = { ...values, ...(paid && { amount: 0 }), client_ids: clientIds };
+    const booked = await enrol.run({ id: template.id, body });
     if (booked === undefined) return;
     toast({ message: t('enrolment.done', { count: booked.items.length }) });
     onEnrolled();
@@ -74,6 +78,14 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
 
   return (
     <>
+      {props.offersPaid && (
+        <SwitchRow
+          label={t('clients.alreadyPaid')}
+          detail={t('clients.alreadyPaidDetail')}
+          value={paid}
+          onChange={setPaid}
+        />
+      )}
       <View style={layout.pair}>
         <DateField
           label={t('enrolment.from')}
@@ -88,18 +100,26 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
             form.setValue('amount', priceFrom(joins), { shouldValidate: true });
           }}
         />
-        <FormMoney
-          form={form}
-          name="amount"
-          label={t(clientIds.length > 1 ? 'enrolment.priceEach' : 'enrolment.price')}
-          style={layout.half}
-        />
+        {!paid && (
+          <FormMoney
+            form={form}
+            name="amount"
+            label={t(clientIds.length > 1 ? 'enrolment.priceEach' : 'enrolment.price')}
+            style={layout.half}
+          />
+        )}
       </View>
-      <Txt variant="detail" tone="secondary">
-        {startsOn > term.start_date && left < days.length
-          ? t('enrolment.proRata', { left, count: days.length, price: money(template.term_price) })
-          : t('enrolment.fullPrice', { count: left })}
-      </Txt>
+      {!paid && (
+        <Txt variant="detail" tone="secondary">
+          {startsOn > term.start_date && left < days.length
+            ? t('enrolment.proRata', {
+                left,
+                count: days.length,
+                price: money(template.term_price),
+              })
+            : t('enrolment.fullPrice', { count: left })}
+        </Txt>
+      )}
       <OnlineButton
         kind="main"
         label={t('enrolment.confirm', { count: clientIds.length })}

@@ -6,7 +6,8 @@ export const clients = {
   add: 'Add client',
   edit: 'Edit client',
   emptyTitle: 'No clients yet',
-  emptyMessage: 'Bring people in from your contacts, scan a paper form, or add them by hand.',
+  emptyMessage:
+    'Bring people in from your contacts or a spreadsheet, scan a paper form, or add them by hand.',
   noMatchTitle: 'Nobody matches',
   noMatchMessage: 'Try fewer letters, or clear the filters.',
   showAll: 'Show everyone',
@@ -24,6 +25,17 @@ export const clients = {
     notes: 'Notes',
   },
   duplicate: '{{name}} has the same phone or email. You can still save: families often share them.',
+  namesake: '{{name}} is already a client. You can still save, if this is someone else.',
+  shortNumber: 'This looks a digit short. Messages may not arrive.',
+  likeness: {
+    same: 'Same name',
+    similar: 'Similar name',
+    different: 'Another name',
+    phone: 'Same phone',
+    email: 'Same email',
+  },
+  alreadyPaid: 'Already paid',
+  alreadyPaidDetail: 'They owe nothing, and nothing is added to Revenue',
   consent: {
     title: 'Agreed to messages by',
     label: 'Consent',

@@ -11,6 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShortNumberWarning } from '../../components/clients/useShortNumberWarning';
 import {
   GroupHeading,
   layout,
@@ -28,7 +29,7 @@ import {
   useZodForm,
 } from '../../components/editing';
 import { AnswerField } from '../../components/forms/AnswerField';
-import { useCreateClient, useDuplicate, useTags, useUpdateClient } from '../../data/clients';
+import { useCreateClient, useLikelyMatches, useTags, useUpdateClient } from '../../data/clients';
 import { useAddClientWithAnswers } from '../../data/forms';
 import { useStudio } from '../../data/sign-in';
 import {
@@ -38,6 +39,7 @@ import {
   hasAnswers,
   startingValues,
 } from './clientValues';
+import { OnFileAlready } from './OnFileAlready';
 import { useAddToClient } from './useAddToClient';
 
 interface Props {
@@ -66,8 +68,13 @@ export function ClientForm({
   const tags = useTags();
   const start = { country, client, questions: paper?.fields ?? [] };
   const form = useZodForm(clientValues, startingValues(start));
-  const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
-  const sharer = useDuplicate({ phone, email }, client?.id);
+  const [first_name, last_name, phone, email] = useWatch({
+    control: form.control,
+    name: ['first_name', 'last_name', 'phone', 'email'],
+  });
+  const matches = useLikelyMatches({ first_name, last_name, phone, email }, client?.id);
+  const twin = matches.find(({ name, shares }) => shares.length > 0 || name === 'same');
+  const shortNumber = useShortNumberWarning(phone);
   const create = useCreateClient({ form });
   const createAnswered = useAddClientWithAnswers({ form });
   const update = useUpdateClient({ form });
@@ -113,7 +120,7 @@ export function ClientForm({
       form={form}
       name={name}
       label={t(`clients.field.${name}`)}
-      warning={doubt(name)}
+      warning={props.warning ?? doubt(name)}
       autoCorrect={false}
     />
   );
@@ -133,19 +140,19 @@ export function ClientForm({
         {detail('first_name', { style: layout.half, autoCapitalize: 'words' })}
         {detail('last_name', { style: layout.half, autoCapitalize: 'words' })}
       </View>
-      {detail('phone', { inputMode: 'tel' })}
+      {detail('phone', { inputMode: 'tel', warning: shortNumber })}
       {detail('email', { inputMode: 'email', autoCapitalize: 'none' })}
-      {sharer && (
-        <Notice
-          tone="warning"
-          message={t('clients.duplicate', { name: fullName(sharer) })}
-          action={
-            (paper ?? draft) && {
-              label: t('intake.scan.addTo', { name: fullName(sharer) }),
-              onPress: saveTo(sharer),
-            }
-          }
-        />
+      {(paper ?? draft) ? (
+        <OnFileAlready matches={matches} onChoose={(known) => saveTo(known)()} />
+      ) : (
+        twin && (
+          <Notice
+            tone="warning"
+            message={t(twin.shares.length > 0 ? 'clients.duplicate' : 'clients.namesake', {
+              name: fullName(twin.client),
+            })}
+          />
+        )
       )}
       {paper && <GroupHeading title={paper.title} />}
       {paper?.fields.map((question) => (

@@ -112,6 +112,27 @@ it('reads the chosen form, and can add its answers to a client already on the li
   ]);
 });
 
+it('offers a mother before the son who has her number, and then any client', async () => {
+  const server = await openScan();
+  const mother = { ...KNOWN, id: 'mother', phone: null };
+  const son = { ...KNOWN, id: 'son', first_name: 'Tom' };
+  const other = aClient({ id: 'other', first_name: 'Una', last_name: 'Wu', phone: null });
+  server.on(clientApi.list, () => onePage([son, mother, other]));
+  server.on(scanApi.read, () => DRAFT);
+  server.on(clientApi.update, () => other);
+  const saved = server.on(formApi.saveResponse, () => ({}) as never);
+  await pressEach('Take a photo', 'Read the form');
+  expect(await screen.findAllByText(/^Add this form to/)).toMatchObject([
+    { props: { children: 'Add this form to Hannah Clarke' } },
+    { props: { children: 'Add this form to Tom Clarke' } },
+  ]);
+
+  fireEvent.changeText(screen.getByDisplayValue('07700 900456'), '07700 90045');
+  expect(screen.getByText(/looks a digit short/)).toBeTruthy();
+  await pressEach('Choose any client', 'Una Wu');
+  await waitFor(() => expect(saved).toMatchObject([{ body: { client_id: 'other' } }]));
+});
+
 it.each([
   ['Replace', { email: 'new@example.com' }],
   ['Keep the old one', {}],
