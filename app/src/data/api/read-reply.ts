@@ -26,7 +26,7 @@ function fitPlain(blank: string | number | boolean): Fit {
   };
 }
 
-function fitObject({ shape: fields }: z.ZodObject<Record<string, z.ZodType>>): Fit {
+function fitObject({ shape: fields, def }: z.ZodObject<Record<string, z.ZodType>>): Fit {
   const parts = Object.entries(fields).map(([name, field]) => ({
     name,
     fit: fitFor(field),
@@ -36,6 +36,10 @@ function fitObject({ shape: fields }: z.ZodObject<Record<string, z.ZodType>>): F
     const record = given ?? {};
     if (!isRecord(record)) throw new Misfit();
     const fitted: Record<string, unknown> = {};
+    if (def.catchall) {
+      for (const [name, value] of Object.entries(record))
+        fitted[name] = fitFor(def.catchall)(value);
+    }
     for (const { name, fit, essential } of parts) {
       if (essential && record[name] === undefined) throw new Misfit();
       const value = fit(record[name]);
