@@ -12,7 +12,7 @@ import { appendToLedger } from '../features/credits/ledger';
 import { takeRefundNotice, transactionNamed } from '../features/credits/store-refunds';
 import { WHOLE_SHARE } from '../gateways/receipts/verdict';
 import { readSettings } from '../settings';
-import { auditStudio } from '../workflows/credit-audit';
+import { auditStudio } from '../workflows/audit';
 import { openEnvironment } from './environment';
 
 const MAX_GRANT = 100_000;
@@ -96,6 +96,6 @@ export function addCreditCommands(program: Command): void {
     );
   program
     .command('audit')
-    .description("check every studio's credits against its ledger and bookings")
+    .description("check every studio's credits and its clients' accounts")
     .action(() => withStore(audit));
 }

@@ -10,7 +10,7 @@ import { Refusal } from '../../refusal';
 import { newDatabaseUrl, START, testEngine } from '../../testing';
 import { CreditModel } from '../../testing/credit-model';
 import { addTerm, plans, type Step, type World } from '../../testing/credit-steps';
-import { auditStudio } from '../../workflows/credit-audit';
+import { auditStudio } from '../../workflows/audit';
 import { quoteActivation, quoteRemoval, termStandings } from '../../workflows/credit-quotes';
 import { openStudio } from '../../workflows/studio';
 import { closeFinishedTerms } from '../../workflows/terms';

@@ -16,7 +16,7 @@ import {
   type TestAccount,
   useTestServer,
 } from '../../testing';
-import { auditStudio } from '../../workflows/credit-audit';
+import { auditStudio } from '../../workflows/audit';
 
 const RACERS = 16;
 
