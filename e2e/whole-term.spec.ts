@@ -69,7 +69,7 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
   });
 
   await test.step('publish, and take a sign-up', async () => {
-    await press(page, 'Set up my page');
+    await press(page, /^Put your classes online/);
     await press(page, 'Publish my schedule');
     await expect(page.getByText(studio.public_url)).toBeVisible();
 
@@ -86,8 +86,10 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
     await expect(visitor.getByRole('heading', { name: 'Request sent' })).toBeVisible();
 
     await page.goto('/app/');
+    await press(page, /^1 sign-up request/);
     await press(page, 'Accept, Uses 1 credit, about £0.30 · 19 left');
     await expect(page.getByText('Maya is booked')).toBeVisible();
+    await press(page, 'Back');
   });
 
   await test.step('enrol until the credits run out', async () => {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { StandIn } from './stand-in';
+import type { Account, StandIn } from './stand-in';
 
 /** Opens the app, goes as far as the code field, and returns the emailed code. */
 export async function askForCode(page: Page, standIn: StandIn, email: string): Promise<string> {
@@ -13,15 +13,18 @@ export async function askForCode(page: Page, standIn: StandIn, email: string): P
 
 /** Starts the app as a phone that signed in earlier, which saves a test the sign-in screens. */
 export async function openSignedIn(page: Page, standIn: StandIn, email: string): Promise<void> {
-  const { token, studio } = await standIn.account(email);
-  await page.goto(`${standIn.url}/health`);
+  await openWithToken(page, standIn.url, await standIn.account(email));
+}
+
+export async function openWithToken(page: Page, url: string, { token, studio }: Pick<Account, 'token' | 'studio'>): Promise<void> {
+  await page.goto(`${url}/health`);
   await page.evaluate(
     (saved) => {
       for (const [key, value] of Object.entries(saved)) localStorage.setItem(key, value);
     },
     { 'session-token': token, 'signed-in-studio': JSON.stringify(studio) },
   );
-  await page.goto(`${standIn.url}/app/`);
+  await page.goto(`${url}/app/`);
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
 

@@ -2,7 +2,7 @@ import type { Answers, QuestionType } from '../contracts/forms';
 
 const NOTHING_TO_REPORT = /^(no|none|n ?\/? ?a) ?[.!]*$/i;
 
-export function canBeFlagged(type: QuestionType): boolean {
+export function canBeFlagged(type: QuestionType): type is 'yes_no' | 'text' {
   return type === 'yes_no' || type === 'text';
 }
 

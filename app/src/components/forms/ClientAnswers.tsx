@@ -4,11 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormResponses } from '../../data/forms';
+import { useAlertsOf } from '../../data/alerts';
+import { useDeleteResponse, useFormResponses } from '../../data/forms';
 import { useStudio } from '../../data/sign-in';
 import { space } from '../../theme';
 import { formatDate, formatDateIn } from '../../utils/format';
-import { Glyph, GroupHeading, IconRow, layout, RowGroup, Txt } from '../common';
+import { ask, Glyph, GroupHeading, IconRow, layout, LinkRow, RowGroup, Txt } from '../common';
+import { AlertList } from './AlertList';
 
 function inWords(t: TFunction, { key, type }: Question, answers: Answers): string {
   const answer = answers[key];
@@ -24,6 +26,18 @@ function Response({ response, latest }: { response: FormResponse; latest: boolea
   const { timezone } = useStudio();
   const [open, setOpen] = useState(latest);
   const { title, fields, answers, submitted_at } = response;
+  const deletion = useDeleteResponse();
+
+  async function remove(): Promise<void> {
+    const agreed = await ask({
+      title: t('forms.answers.removeTitle', { title }),
+      message: t('forms.answers.removeMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (agreed) await deletion.run({ id: response.id });
+  }
+
   return (
     <RowGroup>
       <IconRow
@@ -43,6 +57,9 @@ function Response({ response, latest }: { response: FormResponse; latest: boolea
           </Txt>
         </View>
       ))}
+      {open && (
+        <LinkRow glyph="delete" tone="danger" label={t('forms.answers.remove')} onPress={() => void remove()} />
+      )}
     </RowGroup>
   );
 }
@@ -52,14 +69,16 @@ export function ClientAnswers({ clientId }: { clientId: string }): ReactElement 
   const { t } = useTranslation();
   const { data, error, refetch } = useFormResponses(clientId);
   const responses = data?.filter(({ fields }) => fields.length > 0) ?? [];
+  const alerts = useAlertsOf(clientId);
   const failed = data === undefined && error !== null;
-  if (responses.length === 0 && !failed) return null;
+  if (responses.length + alerts.length === 0 && !failed) return null;
   return (
     <View style={layout.stack}>
       <GroupHeading
         title={t('forms.answers.title')}
         action={failed ? { label: t('common.retry'), onPress: () => void refetch() } : undefined}
       />
+      <AlertList clientId={clientId} alerts={alerts} />
       {failed && <Txt tone="muted">{t('forms.answers.failed')}</Txt>}
       {responses.map((response) => (
         <Response

@@ -28,6 +28,11 @@ export const forms = {
     question: 'Question {{number}}',
     type: 'Answer',
     required: 'Required',
+    flag: 'Health alert',
+    flagDetail: {
+      yes_no: 'A yes puts a mark on the register.',
+      text: 'Any answer but “no”, “none” or “n/a” puts a mark on the register.',
+    },
     moveUp: 'Move question {{number}} up',
     moveDown: 'Move question {{number}} down',
     remove: 'Remove question {{number}}',
@@ -50,6 +55,15 @@ export const forms = {
     dateHint: 'Such as 23 April 1990',
     notAnswered: 'Not answered',
     failed: 'Answers need a connection.',
+    remove: 'Delete these answers',
+    removeTitle: 'Delete the answers to {{title}}?',
+    removeMessage: 'Any health alerts that they raised go too. This cannot be undone.',
+  },
+  alerts: {
+    dismiss: 'Dismiss',
+    dismissOne: 'Dismiss alert: {{label}}',
+    dismissTitle: 'Dismiss this alert?',
+    dismissMessage: 'It leaves your registers. The answer stays on the client’s page.',
   },
   intake: {
     message:

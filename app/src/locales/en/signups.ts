@@ -1,7 +1,6 @@
 export const signups = {
   title: 'Sign-up requests',
   help: 'People ask for a place on your public schedule. Nothing is booked, and no credit is used, until you accept, unless Settings lets them book at once.\n\nRequests for a full class are its waiting list. When a place comes free, whoever has waited longest moves to the top.',
-  seeAll: 'See all {{count}}',
   emptyTitle: 'No requests waiting',
   emptyMessage: 'They arrive here when someone signs up on your public schedule.',
   emptyAction: 'Share your schedule',

@@ -1,4 +1,5 @@
-import { type Form, formFields, formKinds, MAX_QUESTIONS, READY_MADE_INTAKE } from '@studio/core';
+import { canBeFlagged, type Form, formFields, formKinds, MAX_QUESTIONS, READY_MADE_INTAKE } from '@studio/core';
+import omit from 'lodash/omit';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,10 @@ function Builder({
   const update = useUpdateForm({ form });
   useLeaveGuard(form);
 
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (typed) => {
+    // A question's flag is out of sight while its kind of answer cannot raise an alert.
+    const asked = typed.fields.map((each) => (canBeFlagged(each.type) ? each : omit(each, 'flag')));
+    const body = { ...typed, fields: asked };
     const saved = await (formId === undefined
       ? create.run({ body })
       : update.run({ id: formId, body }));

@@ -1,5 +1,6 @@
-import { type formFields, questionTypes } from '@studio/core';
+import { canBeFlagged, type formFields, type QuestionType, questionTypes } from '@studio/core';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
@@ -18,6 +19,7 @@ interface Props {
 
 export function QuestionCard({ form, index, last, onMove, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
+  const type = useWatch({ control: form.control, name: `fields.${index}.type` }) as QuestionType;
   const number = index + 1;
   return (
     <Card style={styles.card}>
@@ -35,6 +37,14 @@ export function QuestionCard({ form, index, last, onMove, onRemove }: Props): Re
         label={t('forms.editor.type')}
         options={questionTypes.map((value) => ({ value, label: t(`forms.types.${value}`) }))}
       />
+      {canBeFlagged(type) && (
+        <FormSwitch
+          form={form}
+          name={`fields.${index}.flag`}
+          label={t('forms.editor.flag')}
+          detail={t(`forms.editor.flagDetail.${type}`)}
+        />
+      )}
       <View style={styles.foot}>
         <View style={styles.required}>
           <FormSwitch

@@ -4,6 +4,7 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
+import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
@@ -44,6 +45,7 @@ import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { GridFourIcon } from 'phosphor-react-native/src/icons/GridFour';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
@@ -122,6 +124,7 @@ export const glyphs = {
   gift: GiftIcon,
   globe: GlobeIcon,
   grid: GridFourIcon,
+  health: HeartbeatIcon,
   help: QuestionIcon,
   hide: EyeSlashIcon,
   history: ClockCounterClockwiseIcon,
@@ -159,6 +162,7 @@ export const glyphs = {
   sms: ChatTextIcon,
   square: SquareIcon,
   studio: StorefrontIcon,
+  swap: ArrowsLeftRightIcon,
   tag: TagIcon,
   today: HouseIcon,
   transfer: BankIcon,
