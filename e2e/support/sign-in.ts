@@ -16,7 +16,11 @@ export async function openSignedIn(page: Page, standIn: StandIn, email: string):
   await openWithToken(page, standIn.url, await standIn.account(email));
 }
 
-export async function openWithToken(page: Page, url: string, { token, studio }: Pick<Account, 'token' | 'studio'>): Promise<void> {
+export async function openWithToken(
+  page: Page,
+  url: string,
+  { token, studio }: Pick<Account, 'token' | 'studio'>,
+): Promise<void> {
   await page.goto(`${url}/health`);
   await page.evaluate(
     (saved) => {

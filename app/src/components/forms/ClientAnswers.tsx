@@ -58,7 +58,12 @@ function Response({ response, latest }: { response: FormResponse; latest: boolea
         </View>
       ))}
       {open && (
-        <LinkRow glyph="delete" tone="danger" label={t('forms.answers.remove')} onPress={() => void remove()} />
+        <LinkRow
+          glyph="delete"
+          tone="danger"
+          label={t('forms.answers.remove')}
+          onPress={() => void remove()}
+        />
       )}
     </RowGroup>
   );

@@ -1,4 +1,11 @@
-import { canBeFlagged, type Form, formFields, formKinds, MAX_QUESTIONS, READY_MADE_INTAKE } from '@studio/core';
+import {
+  canBeFlagged,
+  type Form,
+  formFields,
+  formKinds,
+  MAX_QUESTIONS,
+  READY_MADE_INTAKE,
+} from '@studio/core';
 import omit from 'lodash/omit';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
