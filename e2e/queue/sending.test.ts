@@ -9,6 +9,7 @@ import {
   MINUTE_MS,
   packApi,
   paymentApi,
+  sessionApi,
 } from '@studio/core';
 import { expect, test } from 'vitest';
 
@@ -178,6 +179,48 @@ test('cash taken on a booking cancelled elsewhere goes on the drop-in charged in
   expect(offline.unsent).toEqual([]);
   expect(await markOf(dee.id)).toBe(true);
   expect(await api(bookingApi.get, { id: dropIn.booking_id })).toMatchObject({ paid: true });
+});
+
+test.each([
+  ['whose session was cancelled', 'session', '8.50'],
+  ['that was cancelled', 'booking', '8.50'],
+  ['that was part paid elsewhere', 'payment', '5.00'],
+] as const)('cash taken offline on a booking %s is kept on account', async (_, meanwhile, kept) => {
+  const { api, session, dee, phone } = await hall();
+  const { id } = await api(bookingApi.create, {
+    body: { client_id: dee.id, type: 'drop_in', session_id: session.id },
+  });
+  const offline = await phone();
+  const cash = { amount: '8.50', method: 'cash' } as const;
+  offline.queue.add([
+    planPayment(offline.context(session), dee, { ref_id: id, owed: '8.50' }, cash),
+  ]);
+  if (meanwhile === 'session') await api(sessionApi.cancel, { id: session.id });
+  if (meanwhile === 'booking') await api(bookingApi.cancel, { id });
+  if (meanwhile === 'payment') {
+    await api(paymentApi.record, { body: { ...cash, ref_id: id, amount: 5 } });
+  }
+
+  await offline.queue.send();
+  expect(offline.unsent).toEqual([]);
+  expect(await api(paymentApi.account, { id: dee.id })).toMatchObject({ on_account: kept });
+});
+
+test('a walk-in who is never booked keeps her cash on account', async () => {
+  const { api, session, second, dee, phone } = await hall(2);
+  const offline = await phone();
+  offline.walkIn(second, { client: dee, way: 'drop_in', paidBy: 'cash' });
+  const [noRoom] = offline.walkIn(session, { client: dee, way: 'drop_in', paidBy: 'cash' });
+  await api(sessionApi.cancel, { id: second.id });
+  const { id: client_id } = await api(clientApi.create, { body: { first_name: 'Eve' } });
+  await api(bookingApi.create, { body: { client_id, type: 'drop_in', session_id: session.id } });
+  const onAccount = async () => (await api(paymentApi.account, { id: dee.id })).on_account;
+
+  await offline.queue.send();
+  expect(await onAccount()).toBe('8.50');
+  offline.queue.discard(String(noRoom?.id));
+  await offline.queue.send();
+  expect(await onAccount()).toBe('17.00');
 });
 
 test('"Mark the rest", and its undo, leave the mark of another phone standing', async () => {

@@ -72,11 +72,10 @@ async function expectOnServerOnce(api: Api, item: QueueItem): Promise<void> {
     const { items } = await api(clientApi.list, { query: { q: client.first_name } });
     expect(items).toMatchObject([{ id: client.id }]);
   } else if (item.kind === 'payment') {
-    const { items } = await api(paymentApi.listPurchases, {
-      query: { client_id: client.id, paid: 'true' },
-    });
-    const here = items.filter(({ session_date }) => session_date === session.date);
-    expect(here).toMatchObject([{ id: item.payment_id, amount: item.amount }]);
+    const { entries } = await api(paymentApi.account, { id: client.id });
+    expect(entries.filter(({ id }) => id === item.payment_id)).toMatchObject([
+      { amount: item.amount },
+    ]);
   } else if (item.kind === 'mark') {
     const { entries } = await api(attendanceApi.register, { id: session.id });
     const own = entries.filter((entry) => entry.client.id === client.id);

@@ -21,6 +21,8 @@ export interface Formats {
   weekday: (day: Day | number) => string;
   /** `Mon 1 Feb, 18:30`, in the studio's zone. */
   instant: (instant: Instant) => string;
+  /** `£8.50` or `£0.00` */
+  amount: (decimal: string) => string;
   /** `£8.50`, or `Free`. */
   price: (decimal: string) => string;
   /** `London time` */
@@ -65,6 +67,7 @@ const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>(
       return remembering((value) => format.format(new Date(iso(value))));
     };
     const weekday = writer({ weekday: 'long' });
+    const amount = remembering((decimal) => formatMoney(decimal, currency, figures));
     return {
       time: writer(
         hour12
@@ -77,9 +80,8 @@ const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>(
       date: writer({ day: 'numeric', month: 'short' }),
       // 1 January 2023 was a Sunday.
       weekday: (day) => weekday(typeof day === 'number' ? `2023-01-0${day + 1}` : day),
-      price: remembering((decimal) =>
-        Number(decimal) === 0 ? 'Free' : formatMoney(decimal, currency, figures),
-      ),
+      amount,
+      price: (decimal) => (Number(decimal) === 0 ? 'Free' : amount(decimal)),
     };
   },
 });

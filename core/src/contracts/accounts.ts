@@ -22,8 +22,8 @@ export const studio = z.object({
   accent: z.enum(accentNames),
   timezone: z.string(),
   currency: z.string(),
-  /** The decimal places of this studio's amounts. */
-  currency_digits: z.number(),
+  /** The decimal places of this studio's amounts. A sign-in saved by 0.1.0 has none. */
+  currency_digits: z.number().optional(),
   country: z.string(),
   onboarded: z.boolean(),
   public_slug: z.string(),

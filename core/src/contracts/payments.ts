@@ -24,6 +24,8 @@ export const purchase = z.object({
   session_date: shape.day.nullable(),
   /** Money that pays for nothing now. It is filed under what it last paid for. */
   on_account: z.boolean(),
+  /** For a drop-in whose session was cancelled, which can be moved. */
+  movable: z.boolean(),
   /** Negative for a refund. */
   amount: shape.money,
   method: z.enum(paymentMethods).nullable(),

@@ -6,6 +6,8 @@ export const placeholders = [
   'studio',
   'link',
   'my_link',
+  'amount',
+  'how_to_pay',
 ] as const;
 export type Placeholder = (typeof placeholders)[number];
 export type PlaceholderValues = Partial<Record<Placeholder, string>>;

@@ -63,8 +63,9 @@ export function FormMoney<Input extends FieldValues, Output>({
   optional,
   ...field
 }: Props<Input, Output> & Optional): ReactElement {
-  const { currency } = useStudio();
-  const symbol = useMemo(() => currencySymbol(currency), [currency]);
+  const { currency: code, currency_digits } = useStudio();
+  const currency = useMemo(() => ({ currency: code, currency_digits }), [code, currency_digits]);
+  const symbol = useMemo(() => currencySymbol(code), [code]);
   const read = useCallback<FieldReader>(
     (value) => {
       const typed = textOf(value);

@@ -3,11 +3,11 @@ import i18next from 'i18next';
 import { ask } from '../../components/common';
 import { currentQueue } from './account-queue';
 import type { QueueItem } from './items';
-import { heldBehind } from './order';
+import { lostWith } from './order';
 
 /** The amounts that would never be recorded if this item were discarded. */
 export function moneyLostWith(item: QueueItem): string[] {
-  return [item, ...heldBehind(currentQueue().items, item)].flatMap((each) =>
+  return [item, ...lostWith(currentQueue().items, item)].flatMap((each) =>
     each.kind === 'payment' ? each.amount : [],
   );
 }
@@ -17,7 +17,7 @@ export async function askToDiscard(
   item: QueueItem,
   money: (decimal: string) => string,
 ): Promise<void> {
-  const held = heldBehind(currentQueue().items, item).length;
+  const held = lostWith(currentQueue().items, item).length;
   const amounts = moneyLostWith(item).map((amount) => money(amount));
   const effects = [
     i18next.t('sync.discard.message'),

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Change, isUnsent, type QueueItem } from './items';
 import {
-  heldBehind,
+  lostWith,
   paymentsToCarry,
   sendable,
   withoutReplacedMarks,
@@ -102,7 +102,7 @@ export class Queue {
   /** Drops an item and whatever depends on it. */
   discard(id: string): void {
     const item = this.items.find((each) => each.id === id);
-    if (item) this.drop([item, ...heldBehind(this.items, item)]);
+    if (item) this.drop([item, ...lostWith(this.items, item)]);
   }
 
   /** Also for sent items, once everything they touch has been read again. */

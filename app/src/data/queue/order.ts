@@ -18,6 +18,8 @@ function onSameLine(one: QueueItem, other: QueueItem): boolean {
 function dependsOn(item: QueueItem, earlier: QueueItem): boolean {
   if (earlier.kind === 'client') return earlier.client.id === item.client.id;
   if (earlier.kind !== 'mark' || earlier.booking_id !== bookingNamedBy(item)) return false;
+  // There is no class left for the money to wait for, so it goes on account.
+  if (item.kind === 'payment' && earlier.refusal?.code === 'session_cancelled') return false;
   // Money taken on a booking that has gone waits to hear what it is now for.
   const bookingGone = item.kind === 'payment' && earlier.refusal?.code === 'not_booked';
   return earlier.walk_in !== undefined || bookingGone;
@@ -28,6 +30,12 @@ export function heldBehind(items: readonly QueueItem[], first: QueueItem): Queue
   return items
     .slice(items.indexOf(first) + 1)
     .filter((item) => isUnsent(item) && dependsOn(item, first));
+}
+
+/** What goes if this item is discarded. Money is kept for as long as there is a client to have paid it. */
+export function lostWith(items: readonly QueueItem[], first: QueueItem): QueueItem[] {
+  const held = heldBehind(items, first);
+  return first.kind === 'client' ? held : held.filter(({ kind }) => kind !== 'payment');
 }
 
 /** What is waiting and not held back by a refusal, in the order it will be sent. */

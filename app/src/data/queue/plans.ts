@@ -1,4 +1,5 @@
 import {
+  type Currency,
   fromDecimal,
   type Pack,
   packToUse,
@@ -18,7 +19,7 @@ export interface RegisterContext {
   session: Session;
   /** With the queue laid over them. */
   packs: readonly Pack[];
-  currency: string;
+  currency: Currency;
   newId: () => string;
 }
 
@@ -76,7 +77,7 @@ export function planPayment(
   { amount, method }: Payment,
 ): Change {
   const { currency } = context;
-  const rest = fromDecimal(owed, currency) - fromDecimal(amount, currency);
+  const rest = Math.max(0, fromDecimal(owed, currency) - fromDecimal(amount, currency));
   return {
     ...subjectOf(context, client),
     kind: 'payment',

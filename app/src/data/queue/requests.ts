@@ -18,6 +18,22 @@ export type Caller = <E extends Endpoint>(
   idempotencyKey: string,
 ) => Promise<Reply<E>>;
 
+/**
+ * Cash that changed hands is never refused: what its booking cannot take goes on account. The
+ * payment's own id makes it happen once. The item's is no key, as 0.1.0 used it for another body.
+ */
+async function sendPayment(call: Caller, item: QueueItem & { kind: 'payment' }): Promise<void> {
+  const { payment_id: id, ref_id, amount, method, at: paid_at } = item;
+  const payment = { id, amount, method, paid_at, keep_excess: true };
+  try {
+    await call(paymentApi.record, { body: { ...payment, ref_id } }, `${item.id}-kept`);
+  } catch (error) {
+    if (refusalIn(error)?.code !== 'not_found') throw error;
+    const body = { ...payment, client_id: item.client.id };
+    await call(paymentApi.record, { body }, `${item.id}-on-account`);
+  }
+}
+
 /** Resolves to the standing row for a mark. */
 export async function sendItem(call: Caller, item: QueueItem): Promise<Attendance | undefined> {
   const send = <E extends Endpoint>(endpoint: E, sent: Sent<E>): Promise<Reply<E>> =>
@@ -42,11 +58,9 @@ export async function sendItem(call: Caller, item: QueueItem): Promise<Attendanc
       await send(clientApi.create, { body: { id, first_name, last_name, phone } });
       return undefined;
     }
-    case 'payment': {
-      const { payment_id: id, ref_id, amount, method, at } = item;
-      await send(paymentApi.record, { body: { id, ref_id, amount, method, paid_at: at } });
+    case 'payment':
+      await sendPayment(call, item);
       return undefined;
-    }
     case 'removal':
       await send(bookingApi.cancel, { id: item.booking_id });
       return undefined;

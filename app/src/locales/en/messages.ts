@@ -24,6 +24,8 @@ export const messages = {
     studio: 'Studio',
     link: 'Schedule link',
     my_link: 'Their own page',
+    amount: 'What they owe',
+    how_to_pay: 'How to pay',
   },
   preview: 'Preview',
   recipients_one: '{{count}} recipient',

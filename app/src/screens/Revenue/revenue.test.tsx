@@ -20,6 +20,7 @@ function aDebt(n: number): ClientPurchase {
     client_deleted: n === 0,
     in_draft: false,
     on_account: false,
+    movable: false,
     type: 'pack',
     name: 'Ten classes',
     weekday: null,

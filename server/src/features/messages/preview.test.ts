@@ -1,4 +1,5 @@
 import {
+  accountApi,
   type Audience,
   bookingApi,
   classApi,
@@ -16,6 +17,7 @@ import {
   addClients,
   type Api,
   publish,
+  sellPack,
   useTestServer,
 } from '../../testing';
 import { addWillingClients, chosen, consentToAll } from '../../testing/messaging';
@@ -157,4 +159,19 @@ test("another studio's class, session, term or client is not found", async () =>
   for (const audience of audiences) {
     await expect(preview(api, audience)).rejects.toMatchObject({ status: 404 });
   }
+});
+
+test('a reminder says what each client owes, and how to pay once that is set', async () => {
+  const { api } = await server.signUp();
+  const clients = await addWillingClients(api, 2);
+  await sellPack(api, String(clients[0]?.id), 10, { price: '1200.50' });
+  const reminder = { body: '{amount} is due. {how_to_pay}' };
+  await expect(preview(api, chosen(clients), reminder)).rejects.toThrow('in Settings');
+
+  await api(accountApi.updateStudio, { body: { how_to_pay: 'Cash, or {amount} by transfer' } });
+  const { recipients } = await preview(api, chosen(clients), reminder);
+  expect(recipients.map(({ body }) => body)).toEqual([
+    '£1,200.50 is due. Cash, or {amount} by transfer',
+    '£0.00 is due. Cash, or {amount} by transfer',
+  ]);
 });

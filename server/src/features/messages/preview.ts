@@ -5,20 +5,31 @@ import {
   type Message,
   type MessagePreview,
   MY_LINK_DUMMY,
+  type Placeholder,
   placeholdersIn,
   type PlaceholderValues,
   reach,
 } from '@studio/core';
 
+import { decimal } from '../../amounts';
 import type { Scope } from '../../db/store';
+import { formatsFor } from '../../formats';
 import { invalid } from '../../refusal';
 import type { Services } from '../../services';
 import { scheduleUrl } from '../accounts/studio';
+import { balancesOf } from '../money/balances';
 import { membersOf } from './audience';
 
+const PERSONAL: readonly Placeholder[] = ['first_name', 'amount'];
+
 function requireFillable({ body, audience }: Message, values: PlaceholderValues): void {
-  const unfilled = placeholdersIn(body).find((name) => name !== 'first_name' && !values[name]);
+  const unfilled = placeholdersIn(body).find((name) => !PERSONAL.includes(name) && !values[name]);
   if (!unfilled) return;
+  if (unfilled === 'how_to_pay') {
+    throw invalid({
+      body: '{how_to_pay} cannot be filled in until you say how to pay in Settings.',
+    });
+  }
   const cause =
     audience.type === 'class'
       ? 'this class has no session to come'
@@ -36,7 +47,13 @@ export async function previewMessage(
   const { studio } = scope;
   const members = await membersOf(scope, audience);
   const link = scheduleUrl(services.publicUrl(), studio);
-  const values = { ...members.values, studio: studio.name, link, my_link: MY_LINK_DUMMY };
+  const values = {
+    ...members.values,
+    studio: studio.name,
+    link,
+    my_link: MY_LINK_DUMMY,
+    how_to_pay: studio.how_to_pay,
+  };
   requireFillable(message, values);
 
   const outcomes = members.clients.map((client) => ({
@@ -51,13 +68,20 @@ export async function previewMessage(
       audience: `That is ${reached.length} recipients, and the limit is ${MAX_RECIPIENTS}. Choose a smaller group.`,
     });
   }
+  const named = placeholdersIn(body).includes('amount') ? reached : [];
+  const balances = await balancesOf(
+    scope,
+    named.map(({ client_id }) => client_id),
+  );
+  const { amount } = formatsFor(studio);
+  const owedBy = (id: string): string => amount(decimal(scope, balances.get(id)?.owed ?? 0));
   return {
     route: services.gateways.messaging[channel] ? 'server' : 'phone',
     audience_name: members.name,
     recipient_count: reached.length,
     recipients: reached.map(({ first_name, ...recipient }) => ({
       ...recipient,
-      body: fillPlaceholders(body, { ...values, first_name }),
+      body: fillPlaceholders(body, { ...values, first_name, amount: owedBy(recipient.client_id) }),
     })),
     excluded: outcomes.filter((outcome) => 'reason' in outcome),
     link_is_off: !studio.public_enabled && placeholdersIn(body).includes('link'),

@@ -12,6 +12,7 @@ import { decimal } from '../../amounts';
 export type NamedPurchase = PurchaseRow &
   Pick<Purchase, 'name' | 'weekday' | 'term_name' | 'session_date'> & {
     term_status: TermStatus | null;
+    lost_session: boolean | null;
   };
 
 /** Purchases with what each was for. */
@@ -28,6 +29,7 @@ export function namedPurchases(
     .selectAll('purchases')
     .select((eb) => [
       eb.fn.coalesce('classes.name', 'packs.name', eb.val('')).as('name'),
+      'bookings.lost_session',
       'classes.weekday',
       'terms.name as term_name',
       'terms.status as term_status',
@@ -41,6 +43,7 @@ export function purchaseView(scope: Scope, row: NamedPurchase): Purchase {
     amount: decimal(scope, row.amount),
     in_draft: row.term_status === 'draft',
     on_account: row.state === 'on_account',
+    movable: row.type === 'drop_in' && row.lost_session === true,
   };
 }
 
