@@ -30,6 +30,8 @@ export const form = z.object({
   fields: z.array(question),
   slug: z.string(),
   url: z.string(),
+  /** A closed form takes no submissions. */
+  open: z.boolean().default(true),
 });
 export type Form = z.output<typeof form>;
 
@@ -72,10 +74,10 @@ export const formFields = z.object({
     ),
 });
 
-const newForm = formFields.extend({ id: field.id.optional() });
+const newForm = formFields.extend({ id: field.id.optional(), open: field.flag.optional() });
 export type NewForm = z.output<typeof newForm>;
 
-const formChanges = formFields.partial();
+const formChanges = newForm.omit({ id: true }).partial();
 export type FormChanges = z.output<typeof formChanges>;
 
 const responseQuery = field.pageQuery.extend({ client_id: field.id.optional() });
@@ -93,10 +95,12 @@ export type NewResponse = z.output<typeof newResponse>;
 
 export const submission = contactFields.extend({
   ...consentFields.shape,
+  /** Who fills it in for a child, and whose phone and email these are. */
+  guardian: field.line(160).nullish(),
   answers: typedAnswers.nullish(),
   session_id: field.id.nullish(),
   class_id: field.id.nullish(),
-  /** From a personal link. */
+  /** From a personal link. Under another first name, it is ignored. */
   token: field.line(100).nullish(),
   /** Names one filling-in, which tells two people of one name apart from a double submit. */
   visit: field.line(100).nullish(),
@@ -155,6 +159,13 @@ export const formApi = {
     path: '/form-responses/:id',
     summary: "Delete a client's answers to one form, and the alerts they raised",
     reply: field.nothing,
+  },
+  moveResponse: {
+    method: 'POST',
+    path: '/form-responses/:id/move',
+    summary: 'Give answers, and their alerts, to another client',
+    body: z.object({ client_id: field.id }),
+    reply: formResponse,
   },
   addClientWithAnswers: {
     method: 'POST',

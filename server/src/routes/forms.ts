@@ -13,7 +13,12 @@ import {
   updateForm,
 } from '../features/forms/forms';
 import { issuePersonalLink } from '../features/forms/personal-links';
-import { deleteResponse, listResponses, savePaperAnswers } from '../features/forms/responses';
+import {
+  deleteResponse,
+  listResponses,
+  moveResponse,
+  savePaperAnswers,
+} from '../features/forms/responses';
 
 export const formRoutes: Routes = (api, { publicUrl }) => {
   api.serve(formApi.list, (scope, { query }) => listForms(scope, query, publicUrl()));
@@ -28,6 +33,7 @@ export const formRoutes: Routes = (api, { publicUrl }) => {
   api.serve(formApi.listResponses, (scope, { query }) => listResponses(scope, query));
   api.serve(formApi.saveResponse, (scope, { body }) => savePaperAnswers(scope, body));
   api.serveAction(formApi.removeResponse, (scope, { id }) => deleteResponse(scope, id));
+  api.serve(formApi.moveResponse, (scope, { id, body }) => moveResponse(scope, id, body.client_id));
   api.serve(alertApi.list, (scope, { query }) => listAlerts(scope, query));
   api.serveAction(alertApi.dismiss, (scope, { id, body }) => dismissAlert(scope, id, body));
   api.serve(

@@ -23,6 +23,7 @@ const INTAKE: Form = {
   id: 'form',
   studio_id: 'studio',
   slug: 'abc',
+  open: true,
   url: 'https://example.com/f/abc',
 };
 

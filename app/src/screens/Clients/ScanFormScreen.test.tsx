@@ -25,6 +25,7 @@ const HEALTH: Form = {
   kind: 'intake',
   fields: [],
   slug: 'abc',
+  open: true,
   url: 'https://example.com/f/abc',
 };
 const ANTENATAL: Form = {
@@ -100,7 +101,7 @@ it('shrinks the photo, keeps it for a retry, and deletes every copy on leaving',
 it('reads the chosen form, and can add its answers to a client already on the list', async () => {
   const server = await openScan();
   const scans = server.on(scanApi.read, () => DRAFT);
-  const saved = server.on(formApi.saveResponse, () => ({}) as never);
+  const saved = server.on(formApi.saveResponse, () => ({ id: 'saved' }) as never);
   await pressEach('Health', 'Antenatal', 'Take a photo', 'Read the form');
   expect(await screen.findByDisplayValue('3 April 2027')).toBeTruthy();
   expect(scans).toMatchObject([{ query: { form_id: ANTENATAL.id } }]);
@@ -120,7 +121,7 @@ it('offers a mother before the son who has her number, and then any client', asy
   server.on(clientApi.list, () => onePage([son, mother, other]));
   server.on(scanApi.read, () => DRAFT);
   server.on(clientApi.update, () => other);
-  const saved = server.on(formApi.saveResponse, () => ({}) as never);
+  const saved = server.on(formApi.saveResponse, () => ({ id: 'saved' }) as never);
   await pressEach('Take a photo', 'Read the form');
   expect(await screen.findAllByText(/^Add this form to/)).toMatchObject([
     { props: { children: 'Add this form to Hannah Clarke' } },
@@ -142,7 +143,7 @@ it.each([
     const server = await openScan();
     const misread = { value: 'misread@example.com', confidence: 0.4 };
     server.on(scanApi.read, () => ({ ...DRAFT, fields: { ...DRAFT.fields, email: misread } }));
-    server.on(formApi.saveResponse, () => ({}) as never);
+    server.on(formApi.saveResponse, () => ({ id: 'saved' }) as never);
     const updates = server.on(clientApi.update, () => KNOWN);
     await pressEach('Take a photo', 'Read the form');
     fireEvent.changeText(await screen.findByLabelText('Notes'), 'Avoid flexion');

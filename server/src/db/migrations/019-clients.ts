@@ -13,6 +13,7 @@ function searchText({ sort_name, search_text, tag_text }: Stored): string {
 export const oneRecord: Migration = async ({ db, run }) => {
   await run(`
     alter table clients add column merged_into text;
+    alter table forms add column closed_at text;
 
     create table form_additions (
       studio_id text not null references studios on delete cascade,

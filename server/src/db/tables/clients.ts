@@ -14,6 +14,8 @@ export interface ClientTables {
       search_text: string;
       /** The folded tags, each between line breaks. */
       tag_text: string;
+      /** Set, with `deleted_at`, on a record that was merged away. */
+      merged_into: Generated<string | null>;
       created_at: Instant;
     };
   forms: Entity & {
@@ -22,7 +24,10 @@ export interface ClientTables {
     fields: Question[];
     slug: string;
     created_at: Instant;
+    closed_at: Instant | null;
   };
+  /** One row for each client that a form added in the last day. */
+  form_additions: OfStudio & { address_hash: string; created_at: Instant };
   form_responses: Entity & {
     form_id: string;
     client_id: string;

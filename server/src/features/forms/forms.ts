@@ -23,7 +23,7 @@ import { followFlags } from './alerts';
 const MAX_FORMS = 100;
 
 export function formView(form: FormRow, publicUrl: string): Form {
-  return { ...form, url: `${publicUrl}/f/${form.slug}` };
+  return { ...form, open: form.closed_at === null, url: `${publicUrl}/f/${form.slug}` };
 }
 
 export function findForm(scope: Scope, id: string): Promise<FormRow> {
@@ -54,11 +54,13 @@ export async function formAt(shared: Db, typedSlug: string): Promise<HostedForm 
   return studio && { studio, form };
 }
 
+/** An open one for preference. */
 export function oldestForm(scope: Scope, kind: Form['kind']): Promise<FormRow | undefined> {
   return scope.db
     .selectFrom('forms')
     .selectAll()
     .where('kind', '=', kind)
+    .orderBy((eb) => eb('closed_at', 'is not', null))
     .orderBy('created_at')
     .orderBy('id')
     .limit(1)
@@ -76,14 +78,23 @@ function checkFlags(questions: readonly Question[]): void {
   throw invalid({ [`fields.${index}.flag`]: 'Only a yes/no or text question can be flagged.' });
 }
 
-export async function createForm(scope: Scope, input: NewForm): Promise<FormRow> {
+export async function createForm(
+  scope: Scope,
+  { open = true, ...input }: NewForm,
+): Promise<FormRow> {
   checkFlags(input.fields);
   const id = input.id ?? randomUUID();
   if (!(await isRepeat(scope, 'forms', input.id, input))) {
     await requireRoom(scope.db.selectFrom('forms'), { limit: MAX_FORMS, of: 'forms' });
     await scope.db
       .insertInto('forms')
-      .values({ ...input, id, slug: newSlug(), created_at: scope.now })
+      .values({
+        ...input,
+        id,
+        slug: newSlug(),
+        created_at: scope.now,
+        closed_at: open ? null : scope.now,
+      })
       .execute();
   }
   return findForm(scope, id);
@@ -104,13 +115,17 @@ function keepingFlag(question: Question, before: FormRow): Question {
     : question;
 }
 
-export async function updateForm(scope: Scope, id: string, changes: FormChanges): Promise<FormRow> {
+export async function updateForm(
+  scope: Scope,
+  id: string,
+  { open, ...changes }: FormChanges,
+): Promise<FormRow> {
   const before = await findForm(scope, id);
   const fields = (changes.fields ?? before.fields).map((each) => keepingFlag(each, before));
   checkFlags(fields);
   await scope.db
     .updateTable('forms')
-    .set({ ...changes, fields })
+    .set({ ...changes, fields, ...(open !== undefined && { closed_at: open ? null : scope.now }) })
     .where('id', '=', id)
     .execute();
   await requireSignupForm(scope);

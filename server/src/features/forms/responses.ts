@@ -71,6 +71,17 @@ export async function deleteResponse(scope: Scope, id: string): Promise<void> {
   await scope.db.deleteFrom('form_responses').where('id', '=', id).execute();
 }
 
+export async function moveResponse(
+  scope: Scope,
+  id: string,
+  clientId: string,
+): Promise<FormResponse> {
+  const response = await requireRow(scope, 'form_responses', id, 'response');
+  const { id: client_id } = await findClient(scope, clientId);
+  await scope.db.updateTable('form_responses').set({ client_id }).where('id', '=', id).execute();
+  return { ...response, client_id };
+}
+
 export async function blankAnswersOf(scope: Scope, clientId: string): Promise<void> {
   await eraseAlerts(scope, clientId);
   await scope.db

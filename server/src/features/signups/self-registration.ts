@@ -1,5 +1,13 @@
-import { type Channel, channels, type ConsentChanges, fold, fullName } from '@studio/core';
-import { maxBy } from 'lodash-es';
+import {
+  type Channel,
+  channels,
+  CLIENT_LIMITS,
+  type ConsentChanges,
+  fold,
+  MatchIndex,
+  squash,
+} from '@studio/core';
+import { compact } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { ClientRow } from '../../db/tables/clients';
@@ -12,6 +20,7 @@ export interface Person extends ConsentChanges {
   last_name: string;
   phone: string | null;
   email: string | null;
+  guardian?: string | null;
 }
 
 const DETAIL_FOR = { sms: 'phone', whatsapp: 'phone', email: 'email' } as const;
@@ -29,20 +38,37 @@ function matches(person: Person, client: ClientRow, detail: 'phone' | 'email'): 
 
 /** The same full name and the same phone or email: both for preference, then the oldest. */
 async function knownClient(scope: Scope, person: Person): Promise<ClientRow | undefined> {
-  const namesakes = await scope.db
+  const { phone, email } = person;
+  const sharers = await scope.db
     .selectFrom('clients')
     .selectAll()
-    .where('sort_name', '=', fold(fullName(person)))
+    .where((eb) =>
+      eb.or(compact([phone && eb('phone', '=', phone), email && eb('email', '=', email)])),
+    )
     .where('deleted_at', 'is', null)
     .orderBy('created_at')
     .orderBy('id')
     .execute();
-  const likeness = (client: ClientRow): number =>
-    Number(matches(person, client, 'phone')) + Number(matches(person, client, 'email'));
-  return maxBy(
-    namesakes.filter((client) => likeness(client) > 0),
-    likeness,
-  );
+  const index = new MatchIndex<ClientRow>();
+  for (const client of sharers) index.add(client);
+  const [likeliest] = index.rank({ ...person, phones: compact([phone]), emails: compact([email]) });
+  return likeliest?.name === 'same' ? likeliest.client : undefined;
+}
+
+const GUARDIAN = 'Parent or carer:';
+
+/** The first one named stands, since anyone can fill in a form. */
+function notesWith({ guardian }: Person, notes = ''): string {
+  if (!guardian || notes.includes(GUARDIAN)) return notes;
+  const noted = compact([notes, `${GUARDIAN} ${guardian}`]).join('\n');
+  return noted.length > CLIENT_LIMITS.notes ? notes : noted;
+}
+
+/** A walk-in's whole name may be in the first box, so its first word is enough. */
+export function hasFirstName(client: ClientRow, { first_name }: Person): boolean {
+  return [client.first_name, client.first_name.replace(/ .*/, '')]
+    .map(squash)
+    .includes(squash(first_name));
 }
 
 /** Anyone can type someone else's name, so new details wait for the instructor's approval. */
@@ -61,6 +87,7 @@ function updateFromPublicLink(scope: Scope, client: ClientRow, person: Person): 
     ),
     pending_phone: proposed('phone') ?? client.pending_phone,
     pending_email: proposed('email') ?? client.pending_email,
+    notes: notesWith(person, client.notes),
     source: 'self',
   });
 }
@@ -82,19 +109,23 @@ function updateFromPersonalLink(
     ),
     pending_phone: person.phone === null ? client.pending_phone : null,
     pending_email: person.email === null ? client.pending_email : null,
+    notes: notesWith(person, client.notes),
     source: 'self',
   });
 }
 
-/** Creates or updates the client who filled in a form. `holder` came by their personal link. */
-export async function register(
+/** Updates the client who filled in a form, if they are known. `holder` came by their personal link. */
+export async function updateKnown(
   scope: Scope,
   person: Person,
   holder?: ClientRow,
-): Promise<{ id: string }> {
+): Promise<ClientRow | undefined> {
   if (holder) return updateFromPersonalLink(scope, holder, person);
   const known = await knownClient(scope, person);
-  if (known) return updateFromPublicLink(scope, known, person);
+  return known && updateFromPublicLink(scope, known, person);
+}
+
+export function register(scope: Scope, person: Person): Promise<{ id: string }> {
   const { first_name, last_name, phone, email } = person;
   return createClient(scope, {
     ...consentGiven(person, (channel) => person[DETAIL_FOR[channel]] !== null),
@@ -102,6 +133,7 @@ export async function register(
     last_name,
     phone,
     email,
+    notes: notesWith(person),
     source: 'self',
   });
 }

@@ -6,7 +6,7 @@ import { type RenderedPage, renderPage } from '../frame/document';
 import { formatsFor } from '../../formats';
 import { Icon } from '../frame/icons';
 import { messagePage } from '../frame/message-page';
-import { Answer, type Entries, Line, Tick } from './inputs';
+import { Answer, type Entries, Line, Tick, YesNo } from './inputs';
 import { type PlaceChoice, PlaceSection } from './place-choice';
 import { answerName, HONEYPOT } from './posted';
 
@@ -26,7 +26,7 @@ interface FormState extends Entries {
   hidden: Record<string, string | undefined>;
 }
 
-const DETAILS = [
+const NAMES = [
   {
     name: 'first_name',
     label: 'First name',
@@ -34,6 +34,22 @@ const DETAILS = [
     input: { autocomplete: 'given-name', maxLength: 80 },
   },
   { name: 'last_name', label: 'Last name', input: { autocomplete: 'family-name', maxLength: 80 } },
+] as const;
+
+const GUARDIAN = {
+  name: 'guardian',
+  label: 'Parent or carer',
+  hint: 'If you are filling this in for a child, say who you are.',
+  input: { autocomplete: 'off', maxLength: 160 },
+} as const;
+
+const SAME_PERSON = {
+  name: 'same_person',
+  label: 'Is this the person the link was sent to?',
+  required: true,
+};
+
+const CONTACT = [
   { name: 'phone', label: 'Mobile number', input: { type: 'tel', autocomplete: 'tel' } },
   { name: 'email', label: 'Email', input: { type: 'email', autocomplete: 'email' } },
 ] as const;
@@ -48,7 +64,9 @@ const PAGE = { style: 'form.css', frameable: true };
 
 function Problems({ form, problems, notice }: FormSetting & FormState): JSX.Element | null {
   const questions = form.fields.map(({ key, label }) => ({ name: answerName(key), label }));
-  const wrong = [...DETAILS, ...questions].filter(({ name }) => name in problems);
+  const wrong = [...NAMES, SAME_PERSON, GUARDIAN, ...CONTACT, ...questions].filter(
+    ({ name }) => name in problems,
+  );
   if (wrong.length === 0 && notice === undefined) return null;
   return (
     <div class="card notice" role="alert" tabIndex={-1} autofocus>
@@ -102,16 +120,28 @@ function FormPage(props: FormSetting & FormState): JSX.Element {
         <input type="hidden" name={`visit-${String(hidden.visit)}`} />
         <PlaceSection {...choice} formats={formatsFor(studio)} />
         <section class="card">
+          <h2>Who is coming?</h2>
+          <div class="details">
+            {NAMES.map((detail) => (
+              <Line {...detail} entries={props} />
+            ))}
+          </div>
+          {SAME_PERSON.name in { ...props.problems, ...props.values } && (
+            <YesNo {...SAME_PERSON} entries={props} />
+          )}
+          <Line {...GUARDIAN} entries={props} />
+        </section>
+        <section class="card">
           <div>
-            <h2>Your details</h2>
+            <h2>Contact details</h2>
             <p class="muted">
               {hidden.token === undefined
-                ? `Add a mobile number or an email, so that ${studio.name} can reply.`
+                ? `Add a mobile number or an email, so that ${studio.name} can reply. For a child, give your own.`
                 : 'This link is just for you. Details you leave blank stay as they are.'}
             </p>
           </div>
           <div class="details">
-            {DETAILS.map((detail) => (
+            {CONTACT.map((detail) => (
               <Line {...detail} entries={props} />
             ))}
           </div>
@@ -175,6 +205,15 @@ export function sentPage({ studio, back }: FormSetting): RenderedPage {
         See all classes
       </a>
     ),
+  });
+}
+
+export function closedFormPage({ studio }: FormSetting): RenderedPage {
+  return messagePage({
+    title: 'This form is closed',
+    text: `${studio.name} is not taking answers here at the moment. Please ask them directly.`,
+    accent: studio.accent,
+    frameable: true,
   });
 }
 

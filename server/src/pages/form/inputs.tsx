@@ -100,7 +100,7 @@ function Paragraph(field: FieldProps): JSX.Element {
   );
 }
 
-function YesNo(field: FieldProps): JSX.Element {
+export function YesNo(field: FieldProps): JSX.Element {
   const { name, required, entries } = field;
   return (
     <fieldset class="field" role="radiogroup" id={name} {...described(field)}>

@@ -2,6 +2,7 @@ import { channels, detailFor, field } from '@studio/core';
 import { isString, pick, pickBy } from 'lodash-es';
 
 import { hasWish, type Target, type Wish } from '../../features/signups/open-places';
+import type { Circumstances } from '../../features/signups/submissions';
 
 /** A browser's form post: each input's text, by the input's name. */
 export type Posted = Partial<Record<string, string>>;
@@ -46,10 +47,15 @@ const DETAIL_WANTED = {
 
 const EITHER_WANTED = { phone: 'Add a mobile number or an email, to hear about your place.' };
 
+/** A personal link counts for nothing once they have said that the form is for someone else. */
+function tokenIn({ token, same_person }: Posted): string | undefined {
+  return same_person === 'No' ? undefined : token;
+}
+
 /** Someone who ticks a box or asks for a place expects to hear back. */
-export function detailsWanted(posted: Posted): Record<string, string> {
+function detailsWanted(posted: Posted): Record<string, string> {
   // A personal link's holder has details on file.
-  if (posted.token !== undefined) return {};
+  if (tokenIn(posted) !== undefined) return {};
   const isBlank = (detail: string): boolean => !posted[detail]?.trim();
   const wanted = channels
     .filter((channel) => isTicked(posted[`${channel}_opt_in`]))
@@ -57,6 +63,11 @@ export function detailsWanted(posted: Posted): Record<string, string> {
     .filter(isBlank);
   if (wanted.length > 0) return pick(DETAIL_WANTED, wanted);
   return hasWish(postedWish(posted)) && isBlank('phone') && isBlank('email') ? EITHER_WANTED : {};
+}
+
+export function circumstancesOf(posted: Posted): Circumstances {
+  const otherName = posted.same_person === 'Yes' ? 'correction' : 'ask';
+  return { found: detailsWanted(posted), otherName };
 }
 
 /** The same body that a program would send as JSON. */
@@ -69,6 +80,7 @@ export function submissionFrom(posted: Posted): object {
     ...posted,
     ...Object.fromEntries(ticks.map((name) => [name, isTicked(posted[name])])),
     ...postedWish(posted),
+    token: tokenIn(posted),
     answers: Object.fromEntries(answers),
   };
 }

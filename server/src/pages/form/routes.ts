@@ -1,4 +1,5 @@
 import formBody from '@fastify/formbody';
+import { normalizeIP } from '@fastify/rate-limit';
 import { formApi, shape } from '@studio/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -8,9 +9,9 @@ import type { PageRoutes } from '../frame/routes';
 import { sendPage } from '../frame/send';
 import { notFound, Refusal } from '../../refusal';
 import { findForm, formAt, type HostedForm } from '../../features/forms/forms';
-import { submitForm } from '../../features/signups/submissions';
-import { deletedFormPage, missingFormPage, sentPage } from './form-page';
-import { detailsWanted, HONEYPOT, type Posted, postedIn, submissionFrom } from './posted';
+import { type Circumstances, submitForm } from '../../features/signups/submissions';
+import { closedFormPage, deletedFormPage, missingFormPage, sentPage } from './form-page';
+import { circumstancesOf, HONEYPOT, type Posted, postedIn, submissionFrom } from './posted';
 import { blankForm, refusedForm, type Visit, visitTo } from './visit';
 
 const MAX_SUBMISSION_BYTES = 64 * 1024;
@@ -50,12 +51,15 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
     request: FormRequest,
     { studio, form }: HostedForm,
     body: unknown,
-    found?: Record<string, string>,
+    circumstances?: Circumstances,
   ): Promise<string | undefined> {
     await countSubmission(request);
     if (postedIn(body)[HONEYPOT]) return undefined;
     return store.write(studio.id, async (scope) =>
-      submitForm(scope, await findForm(scope, form.id), body, found),
+      submitForm(scope, await findForm(scope, form.id), body, {
+        ...circumstances,
+        address: normalizeIP(request.ip),
+      }),
     );
   }
 
@@ -66,7 +70,7 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
   ): Promise<FastifyReply> {
     const posted = postedIn(request.body);
     try {
-      const next = await submit(request, hosted, submissionFrom(posted), detailsWanted(posted));
+      const next = await submit(request, hosted, submissionFrom(posted), circumstancesOf(posted));
       // Reloading the confirmation sends nothing again.
       return await reply.redirect(next ?? `/f/${hosted.form.slug}/sent`, 303);
     } catch (error) {
@@ -80,7 +84,9 @@ export const formPageRoutes: PageRoutes = async (app, services) => {
     }
   }
 
-  servePage('/f/:slug', blankForm);
+  servePage('/f/:slug', (visit, query) =>
+    visit.form.closed_at === null ? blankForm(visit, query) : closedFormPage(visit),
+  );
   servePage('/f/:slug/sent', sentPage);
 
   const { path, summary, body, reply: received } = formApi.submit;
