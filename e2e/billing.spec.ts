@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { addDays, addMs, clientApi, creditApi, DAY_MS, termApi } from '@studio/core';
@@ -127,7 +129,14 @@ test('the ledger explains every credit, and each term has a statement', async ({
   await button(page, 'Close').click();
 
   await page.getByRole('radio', { name: 'By term' }).click();
-  await expect(button(page, /^Spring.*2 net, 3 charged, 1 refunded/)).toBeVisible();
+  await button(page, /^Spring.*2 net, 3 charged, 1 refunded/).click();
+  await expect(sheet(page, 'Spring statement')).toContainText('2 credits, about £0.60');
+  const download = page.waitForEvent('download');
+  await button(page, 'Export as CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Spring,Ben Brook,0,1');
+  await button(page, 'Close').click();
+  await expect(page.getByText('too little history yet')).toBeVisible();
+  await expect(page.getByText('2 credits at the list price')).toBeVisible();
   await page.getByRole('radio', { name: 'How it works' }).click();
   await expect(page.getByText('One credit per client, per term')).toBeVisible();
 });
@@ -143,7 +152,7 @@ test('a long ledger loads as it is scrolled', async ({ page, api, signIn }) => {
   }).toPass();
 });
 
-test('a local purchase can be cancelled, fail or succeed, and is off while offline', async ({
+test('a local purchase can be cancelled, fail, succeed or be paid later, and is off while offline', async ({
   page,
   api,
   signIn,
@@ -166,6 +175,13 @@ test('a local purchase can be cancelled, fail or succeed, and is off while offli
   await buyEndingIn('Success');
   await expectBalance(page, 220);
   expect(await balanceOf(api)).toBe(220);
+  await buyEndingIn('Paid later');
+  await expect(page.getByText('Waiting for the store')).toBeVisible();
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
+  await expectBalance(page, 420);
+  await expect(page.getByText('Waiting for the store')).toBeHidden();
 
   await context.setOffline(true);
   await expect(page.getByText('Buying credits needs a connection.')).toBeVisible();

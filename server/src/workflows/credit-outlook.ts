@@ -1,16 +1,10 @@
-import {
-  addDays,
-  type CreditUsage,
-  fromDecimal,
-  type Instant,
-  LIST_CURRENCY,
-  listPriceOf,
-} from '@studio/core';
+import { addDays, type CreditUsage, type Instant, LIST_CURRENCY, listPriceOf } from '@studio/core';
 
+import { decimal } from '../amounts';
 import type { Scope } from '../db/store';
 import { creditsPerMonth, YEAR_DAYS } from '../features/credits/pace';
 import { creditUseSince } from '../features/credits/use';
-import { reportRevenue } from '../features/revenue/report';
+import { takenWithin } from '../features/revenue/report';
 import { nextSessionStart } from '../features/schedule/term-lists';
 
 /** One evening can bring this many newcomers. */
@@ -20,12 +14,11 @@ export async function creditUsage(scope: Scope): Promise<CreditUsage> {
   const { currency, credit_balance } = scope.studio;
   const from = addDays(scope.today, 1 - YEAR_DAYS);
   const use = await creditUseSince(scope, from);
-  const takings = (await reportRevenue(scope, { from, to: scope.today })).total;
-  const taken = fromDecimal(takings, currency);
+  const taken = await takenWithin(scope, { from, to: scope.today });
   const pace = creditsPerMonth(use, scope.today);
   return {
     credits: use.credits,
-    takings,
+    takings: decimal(scope, taken),
     share_of_takings:
       currency === LIST_CURRENCY && taken > 0 ? (100 * listPriceOf(use.credits)) / taken : null,
     pace: pace === null ? null : { credits_per_month: pace, months_left: credit_balance / pace },

@@ -1,20 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  currencyDigits,
-  FIRST_STUDIO_DETAILS,
-  SIGNUP_CREDITS,
-  type StudioChanges,
-} from '@studio/core';
+import { currencyDigits, SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
 
 import type { Scope } from '../db/store';
 import type { StudioRow } from '../db/tables/accounts';
-import { claimSlug, studioOwnedBy } from '../features/accounts/studio';
+import { claimSlug, insertStudio, storeStudio, studioOwnedBy } from '../features/accounts/studio';
 import { appendToLedger } from '../features/credits/ledger';
 import { createForm } from '../features/forms/forms';
 import { moveToZone } from '../features/schedule/sessions';
 import { unauthorized } from '../refusal';
-import { newSlug } from '../secrets';
 import type { Services } from '../services';
 import { changeCurrency } from './currency';
 
@@ -24,25 +16,7 @@ export function openStudio(
   email: string,
 ): Promise<StudioRow> {
   return store.shared.transaction().execute(async (transaction) => {
-    const created = await transaction
-      .insertInto('studios')
-      .values({
-        ...FIRST_STUDIO_DETAILS,
-        currency_digits: currencyDigits(FIRST_STUDIO_DETAILS.currency),
-        id: randomUUID(),
-        owner_id: randomUUID(),
-        owner_email: email,
-        password_hash: null,
-        onboarded: false,
-        public_slug: `studio-${newSlug()}`,
-        public_enabled: false,
-        credit_balance: 0,
-        revision: 0,
-        created_at: clock(),
-      })
-      .onConflict((clash) => clash.column('owner_email').doNothing())
-      .returningAll()
-      .executeTakeFirst();
+    const created = await insertStudio(transaction, email, clock());
     if (created) {
       const scope = store.scope(created, transaction);
       await claimSlug(scope, created.public_slug);
@@ -62,9 +36,6 @@ export async function updateStudio(scope: Scope, changes: StudioChanges): Promis
   const keepsCurrency = currency === studio.currency;
   if (!keepsCurrency) await changeCurrency(scope, currency);
   if (public_slug !== studio.public_slug) await claimSlug(scope, public_slug);
-  return scope.db
-    .updateTable('studios')
-    .set({ ...changes, currency_digits: currencyDigits(keepsCurrency ? studio : currency) })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const currency_digits = currencyDigits(keepsCurrency ? studio : currency);
+  return storeStudio(scope, { ...changes, currency_digits });
 }

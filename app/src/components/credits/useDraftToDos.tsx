@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useBilling } from '../../data/credits';
 import { useToday } from '../../data/sign-in';
-import { formatCredits } from '../../utils/credits';
+import { draftsDue } from '../../utils/credit-outlook';
+import { formatCost } from '../../utils/credits';
 import { formatDay, formatShortDate } from '../../utils/format';
 import type { ToDo } from '../to-do/to-do';
 import { ActivateTermSheet } from './ActivateTermSheet';
 import { BuyCreditsSheet } from './BuyCreditsSheet';
-import { draftsDue } from './draftsDue';
 
 /** Each draft term that is due and affordable, and a warning if they need more than the balance. */
 export function useDraftToDos(): ToDo[] {
@@ -45,7 +45,7 @@ export function useDraftToDos(): ToDo[] {
     id: 'credits-short',
     urgency: first.start_date <= today ? 'now' : 'soon',
     glyph: 'credits',
-    label: t('credits.warning.title', { count, terms, credits: formatCredits(needed) }),
+    label: t('credits.warning.title', { count, terms, credits: formatCost(needed) }),
     detail: t('credits.warning.message', {
       count,
       balance,

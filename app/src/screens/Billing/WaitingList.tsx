@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupHeading, StripeRow } from '../../components/common';
+import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
 import { BuyCreditsSheet } from '../../components/credits/BuyCreditsSheet';
 import { OnlineButton } from '../../components/data';
 import {
@@ -25,6 +26,7 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
   const { ink } = useLook();
   const [buying, setBuying] = useState(false);
   const [finishing, setFinishing] = useState(false);
+  const [termId, setTermId] = useState<string | null>(null);
   const needed = creditsFor(waiting);
   useEffect(() => () => activateOnPurchase([]), []);
 
@@ -53,6 +55,7 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
           detail={dotted(t(`billing.waiting.${kind}`), place, date && formatDay(date))}
           stripe={ink.warning}
           value={formatCredits(cost)}
+          onPress={kind === 'activation' ? () => setTermId(key) : undefined}
         />
       ))}
       <OnlineButton
@@ -62,6 +65,7 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
         busy={finishing}
         onPress={needed > balance ? buy : () => void finish()}
       />
+      {termId !== null && <ActivateTermSheet termId={termId} onClose={() => setTermId(null)} />}
       {buying && (
         <BuyCreditsSheet
           needed={needed}

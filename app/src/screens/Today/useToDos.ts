@@ -1,5 +1,6 @@
 import { useClientToDos } from '../../components/client-pages/useClientToDos';
 import { useDraftToDos } from '../../components/credits/useDraftToDos';
+import { useLowBalanceToDos } from '../../components/credits/useLowBalanceToDos';
 import { usePublishToDos } from '../../components/publishing/usePublishToDos';
 import { useNextTermToDos } from '../../components/schedule/useNextTermToDos';
 import { useRequestToDos } from '../../components/signups/useRequestToDos';
@@ -11,6 +12,7 @@ import { useUpdateToDos } from './useUpdateToDos';
 export function useToDos(): ToDo[] {
   return [
     ...useDraftToDos(),
+    ...useLowBalanceToDos(),
     ...useRequestToDos(),
     ...useClientToDos(),
     ...useUnmarkedToDos(),

@@ -27,6 +27,7 @@ create table store_refund_notices (
 create index store_refund_notices_by_transaction on store_refund_notices (store, transaction_id);
 
 create index credit_actions_by_cause on credit_actions (studio_id, cause, created_at);
+create index credit_actions_by_time on credit_actions (studio_id, created_at, first_seq);
 
 alter table terms add column runs_from text;
 update terms set runs_from = start_date where status <> 'draft';

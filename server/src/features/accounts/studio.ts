@@ -1,10 +1,13 @@
-import type { Studio } from '@studio/core';
+import { randomUUID } from 'node:crypto';
+
+import { currencyDigits, FIRST_STUDIO_DETAILS, type Instant, type Studio } from '@studio/core';
 
 import { requireRoom } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Db } from '../../db/tables';
 import type { StudioRow } from '../../db/tables/accounts';
 import { invalid } from '../../refusal';
+import { newSlug } from '../../secrets';
 
 const MAX_SLUGS = 50;
 
@@ -23,6 +26,29 @@ export function studioView(studio: StudioRow, publicUrl: string): Studio {
 
 export function studioOwnedBy(db: Db, email: string): Promise<StudioRow | undefined> {
   return db.selectFrom('studios').selectAll().where('owner_email', '=', email).executeTakeFirst();
+}
+
+/** Gives nothing if the owner has a studio already. */
+export function insertStudio(db: Db, email: string, now: Instant): Promise<StudioRow | undefined> {
+  return db
+    .insertInto('studios')
+    .values({
+      ...FIRST_STUDIO_DETAILS,
+      currency_digits: currencyDigits(FIRST_STUDIO_DETAILS.currency),
+      id: randomUUID(),
+      owner_id: randomUUID(),
+      owner_email: email,
+      password_hash: null,
+      onboarded: false,
+      public_slug: `studio-${newSlug()}`,
+      public_enabled: false,
+      credit_balance: 0,
+      revision: 0,
+      created_at: now,
+    })
+    .onConflict((clash) => clash.column('owner_email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
 }
 
 /** Saves changes to the studio, which the rest of this write then sees. */

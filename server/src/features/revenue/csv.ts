@@ -1,8 +1,8 @@
 import { type BookingType, dayIn, fullName, type Period } from '@studio/core';
-import { stringify } from 'csv-stringify/sync';
 import type { NotNull } from 'kysely';
 import { capitalize, compact, groupBy, sumBy, uniq } from 'lodash-es';
 
+import { spreadsheetCsv } from '../../csv';
 import type { Scope } from '../../db/store';
 import { decimal } from '../../amounts';
 import { dayReader, paidWithin } from './days';
@@ -24,19 +24,6 @@ const TYPE_NAMES: Record<BookingType, string> = {
 /** A cell for a payment that paid for several things names each once. */
 function eachOnce<Part>(parts: Part[], read: (part: Part) => string | null | undefined): string {
   return uniq(compact(parts.map(read))).join(' + ');
-}
-
-function toCsv(headings: string[], rows: string[][]): string {
-  const amountColumn = headings.indexOf('Amount');
-  return stringify([headings, ...rows], {
-    // Without the mark, Excel misreads accented names.
-    bom: true,
-    // A refund's minus sign is the one that must reach a spreadsheet as it is.
-    cast: { string: (value, { index }) => ({ value, escape_formulas: index !== amountColumn }) },
-    // Some spreadsheets also split an unquoted cell at a semicolon.
-    quoted_match: ';',
-    record_delimiter: 'windows',
-  });
 }
 
 /** One line for each real payment or refund. */
@@ -61,7 +48,7 @@ export async function paymentsCsv(scope: Scope, period: Period): Promise<string>
     decimal(scope, sumBy(parts, 'amount')),
     scope.studio.currency,
   ]);
-  return toCsv(headingsWith('Method'), rows);
+  return spreadsheetCsv([headingsWith('Method'), ...rows]);
 }
 
 export async function unpaidCsv(scope: Scope): Promise<string> {
@@ -76,5 +63,5 @@ export async function unpaidCsv(scope: Scope): Promise<string> {
     debt.amount,
     scope.studio.currency,
   ]);
-  return toCsv(headingsWith('Due'), rows);
+  return spreadsheetCsv([headingsWith('Due'), ...rows]);
 }

@@ -114,12 +114,16 @@ export async function reportRevenue(scope: Scope, period: Period): Promise<Reven
   };
 }
 
+export function takenWithin(scope: Scope, period: Period): Promise<number> {
+  return sumWhere(scope, paidWithin(scope, period));
+}
+
 export async function glanceAtRevenue(
   scope: Scope,
   { drafts = true }: GlanceQuery,
 ): Promise<RevenueGlance> {
   const month = scope.today.slice(0, 7);
-  const paid = await sumWhere(scope, paidWithin(scope, { from: `${month}-01`, to: scope.today }));
+  const paid = await takenWithin(scope, { from: `${month}-01`, to: scope.today });
   const owed = await sumWhere(scope, drafts ? unpaid : isDue());
   return { month, paid: decimal(scope, paid), owed: decimal(scope, owed) };
 }
