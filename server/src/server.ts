@@ -1,6 +1,5 @@
 import type { AddressInfo } from 'node:net';
 
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -15,6 +14,7 @@ import { sql } from 'kysely';
 
 import { version } from '../../package.json';
 import { Api } from './http/api';
+import { compressReplies } from './http/compression';
 import { answerErrors } from './http/errors';
 import { originOf } from './http/public-url';
 import { serveWebApp } from './http/web-app';
@@ -53,12 +53,7 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
       },
     },
   });
-  // Below about a packet's worth, compressing saves no time.
-  await app.register(compress, {
-    threshold: 1400,
-    encodings: ['br', 'gzip'],
-    globalDecompression: false,
-  });
+  await compressReplies(app);
   const api = new Api(app, services);
   for (const routes of apiRoutes) await routes(api, services);
   await serveWebApp(app);

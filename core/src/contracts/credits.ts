@@ -17,6 +17,8 @@ const ledgerRow = z.object({
   term_id: shape.id.nullable(),
   client_id: shape.id.nullable(),
   store_txn_id: z.string().nullable(),
+  /** A client caused it, on their own page or the public form. */
+  by_client: z.boolean(),
   balance_after: z.number(),
   created_at: shape.instant,
 });
@@ -40,6 +42,7 @@ const creditAction = z.object({
   balance_after: z.number(),
   term_id: shape.id.nullable(),
   term_name: z.string().nullable(),
+  by_client: z.boolean(),
   client_count: z.number(),
   /** Given when there is exactly one client. Empty once their name has been blanked. */
   client_name: z.string().nullable(),

@@ -46,6 +46,7 @@ export const billing = {
   },
   clients_one: '{{count}} client',
   clients_other: '{{count}} clients',
+  byClient: 'By the client, online',
   runningBalance: 'Balance {{balance}}',
   action: {
     signup: 'Free signup credits',

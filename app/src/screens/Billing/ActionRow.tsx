@@ -18,7 +18,7 @@ export function ActionRow({ action, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useStudio();
   const { ink } = useLook();
-  const { delta, balance_after, client_count, created_at } = action;
+  const { delta, balance_after, client_count, by_client, created_at } = action;
   return (
     <StripeRow
       title={actionTitle(action)}
@@ -26,6 +26,7 @@ export function ActionRow({ action, onOpen }: Props): ReactElement {
         formatDateIn(created_at, timezone),
         t('billing.runningBalance', { balance: balance_after }),
       )}
+      pills={by_client ? [{ label: t('billing.byClient'), glyph: 'globe' }] : []}
       stripe={delta > 0 ? ink.good : ink.accent}
       value={formatChange(delta)}
       valueTone={delta > 0 ? 'good' : 'text'}

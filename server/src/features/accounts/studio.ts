@@ -57,6 +57,17 @@ export async function storeStudio(scope: Scope, changes: Partial<StudioRow>): Pr
   return Object.assign(scope.studio, changes);
 }
 
+/** By any slug that it has had. */
+export async function studioAtSlug(db: Db, slug: string): Promise<StudioRow | undefined> {
+  if (!/^[a-z0-9-]+$/.test(slug)) return undefined;
+  return db
+    .selectFrom('public_slugs')
+    .innerJoin('studios', 'studios.id', 'public_slugs.studio_id')
+    .selectAll('studios')
+    .where('public_slugs.slug', '=', slug)
+    .executeTakeFirst();
+}
+
 /** A slug stays with the studio that first used it, because it may be printed on posters. */
 export async function claimSlug(scope: Scope, slug: string): Promise<void> {
   await scope.db

@@ -5,6 +5,7 @@ import {
   type Client,
   clientApi,
   clientPageApi,
+  creditApi,
   type Form,
   formApi,
   HOUR_MS,
@@ -108,6 +109,8 @@ describe('the form under self_booking: anyone', () => {
     const late = await fillIn(api, form, { first_name: 'Late', session_id: session.id });
     expect(await statusOf(late)).toBe('waiting');
 
+    const { items } = await api(creditApi.ledger, { query: {} });
+    expect(items.map(({ by_client }) => by_client)).toEqual([true, false, false]);
     expect((await api(clientPageApi.listChanges, { query: {} })).items).toMatchObject([
       { kind: 'booked', client_name: 'Zoë Marsden', session_id: session.id },
     ]);

@@ -1,4 +1,5 @@
 import { channels, detailFor, field } from '@studio/core';
+import type { FastifyRequest } from 'fastify';
 import { isString, pick, pickBy } from 'lodash-es';
 
 import { hasWish, type Target, type Wish } from '../../features/signups/open-places';
@@ -14,6 +15,10 @@ const ANSWER_PREFIX = 'answers.';
 
 export function answerName(key: string): string {
   return ANSWER_PREFIX + key;
+}
+
+export function isFormPost({ headers }: Pick<FastifyRequest, 'headers'>): boolean {
+  return /^application\/x-www-form-urlencoded/i.test(headers['content-type'] ?? '');
 }
 
 export function postedIn(values: unknown): Posted {

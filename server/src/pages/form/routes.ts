@@ -11,7 +11,14 @@ import { notFound, Refusal } from '../../refusal';
 import { findForm, formAt, type HostedForm } from '../../features/forms/forms';
 import { type Circumstances, submitForm } from '../../features/signups/submissions';
 import { closedFormPage, deletedFormPage, missingFormPage, sentPage } from './form-page';
-import { circumstancesOf, HONEYPOT, type Posted, postedIn, submissionFrom } from './posted';
+import {
+  circumstancesOf,
+  HONEYPOT,
+  isFormPost,
+  type Posted,
+  postedIn,
+  submissionFrom,
+} from './posted';
 import { blankForm, refusedForm, type Visit, visitTo } from './visit';
 
 const MAX_SUBMISSION_BYTES = 64 * 1024;
@@ -24,10 +31,6 @@ interface AtForm {
   Params: { slug: string };
 }
 type FormRequest = FastifyRequest<AtForm>;
-
-function isFormPost({ headers }: FormRequest): boolean {
-  return /^application\/x-www-form-urlencoded/i.test(headers['content-type'] ?? '');
-}
 
 export const formPageRoutes: PageRoutes = async (app, services) => {
   const { store } = services;
