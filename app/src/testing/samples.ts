@@ -63,7 +63,9 @@ export function aSession(changes: Partial<Session> = {}): Session {
     drop_in_price: '8.50',
     status: 'scheduled',
     booked_count: 0,
+    held_count: 0,
     moved: false,
+    compensation: null,
     ...changes,
   };
 }
@@ -77,6 +79,8 @@ export function aTerm(changes: Partial<Term> = {}): Term {
     end_date: '2099-01-01',
     exclusion_dates: [],
     status: 'active',
+    closed_by: null,
+    copied_from: null,
     ...changes,
   };
 }

@@ -7,7 +7,16 @@ import { planTerm, termAround, termToRollOver } from './terms';
 
 function aTerm(changes: Partial<Term> = {}): Term {
   const dates = { start_date: '2027-01-04', end_date: '2027-03-26', exclusion_dates: [] };
-  return { id: 'a', studio_id: 's', name: 'Spring', status: 'active', ...dates, ...changes };
+  return {
+    id: 'a',
+    studio_id: 's',
+    name: 'Spring',
+    status: 'active',
+    closed_by: null,
+    copied_from: null,
+    ...dates,
+    ...changes,
+  };
 }
 
 test('a first term holds twelve of every weekday', () => {

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { termStatuses } from '../rules/occurrences';
+import { alert } from './alerts';
 import { booking, placeOptions, singleTypes } from './bookings';
 import { client } from './clients';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
+import { makeUp } from './seats';
 import { session } from './sessions';
 import * as shape from './shapes';
 
@@ -36,6 +38,8 @@ const newMark = placeOptions.extend({
   if_unmarked: field.flag.optional(),
   book_as: field.choice(singleTypes).nullish(),
   booking_id: field.id.nullish(),
+  /** With `book_as: drop_in`: spends the make-up that expires first. */
+  make_up: field.flag.optional(),
 });
 export type NewMark = z.output<typeof newMark>;
 
@@ -47,6 +51,11 @@ const registerEntry = z.object({
   pack_id: shape.id.nullable(),
   /** Not marked present at any earlier session. */
   first_visit: z.boolean(),
+  alerts: z.array(alert).default([]),
+  /** The client's make-up for this session, if they have one. */
+  make_up: makeUp.nullable().default(null),
+  /** How many they have had for being away in this term, which `make_ups_per_term` limits. */
+  make_ups_earned: z.number().default(0),
 });
 export type RegisterEntry = z.output<typeof registerEntry>;
 
@@ -54,6 +63,7 @@ export const register = z.object({
   session,
   term_status: z.enum(termStatuses),
   entries: z.array(registerEntry),
+  away: z.array(registerEntry).optional(),
 });
 export type Register = z.output<typeof register>;
 

@@ -19,6 +19,8 @@ export const booking = z.object({
   type: z.enum(bookingTypes),
   status: z.enum(bookingStatuses),
   starts_on: shape.day.nullable(),
+  /** A drop-in that a make-up pays for. */
+  make_up: z.boolean().default(false),
   price: shape.money,
   waived: shape.money,
   /** Nothing is owed on it, whether it was paid, waived or free. */
@@ -46,6 +48,8 @@ const newBooking = placeOptions.extend({
   class_id: field.id.nullish(),
   session_id: field.id.nullish(),
   starts_on: field.day.nullish(),
+  /** With a drop-in: spends the make-up that expires first. */
+  make_up: field.flag.optional(),
 });
 export type NewBooking = z.output<typeof newBooking>;
 

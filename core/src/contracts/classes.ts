@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { compensations } from '../rules/seats';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
@@ -69,6 +70,9 @@ export const classChanges = classFields.partial().extend({
 });
 export type ClassChanges = z.output<typeof classChanges>;
 
+/** For whatever cancels sessions. Term clients get nothing unless it says so. */
+export const callingOff = z.object({ compensate: field.choice(compensations).optional() });
+
 const classQuery = field.pageQuery.extend({ term_id: field.id.optional() });
 export type ClassQuery = z.output<typeof classQuery>;
 
@@ -106,6 +110,7 @@ export const classApi = {
     method: 'POST',
     path: '/classes/:id/end',
     summary: 'End a class and cancel its sessions to come',
+    body: callingOff,
     reply: classTemplate,
   },
 } as const satisfies Endpoints;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { locationField } from './classes';
+import { compensations } from '../rules/seats';
+import { callingOff, locationField } from './classes';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
@@ -21,8 +22,12 @@ export const session = z.object({
   drop_in_price: shape.money,
   status: z.enum(sessionStatuses),
   booked_count: z.number(),
+  /** Seats held for offers from the waiting list. */
+  held_count: z.number().default(0),
   /** Its day or time was set by hand, so class edits leave them alone. */
   moved: z.boolean(),
+  /** What its term clients got when it was cancelled. */
+  compensation: z.enum(compensations).nullable().default(null),
 });
 export type Session = z.output<typeof session>;
 
@@ -30,6 +35,21 @@ export const sessionChanges = z
   .object({ date: field.day, start_time: field.wallTime, location: locationField })
   .partial();
 export type SessionChanges = z.output<typeof sessionChanges>;
+
+const restoration = z.object({ override_capacity: field.flag.optional() });
+export type Restoration = z.output<typeof restoration>;
+
+/** A booking that a cancelled session lost, and that restoring it does not bring back. */
+export const leftOut = z.object({
+  booking_id: shape.id,
+  client_id: shape.id,
+  name: z.string(),
+  reason: z.enum(['moved', 'client_deleted', 'already_booked', 'no_pack', 'no_make_up', 'full']),
+});
+export type LeftOut = z.output<typeof leftOut>;
+
+const restoredSession = session.extend({ left_out: z.array(leftOut) });
+export type RestoredSession = z.output<typeof restoredSession>;
 
 const sessionQuery = field.pageQuery.extend({
   from: field.anyDay.optional(),
@@ -66,13 +86,21 @@ export const sessionApi = {
     method: 'POST',
     path: '/sessions/:id/cancel',
     summary: 'Cancel a session',
+    body: callingOff,
     reply: session,
+  },
+  restore: {
+    method: 'POST',
+    path: '/sessions/:id/restore',
+    summary: 'Undo a cancellation, with its bookings and compensation',
+    body: restoration,
+    reply: restoredSession,
   },
   cancelDay: {
     method: 'POST',
     path: '/sessions/cancel-day',
     summary: "Cancel a day's sessions, except those already taught and marked",
-    body: z.object({ date: field.day }),
+    body: callingOff.extend({ date: field.day }),
     reply: shape.listOf(session),
   },
 } as const satisfies Endpoints;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TERM_DAYS, termStatuses } from '../rules/occurrences';
+import { callingOff } from './classes';
 import type { Endpoints } from './endpoint';
 import * as field from './fields';
 import * as shape from './shapes';
@@ -13,6 +14,10 @@ export const term = z.object({
   end_date: shape.day,
   exclusion_dates: z.array(shape.day),
   status: z.enum(termStatuses),
+  /** One closed by its `last_day` passing reopens when that day is moved to today or later. */
+  closed_by: z.enum(['instructor', 'last_day']).nullable().default(null),
+  /** The term that it was started from. */
+  copied_from: shape.id.nullable().default(null),
 });
 export type Term = z.output<typeof term>;
 
@@ -56,7 +61,7 @@ export const termApi = {
   update: {
     method: 'PATCH',
     path: '/terms/:id',
-    summary: 'Change a term and its sessions to come',
+    summary: 'Change a term and its sessions',
     body: termChanges,
     reply: term,
   },
@@ -76,6 +81,7 @@ export const termApi = {
     method: 'POST',
     path: '/terms/:id/close',
     summary: 'Close a term and cancel its sessions to come',
+    body: callingOff,
     reply: term,
   },
   copy: {

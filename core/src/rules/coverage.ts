@@ -49,10 +49,6 @@ export function bookingsByClient<Booking extends CoveringBooking>(
   return byClient;
 }
 
-export function spacesLeft(session: { capacity: number; booked_count: number }): number {
-  return Math.max(0, session.capacity - session.booked_count);
-}
-
 /** How many sessions a client who joins on `startsOn` gets. */
 export function sessionsFrom(days: readonly MeetingDay[], startsOn: Day): number {
   return days.filter(({ date, cancelled }) => !cancelled && date >= startsOn).length;

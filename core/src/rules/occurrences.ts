@@ -24,7 +24,8 @@ export function isTeachingDay(term: TermDates, day: Day): boolean {
   return day >= term.start_date && day <= term.end_date && !term.exclusion_dates.includes(day);
 }
 
-function sameWeek(day: Day, weekday: number): Day {
+/** The day of that weekday in the week of `day`. */
+export function sameWeek(day: Day, weekday: number): Day {
   return addDays(mondayOf(day), daysFromMonday(weekday));
 }
 

@@ -39,6 +39,8 @@ export interface Scope {
   sending: Sending;
   /** A client is acting for themselves, on their own page or a form. */
   byClient?: true;
+  /** The classes in which this write may have changed the room, for any reason. */
+  roomChanged: Set<string>;
 }
 
 export class Store {
@@ -62,7 +64,8 @@ export class Store {
     if (studio.erasing_since !== null) throw notFound('studio');
     const now = this.clock();
     const db = shared.withPlugin(studioFilter(studio.id));
-    return { db, shared, studio, now, today: dayIn(now, studio.timezone), sending: this.sending };
+    const today = dayIn(now, studio.timezone);
+    return { db, shared, studio, now, today, sending: this.sending, roomChanged: new Set() };
   }
 
   /** One transaction. Its first statement locks the studio, so its writes happen one at a time. */

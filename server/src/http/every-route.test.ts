@@ -11,6 +11,7 @@ import {
   paymentApi,
   publicApi,
   signupApi,
+  seatApi,
 } from '@studio/core';
 import fc from 'fast-check';
 import { cloneDeep, get, invert, set } from 'lodash-es';
@@ -176,11 +177,12 @@ it("answers 404 to another studio's id in any path, query or body, and touches n
   for (const endpoint of guarded) {
     for (const request of sampleRequests(endpoint, ours.ids)) {
       expect(request.id ?? '').not.toContain('to walk');
+      const makesBooking = endpoint === attendanceApi.mark || endpoint === seatApi.away;
       for (const slot of slotsOf(request)) {
         const value: unknown = get(request, slot);
         const kind = typeof value === 'string' ? kindOf[value] : undefined;
-        // A mark's booking_id names a booking yet to be made, not one to look up.
-        if (!kind || (endpoint === attendanceApi.mark && slot.includes('booking_id'))) continue;
+        // A mark's or a swap's booking_id names a booking yet to be made, not one to look up.
+        if (!kind || (makesBooking && slot.includes('booking_id'))) continue;
         const { status, text } = await send(
           endpoint,
           set(cloneDeep(request), slot, theirs.ids[kind]),

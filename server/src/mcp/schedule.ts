@@ -12,7 +12,7 @@ import { z } from 'zod';
 
 import { conflict } from '../refusal';
 import { refreshSessions } from '../workflows/timetable';
-import { classesOfTerm, createClass, findClass, listClasses } from '../features/schedule/classes';
+import { classesOfTerm, createClass, getClass, listClasses } from '../features/schedule/classes';
 import { listSessions, sessionsWhere } from '../features/schedule/sessions';
 import { getTerm, listTerms } from '../features/schedule/terms';
 import { bounded, defineTool, paging } from './tool';
@@ -112,10 +112,10 @@ export const scheduleTools = [
         throw conflict('class_exists', `${term.name} already has this class, with id ${twin.id}.`);
       }
       const created = await createClass(scope, { ...input, weekday });
-      await refreshSessions(scope, term, [await findClass(scope, created.id)]);
+      await refreshSessions(scope, term, [created]);
       const sessions = await sessionsWhere(scope, { class_id: created.id });
       return {
-        class: describeClass(created),
+        class: describeClass(await getClass(scope, created.id)),
         term: pick(term, 'name', 'status'),
         session_dates: sessions.map(({ date }) => date),
       };

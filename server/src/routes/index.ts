@@ -15,6 +15,7 @@ import { publicRoutes } from '../pages/schedule/routes';
 import { revenueRoutes } from './revenue';
 import { scanRoutes } from './scan';
 import { scheduleRoutes } from './schedule';
+import { seatRoutes } from './seats';
 import { signupRoutes } from './signups';
 import type { Routes } from '../http/api';
 import { fontRoutes, type PageRoutes } from '../pages/frame/routes';
@@ -26,6 +27,7 @@ export const apiRoutes: Routes[] = [
   clientPageRoutes,
   bookingRoutes,
   attendanceRoutes,
+  seatRoutes,
   messageRoutes,
   assistantRoutes,
   paymentRoutes,

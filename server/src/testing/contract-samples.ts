@@ -46,6 +46,8 @@ const TEXT_BY_NAME: Record<string, string> = {
   timezone: 'Europe/London',
   currency: 'GBP',
   country: 'GB',
+  paid: 'true',
+  usable: 'true',
   password: 'long enough',
   product_id: 'credits_50',
   amount: '1',
@@ -91,7 +93,7 @@ function samples(schema: Schema, name: string, ids: Ids): unknown[] {
   if (schema.format === 'uuid') return [ids[name.replace(/_id$/, '')]];
   if (schema.format === 'date') return [core.addDays(TODAY, 7)];
   if (schema.format === 'date-time') return [START];
-  return [name === 'paid' ? 'true' : (TEXT_BY_NAME[name] ?? 'sample')];
+  return [TEXT_BY_NAME[name] ?? 'sample'];
 }
 
 /** Well-formed requests for an endpoint, with every field given: one for each variant it takes. */

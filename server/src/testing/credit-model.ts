@@ -23,6 +23,7 @@ export class CreditModel {
   terms: ModelTerm[] = [];
   /** Live bookings only. */
   bookings: ModelBooking[] = [];
+  cancelledSessions: string[] = [];
   /** When each `term client` pair was charged, unless that was refunded. */
   chargedAt = new Map<string, number>();
 

@@ -44,8 +44,20 @@ function placeIn(session: Session, client: string, id: string = randomUUID()): M
   return { id, client, term: session.term_id, class: session.class_id, session: session.id };
 }
 
-function isToCome({ now, sessions }: World, { session }: ModelBooking): boolean {
-  return sessions.some(({ id, starts_at }) => id === session && starts_at > now);
+/** Cancels the sessions to come. A term place goes too if its class has had none that ran. */
+function callOff(
+  { now, sessions }: World,
+  model: CreditModel,
+  isOurs: (session: Session) => boolean,
+): void {
+  const ours = sessions.filter(isOurs);
+  const toCome = ours.filter(({ starts_at }) => starts_at > now).map(({ id }) => id);
+  model.cancelledSessions.push(...toCome);
+  model.remove((booking) => {
+    if (booking.session !== null) return toCome.includes(booking.session);
+    const own = ours.filter(({ class_id }) => class_id === booking.class);
+    return own.length > 0 && own.every(({ id }) => model.cancelledSessions.includes(id));
+  });
 }
 
 export const addTerm = (world: World): Step => {
@@ -161,11 +173,14 @@ const cancelOne: Plan = ({ pick, model }) => {
 const cancelOneSession: Plan = ({ pick, model }) => {
   const id = pick(model.bookings.flatMap(({ session }) => session ?? []));
   if (!id) return undefined;
-  return removal(
-    { session_id: id },
-    (scope) => cancelSession(scope, id),
-    (each) => each.session === id,
-  );
+  return {
+    quote: { removal: { session_id: id } },
+    run: (scope) => cancelSession(scope, id),
+    expect(after) {
+      after.cancelledSessions.push(id);
+      after.remove((each) => each.session === id);
+    },
+  };
 };
 
 const replaceClient: Plan = ({ pick, clients, model }) => {
@@ -185,11 +200,14 @@ const dropClass: Plan = (world) => {
   const class_id = world.pick(world.sessions, 32)?.class_id;
   if (!class_id) return undefined;
   const action = world.pick(['end', 'delete'] as const) ?? 'end';
-  return removal(
-    { class_id, action },
-    (scope) => (action === 'end' ? endClass : deleteClass)(scope, class_id),
-    (each) => each.class === class_id && (action === 'delete' || isToCome(world, each)),
-  );
+  return {
+    quote: { removal: { class_id, action } },
+    run: (scope) => (action === 'end' ? endClass : deleteClass)(scope, class_id),
+    expect(model) {
+      if (action === 'delete') model.remove((each) => each.class === class_id);
+      else callOff(world, model, (session) => session.class_id === class_id);
+    },
+  };
 };
 
 const activate: Plan = ({ pick, model: { terms } }) => {
@@ -209,7 +227,7 @@ const close: Plan = (world) => {
     quote: { removal: { term_id: id } },
     run: (scope) => closeTerm(scope, id),
     expect(model) {
-      model.remove((each) => each.term === id && isToCome(world, each));
+      if (model.statusOf(id) === 'active') callOff(world, model, ({ term_id }) => term_id === id);
       model.closeEarly(id);
     },
   };

@@ -4,6 +4,7 @@ import { rehearse } from '../db/rehearse';
 import type { Scope, Store } from '../db/store';
 import { ledgerMismatches } from '../features/credits/audit';
 import { activeTermIds } from '../features/schedule/term-lists';
+import { seatMismatches } from '../features/seats/audit';
 import { termStandings } from './credit-quotes';
 
 async function unsettledCharges(scope: Scope): Promise<string[]> {
@@ -17,7 +18,7 @@ async function unsettledCharges(scope: Scope): Promise<string[]> {
   return found;
 }
 
-const CHECKS = [ledgerMismatches, unsettledCharges];
+const CHECKS = [ledgerMismatches, unsettledCharges, seatMismatches];
 
 /** Says what is wrong with a studio's kept figures. It holds the lock, so the server may be running. */
 export function auditStudio(store: Store, studioId: string): Promise<string[]> {

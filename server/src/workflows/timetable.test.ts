@@ -112,7 +112,7 @@ describe('exclusion dates', () => {
     expect(await sessionOn(NEXT_WEEK)).toMatchObject({
       id: nextWeek.id,
       status: 'scheduled',
-      booked_count: 3,
+      booked_count: 4,
     });
   });
 

@@ -27,6 +27,8 @@ describe('the cost of a booking, offline', () => {
     end_date: '2099-01-01',
     exclusion_dates: [],
     status: 'active',
+    closed_by: null,
+    copied_from: null,
   };
   const amy = { client_id: 'amy', counts: true, charged_at: '2020-01-01T00:00:00.000Z' };
 

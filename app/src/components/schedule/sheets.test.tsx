@@ -26,6 +26,8 @@ const term: Term = {
   end_date: addDays(session.date, 6),
   exclusion_dates: [],
   status: 'draft',
+  closed_by: null,
+  copied_from: null,
 };
 const template: ClassTemplate = {
   ...session,

@@ -44,7 +44,7 @@ export interface RegisterLine extends Place {
   refused: boolean;
 }
 
-export interface RegisterView extends Omit<Register, 'entries'> {
+export interface RegisterView extends Omit<Register, 'entries' | 'away'> {
   /** Client ids, by name. */
   order: string[];
   lines: Record<string, RegisterLine>;

@@ -35,13 +35,23 @@ const NAMES = ['Amy', 'Ben', 'Cara'];
 function entryFor(first_name: string): RegisterEntry {
   const client = aClient({ first_name, last_name: '' });
   const booking = { id: newId(), type: 'term', owed: '0.00' } as RegisterEntry['booking'];
-  return { client, booking, present: null, marked_at: null, pack_id: null, first_visit: false };
+  return {
+    client,
+    booking,
+    present: null,
+    marked_at: null,
+    pack_id: null,
+    first_visit: false,
+    alerts: [],
+    make_up: null,
+    make_ups_earned: 0,
+  };
 }
 
 async function openRegister() {
   const server = fakeServer();
   let entries = NAMES.map(entryFor);
-  const register = (): Register => ({ session, term_status: 'active', entries });
+  const register = (): Register => ({ session, term_status: 'active', entries, away: [] });
   const reads = server.on(attendanceApi.register, register);
   server.on(attendanceApi.mark, ({ body: { session_id, client_id, present, marked_at = '' } }) => {
     entries = entries.map((entry) =>

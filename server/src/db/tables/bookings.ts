@@ -9,6 +9,8 @@ export interface BookingTables {
       term_id: string;
       /** Its session was cancelled: the client is still to be told, and it can be moved. */
       lost_session: boolean;
+      /** The make-up that it was booked with. */
+      make_up_id: string | null;
       created_at: Instant;
     };
   packs: Entity & {

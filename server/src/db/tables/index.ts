@@ -10,6 +10,7 @@ import type { CreditTables } from './credits';
 import type { MessageTables } from './messages';
 import type { MoneyTables } from './money';
 import type { ScheduleTables } from './schedule';
+import type { SeatTables } from './seats';
 import type { SignupTables } from './signups';
 
 export interface Tables
@@ -24,6 +25,7 @@ export interface Tables
     ClientTables,
     CreditTables,
     ScheduleTables,
+    SeatTables,
     SignupTables {}
 
 export type Db = Kysely<Tables>;

@@ -1,4 +1,4 @@
-import type { Day, Instant, TermStatus, WallTime } from '@studio/core';
+import type { Compensation, Day, Instant, TermStatus, WallTime } from '@studio/core';
 import type { Selectable } from 'kysely';
 
 import type { Entity } from './columns';
@@ -12,6 +12,8 @@ export interface ScheduleTables {
     status: TermStatus;
     /** The first day on which it is both active and started. Null in a draft. */
     runs_from: Day | null;
+    closed_by: 'instructor' | 'last_day' | null;
+    copied_from: string | null;
   };
   classes: Entity & {
     term_id: string;
@@ -47,8 +49,11 @@ export interface ScheduleTables {
     capacity: number;
     drop_in_price: number;
     booked_count: number;
-    /** Only a session cancelled by the term's dates comes back. */
+    held_count: number;
+    /** One cancelled by the term's dates comes back with them; the instructor restores her own. */
     cancelled_by: 'instructor' | 'term_dates' | null;
+    /** What its term clients got when it was cancelled. */
+    compensation: Compensation | null;
     /** Where it started before it was moved by hand. */
     moved_from: Instant | null;
     relocated: boolean;

@@ -1,47 +1,100 @@
-import { covers, type Day, fullName } from '@studio/core';
-import { groupBy, mapValues, sumBy, uniqBy } from 'lodash-es';
+import {
+  type ClientAttendance,
+  type Day,
+  fullName,
+  type Outcome,
+  outcomeOf,
+  wasTaught,
+} from '@studio/core';
+import { groupBy, keyBy, mapValues, uniqBy } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
 import { statusOf } from '../schedule/sessions';
+import { seatKey, seatsIn } from '../seats/seats';
 
 interface SessionFilter {
   term_id?: string;
   class_id?: string;
+  client_id?: string;
   from?: Day;
   to?: Day;
 }
 
-type TaughtSession = SessionRow & { attended: number; marked: number };
+interface Turnout {
+  session_id: string;
+  client_id: string;
+  outcome: Outcome;
+}
 
 /**
  * Sessions that have ended and whose register was taken, by time. One with no marks says nothing
  * about who came. With no filter at all, those of the active terms.
  */
-async function taughtSessions(scope: Scope, filter: SessionFilter): Promise<TaughtSession[]> {
+async function taughtSessions(scope: Scope, filter: SessionFilter): Promise<SessionRow[]> {
   await requireReferences(scope, filter);
-  const { term_id, class_id, from, to } = filter;
+  const { term_id, class_id, client_id, from, to } = filter;
   let sessions = matching(scope.db.selectFrom('sessions').selectAll(), { term_id, class_id })
-    .select((eb) => {
-      const marks = eb
+    .select((eb) =>
+      eb
         .selectFrom('attendance')
-        .select((marked) => marked.fn.count<number>('present').as('count'))
-        .whereRef('attendance.session_id', '=', 'sessions.id');
-      return [
-        marks.$asScalar().$notNull().as('marked'),
-        marks.where('present', '=', true).$asScalar().$notNull().as('attended'),
-      ];
-    })
+        .select((marks) => marks.fn.count<number>('present').as('count'))
+        .whereRef('attendance.session_id', '=', 'sessions.id')
+        .$asScalar()
+        .$notNull()
+        .as('marked'),
+    )
     .where('date', '<=', to !== undefined && to < scope.today ? to : scope.today);
   if (from) sessions = sessions.where('date', '>=', from);
-  if (!(term_id ?? class_id ?? from ?? to)) {
+  if (client_id) {
+    const classes = scope.db.selectFrom('bookings').where('client_id', '=', client_id);
+    sessions = sessions.where('class_id', 'in', classes.select('class_id'));
+  }
+  if (!(term_id ?? class_id ?? client_id ?? from ?? to)) {
     const active = scope.db.selectFrom('terms').select('id').where('status', '=', 'active');
     sessions = sessions.where('term_id', 'in', active);
   }
-  return (await sessions.orderBy('starts_at').execute()).filter(
-    (session) => session.marked > 0 && statusOf(session, scope.now) === 'done',
+  return (await sessions.orderBy('starts_at').execute()).filter((session) =>
+    wasTaught({ status: statusOf(session, scope.now) }, session.marked),
   );
+}
+
+/** What each of these taught sessions was for each client. Every figure is counted from this. */
+async function turnouts(
+  scope: Scope,
+  sessions: readonly SessionRow[],
+  client_id?: string,
+): Promise<Turnout[]> {
+  if (sessions.length === 0) return [];
+  const ids = sessions.map(({ id }) => id);
+  const seats = await seatsIn(scope, ids, client_id === undefined ? undefined : [client_id]);
+  const visits = await matching(scope.db.selectFrom('attendance'), { client_id })
+    .select(['session_id', 'client_id'])
+    .where('session_id', 'in', ids)
+    .where('present', '=', true)
+    .execute();
+  const stateOf = new Map(seats.map((seat) => [seatKey(seat), seat.state]));
+  const came = new Set(visits.map(seatKey));
+  return uniqBy([...seats, ...visits], seatKey).flatMap((at) => {
+    const outcome = outcomeOf(stateOf.get(seatKey(at)), came.has(seatKey(at)));
+    return outcome ? { session_id: at.session_id, client_id: at.client_id, outcome } : [];
+  });
+}
+
+function tally(counted: readonly { outcome: Outcome }[]): Record<'attended' | 'missed', number> {
+  const { attended = [], missed = [] } = groupBy(counted, 'outcome');
+  return { attended: attended.length, missed: missed.length };
+}
+
+export async function clientAttendance(scope: Scope, client_id: string): Promise<ClientAttendance> {
+  const sessions = (await taughtSessions(scope, { client_id })).reverse();
+  const turnoutAt = keyBy(await turnouts(scope, sessions, client_id), 'session_id');
+  const items = sessions.flatMap(({ id, name, date }) => {
+    const turnout = turnoutAt[id];
+    return turnout ? { ...turnout, name, date } : [];
+  });
+  return { ...tally(items), items };
 }
 
 interface ClassRate {
@@ -60,10 +113,11 @@ interface ClassRate {
 export async function attendanceRates(scope: Scope, filter: SessionFilter): Promise<ClassRate[]> {
   const latestFirst = (await taughtSessions(scope, filter)).reverse();
   const byClass = groupBy(latestFirst, 'class_id');
+  const bySession = groupBy(await turnouts(scope, latestFirst), 'session_id');
   return uniqBy(latestFirst, 'class_id').map(({ class_id, name, start_time, date }) => {
     const sessions = byClass[class_id] ?? [];
-    const booked = sumBy(sessions, ({ booked_count, marked }) => Math.max(booked_count, marked));
-    const attended = sumBy(sessions, 'attended');
+    const { attended, missed } = tally(sessions.flatMap(({ id }) => bySession[id] ?? []));
+    const booked = attended + missed;
     return {
       class_id,
       class: name,
@@ -73,7 +127,7 @@ export async function attendanceRates(scope: Scope, filter: SessionFilter): Prom
       sessions: sessions.length,
       booked,
       attended,
-      percent: Math.round((100 * attended) / booked),
+      percent: booked === 0 ? 0 : Math.round((100 * attended) / booked),
     };
   });
 }
@@ -93,16 +147,10 @@ export async function absentees(
 ): Promise<Absentee[]> {
   const byClass = groupBy(await taughtSessions(scope, filter), 'class_id');
   const recentOf = mapValues(byClass, (sessions) => sessions.slice(-count));
-  const recentIds = Object.values(recentOf).flatMap((sessions) => sessions.map(({ id }) => id));
-  if (recentIds.length === 0) return [];
+  const recent = await turnouts(scope, Object.values(recentOf).flat());
+  const misses = new Set(recent.filter(({ outcome }) => outcome === 'missed').map(seatKey));
+  if (misses.size === 0) return [];
 
-  const visits = await scope.db
-    .selectFrom('attendance')
-    .select(['session_id', 'client_id'])
-    .where('session_id', 'in', recentIds)
-    .where('present', '=', true)
-    .execute();
-  const came = new Set(visits.map(({ session_id, client_id }) => session_id + client_id));
   const enrolled = await scope.db
     .selectFrom('bookings')
     .selectAll()
@@ -111,8 +159,8 @@ export async function absentees(
     .where('status', '=', 'booked')
     .execute();
   const runs = enrolled.flatMap((booking) => {
-    const missed = (recentOf[booking.class_id] ?? []).filter(
-      (session) => covers(booking, session) && !came.has(session.id + booking.client_id),
+    const missed = (recentOf[booking.class_id] ?? []).filter(({ id }) =>
+      misses.has(seatKey({ session_id: id, client_id: booking.client_id })),
     );
     return missed.length === count ? { ...booking, missed } : [];
   });

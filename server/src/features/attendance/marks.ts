@@ -6,30 +6,32 @@ import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
 import { requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
-import type { AttendanceRow } from '../../db/tables/bookings';
+import type { AttendanceRow, BookingRow } from '../../db/tables/bookings';
 import type { SessionRow } from '../../db/tables/schedule';
 import { conflict } from '../../refusal';
-import { bookSession, coveringBooking } from '../bookings/book';
+import { bookSession, coveringBooking, requireDropInForMakeUp } from '../bookings/book';
 import { findBooking } from '../bookings/bookings';
 import { returnPackSession, takePackSession } from '../bookings/packs';
 import type { Place } from '../bookings/places';
 import { reviewStanding } from '../bookings/standing';
 import { findSession, requireRunning } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
+import { markOf, notLater, saveMark } from '../seats/marks';
+import { reseat, retakeSeat } from '../seats/seating';
 
 /** The booking a mark goes on, made here if the mark brings a walk-in. */
 async function bookingFor(
   scope: Scope,
   session: SessionRow,
   mark: NewMark,
-  standing?: AttendanceRow,
+  { covering, standing }: { covering?: BookingRow; standing?: AttendanceRow },
 ): Promise<Place> {
-  const covering = await coveringBooking(scope, session, mark.client_id);
   const paysInstead = mark.book_as === 'drop_in' && covering?.type === 'pack' && !standing?.pack_id;
   if (covering && !paysInstead) return covering;
 
   await requireRow(scope, 'clients', mark.client_id, 'client');
   if (mark.book_as) {
+    requireDropInForMakeUp(mark.book_as, mark.make_up);
     if (mark.booking_id && (await rowById(scope, 'bookings', mark.booking_id))) {
       throw conflict(
         'id_in_use',
@@ -58,39 +60,37 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
     throw conflict('term_not_active', `Activate ${term.name} before taking its registers.`);
   }
 
-  const standing = await scope.db
-    .selectFrom('attendance')
-    .selectAll()
-    .where((eb) => eb.and({ session_id, client_id }))
-    .executeTakeFirst();
+  const standing = await markOf(scope, session_id, client_id);
   if (mark.if_unmarked && standing && standing.present !== null) return standing;
-  const marked_at =
-    mark.marked_at !== undefined && mark.marked_at < scope.now ? mark.marked_at : scope.now;
+  const marked_at = notLater(scope, mark.marked_at);
   if (standing && standing.marked_at > marked_at) return standing;
 
-  let { booking_id, pack_id } = standing ?? { booking_id: '', pack_id: null };
-  if (!(standing?.present === true && present === true)) {
-    const booking = await bookingFor(scope, session, mark, standing);
-    if (pack_id !== null) await returnPackSession(scope, pack_id);
-    booking_id = booking.id;
-    pack_id =
-      present && booking.type === 'pack'
-        ? await takePackSession(scope, client_id, session.date)
-        : null;
+  const made = { id: standing?.id ?? randomUUID(), session_id, client_id, present, marked_at };
+  if (standing?.present === true && present === true) {
+    const again = { ...made, booking_id: standing.booking_id, pack_id: standing.pack_id };
+    await saveMark(scope, again);
+    return again;
   }
 
-  const id = standing?.id ?? randomUUID();
-  const row = { id, session_id, client_id, present, marked_at, booking_id, pack_id };
-  await scope.db
-    .insertInto('attendance')
-    .values(row)
-    .onConflict((clash) =>
-      clash
-        .columns(['studio_id', 'session_id', 'client_id'])
-        .doUpdateSet({ present, marked_at, booking_id, pack_id }),
-    )
-    .execute();
-  if (standing?.present && !present) await reviewStanding(scope, [standing.booking_id]);
+  const covering = await coveringBooking(scope, session, client_id);
+  if (covering?.state === 'away') {
+    // Only being marked present by name brings someone back.
+    if (present !== true || mark.if_unmarked) {
+      return standing ?? { ...made, present: null, booking_id: covering.id, pack_id: null };
+    }
+    await retakeSeat(scope, { session_id, client_id, booking_id: covering.id });
+  }
+  const booking = await bookingFor(scope, session, mark, { covering, standing });
+  if (standing?.pack_id) await returnPackSession(scope, standing.pack_id);
+  const onPack = present === true && booking.type === 'pack';
+  const pack_id = onPack ? await takePackSession(scope, client_id, session.date) : null;
+  const row = { ...made, booking_id: booking.id, pack_id };
+  await saveMark(scope, row);
+
+  if (standing?.present) await reviewStanding(scope, [standing.booking_id]);
+  if (standing?.present && !covering) {
+    await reseat(scope, { classIds: [session.class_id], clientIds: [client_id] });
+  }
   return row;
 }
 

@@ -1,6 +1,5 @@
 import type { Booking, BookingQuery, Page } from '@studio/core';
-import type { Expression, SelectQueryBuilder } from 'kysely';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
@@ -8,7 +7,6 @@ import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Db, Tables } from '../../db/tables';
 import type { BookingRow } from '../../db/tables/bookings';
-import type { SessionRow } from '../../db/tables/schedule';
 import { notFound } from '../../refusal';
 import { type Totals, totalsView } from '../../amounts';
 
@@ -48,7 +46,7 @@ export function describedBookings(
 }
 
 export function bookingView(scope: Scope, booking: DescribedBooking): Booking {
-  return { ...booking, ...totalsView(scope, booking) };
+  return { ...booking, ...totalsView(scope, booking), make_up: booking.make_up_id !== null };
 }
 
 export function findBooking(scope: Scope, id: string): Promise<BookingRow> {
@@ -82,11 +80,6 @@ export async function listBookings(scope: Scope, query: BookingQuery): Promise<P
     rows.where(sql.ref('item_totals.owed'), paid ? '=' : '>', 0),
   );
   return pageOf(bookings, query, { by: ['created_at', 'id'] }, (row) => bookingView(scope, row));
-}
-
-/** The bookings that could cover a session: its own and its class's term bookings. */
-export function mayCover(session: Pick<SessionRow, 'id' | 'class_id'>): Expression<boolean> {
-  return sql`bookings.class_id = ${session.class_id} and (bookings.session_id is null or bookings.session_id = ${session.id})`;
 }
 
 export function bookingsWhere(

@@ -6,6 +6,8 @@ import type { BookingRow } from '../../db/tables/bookings';
 import { invalid } from '../../refusal';
 import { itemOf } from '../money/account';
 import { endPrices } from '../money/prices';
+import { returnMakeUps } from '../seats/make-ups';
+import { blankMarks } from '../seats/marks';
 import { findBooking, getBooking } from './bookings';
 import { returnPackSession } from './packs';
 import { settleBookings } from './settle';
@@ -24,11 +26,7 @@ export async function clearMarks(
     .where(of, 'in', ids)
     .execute();
   for (const { pack_id } of marks) if (pack_id !== null) await returnPackSession(scope, pack_id);
-  await scope.db
-    .updateTable('attendance')
-    .set({ present: null, pack_id: null })
-    .where(of, 'in', ids)
-    .execute();
+  await blankMarks(scope, of, ids);
   await reviewStanding(
     scope,
     marks.filter(({ present }) => present).map(({ booking_id }) => booking_id),
@@ -36,7 +34,7 @@ export async function clearMarks(
 }
 
 interface Withdrawal {
-  /** The price that stands. Without it, the default for each booking does. */
+  /** The price that stands. Without it, each one's default does. `whole` spends a make-up too. */
   keep?: number | 'whole';
   /** Their session is cancelled, so nothing stands. */
   lostSession?: boolean;
@@ -47,19 +45,18 @@ interface Withdrawal {
 export async function markCancelled(
   scope: Scope,
   bookings: readonly BookingRow[],
-  { lostSession = false, keepMarks = false }: Withdrawal = {},
+  { keep, lostSession = false, keepMarks = false }: Withdrawal = {},
 ): Promise<void> {
   const onPacks = bookings.filter(({ type }) => type === 'pack').map(({ id }) => id);
   if (!keepMarks) await clearMarks(scope, 'booking_id', onPacks);
+  const ids = bookings.map(({ id }) => id);
   await scope.db
     .updateTable('bookings')
     .set({ status: 'cancelled', cancelled_at: scope.now, lost_session: lostSession })
-    .where(
-      'id',
-      'in',
-      bookings.map(({ id }) => id),
-    )
+    .where('id', 'in', ids)
     .execute();
+  const onMakeUps = bookings.filter(({ make_up_id }) => make_up_id !== null).map(({ id }) => id);
+  if (keep !== 'whole') await returnMakeUps(scope, onMakeUps);
 }
 
 /** Cancels live bookings. The caller settles them, once, with whatever else it changed. */

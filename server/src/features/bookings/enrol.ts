@@ -1,6 +1,5 @@
 import {
   type Booking,
-  bookingsByClient,
   covers,
   type Enrolment,
   meetingDays,
@@ -16,11 +15,13 @@ import { conflict, invalid } from '../../refusal';
 import { requireClients } from '../clients/clients';
 import { withPayments } from '../money/purchases';
 import { findClass } from '../schedule/classes';
-import { isYetToStart, sessionLabel, sessionsWhere, sessionView } from '../schedule/sessions';
+import { isYetToStart, sessionsWhere, sessionView } from '../schedule/sessions';
 import { getTerm, requireOpen } from '../schedule/terms';
+import { classFull, requireSeats } from '../seats/availability';
+import { marked } from '../seats/marks';
 import { bookingsWhere, getBookings } from './bookings';
 import { withdraw } from './cancel';
-import { classFull, newPlace, type Place, type Pricing, savePlaces } from './places';
+import { newPlace, type Place, type Pricing, savePlaces } from './places';
 import { settleBookings } from './settle';
 
 interface ClassState {
@@ -29,20 +30,23 @@ interface ClassState {
   live: BookingRow[];
 }
 
-function requireSpace(
+/** Until a class has sessions, its capacity is all there is to go by. */
+async function requireSpace(
   scope: Scope,
   { template, sessions, live }: ClassState,
   places: Place[],
-): void {
-  if (sessions.length === 0 && live.length + places.length > template.capacity) {
-    throw classFull(template.name, live.length, template.capacity, live.length + places.length);
+  { starts_on, override_capacity }: Enrolment,
+): Promise<void> {
+  const { name, capacity } = template;
+  if (sessions.length === 0 && !override_capacity && live.length + places.length > capacity) {
+    throw classFull(name, live.length, capacity, places.length);
   }
-  for (const session of sessions.filter((each) => isYetToStart(each, scope.now))) {
-    const after = bookingsByClient<Place>([...live, ...places], session).size;
-    if (after > session.capacity && after > session.booked_count) {
-      throw classFull(sessionLabel(scope, session), session.booked_count, session.capacity, after);
-    }
-  }
+  await requireSeats(
+    scope,
+    sessions.filter((each) => isYetToStart(each, scope.now) && each.date >= (starts_on ?? '')),
+    places.map(({ client_id }) => client_id),
+    { override_capacity },
+  );
 }
 
 /** The single-session bookings that a term place takes over: unmarked, with no payment. */
@@ -62,15 +66,8 @@ async function replacedBy(
   if (overlapping.length === 0) return [];
   const ids = overlapping.map(({ id }) => id);
   const paid = await withPayments(scope, ids);
-  const marks = await scope.db
-    .selectFrom('attendance')
-    .select('booking_id')
-    .where('booking_id', 'in', ids)
-    .where('present', 'is not', null)
-    .execute();
-  return overlapping.filter(
-    ({ id }) => !paid.has(id) && !marks.some(({ booking_id }) => booking_id === id),
-  );
+  const withMarks = await marked(scope, 'booking_id', ids);
+  return overlapping.filter(({ id }) => !paid.has(id) && !withMarks.has(id));
 }
 
 /** Books term places, all or none, and returns the new ones. `bookingId` is for a single client. */
@@ -85,6 +82,9 @@ export async function enrol(
   const term = await getTerm(scope, template.term_id);
   requireOpen(term);
   if (template.ended) throw conflict('class_ended', `${template.name} has ended.`);
+  if (template.date !== null) {
+    throw invalid({ class_id: `${template.name} is a one-off. Book its session as a drop-in.` });
+  }
   const { starts_on = null } = enrolment;
   if (starts_on !== null && starts_on > term.end_date) {
     throw invalid({
@@ -117,7 +117,7 @@ export async function enrol(
     template.weekday,
     sessions.map((session) => sessionView(scope, session)),
   );
-  if (!enrolment.override_capacity) requireSpace(scope, state, places);
+  await requireSpace(scope, state, places, enrolment);
   await withdraw(scope, await replacedBy(scope, state, places));
   await savePlaces(scope, places, {
     usual: proRataPrice(template.term_price, days, starts_on),

@@ -17,7 +17,7 @@ import { settleBookings } from './settle';
 import { priceSoFar, useOf } from './standing';
 
 async function moveDropIn(scope: Scope, booking: BookingRow, move: BookingMove): Promise<Booking> {
-  const { id, client_id } = booking;
+  const { id, client_id, make_up_id } = booking;
   if (!move.session_id) throw invalid({ session_id: 'Choose the session to move it to.' });
   const session = await findSession(scope, move.session_id);
   if ((await useOf(scope, [booking])).attended.has(id)) {
@@ -29,6 +29,7 @@ async function moveDropIn(scope: Scope, booking: BookingRow, move: BookingMove):
     client_id,
     type: 'drop_in',
     override_capacity: move.override_capacity,
+    make_up: make_up_id !== null && (booking.status === 'cancelled' || { id: make_up_id }),
     replaces: booking,
     pricing: { usual, movedFrom: { ref_id: id, price: 0 } },
   });

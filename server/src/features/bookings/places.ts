@@ -6,7 +6,6 @@ import { uniq } from 'lodash-es';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
-import { conflict, type Refusal } from '../../refusal';
 import { minorUnits } from '../../amounts';
 import { itemsById } from '../money/account';
 import { type NewPrice, recordSales } from '../money/prices';
@@ -15,15 +14,16 @@ import { fullPriceOf } from '../money/work-out';
 export type Place = Omit<BookingRow, 'studio_id'>;
 
 type Claim = Pick<Place, 'client_id' | 'term_id' | 'class_id' | 'type'> &
-  Partial<Pick<Place, 'session_id' | 'starts_on'>> & { id?: string | null };
+  Partial<Pick<Place, 'session_id' | 'starts_on' | 'make_up_id'>> & { id?: string | null };
 
 export function newPlace(scope: Scope, claim: Claim): Place {
-  const { id, session_id = null, starts_on = null, ...booked } = claim;
+  const { id, session_id = null, starts_on = null, make_up_id = null, ...booked } = claim;
   return {
     ...booked,
     id: id ?? randomUUID(),
     session_id,
     starts_on,
+    make_up_id,
     status: 'booked',
     lost_session: false,
     created_at: scope.now,
@@ -49,6 +49,7 @@ async function restOfEarlierPrices(
   scope: Scope,
   places: readonly Place[],
 ): Promise<Map<string, number>> {
+  if (places.length === 0) return new Map();
   const earlier = await scope.db
     .selectFrom('bookings')
     .innerJoin('item_totals', 'item_totals.ref_id', 'bookings.id')
@@ -72,35 +73,33 @@ async function restOfEarlierPrices(
   return rests;
 }
 
-/** Saves and prices the bookings. The caller settles them. */
+/** Saves and prices the bookings, all alike or each by itself. The caller settles them. */
 export async function savePlaces(
   scope: Scope,
   places: readonly Place[],
-  { usual, agreed, shares, movedFrom }: Pricing,
+  pricing: Pricing | ((place: Place) => Pricing),
 ): Promise<void> {
-  const price = agreed == null ? usual : minorUnits(scope, 'amount', agreed);
-  const rests = agreed == null && !movedFrom ? await restOfEarlierPrices(scope, places) : undefined;
-  await insertRows(scope, 'bookings', places);
-  await recordSales(
+  const priced = places.map((place) => ({
+    place,
+    ...(typeof pricing === 'function' ? pricing(place) : pricing),
+  }));
+  const atUsual = priced.filter(({ agreed, movedFrom }) => agreed == null && !movedFrom);
+  const rests = await restOfEarlierPrices(
     scope,
-    places.map((place) => ({
+    atUsual.map(({ place }) => place),
+  );
+  const sales = priced.map(({ place, usual, agreed, shares, movedFrom }) => {
+    const price = agreed == null ? usual : minorUnits(scope, 'amount', agreed);
+    return {
       ref_id: place.id,
       client_id: place.client_id,
       type: place.type,
       term_id: place.term_id,
-      price: Math.min(price, rests?.get(placeKey(place)) ?? price),
+      price: Math.min(price, rests.get(placeKey(place)) ?? price),
       shares,
       movedFrom,
-    })),
-  );
-}
-
-export function classFull(
-  what: string,
-  taken: number,
-  capacity: number,
-  after = taken + 1,
-): Refusal {
-  const group = after > taken + 1 ? ` This would make it ${after}.` : '';
-  return conflict('class_full', `${what} has ${taken} of ${capacity} places taken.${group}`);
+    };
+  });
+  await insertRows(scope, 'bookings', places);
+  await recordSales(scope, sales);
 }

@@ -17,27 +17,38 @@ export interface Use {
   sessionsSoFar: Map<string, string[]>;
 }
 
-/** The ids of each booking's sessions that started while it was live, less cancelled ones. */
+/** The ids of each booking's sessions that have started, less cancelled ones with no make-up. */
 async function sessionsSoFar(
   scope: Scope,
   bookings: readonly BookingRow[],
 ): Promise<Map<string, string[]>> {
-  const started = await scope.db
+  const started = scope.db
     .selectFrom('sessions')
-    .select(['id', 'class_id', 'date', 'starts_at'])
-    .where('class_id', 'in', uniq(bookings.map(({ class_id }) => class_id)))
-    .where('starts_at', '<=', scope.now)
-    .where('cancelled_by', 'is', null)
+    .where('sessions.class_id', 'in', uniq(bookings.map(({ class_id }) => class_id)))
+    .where('starts_at', '<=', scope.now);
+  const seats = await started
+    .innerJoin('seats', 'seats.session_id', 'sessions.id')
+    .leftJoin('make_ups', (join) =>
+      join
+        .onRef('make_ups.session_id', '=', 'seats.session_id')
+        .onRef('make_ups.client_id', '=', 'seats.client_id')
+        .on('exchanged_at', 'is', null),
+    )
+    .select(['sessions.id', 'seats.booking_id'])
+    .distinct()
+    .where('seats.client_id', 'in', uniq(bookings.map(({ client_id }) => client_id)))
+    .where((eb) => eb('cancelled_by', 'is', null).or('make_ups.id', 'is not', null))
     .execute();
-  const ofClass = groupBy(started, 'class_id');
+  const ran = await started.select(['id', 'starts_at']).where('cancelled_by', 'is', null).execute();
+  const seatsOf = groupBy(seats, 'booking_id');
   return new Map(
-    bookings.map(({ id, class_id, session_id, starts_on, cancelled_at }) => {
-      const had = (ofClass[class_id] ?? []).filter(
-        (session) =>
-          (session_id ?? session.id) === session.id &&
-          session.date >= (starts_on ?? '') &&
-          session.starts_at <= (cancelled_at ?? scope.now),
-      );
+    bookings.map(({ id, session_id, cancelled_at }) => {
+      const had =
+        session_id === null
+          ? (seatsOf[id] ?? [])
+          : ran.filter(
+              (own) => own.id === session_id && own.starts_at <= (cancelled_at ?? scope.now),
+            );
       return [id, had.map((session) => session.id)];
     }),
   );

@@ -38,10 +38,12 @@ async function currentClients(scope: Scope, ids: string[]): Promise<Client[]> {
 
 async function sessionMembers(scope: Scope, id: string): Promise<Members> {
   const session = await findSession(scope, id);
-  const { entries } = await registerOf(scope, session);
+  const { entries, away = [] } = await registerOf(scope, session);
+  // Those who are away need to hear only of a cancellation, which may give them something.
+  const due = session.cancelled_by ? [...entries, ...away] : entries;
   const bookings = session.cancelled_by ? await bookingsWhere(scope, { session_id: id }) : [];
   const clients = await currentClients(scope, [
-    ...entries.map(({ client }) => client.id),
+    ...due.map(({ client }) => client.id),
     ...bookings.filter(({ lost_session }) => lost_session).map(({ client_id }) => client_id),
   ]);
   const when = whenIs(scope, session);

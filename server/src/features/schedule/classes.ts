@@ -9,16 +9,17 @@ import {
   weekdayOf,
 } from '@studio/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import { omit } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
-import { isRepeat, requireRoom, requireRow } from '../../db/rows';
+import { insertRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { ClassRow } from '../../db/tables/schedule';
-import { notFound } from '../../refusal';
+import { invalid, notFound } from '../../refusal';
 import { decimal, minorUnits } from '../../amounts';
-import { getTerm, requireOpen } from './terms';
+import { getTerm, requireOpen, requireTeachingDay } from './terms';
 
 const MAX_CLASSES_PER_TERM = 200;
 
@@ -70,7 +71,7 @@ export async function listClasses(scope: Scope, query: ClassQuery): Promise<Page
   return pageOf(bySlot, query, { by: ['slot', 'id'] }, (row) => classView(scope, row));
 }
 
-export async function createClass(scope: Scope, input: NewClass): Promise<ClassTemplate> {
+export async function createClass(scope: Scope, input: NewClass): Promise<ClassRow> {
   const term = await getTerm(scope, input.term_id);
   const details = {
     ...input,
@@ -86,6 +87,7 @@ export async function createClass(scope: Scope, input: NewClass): Promise<ClassT
   };
   if (!(await isRepeat(scope, 'classes', input.id, details))) {
     requireOpen(term);
+    if (details.date !== null) requireTeachingDay(term, details.date);
     const siblings = scope.db.selectFrom('classes').where('term_id', '=', term.id);
     await requireRoom(siblings, { limit: MAX_CLASSES_PER_TERM, of: 'classes in a term' });
     await scope.db
@@ -93,7 +95,7 @@ export async function createClass(scope: Scope, input: NewClass): Promise<ClassT
       .values({ ...details, generated: false, ended: false })
       .execute();
   }
-  return getClass(scope, details.id);
+  return findClass(scope, details.id);
 }
 
 export function storeClass(
@@ -103,19 +105,57 @@ export function storeClass(
 ): Promise<ClassRow> {
   return scope.db
     .updateTable('classes')
-    .set({ ...changes, id })
+    .set({ ...changes, ...(changes.date && { weekday: weekdayOf(changes.date) }), id })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('class'));
 }
 
-/** Saves the class alone; the caller brings its sessions in line. */
-export function saveClass(scope: Scope, id: string, changes: ClassChanges): Promise<ClassRow> {
+export async function markGenerated(scope: Scope, templates: readonly ClassRow[]): Promise<void> {
+  const ids = templates.filter(({ generated }) => !generated).map(({ id }) => id);
+  if (ids.length === 0) return;
+  await scope.db.updateTable('classes').set({ generated: true }).where('id', 'in', ids).execute();
+}
+
+/** Saves the class alone; the caller brings its sessions in line. A one-off stays one. */
+export async function saveClass(
+  scope: Scope,
+  template: ClassRow,
+  changes: ClassChanges,
+): Promise<ClassRow> {
+  if (changes.date !== undefined && changes.date !== template.date) {
+    if (template.date === null)
+      throw invalid({ date: 'A weekly class has a weekday, not a date.' });
+    requireTeachingDay(await getTerm(scope, template.term_id), changes.date);
+  }
   const price = (name: 'drop_in_price' | 'term_price'): number | undefined =>
     changes[name] === undefined ? undefined : minorUnits(scope, name, changes[name]);
-  return storeClass(scope, id, {
+  const saved = {
     ...changes,
     drop_in_price: price('drop_in_price'),
     term_price: price('term_price'),
-  });
+  };
+  const isOneOff = template.date !== null;
+  return storeClass(scope, template.id, isOneOff ? omit(saved, 'weekday', 'term_price') : saved);
+}
+
+/** Copies the weekly classes that have not ended, and gives each copy by its original's id. */
+export async function copyClasses(
+  scope: Scope,
+  fromTermId: string,
+  term_id: string,
+): Promise<Map<string, ClassRow>> {
+  const copies = new Map(
+    (await classesOfTerm(scope, fromTermId))
+      .filter(({ ended, date }) => !ended && date === null)
+      .map((source) => [source.id, { ...source, id: randomUUID(), term_id, generated: false }]),
+  );
+  const rows = [...copies.values()].map((copy) => omit(copy, 'studio_id'));
+  await insertRows(scope, 'classes', rows);
+  return copies;
+}
+
+/** With its sessions, seats and bookings. */
+export async function removeClass(scope: Scope, id: string): Promise<void> {
+  await scope.db.deleteFrom('classes').where('id', '=', id).execute();
 }

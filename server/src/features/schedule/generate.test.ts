@@ -57,7 +57,7 @@ it('is repeatable, and never revives a cancelled session', async () => {
   expect(sessions.map(({ status }) => status).slice(0, 3)).toEqual(['done', 'done', 'scheduled']);
 });
 
-it('adds only sessions yet to start after the first generation', async () => {
+it('follows a correction of the term’s dates into the past too', async () => {
   const { api } = await server.signUp();
   const term = await addDraftTerm(api, { start_date: TODAY });
   await addClass(api, term);
@@ -66,7 +66,7 @@ it('adds only sessions yet to start after the first generation', async () => {
     body: { start_date: '2027-01-01', end_date: '2027-04-28' },
   });
   const { items } = await api(sessionApi.generate, { body: { term_id: term.id } });
-  expect([items.at(0)?.date, items.at(-1)?.date]).toEqual([TODAY, '2027-04-28']);
+  expect([items.at(0)?.date, items.at(-1)?.date]).toEqual(['2027-01-06', '2027-04-28']);
 });
 
 it('pages through classes from Monday, and through sessions by time', async () => {

@@ -1,15 +1,15 @@
 import {
   addMs,
+  type Compensation,
   type Instant,
   instantAt,
-  isTeachingDay,
   MINUTE_MS,
   type Page,
   type Session,
   type SessionChanges,
   type SessionQuery,
 } from '@studio/core';
-import { isMatch, pick } from 'lodash-es';
+import { groupBy, isMatch, partition, pick, uniq } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
@@ -17,9 +17,9 @@ import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
 import { formatsFor } from '../../formats';
-import { conflict, invalid } from '../../refusal';
+import { conflict } from '../../refusal';
 import { decimal } from '../../amounts';
-import { getTerm, requireOpen } from './terms';
+import { getTerm, requireOpen, requireTeachingDay } from './terms';
 
 const SHOWN_IN_CALENDARS = [
   'starts_at',
@@ -79,6 +79,32 @@ export async function sessionsWhere(
   return sessions.sort((a, b) => Date.parse(a.starts_at) - Date.parse(b.starts_at));
 }
 
+export function sessionsOfClasses(
+  scope: Scope,
+  classIds: readonly string[],
+): Promise<SessionRow[]> {
+  if (classIds.length === 0) return Promise.resolve([]);
+  return scope.db.selectFrom('sessions').selectAll().where('class_id', 'in', classIds).execute();
+}
+
+/** The names of the other running sessions that overlap any of these. */
+export async function clashesWith(
+  scope: Scope,
+  sessions: readonly SessionRow[],
+): Promise<string[]> {
+  if (sessions.length === 0) return [];
+  const sameDays = await scope.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('date', 'in', uniq(sessions.map(({ date }) => date)))
+    .where('cancelled_by', 'is', null)
+    .execute();
+  const overlap = (a: SessionRow, b: SessionRow): boolean =>
+    a.id !== b.id && a.starts_at < endOf(b) && b.starts_at < endOf(a);
+  const clashing = sameDays.filter((other) => sessions.some((own) => overlap(own, other)));
+  return uniq(clashing.map(({ name }) => name));
+}
+
 export async function listSessions(scope: Scope, query: SessionQuery): Promise<Page<Session>> {
   await requireReferences(scope, query);
   const { from, to, term_id, class_id } = query;
@@ -105,6 +131,56 @@ export async function reviseSession(
     .set({ ...changes, ...revision })
     .where('id', '=', session.id)
     .execute();
+  scope.roomChanged.add(session.class_id);
+}
+
+/** The instructor's cancellation replaces one by the term's dates, and nothing replaces hers. */
+export async function storeCancellation(
+  scope: Scope,
+  sessions: readonly SessionRow[],
+  cancelled_by: NonNullable<SessionRow['cancelled_by']>,
+  compensation: Compensation,
+): Promise<void> {
+  const [running, cancelled] = partition(sessions, { cancelled_by: null });
+  for (const session of cancelled.filter((each) => each.cancelled_by === 'term_dates')) {
+    await reviseSession(scope, session, { cancelled_by });
+  }
+  if (running.length === 0) return;
+  const ids = running.map(({ id }) => id);
+  await scope.db
+    .updateTable('sessions')
+    .set({ cancelled_by, compensation, updated_at: scope.now })
+    .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
+    .where('id', 'in', ids)
+    .execute();
+  for (const { class_id } of running) scope.roomChanged.add(class_id);
+}
+
+export async function deleteSessions(scope: Scope, sessions: readonly SessionRow[]): Promise<void> {
+  if (sessions.length === 0) return;
+  const ids = sessions.map(({ id }) => id);
+  await scope.db.deleteFrom('sessions').where('id', 'in', ids).execute();
+  for (const { class_id } of sessions) scope.roomChanged.add(class_id);
+}
+
+/** For the writer of seats alone. */
+export async function storeSeatCounts(
+  scope: Scope,
+  counts: readonly Pick<SessionRow, 'id' | 'booked_count' | 'held_count'>[],
+): Promise<void> {
+  const alike = groupBy(counts, ({ booked_count, held_count }) =>
+    [booked_count, held_count].join(),
+  );
+  for (const group of Object.values(alike)) {
+    const ids = group.map(({ id }) => id);
+    const changed = await scope.db
+      .updateTable('sessions')
+      .set(pick(group[0], 'booked_count', 'held_count'))
+      .where('id', 'in', ids)
+      .returning('class_id')
+      .execute();
+    for (const { class_id } of changed) scope.roomChanged.add(class_id);
+  }
 }
 
 export async function moveSession(
@@ -125,9 +201,7 @@ export async function moveSession(
   if (date !== session.date || start_time !== session.start_time) {
     const term = await getTerm(scope, session.term_id);
     requireOpen(term);
-    if (!isTeachingDay(term, date)) {
-      throw invalid({ date: `Choose a day inside ${term.name} that is not an exclusion date.` });
-    }
+    requireTeachingDay(term, date);
     const starts_at = instantAt(date, start_time, scope.studio.timezone);
     const original = session.moved_from ?? session.starts_at;
     Object.assign(revised, {

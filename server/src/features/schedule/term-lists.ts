@@ -1,6 +1,8 @@
-import type { Instant, Term } from '@studio/core';
+import { dayIn, type Instant, type Term, termStatusOn } from '@studio/core';
+import { sql } from 'kysely';
 
 import type { Scope } from '../../db/store';
+import type { Db } from '../../db/tables';
 
 export async function activeTermIds(scope: Scope): Promise<string[]> {
   const terms = await scope.db
@@ -36,4 +38,19 @@ export function draftTerms(scope: Scope): Promise<Draft[]> {
     .orderBy('start_date')
     .orderBy('id')
     .execute();
+}
+
+/** In any studio, the terms stored as active whose last day has passed. */
+export async function finishedTerms(
+  shared: Db,
+  now: Instant,
+): Promise<{ id: string; studio_id: string }[]> {
+  const candidates = await shared
+    .selectFrom('terms')
+    .innerJoin('studios', 'studios.id', 'terms.studio_id')
+    .select(['terms.id', 'studio_id', 'status', 'end_date', 'timezone'])
+    .where('status', '=', sql.lit('active' as const))
+    .where('end_date', '<=', now.slice(0, 10))
+    .execute();
+  return candidates.filter((term) => termStatusOn(term, dayIn(now, term.timezone)) === 'closed');
 }

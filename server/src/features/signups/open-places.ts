@@ -5,7 +5,7 @@ import type { Scope } from '../../db/store';
 import { decimal } from '../../amounts';
 import type { Listing } from '../listing/listing';
 import { waysSold } from '../listing/ways-sold';
-import { termPlaces } from './places';
+import { termPlaces } from '../seats/availability';
 
 /** One session, or with no `session_id` the class's whole term. */
 export interface Target {

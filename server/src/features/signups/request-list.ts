@@ -1,5 +1,4 @@
 import {
-  covers,
   fullName,
   type Page,
   type SignupQuery,
@@ -17,7 +16,8 @@ import type { BookingRow } from '../../db/tables/bookings';
 import type { SignupRow } from '../../db/tables/signups';
 import { notFound } from '../../refusal';
 import { decimal } from '../../amounts';
-import { type TermPlace, termPlaces } from './places';
+import { type TermPlace, termPlaces } from '../seats/availability';
+import { seatKey, seatsIn } from '../seats/seats';
 
 type NamedRow = SignupRow & { first_name: string; last_name: string };
 type NamedRequests = SelectQueryBuilder<Tables, 'signup_requests' | 'clients', NamedRow>;
@@ -61,6 +61,7 @@ function describerFor(
   scope: Scope,
   place: TermPlace,
   bookings: BookingRow[],
+  seated: Set<string>,
   pending: NamedRow[],
 ): (row: NamedRow) => SignupRequest {
   const sessionOf = (row: SignupRow): TermPlace['sessions'][number] | undefined =>
@@ -69,12 +70,10 @@ function describerFor(
     bookings.filter(({ status }) => status === 'booked'),
     'client_id',
   );
-  const isBooked = (row: SignupRow): boolean => {
-    const session = sessionOf(row);
-    return (live[row.client_id] ?? []).some((booking) =>
-      session ? covers(booking, session) : booking.type === 'term',
-    );
-  };
+  const isBooked = ({ client_id, session_id }: SignupRow): boolean =>
+    session_id === null
+      ? (live[client_id] ?? []).some(({ type }) => type === 'term')
+      : seated.has(seatKey({ client_id, session_id }));
   const unbooked = pending.filter((row) => !isBooked(row));
 
   return (row) => {
@@ -123,6 +122,9 @@ async function described(scope: Scope, rows: NamedRow[]): Promise<SignupRequest[
     .orderBy(OLDEST_FIRST[0])
     .orderBy(OLDEST_FIRST[1])
     .execute();
+  const askedFor = uniq([...rows, ...pending].flatMap(({ session_id }) => session_id ?? []));
+  const seats = await seatsIn(scope, askedFor);
+  const seated = new Set(seats.filter(({ state }) => state !== 'held').map(seatKey));
   const describers = new Map(
     (await termPlaces(scope, classIds)).map((place) => {
       const ofClass = ({ class_id }: { class_id: string }): boolean =>
@@ -131,6 +133,7 @@ async function described(scope: Scope, rows: NamedRow[]): Promise<SignupRequest[
         scope,
         place,
         bookings.filter(ofClass),
+        seated,
         pending.filter(ofClass),
       );
       return [place.template.id, describe];

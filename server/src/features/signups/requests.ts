@@ -10,7 +10,7 @@ import { publicListing } from '../listing/listing';
 import { getTerm, requireOpen } from '../schedule/terms';
 import { dropNotice, sendNotice } from './notices';
 import { type OpenPlace, placeFor, openPlaces, type Target, type Wish } from './open-places';
-import { termPlaces } from './places';
+import { termPlaces } from '../seats/availability';
 import { getRequest } from './request-list';
 import { answerStatusPages } from './status-pages';
 

@@ -4,7 +4,7 @@ import { rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';
 import { sha256 } from '../../secrets';
-import { termPlaces } from './places';
+import { termPlaces } from '../seats/availability';
 import { getRequest } from './request-list';
 
 /** What a status page says. Nothing in it tells who asked. */

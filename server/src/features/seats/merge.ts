@@ -1,0 +1,58 @@
+import type { SeatState } from '@studio/core';
+import { groupBy, sortBy } from 'lodash-es';
+
+import type { Scope } from '../../db/store';
+import { SEAT_COLUMNS, writeSeats } from './seats';
+
+const BEST_SEAT_FIRST: SeatState[] = ['booked', 'away', 'held'];
+const BEST_MARK_FIRST = [true, false, null];
+
+/** Returns the packs that paid for the marks that gave way. */
+async function moveMarks(scope: Scope, fromId: string, toId: string): Promise<string[]> {
+  const marks = await scope.db
+    .selectFrom('attendance')
+    .selectAll()
+    .where('client_id', 'in', [fromId, toId])
+    .execute();
+  const ranked = sortBy(marks, ({ present }) => BEST_MARK_FIRST.indexOf(present));
+  const beaten = Object.values(groupBy(ranked, 'session_id')).flatMap((pair) => pair.slice(1));
+  if (beaten.length > 0) {
+    const ids = beaten.map(({ id }) => id);
+    await scope.db.deleteFrom('attendance').where('id', 'in', ids).execute();
+  }
+  await scope.db
+    .updateTable('attendance')
+    .set({ client_id: toId })
+    .where('client_id', '=', fromId)
+    .execute();
+  return beaten.flatMap(({ pack_id }) => pack_id ?? []);
+}
+
+/**
+ * Moves one client's seats, marks and make-ups to another, who already has their bookings. A
+ * present mark beats any other. Returns a pack's id for each session that it is owed back.
+ */
+export async function moveSeats(scope: Scope, fromId: string, toId: string): Promise<string[]> {
+  const seats = await scope.db
+    .selectFrom('seats')
+    .select(SEAT_COLUMNS)
+    .where('client_id', 'in', [fromId, toId])
+    .execute();
+  const ranked = sortBy(seats, [
+    ({ state }) => BEST_SEAT_FIRST.indexOf(state),
+    ({ client_id }) => client_id === fromId,
+  ]);
+  const winners = Object.values(groupBy(ranked, 'session_id')).flatMap((pair) => pair.slice(0, 1));
+  await writeSeats(scope, {
+    remove: seats.filter(({ client_id }) => client_id === fromId),
+    save: winners
+      .filter(({ client_id }) => client_id === fromId)
+      .map((seat) => ({ ...seat, client_id: toId })),
+  });
+  await scope.db
+    .updateTable('make_ups')
+    .set({ client_id: toId })
+    .where('client_id', '=', fromId)
+    .execute();
+  return moveMarks(scope, fromId, toId);
+}
