@@ -11,6 +11,7 @@ import { ShortfallHost } from './src/components/credits/BuyCreditsSheet';
 import { onCallFailed } from './src/data/api';
 import { queryClient } from './src/data/cache';
 import { watchConnection } from './src/data/connection';
+import { LiveUpdates } from './src/data/live/LiveUpdates';
 import { ReceiptResender } from './src/data/purchases/ReceiptResender';
 import { QueueSync } from './src/data/queue/QueueSync';
 import { ReviewPrompt } from './src/data/ReviewPrompt';
@@ -28,6 +29,7 @@ onCallFailed(reportFailedCall);
 
 /** Whatever runs, or floats over the screens, for as long as someone is signed in. */
 const signedInHosts: Record<string, ComponentType> = {
+  LiveUpdates,
   StudioRefresh,
   QueueSync,
   ShortfallHost,

@@ -15,6 +15,12 @@ export function unauthorized(message: string): Refusal {
   return new Refusal(401, { code: 'unauthorized', message }, { 'www-authenticate': 'Bearer' });
 }
 
+/** Tells a phone to forget the studio. */
+export function accountDeleted(): Refusal {
+  const { status, detail, headers } = unauthorized('This account has been deleted.');
+  return new Refusal(status, { ...detail, account_deleted: true }, headers);
+}
+
 export function notFound(thing: string): Refusal {
   return new Refusal(404, { code: 'not_found', message: `That ${thing} was not found.` });
 }

@@ -60,8 +60,17 @@ export async function checkConnection(): Promise<void> {
   else if (mine === latest) settle(false);
 }
 
+const freshStartListeners = new Set<() => void>();
+
+/** The network changed or the app came back, so a request that is still open may be dead. */
+export function onFreshStart(listener: () => void): () => void {
+  freshStartListeners.add(listener);
+  return () => freshStartListeners.delete(listener);
+}
+
 function startAfresh(): void {
   misses = 0;
+  for (const listener of freshStartListeners) listener();
   void checkConnection();
 }
 

@@ -9,18 +9,12 @@ import {
 import { type PagedRead, type Read, usePagedRead, useRead } from './cache/reads';
 import { writeHook } from './cache/use-write';
 
-const SENDING_POLL_MS = 1000;
-/** A gateway may report on a sent message at any time. */
-const SENT_POLL_MS = 15_000;
-
 export function useBatches(): PagedRead<BatchSummary> {
   return usePagedRead(messageApi.list, { query: {} });
 }
 
 export function useBatch(id: string): Read<MessageBatch> {
-  const pollMs = (batch: MessageBatch | undefined): number | false =>
-    batch?.route === 'server' && (batch.counts.queued > 0 ? SENDING_POLL_MS : SENT_POLL_MS);
-  return useRead(messageApi.get, { id }, { pollMs });
+  return useRead(messageApi.get, { id });
 }
 
 /** A read, so it is fetched again once an excluded client has been put right. */

@@ -1,11 +1,11 @@
-import { MINUTE_MS, signupApi, type SignupRequest } from '@studio/core';
+import { signupApi, type SignupRequest } from '@studio/core';
 
 import { type Read, useReadAll } from './cache/reads';
 import { writeHook } from './cache/use-write';
 
-/** Oldest first. Visitors add to it at any time, so it is read again every minute. */
+/** Oldest first. */
 export function usePendingRequests(): Read<SignupRequest[]> {
-  return useReadAll(signupApi.list, { query: { status: 'pending' } }, { pollMs: MINUTE_MS });
+  return useReadAll(signupApi.list, { query: { status: 'pending' } });
 }
 
 export const useAcceptRequest = writeHook(signupApi.accept);

@@ -22,6 +22,8 @@ type Handler<E extends Endpoint> = (request: Received<E>) => Reply<E> | Promise<
 export interface FakeServer {
   /** While false, nothing answers. */
   reachable: boolean;
+  /** Sent with every reply. */
+  headers: Record<string, string>;
   /** Answers an endpoint from now on, and returns the growing list of its requests. */
   on: <E extends Endpoint>(endpoint: E, handler: Handler<E>) => Received<E>[];
 }
@@ -39,6 +41,7 @@ export function fakeServer(): FakeServer {
   ];
   const server: FakeServer = {
     reachable: true,
+    headers: {},
     on: <E extends Endpoint>(endpoint: E, handler: Handler<E>) => {
       const received: Received<E>[] = [];
       routes.unshift({
@@ -81,7 +84,7 @@ export function fakeServer(): FakeServer {
       data,
       config,
       statusText: '',
-      headers: {},
+      headers: server.headers,
     });
     try {
       return respond(200, await answer(config));

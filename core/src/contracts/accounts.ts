@@ -136,10 +136,16 @@ export const accountApi = {
     summary: 'End this token',
     reply: field.nothing,
   },
+  signOutOthers: {
+    method: 'POST',
+    path: '/auth/signout-others',
+    summary: 'End every token but this one',
+    reply: field.nothing,
+  },
   setPassword: {
     method: 'PUT',
     path: '/auth/password',
-    summary: 'Set the password',
+    summary: 'Set the password, and end every other token',
     body: newPassword,
     reply: field.nothing,
   },
@@ -158,3 +164,5 @@ export const accountApi = {
     reply: field.nothing,
   },
 } as const satisfies Endpoints;
+
+export * from './changes';

@@ -29,6 +29,8 @@ export const errorReply = z.object({
     needed: z.number().optional(),
     balance: z.number().optional(),
     limit: z.number().optional(),
+    /** On a 401: the token's account has been deleted. */
+    account_deleted: z.boolean().optional(),
   }),
 });
 export type ErrorDetail = z.output<typeof errorReply>['error'];

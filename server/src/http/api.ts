@@ -3,12 +3,15 @@ import {
   field,
   type Parsed,
   type PlannedWrite,
+  READ_FROM_HEADER,
   type Reply,
+  REVISION_HEADER,
   shape,
 } from '@studio/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 
+import { ReadRecorder } from '../db/read-sources';
 import type { Scope } from '../db/store';
 import { studioForToken } from '../features/accounts/tokens';
 import { invalid } from '../refusal';
@@ -81,7 +84,16 @@ export class Api {
   /** A GET reads; anything else runs in the studio's transaction, once per Idempotency-Key. */
   serve<E extends Endpoint>(endpoint: E, handler: Handler<E>, options: Options = {}): void {
     const inTransaction = this.inTransaction(endpoint, handler, options);
-    this.serveUnlocked(endpoint, endpoint.method === 'GET' ? handler : inTransaction, options);
+    const reading: Handler<E> = async ({ studio }, input, exchange) => {
+      const { store } = this.services;
+      const sources = new ReadRecorder();
+      const scope = store.scope(sources.watching(studio), store.shared.withPlugin(sources));
+      const answer = await handler(scope, input, exchange);
+      void exchange.reply.header(REVISION_HEADER, studio.revision);
+      if (sources.tables) void exchange.reply.header(READ_FROM_HEADER, [...sources.tables].join());
+      return answer;
+    };
+    this.serveUnlocked(endpoint, endpoint.method === 'GET' ? reading : inTransaction, options);
     if (!options.unrecorded) {
       this.writes.set(`${endpoint.method} ${endpoint.path}`, { endpoint, handler } as never);
     }

@@ -7,11 +7,13 @@ import { sendCode, spendCode } from '../features/accounts/codes';
 import { deleteAccount } from '../features/accounts/deletion';
 import { checkPassword, setPassword } from '../features/accounts/passwords';
 import { studioView } from '../features/accounts/studio';
-import { issueToken, revokeToken } from '../features/accounts/tokens';
+import { issueToken, revokeOtherTokens, revokeToken } from '../features/accounts/tokens';
+import { changeRoutes } from './changes';
 
 const SIGN_IN_RATE = { max: 120, minutes: 1 };
 
 export const accountRoutes: Routes = (api, services) => {
+  void changeRoutes(api, services);
   const signInRate = rateGuard(api.app, services, SIGN_IN_RATE);
 
   api.serveOpen(accountApi.requestCode, signInRate, async ({ body }) => {
@@ -36,10 +38,14 @@ export const accountRoutes: Routes = (api, services) => {
     { unrecorded: true },
   );
 
+  api.serveAction(accountApi.signOutOthers, (scope, _input, { request }) =>
+    revokeOtherTokens(scope, bearerToken(request)),
+  );
+
   api.serveUnlocked(
     accountApi.setPassword,
-    async (scope, { body }) => {
-      await setPassword(services, scope, body.password);
+    async (scope, { body }, { request }) => {
+      await setPassword(services, scope, body.password, bearerToken(request));
       return {};
     },
     { guard: signInRate },

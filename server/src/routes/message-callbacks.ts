@@ -1,21 +1,11 @@
-import { field } from '@studio/core';
 import type { FastifyRequest } from 'fastify';
 import { Webhook } from 'standardwebhooks';
-import { z } from 'zod';
 
-import type { Db } from '../db/tables';
 import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
-import { notFound, unauthorized } from '../refusal';
+import { unauthorized } from '../refusal';
 import { CALLBACK_PATH } from '../features/messages/delivery';
-
-const deliveryReport = z.object({
-  id: field.id,
-  status: field.choice(['delivered', 'failed']),
-  provider_id: field.line(200).nullish(),
-  error: field.line(500).nullish(),
-});
-type DeliveryReport = z.output<typeof deliveryReport>;
+import { type DeliveryReport, deliveryReport, recordReport } from '../features/messages/reports';
 
 function signedJson(signer: Webhook, { headers }: FastifyRequest, body: string): unknown {
   try {
@@ -23,28 +13,6 @@ function signedJson(signer: Webhook, { headers }: FastifyRequest, body: string):
   } catch {
     throw unauthorized('Send JSON signed with the webhook secret in the last five minutes.');
   }
-}
-
-/** The first report stands; a repeat succeeds and changes nothing. */
-async function recordReport(db: Db, report: DeliveryReport): Promise<void> {
-  const { id, status, provider_id, error } = report;
-  await db
-    .selectFrom('message_deliveries')
-    .select('id')
-    .where('id', '=', id)
-    .where('attempts', '>', 0)
-    .executeTakeFirstOrThrow(() => notFound('delivery'));
-  await db
-    .updateTable('message_deliveries')
-    .set({
-      status,
-      provider_id: provider_id ?? undefined,
-      error: status === 'failed' ? (error ?? 'The gateway could not deliver it.') : null,
-      due_at: null,
-    })
-    .where('id', '=', id)
-    .where('status', 'in', ['queued', 'sent'])
-    .execute();
 }
 
 export const callbackRoutes: Routes = async (api, services) => {
@@ -69,7 +37,7 @@ export const callbackRoutes: Routes = async (api, services) => {
         },
       },
       async ({ body }) => {
-        await recordReport(services.store.shared, body);
+        await recordReport(services.store, body);
         return {};
       },
     );

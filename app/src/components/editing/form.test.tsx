@@ -97,3 +97,42 @@ test('asks before leaving unsaved typing', async () => {
   fireEvent.press(await screen.findByText('Discard'));
   await closed();
 });
+
+test('an edit sends only what she changed, and what may have been saved unheard', async () => {
+  function PackEditor() {
+    const form = useZodForm(packFields, { name: 'Five classes', sessions_total: 5, price: '40' });
+    const change = useWrite(packApi.update, { form });
+    return (
+      <>
+        <FormText form={form} name="name" label="Name" />
+        <FormMoney form={form} name="price" label="Price" />
+        <ActionButton label="Save" onPress={form.submit((body) => change.run({ id: 'p', body }))} />
+      </>
+    );
+  }
+  const failures = [undefined, failure.timeout()];
+  const sent = fakeServer().on(packApi.update, () => {
+    const next = failures.shift();
+    if (next) throw next;
+    return { id: 'p' } as never;
+  });
+  await renderScreen(<PackEditor />);
+  const saveNumber = async (count: number) => {
+    save();
+    await waitFor(() => expect(sent).toHaveLength(count));
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+  };
+  type('Price', '45');
+  await saveNumber(1);
+  type('Name', 'Gift');
+  await saveNumber(2);
+  fireEvent.press(await screen.findByText('Cancel'));
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  type('Name', 'Five classes');
+  await saveNumber(3);
+  expect(sent.map(({ body }) => body)).toEqual([
+    { price: '45.00' },
+    { name: 'Gift' },
+    { name: 'Five classes' },
+  ]);
+});

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import {
   type DefaultValues,
@@ -80,6 +81,10 @@ function extend<Input extends FieldValues, Output>(
   return Object.assign(form, {
     shown,
     isSaving: () => saving,
+    unchangedFields: () =>
+      Object.entries<unknown>(form.formState.defaultValues ?? {})
+        .filter(([name, value]) => isEqual(value, form.getValues()[name]))
+        .map(([name]) => name),
     markSaved: () => {
       form.reset(form.getValues());
     },

@@ -13,6 +13,7 @@ export class ApiError extends Error {
   readonly balance: number | undefined;
   /** Why a receipt was refused. */
   readonly reason: unknown;
+  readonly accountDeleted: boolean;
 
   constructor(
     readonly kind: FailureKind,
@@ -23,6 +24,7 @@ export class ApiError extends Error {
     super(detail?.message ?? i18next.t(`shell.failure.${kind}`));
     this.code = detail?.code ?? kind;
     this.fields = detail?.fields ?? {};
+    this.accountDeleted = detail?.account_deleted ?? false;
     this.needed = detail?.needed;
     this.balance = detail?.balance;
     this.reason = detail?.reason;

@@ -1,4 +1,4 @@
-import { accountApi, clientApi, type Endpoint, termApi } from '@studio/core';
+import { accountApi, clientApi, type Endpoint, revenueApi, termApi } from '@studio/core';
 import { z } from 'zod';
 
 import { failure, fakeServer } from '../../testing/fake-server';
@@ -68,6 +68,15 @@ test.each([
 ])('names the kind of failure (%#)', async (thrown, expected) => {
   fakeServer().on(termApi.activate, () => Promise.reject(thrown));
   await expect(call(termApi.activate, { id: 'spring' })).rejects.toMatchObject(expected);
+});
+
+test('a web page is no answer, whatever the route expects', async () => {
+  const server = fakeServer();
+  server.headers = { 'content-type': 'text/html' };
+  server.on(revenueApi.paymentsCsv, () => '<h1>Village Hall Wi-Fi</h1>');
+  await expect(call(revenueApi.paymentsCsv, { query: {} })).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
 });
 
 test('tells crash reporting only the method, the route pattern and the status', async () => {

@@ -1,5 +1,5 @@
 import { type Endpoint, field, type Page, type Reply, type Sent } from '@studio/core';
-import { isAxiosError } from 'axios';
+import { isAxiosError, isCancel } from 'axios';
 import type { z } from 'zod';
 
 import { newId } from '../../services/ids';
@@ -8,12 +8,15 @@ import { endSession, useSignInStore } from '../sign-in/store';
 import { ApiError, toApiError } from './api-error';
 import { http } from './http';
 import { readReply } from './read-reply';
+import { noteRead } from './read-sources';
 
 interface CallOptions {
   /** Pass the same key again to repeat a write safely. A write without one gets a new key. */
   idempotencyKey?: string;
   /** Sent in place of a JSON body. */
   multipart?: FormData;
+  /** Aborting rejects with something other than an `ApiError`. */
+  signal?: AbortSignal;
 }
 
 /** Holds nothing about a client: `route` is the pattern, such as `/clients/:id`. */
@@ -41,7 +44,7 @@ interface RequestParts {
 export async function call<E extends Endpoint>(
   endpoint: E,
   sent: Sent<E>,
-  { idempotencyKey, multipart }: CallOptions = {},
+  { idempotencyKey, multipart, signal }: CallOptions = {},
 ): Promise<Reply<E>> {
   const { id, slug, query, body } = sent as RequestParts;
   const { method, path } = endpoint;
@@ -51,6 +54,7 @@ export async function call<E extends Endpoint>(
       method,
       url: path.replace(/:(id|slug)/, encodeURIComponent(id ?? slug ?? '')),
       params: query,
+      signal,
       data: method === 'GET' ? undefined : (multipart ?? body ?? {}),
       headers: {
         ...(token !== null && { Authorization: `Bearer ${token}` }),
@@ -62,13 +66,15 @@ export async function call<E extends Endpoint>(
     const reply = isPage ? undefined : readReply(endpoint.reply, response.data);
     if (reply === undefined) throw new ApiError('unreachable', 0);
     noteServerAnswered();
+    if (method === 'GET' && token === useSignInStore.getState().token) noteRead(path, response);
     return reply as Reply<E>;
   } catch (cause) {
+    if (isCancel(cause)) throw cause;
     const error = isAxiosError(cause) ? toApiError(cause) : cause;
     if (!(error instanceof ApiError)) throw error;
     if (error.kind === 'refused') noteServerAnswered();
     else void checkConnection();
-    if (error.status === 401 && token !== null) endSession(token);
+    if (error.status === 401 && token !== null) endSession(token, error.accountDeleted);
     for (const listener of failureListeners)
       listener({ method, route: path, status: error.status });
     throw error;

@@ -18,8 +18,8 @@ export interface Read<Data> {
 interface ReadOptions<Fetched, Data = Fetched> {
   enabled?: boolean;
   select?: (fetched: Fetched) => Data;
-  /** Read again this often, in milliseconds, or as the data so far suggests. */
-  pollMs?: number | ((fetched: Fetched | undefined) => number | false);
+  /** Read again this often, in milliseconds, for a reply that time alone changes. */
+  pollMs?: number;
   /** Keep showing the last answer while new arguments load. */
   keepPrevious?: boolean;
 }
@@ -34,7 +34,7 @@ export function useCached<Fetched, Data = Fetched>(
     queryFn,
     enabled,
     select,
-    refetchInterval: typeof pollMs === 'function' ? (query) => pollMs(query.state.data) : pollMs,
+    refetchInterval: pollMs,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -1,16 +1,21 @@
 import type { Endpoint, Reply, Sent } from '@studio/core';
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import { useCallback, useRef, useState } from 'react';
+import { z } from 'zod';
 
 import { newId } from '../../services/ids';
 import { ApiError, call } from '../api';
+import { expectChange } from '../live/follow';
 import { refreshReads } from './query-client';
 import { type FormTarget, recover } from './write-recovery';
 
 export interface WriteOptions {
   /** Gets the server's messages about its fields, and is told when it has been saved. */
   form?: FormTarget;
+  /** The form starts from suggestions, not from what is saved, so a PATCH sends all of it. */
+  whole?: boolean;
 }
 
 export interface Write<E extends Endpoint> {
@@ -35,6 +40,24 @@ function requestOf<E extends Endpoint>({ asked, overrideCapacity }: Attempt<E>):
     : asked;
 }
 
+/** Leaves out the fields that she did not change, which may have changed elsewhere meanwhile. */
+function onlyChanges<E extends Endpoint>(
+  { method, body: contract }: E,
+  sent: Sent<E>,
+  form: FormTarget,
+  unfinished: Iterable<Attempt<E>>,
+): Sent<E> {
+  if (method !== 'PATCH' || !(contract instanceof z.ZodObject)) return sent;
+  const bodyOf = (parts: Sent<E>): object => (parts as { body: object }).body;
+  // A change whose reply was lost may have landed, so putting it back is a change too.
+  const maybeSaved = [...unfinished].flatMap(({ asked }) => Object.keys(bodyOf(asked)));
+  const fields: Partial<Record<string, z.ZodType>> = contract.shape;
+  const needless = form
+    .unchangedFields()
+    .filter((name) => !maybeSaved.includes(name) && fields[name]?.safeParse(undefined).success);
+  return { ...(sent as object), body: omit(bodyOf(sent), needless) } as Sent<E>;
+}
+
 async function sendUntilSettled<E extends Endpoint>(
   endpoint: E,
   attempt: Attempt<E>,
@@ -53,12 +76,16 @@ async function sendUntilSettled<E extends Endpoint>(
 }
 
 /** Sends a change to the server and deals with every way that can fail. */
-export function useWrite<E extends Endpoint>(endpoint: E, { form }: WriteOptions = {}): Write<E> {
+export function useWrite<E extends Endpoint>(
+  endpoint: E,
+  { form, whole }: WriteOptions = {},
+): Write<E> {
   const unfinished = useRef(new Set<Attempt<E>>());
   const [runningCount, setRunningCount] = useState(0);
 
   const run = useCallback<Write<E>['run']>(
-    async (sent, multipart) => {
+    async (given, multipart) => {
+      const sent = form && !whole ? onlyChanges(endpoint, given, form, unfinished.current) : given;
       const attempt = [...unfinished.current].find(
         (earlier) => isEqual(earlier.asked, sent) && earlier.multipart === multipart,
       ) ?? {
@@ -74,9 +101,14 @@ export function useWrite<E extends Endpoint>(endpoint: E, { form }: WriteOptions
       attempt.running = true;
       unfinished.current.add(attempt);
       setRunningCount((count) => count + 1);
+      const followUp = expectChange();
       try {
         const reply = await sendUntilSettled(endpoint, attempt, form);
-        if (reply !== undefined) {
+        if (reply === undefined) {
+          // It may have been refused over outdated data.
+          void refreshReads();
+        } else {
+          followUp();
           unfinished.current.delete(attempt);
           form?.markSaved();
         }
@@ -84,11 +116,9 @@ export function useWrite<E extends Endpoint>(endpoint: E, { form }: WriteOptions
       } finally {
         attempt.running = false;
         setRunningCount((count) => count - 1);
-        // Also after a failure: the write may have landed, or been refused over outdated data.
-        void refreshReads();
       }
     },
-    [endpoint, form],
+    [endpoint, form, whole],
   );
 
   return { run, busy: runningCount > 0 };

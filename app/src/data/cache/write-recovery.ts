@@ -10,6 +10,8 @@ import { useSignInStore } from '../sign-in/store';
 export interface FormTarget {
   /** Puts messages beside their fields, and returns those that have no field on screen. */
   showProblems: (problems: Record<string, string>) => string[];
+  /** The fields that hold what they did when the form was opened, or last saved. */
+  unchangedFields: () => string[];
   markSaved: () => void;
 }
 

@@ -16,11 +16,11 @@ import { keepInSync } from './sync';
 export function QueueSync(): null {
   const queue = currentQueue();
   const today = useToday();
-  useKeptRegisters(today);
   const sessions = useSessionsBetween(
     addDays(today, -KEPT_DAYS_BACK),
     addDays(today, KEPT_DAYS_AHEAD),
   );
+  useKeptRegisters(today, sessions.data);
   useClients();
   usePacks();
   useTerms();

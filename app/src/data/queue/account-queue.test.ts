@@ -19,7 +19,7 @@ test("one account's queue is never shown to or sent by another, and waits for it
   const owner = await signIn();
   await queueAClient();
   const ownersQueue = currentQueue();
-  endSession(TOKEN);
+  endSession(TOKEN, false);
 
   await signIn();
   await ownersQueue.send();

@@ -1,52 +1,34 @@
 import {
-  accountApi,
   addDays,
   attendanceApi,
-  clientApi,
   type Day,
-  type Endpoint,
   MINUTE_MS,
   packApi,
   type Register,
   registerApi,
   type Session,
-  sessionApi,
 } from '@studio/core';
-import type { QueryFilters, QueryKey } from '@tanstack/react-query';
 import uniq from 'lodash/uniq';
+import { useEffect } from 'react';
 
-import { ApiError, call, callAll } from '../api';
+import { call, callAll } from '../api';
 import { allOf, queryClient, type Read, useRead, useReadAll } from '../cache';
 import { keptOffline } from '../cache/kept-offline';
 import { keyFor } from '../cache/query-client';
 import { useCached } from '../cache/reads';
+import { catchUp } from '../live/follow';
+import { isOwed } from '../live/refresh';
 import { currentQueue, useQueue } from '../queue/account-queue';
 import type { QueueItem } from '../queue/items';
-import { currentAccountId } from '../sign-in';
+import { keep, keepRegister, registerKey } from './keep';
+
+export { registerKey };
 
 export const KEPT_DAYS_BACK = 7;
 export const KEPT_DAYS_AHEAD = 14;
 const KEEP_FRESH_MS = 5 * MINUTE_MS;
 /** A slower answer says too little about when the server read its clock. */
 const PROMPT_ANSWER_MS = 3000;
-
-export function registerKey(sessionId: string): QueryKey {
-  return keyFor(attendanceApi.register, 'one', { id: sessionId });
-}
-
-/** Stores registers as of when they were asked for, so a slow answer never replaces a later one. */
-async function keep(fetchRegisters: () => Promise<Register[]>): Promise<void> {
-  const accountId = currentAccountId();
-  const updatedAt = Date.now();
-  const registers = await fetchRegisters();
-  if (accountId !== currentAccountId()) return;
-  for (const register of registers) {
-    const key = registerKey(register.session.id);
-    const heldAt = queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
-    const isOvertaken = heldAt > updatedAt && heldAt <= Date.now();
-    if (!isOvertaken) queryClient.setQueryData(key, register, { updatedAt });
-  }
-}
 
 async function learnServerTime(): Promise<null> {
   const askedAt = Date.now();
@@ -56,11 +38,23 @@ async function learnServerTime(): Promise<null> {
 }
 
 /** Keeps the registers around today on the phone, opened or not. */
-export function useKeptRegisters(today: Day): void {
+export function useKeptRegisters(today: Day, sessions: readonly Session[] = []): void {
   const query = { from: addDays(today, -KEPT_DAYS_BACK), to: addDays(today, KEPT_DAYS_AHEAD) };
   const keepAll = (): Promise<null> =>
     keep(() => callAll(registerApi.list, { query })).then(() => null);
-  useCached(keyFor(registerApi.list, 'all', { query }), keepAll, { pollMs: KEEP_FRESH_MS });
+  const { data, refetch } = useCached(keyFor(registerApi.list, 'all', { query }), keepAll);
+  const sessionIds = sessions.map(({ id }) => id).join();
+  useEffect(() => {
+    // A session has been added, or has moved into these days.
+    const isMissing = (id: string): boolean =>
+      id !== '' && !queryClient.getQueryData(registerKey(id));
+    if (data === null && sessionIds.split(',').some(isMissing)) void refetch();
+  }, [data, refetch, sessionIds]);
+  useEffect(() => {
+    const outdated = { queryKey: [registerApi.list.path], type: 'active', stale: true } as const;
+    const timer = setInterval(() => void queryClient.refetchQueries(outdated), KEEP_FRESH_MS);
+    return () => clearInterval(timer);
+  }, []);
   useCached(keyFor(registerApi.clock, 'one', {}), learnServerTime, { pollMs: KEEP_FRESH_MS });
 }
 
@@ -69,56 +63,20 @@ export function readRegisterNow(sessionId: string): Promise<Register> {
   return call(attendanceApi.register, { id: sessionId });
 }
 
-/** A session that has been deleted has nothing left to read. */
-async function fetchRegister(id: string): Promise<Register[]> {
-  try {
-    return [await readRegisterNow(id)];
-  } catch (error) {
-    if (error instanceof ApiError && error.code === 'not_found') return [];
-    throw error;
-  }
-}
-
-function readsOf(endpoints: readonly Endpoint[], among = true): QueryFilters {
-  const paths = new Set<unknown>(endpoints.map(({ path }) => path));
-  return { predicate: ({ queryKey }) => paths.has(queryKey[0]) === among };
-}
-
-const CHANGED_BY_MARKS = [packApi.list, registerApi.unmarked];
-const CHANGED_BY_THE_REST = [clientApi.list, sessionApi.list, registerApi.list];
-const UNTOUCHED_BY_MARKS = [
-  ...keptOffline,
-  registerApi.list,
-  registerApi.clock,
-  accountApi.getStudio,
-];
-
 /** Reads again all that the queue is laid over. Resolves true if all of it now includes `sent`. */
 export async function readBack(sent: readonly QueueItem[]): Promise<boolean> {
-  const onlyMarks = sent.every((item) => item.kind === 'mark' && item.walk_in === undefined);
-  const lists = [...CHANGED_BY_MARKS, ...(onlyMarks ? [] : CHANGED_BY_THE_REST)];
-  const laidOver = [...lists, attendanceApi.register];
-  const sessionIds = uniq(sent.map(({ session }) => session.id));
+  await catchUp();
+  const isCurrent = (id: string): boolean =>
+    queryClient.getQueryState(registerKey(id))?.isInvalidated === false;
+  const behind = uniq(sent.map(({ session }) => session.id)).filter((id) => !isCurrent(id));
+  const fetched = await Promise.allSettled(behind.map(keepRegister));
 
-  // An answer already on its way may be older than the items.
-  await queryClient.cancelQueries(readsOf(laidOver));
-  void queryClient.invalidateQueries(readsOf(onlyMarks ? UNTOUCHED_BY_MARKS : laidOver, false));
-  const fetched = await Promise.allSettled([
-    queryClient.invalidateQueries(readsOf(lists)),
-    ...sessionIds.map((id) => keep(() => fetchRegister(id))),
-  ]);
-  // Any other register on screen whose read was cancelled above.
-  void queryClient.refetchQueries({
-    ...readsOf([attendanceApi.register]),
+  const laidOver = new Set<unknown>([...keptOffline, registerApi.list].map(({ path }) => path));
+  const failed = queryClient.getQueryCache().findAll({
     type: 'active',
-    stale: true,
+    predicate: (query) => laidOver.has(query.queryKey[0]) && isOwed(query),
   });
-
-  const shown = queryClient.getQueryCache().findAll({ ...readsOf(lists), type: 'active' });
-  return (
-    fetched.every(({ status }) => status === 'fulfilled') &&
-    shown.every(({ state }) => !state.isInvalidated)
-  );
+  return failed.length === 0 && fetched.every(({ status }) => status === 'fulfilled');
 }
 
 /** The server's copy, for its loading state and age. `useRegisterStore` gives what to show. */

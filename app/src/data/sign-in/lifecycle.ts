@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
 
-import { ask } from '../../components/common';
+import { ask, toast } from '../../components/common';
 import { forgetToken, readToken, saveToken } from '../../services/token-storage';
 import { removeAccountData } from '../account-storage';
 import { call } from '../api';
@@ -59,6 +59,17 @@ export async function forgetAccount(): Promise<void> {
   await Promise.all([eraseCache(accountId), forgetToken(), forgetStudio()]);
   await removeAccountData(accountId);
 }
+
+// A phone that the server turns away may be lost, so it keeps only what exists nowhere else.
+useSignInStore.subscribe(({ token, studio, expired, deleted }, before) => {
+  if (token !== null || before.token === null || !expired || studio === null) return;
+  if (!deleted) {
+    eraseCache(studio.id).catch(noop);
+    return;
+  }
+  forgetAccount().catch(noop);
+  toast({ message: i18next.t('settings.deletion.done') });
+});
 
 /** Warns first if anything is unsent. Works with no connection. */
 export async function signOut(): Promise<void> {

@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { accountApi, attendanceApi, clientApi, DAY_MS, sessionApi } from '@studio/core';
+import {
+  accountApi,
+  attendanceApi,
+  clientApi,
+  DAY_MS,
+  registerApi,
+  sessionApi,
+} from '@studio/core';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 
@@ -9,9 +16,11 @@ import { readToken } from '../../services/token-storage';
 import { failure, fakeServer, onePage } from '../../testing/fake-server';
 import { Providers, renderScreen, signIn } from '../../testing/render';
 import { aClient, aSession, aStudio } from '../../testing/samples';
+import { accountKey } from '../account-storage';
 import { call } from '../api';
 import { peekRead, seedRead } from '../cache';
 import { closeCache } from '../cache/persistence';
+import { CACHE_BUDGET } from '../cache/saved-reads';
 import { useClient, useClients } from '../clients';
 import { checkConnection } from '../connection';
 import { useSessionsBetween } from '../sessions';
@@ -104,20 +113,46 @@ test('old entries are pruned, and the instructor stays signed in', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(['signed-in-studio']);
 });
 
-test("a 401 signs out but keeps the account's data, for that account only", async () => {
+test('a saved read that holds a Wi-Fi sign-in page is dropped, and the rest are kept', async () => {
   const studio = await signIn();
   seedRead(attendanceApi.register, sent, register);
-  fakeServer().on(accountApi.getStudio, () =>
-    Promise.reject(failure.refusal(401, { code: 'unauthorized', message: 'Sign in.' })),
+  const spoilt = { format: 1, queryKey: ['/registers/unmarked', 'one', {}], updatedAt: Date.now() };
+  const key = accountKey(studio.id, 'reads/spoilt');
+  await AsyncStorage.setItem(key, JSON.stringify({ ...spoilt, data: '<h1>Wi-Fi</h1>' }));
+  await coldStartOffline();
+  expect(peekRead(registerApi.unmarked, {})).toBeUndefined();
+  expect(await AsyncStorage.getItem(key)).toBeNull();
+  expect(peekRead(attendanceApi.register, sent)).toMatchObject(register);
+});
+
+test('past its budget the cache keeps the registers nearest today', async () => {
+  await signIn();
+  const location = 'x'.repeat(CACHE_BUDGET / 3.5);
+  const sessions = [9, -5, 0, 1, 12, 2].map((days) =>
+    aSession({ location, starts_at: new Date(Date.now() + days * DAY_MS).toISOString() }),
   );
+  for (const session of sessions) {
+    seedRead(attendanceApi.register, { id: session.id }, { ...register, session });
+  }
+  await coldStartOffline();
+  const kept = sessions.map(({ id }) => peekRead(attendanceApi.register, { id }) !== undefined);
+  expect(kept).toEqual([false, false, true, true, false, true]);
+});
+
+test.each([
+  ['keeps only unsent work', false, [expect.stringContaining('queue/'), 'signed-in-studio']],
+  ['for a deleted account keeps nothing', true, []],
+])('a 401 signs out and %s', async (_, account_deleted, left) => {
+  const studio = await signIn();
+  seedRead(attendanceApi.register, sent, register);
+  await AsyncStorage.setItem(accountKey(studio.id, 'queue/earlier'), '{}');
+  const refusal = { code: 'unauthorized', message: 'Sign in.', account_deleted };
+  fakeServer().on(accountApi.getStudio, () => Promise.reject(failure.refusal(401, refusal)));
   await expect(call(accountApi.getStudio, {})).rejects.toThrow();
   expect(currentAccountId()).toBeNull();
   expect(await readToken()).toBeNull();
-
-  await signIn(aStudio());
+  await waitFor(async () => expect([...(await AsyncStorage.getAllKeys())].sort()).toEqual(left));
   expect(peekRead(attendanceApi.register, sent)).toBeUndefined();
-  await signIn(studio);
-  expect(peekRead(attendanceApi.register, sent)).toEqual(register);
 });
 
 test('signing out warns of unsent items, then ends the token and clears the phone', async () => {

@@ -14,6 +14,8 @@ interface SessionState {
   studio: Studio | null;
   /** The server ended the session; the instructor did not sign out. */
   expired: boolean;
+  /** It did so because the account was deleted. */
+  deleted: boolean;
 }
 
 export const useSignInStore = create<SessionState>(() => ({
@@ -21,6 +23,7 @@ export const useSignInStore = create<SessionState>(() => ({
   token: null,
   studio: null,
   expired: false,
+  deleted: false,
 }));
 
 const STUDIO_KEY = 'signed-in-studio';
@@ -65,9 +68,9 @@ export function rememberStudio(studio: Studio): void {
   void saveStudio(studio);
 }
 
-/** Returns to Sign-in after a 401. The account's cache and queue stay on the phone. */
-export function endSession(refusedToken: string): void {
+/** Returns to Sign-in after a 401. */
+export function endSession(refusedToken: string, deleted: boolean): void {
   if (useSignInStore.getState().token !== refusedToken) return;
-  useSignInStore.setState({ token: null, expired: true });
+  useSignInStore.setState({ token: null, expired: true, deleted });
   void forgetToken();
 }

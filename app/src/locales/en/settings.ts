@@ -32,11 +32,20 @@ export const settings = {
     notSet: 'Not set',
     intro: 'A password lets you sign in as {{email}} without waiting for a code.',
     replaces: 'This replaces the password for {{email}}.',
+    others: 'Your other phones will be signed out.',
     field: 'New password',
     hint: 'At least 8 characters. If you forget it, sign in with an emailed code.',
     saved: 'Password saved',
   },
   signOut: 'Sign out',
+  others: {
+    open: 'Sign out other phones',
+    title: 'Sign out your other phones?',
+    message:
+      'Each forgets your clients when it next connects, and needs a code or your password to get back in. Marks it has not sent wait until then.',
+    confirm: 'Sign them out',
+    done: 'Your other phones are signed out',
+  },
   deletion: {
     open: 'Delete account',
     title: 'Delete your account?',

@@ -24,7 +24,7 @@ export function StudioStep({ onNext, ...frame }: StepProps): ReactElement {
     : pick(studio, 'timezone', 'currency', 'country');
   const name = studio.name === FIRST_STUDIO_DETAILS.name ? '' : studio.name;
   const form = useZodForm(studioChanges, { name, ...region });
-  const update = useUpdateStudio({ form });
+  const update = useUpdateStudio({ form, whole: true });
 
   const save = async (body: StudioChanges): Promise<void> => {
     if (await update.run({ body })) onNext();

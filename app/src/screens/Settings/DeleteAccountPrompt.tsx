@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Prompt, TextField, toast } from '../../components/common';
 import { useDeleteAccount } from '../../data/account';
 import { useOnline } from '../../data/connection';
-import { forgetAccount, useSignInStore, useStudio } from '../../data/sign-in';
+import { forgetAccount, useStudio } from '../../data/sign-in';
 
 export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -16,10 +16,10 @@ export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): React
   const word = t('settings.deletion.word');
 
   async function deleteAccount(): Promise<void> {
-    const deleted = await remove.run({});
-    // After a lost reply the retry is a 401, and the phone's copy must still go.
-    if (deleted || useSignInStore.getState().token === null) await forgetAccount();
-    if (deleted) toast({ message: t('settings.deletion.done') });
+    // If the reply is lost, the next request's 401 says that the account has gone.
+    if (!(await remove.run({}))) return;
+    await forgetAccount();
+    toast({ message: t('settings.deletion.done') });
   }
 
   return (

@@ -31,7 +31,8 @@ export function PasswordScreen(): ReactElement {
       }
     >
       <Txt tone="secondary">
-        {t(has_password ? 'settings.password.replaces' : 'settings.password.intro', { email })}
+        {t(has_password ? 'settings.password.replaces' : 'settings.password.intro', { email })}{' '}
+        {t('settings.password.others')}
       </Txt>
       <FormPassword
         form={form}

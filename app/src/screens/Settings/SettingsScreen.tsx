@@ -21,6 +21,7 @@ import { appVersion } from '../../services/app-config';
 import { appearances, space, useAppearance } from '../../theme';
 import { bareAddress } from '../../utils/links';
 import { DeleteAccountPrompt } from './DeleteAccountPrompt';
+import { SignOutOthersRow } from './SignOutOthersRow';
 
 function StudioRows(): ReactElement {
   const { t } = useTranslation();
@@ -106,6 +107,7 @@ function AccountRows(): ReactElement {
           value={t(studio.has_password ? 'settings.password.isSet' : 'settings.password.notSet')}
           onPress={() => navigation.navigate('Password')}
         />
+        <SignOutOthersRow />
         <IconRow
           glyph="signOut"
           label={t('settings.signOut')}

@@ -12,6 +12,7 @@ import { sessionsToCome } from './010-sessions-to-come';
 import { studioPolicies } from './011-studio-policies';
 import { clientAccounts } from './012-client-accounts';
 import { seats } from './013-seats';
+import { live } from './014-live';
 import { alerts } from './015-alerts';
 import { clientPages } from './017-client-pages';
 import { storeRefunds } from './018-store-refunds';
@@ -34,6 +35,7 @@ export const migrations: Record<string, Migration> = {
   '011-studio-policies': studioPolicies,
   '012-client-accounts': clientAccounts,
   '013-seats': seats,
+  '014-live': live,
   '015-alerts': alerts,
   '017-client-pages': clientPages,
   '018-store-refunds': storeRefunds,

@@ -35,6 +35,10 @@ export interface AccountTables {
   /** Every slug ever used. It outlives its studio, so it never passes to another. */
   public_slugs: { slug: string; studio_id: Generated<string | null> };
   sign_in_tokens: OfStudio & { token_hash: string; last_used_at: Instant };
+  /** The tokens of deleted accounts. */
+  orphaned_tokens: { token_hash: string; orphaned_at: Instant };
+  /** `footprint` is a `Footprint` as JSON. */
+  recent_writes: OfStudio & { slot: number; revision: number; footprint: string };
   sign_in_codes: { email: string; code_hash: string; tries: number; expires_at: Instant };
   sign_in_attempts: { id: string; email: string; kind: 'code' | 'password'; made_at: Instant };
   idempotency_keys: OfStudio & {

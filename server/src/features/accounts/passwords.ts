@@ -5,21 +5,25 @@ import { unauthorized } from '../../refusal';
 import type { Services } from '../../services';
 import { clearAttempts, countAttempt } from './attempts';
 import { studioOwnedBy } from './studio';
+import { revokeOtherTokens } from './tokens';
 
 /** Keyboards differ in how they compose accented letters. */
 function normalised(password: string): string {
   return password.normalize('NFKC');
 }
 
+/** Signs out everyone but the holder of `keptToken`, as the old password may be in other hands. */
 export async function setPassword(
   { store }: Services,
   { studio }: Scope,
   password: string,
+  keptToken = '',
 ): Promise<void> {
   const password_hash = await hash(normalised(password));
-  await store.write(studio.id, (scope) =>
-    scope.db.updateTable('studios').set({ password_hash }).execute(),
-  );
+  await store.write(studio.id, async (scope) => {
+    await scope.db.updateTable('studios').set({ password_hash }).execute();
+    await revokeOtherTokens(scope, keptToken);
+  });
 }
 
 export async function checkPassword(

@@ -81,11 +81,14 @@ export async function grantFor({ store, clock, log }: Services, token: string): 
     );
   const now = clock();
   if (last_used_at === null || last_used_at < addMs(now, -MINUTE_MS)) {
-    await store.shared
-      .updateTable('mcp_tokens')
-      .set({ last_used_at: now })
-      .where('token_hash', '=', token_hash)
-      .execute()
+    await store
+      .write(studio.id, ({ db }) =>
+        db
+          .updateTable('mcp_tokens')
+          .set({ last_used_at: now })
+          .where('token_hash', '=', token_hash)
+          .execute(),
+      )
       .catch((error: unknown) => {
         log('recording an assistant token use failed', error);
       });

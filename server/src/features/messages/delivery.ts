@@ -1,8 +1,10 @@
 import { addMs, HOUR_MS, MINUTE_MS, MY_LINK_DUMMY, reach, withMyLink } from '@studio/core';
 import { random } from 'lodash-es';
 
+import type { Db } from '../../db/tables';
 import type { DeliveryRow } from '../../db/tables/messages';
 import { SendFailure } from '../../gateways/messaging/gateway';
+import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { issueLink } from '../clients/links';
 import { WHY_NOT_SENT } from './audience';
@@ -31,8 +33,8 @@ function claim({ store, clock }: Services, id: string): Promise<DeliveryRow | un
 }
 
 /** Writes only while this claim stands: a gateway's callback may have got there first. */
-async function record({ store }: Services, claimed: DeliveryRow, outcome: Outcome): Promise<void> {
-  await store.shared
+async function record(db: Db, claimed: DeliveryRow, outcome: Outcome): Promise<void> {
+  await db
     .updateTable('message_deliveries')
     .set(outcome)
     .where((eb) => eb.and({ id: claimed.id, attempts: claimed.attempts, status: 'queued' }))
@@ -64,7 +66,7 @@ async function handOver(services: Services, delivery: DeliveryRow): Promise<Outc
   const gateway = services.gateways.messaging[channel];
   if (!gateway) throw new SendFailure('The server no longer has a gateway for this channel.');
 
-  await record(services, delivery, { address: contact.to });
+  await record(services.store.shared, delivery, { address: contact.to });
   const origin = services.publicUrl();
   const { providerId } = await gateway.send({
     id,
@@ -101,7 +103,7 @@ export async function attemptDelivery(services: Services, id: string): Promise<v
   let renewing = Promise.resolve();
   const renewal = setInterval(() => {
     const due_at = addMs(services.clock(), LEASE_MS);
-    renewing = record(services, delivery, { due_at }).catch((error: unknown) => {
+    renewing = record(services.store.shared, delivery, { due_at }).catch((error: unknown) => {
       services.log('renewing a delivery lease failed', error);
     });
   }, LEASE_MS / 3);
@@ -110,5 +112,11 @@ export async function attemptDelivery(services: Services, id: string): Promise<v
   );
   clearInterval(renewal);
   await renewing;
-  await record(services, delivery, outcome);
+  // As one of the studio's writes, so that open screens follow.
+  await services.store
+    .write(delivery.studio_id, ({ db }) => record(db, delivery, outcome))
+    .catch((error: unknown) => {
+      // A refusal means that the account was deleted meanwhile.
+      if (!(error instanceof Refusal)) throw error;
+    });
 }
