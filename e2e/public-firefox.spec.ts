@@ -31,6 +31,9 @@ test('in Firefox, the schedule and its embed on another site are live', async ({
       embed.evaluate(() => document.documentElement.scrollHeight - innerHeight);
     await expect.poll(overflow).toBe(0);
 
+    await embed.click('#weeks a:last-child');
+    await expect.poll(() => firefox.evaluate(() => scrollY)).toBeGreaterThan(1000);
+
     const id = String(sessions[3]?.id);
     await api(sessionApi.cancel, { id });
     await expectText(embed, `#session-${id}`, 'Cancelled');

@@ -134,7 +134,7 @@ for (const path of ['', '/embed', '?class=Pilates']) {
     });
     await api(bookingApi.enrol, { id: later.template.id, body: { client_ids: [regular] } });
 
-    await expect(page.locator('#later')).toContainText('Full');
+    await expect(page.locator(`#class-${later.template.id}`)).toContainText('Term full');
     await expect(firstRow(page)).toContainText('Join waiting list');
     expect(requests).toEqual([]);
     const updated = await page.locator('#live').innerHTML();
@@ -142,6 +142,27 @@ for (const path of ['', '/embed', '?class=Pilates']) {
     expect(updated).toBe(await page.locator('#live').innerHTML());
   });
 }
+
+test('the page matches its address after filter, jump, filter and Back', async ({ page, api }) => {
+  const { term } = await addClassToday(api);
+  await addClass(api, term, { name: 'Yoga' });
+  await openLive(page, await publish(api));
+  const expectOnly = async (name: string): Promise<void> => {
+    await expect(page).toHaveURL(new RegExp(`class=${name}$`));
+    await expect(page.getByRole('heading', { level: 4 })).toHaveText(Array<string>(4).fill(name));
+    await expect(page.locator('#filter [aria-current]')).toHaveText(name);
+  };
+
+  await filterBy(page, 'Yoga');
+  await expectOnly('Yoga');
+  await page.getByRole('link', { name: '22 Feb' }).click();
+  await filterBy(page, 'Pilates');
+  await expectOnly('Pilates');
+  await page.goBack();
+  await expectOnly('Yoga');
+  await page.goForward();
+  await expectOnly('Pilates');
+});
 
 test('a booking is not undone by an older download that ends after it', async ({ page, api }) => {
   const { term, session } = await addClassToday(api, { enrolled: 0, capacity: 1 });

@@ -6,14 +6,26 @@ interface FirstLoad {
   htmlBytes: number;
   /** All that was downloaded, with headers. */
   totalBytes: number;
+  photoBytes: number;
   layoutShift: number;
+}
+
+interface Sizes {
+  responseBodySize: number;
+  responseHeadersSize: number;
+}
+
+function bytesOf(sizes: Sizes): number {
+  return sizes.responseBodySize + sizes.responseHeadersSize;
 }
 
 /** Opens a public page in a browser that has cached nothing, and waits until it is live. */
 export async function measureFirstLoad(page: Page, url: string): Promise<FirstLoad> {
   const requests: string[] = [];
-  const downloads: Promise<{ responseBodySize: number; responseHeadersSize: number }>[] = [];
+  const downloads: Promise<Sizes>[] = [];
+  let photo: Promise<Sizes> | undefined;
   page.on('request', (request) => {
+    if (request.resourceType() === 'image') photo = request.sizes();
     requests.push(request.url());
     if (request.resourceType() !== 'eventsource') downloads.push(request.sizes());
   });
@@ -31,10 +43,8 @@ export async function measureFirstLoad(page: Page, url: string): Promise<FirstLo
   return {
     requests,
     htmlBytes: sizes[0]?.responseBodySize ?? NaN,
-    totalBytes: sizes.reduce(
-      (sum, size) => sum + size.responseBodySize + size.responseHeadersSize,
-      0,
-    ),
+    totalBytes: sizes.reduce((sum, size) => sum + bytesOf(size), 0),
+    photoBytes: photo ? bytesOf(await photo) : 0,
     layoutShift,
   };
 }

@@ -1,4 +1,4 @@
-import { SCAN_SIDE } from '@studio/core';
+import { PHOTO_SIDES, SCAN_SIDE } from '@studio/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -27,6 +27,23 @@ export async function pickPhoto(source: PhotoSource): Promise<Photo | 'denied' |
   } catch (error) {
     discardPhoto(uri);
     throw error;
+  }
+}
+
+/** A temporary copy from the library, for the caller to discard. PNG keeps a logo's clear ground. */
+export async function pickPortrait(): Promise<string | undefined> {
+  const photo = await pickPhoto('library');
+  if (typeof photo === 'string') return undefined;
+  try {
+    const editor = ImageManipulator.manipulate(photo.uri);
+    const side = PHOTO_SIDES.jpg;
+    if (Math.min(photo.width, photo.height) > side) {
+      editor.resize(photo.width < photo.height ? { width: side } : { height: side });
+    }
+    const image = await editor.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.PNG })).uri;
+  } finally {
+    discardPhoto(photo.uri);
   }
 }
 

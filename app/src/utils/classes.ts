@@ -5,7 +5,10 @@ import { dotted, formatWallTime, weekdayName } from './format';
 type Slot = Pick<ClassTemplate, 'weekday' | 'start_time' | 'duration_min'>;
 
 export type ClassPlan = Slot &
-  Pick<ClassTemplate, 'name' | 'capacity' | 'drop_in_price' | 'term_price' | 'location'>;
+  Pick<
+    ClassTemplate,
+    'name' | 'capacity' | 'drop_in_price' | 'term_price' | 'location' | 'address' | 'description'
+  >;
 
 /** First values for a new class. What her classes usually share comes from the one before. */
 export function planClass(today: Day, before?: ClassPlan): ClassPlan {
@@ -18,6 +21,8 @@ export function planClass(today: Day, before?: ClassPlan): ClassPlan {
     drop_in_price: before?.drop_in_price ?? '',
     term_price: before?.term_price ?? '',
     location: before?.location ?? '',
+    address: before?.address ?? '',
+    description: '',
   };
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { accentNames } from '../colours';
 import type { Endpoints } from './endpoint';
+import * as field from './fields';
 import * as shape from './shapes';
 
 /** Today and the 27 days after it. */
@@ -23,6 +24,18 @@ const publicSession = z.object({
 });
 export type PublicSession = z.output<typeof publicSession>;
 
+const publicClass = z.object({
+  id: shape.id,
+  name: z.string(),
+  description: z.string(),
+  address: z.string(),
+  /** A term place needs room in every session yet to start. */
+  term_places_left: z.number(),
+  /** Pro rata, from the next session. */
+  join_price: shape.money,
+});
+export type PublicClass = z.output<typeof publicClass>;
+
 const publicSchedule = z.object({
   studio: z.object({
     name: z.string(),
@@ -32,9 +45,11 @@ const publicSchedule = z.object({
     accent: z.enum(accentNames),
     timezone: z.string(),
     currency: z.string(),
+    photo_url: z.string().nullable(),
   }),
   signup_form_slug: z.string(),
   sessions: z.array(publicSession),
+  classes: z.array(publicClass),
 });
 export type PublicSchedule = z.output<typeof publicSchedule>;
 
@@ -44,6 +59,35 @@ export const publicApi = {
     path: '/public/:slug/schedule.json',
     summary: "Read a studio's public schedule, from any origin",
     reply: publicSchedule,
+  },
+} as const satisfies Endpoints;
+
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+/** The sides, in pixels, of the square copies: one for the page and one for link previews. */
+export const PHOTO_SIDES = { webp: 256, jpg: 640 };
+
+const studioPhoto = z.object({ data_url: z.string().nullable() });
+export type StudioPhoto = z.output<typeof studioPhoto>;
+
+export const studioPhotoApi = {
+  get: {
+    method: 'GET',
+    path: '/studio/photo',
+    summary: "Read the public schedule's photo or logo",
+    reply: studioPhoto,
+  },
+  set: {
+    method: 'PUT',
+    path: '/studio/photo',
+    summary: 'Set the photo or logo (multipart `image`)',
+    reply: studioPhoto,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/studio/photo',
+    summary: 'Remove the photo or logo',
+    reply: field.nothing,
   },
 } as const satisfies Endpoints;
 

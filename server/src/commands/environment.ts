@@ -5,7 +5,14 @@ import { blaming } from '../process';
 import type { Clock, Environment } from '../services';
 import { readSettings } from '../settings';
 
-const systemClock: Clock = () => new Date().toISOString();
+let latest = { ms: 0, instant: '' };
+
+/** Writes each millisecond out once, as that is the dearest step in serving a cached page. */
+const systemClock: Clock = () => {
+  const ms = Date.now();
+  if (ms !== latest.ms) latest = { ms, instant: new Date(ms).toISOString() };
+  return latest.instant;
+};
 
 /** The real database, clock and gateways, as the process's settings describe them. */
 export async function openEnvironment(): Promise<Environment> {

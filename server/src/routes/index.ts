@@ -17,6 +17,7 @@ import { scanRoutes } from './scan';
 import { scheduleRoutes } from './schedule';
 import { seatRoutes } from './seats';
 import { signupRoutes } from './signups';
+import { studioPhotoRoutes } from './studio-photo';
 import type { Routes } from '../http/api';
 import { fontRoutes, type PageRoutes } from '../pages/frame/routes';
 
@@ -36,6 +37,7 @@ export const apiRoutes: Routes[] = [
   formRoutes,
   signupRoutes,
   scanRoutes,
+  studioPhotoRoutes,
 ];
 
 export const pageRoutes: PageRoutes[] = [

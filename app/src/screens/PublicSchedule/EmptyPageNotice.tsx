@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/common';
+import { useClasses } from '../../data/classes';
 import { useNow, useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { useTerms } from '../../data/terms';
@@ -17,9 +18,12 @@ export function EmptyPageNotice(): ReactElement | null {
   const now = useNow();
   const terms = useTerms().data?.filter(isOpen);
   const sessions = useSessionsBetween(today, addDays(today, SCHEDULE_DAYS - 1)).data;
+  const hidden = useClasses().data?.filter(({ listed }) => !listed) ?? [];
   if (terms === undefined || sessions === undefined) return null;
 
-  const coming = sessions.filter((session) => isToCome(session, now));
+  const coming = sessions.filter(
+    (session) => isToCome(session, now) && !hidden.some(({ id }) => id === session.class_id),
+  );
   const withSessions = terms.filter(({ id }) => coming.some(({ term_id }) => term_id === id));
   if (withSessions.some(({ status }) => status === 'active')) return null;
 

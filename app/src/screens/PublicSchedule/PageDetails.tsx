@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,14 +6,27 @@ import { Card, GroupHeading, IconRow, RowGroup } from '../../components/common';
 import { AccentPicker } from '../../components/studio/AccentPicker';
 import { useStudio } from '../../data/sign-in';
 import { useTextRoom } from '../../theme';
+import { ClassGaps } from './ClassGaps';
+import { MissingPill } from './MissingPill';
+import { PagePreview } from './PagePreview';
 import { PageTextSheet } from './PageTextSheet';
+import { PhotoRow } from './PhotoRow';
+import { usePublicClasses } from './usePublicClasses';
 import { suggestSlug } from './suggestSlug';
 
-/** The page's link, introduction and accent. */
+const TEXTS = [
+  { name: 'about', glyph: 'note' },
+  { name: 'good_to_know', glyph: 'info' },
+  { name: 'contact', glyph: 'phone' },
+] as const;
+type PageText = (typeof TEXTS)[number]['name'];
+
+/** A preview of the page, what it says, and what it does not say yet. */
 export function PageDetails(): ReactElement {
   const { t } = useTranslation();
   const studio = useStudio();
-  const [editing, setEditing] = useState<'link' | 'about' | null>(null);
+  const [editing, setEditing] = useState<'link' | PageText | null>(null);
+  const classes = usePublicClasses() ?? [];
   const { cramped } = useTextRoom();
   const suggestion = suggestSlug(studio);
   const close = (): void => setEditing(null);
@@ -20,7 +34,21 @@ export function PageDetails(): ReactElement {
   return (
     <>
       <GroupHeading title={t('publishing.page')} />
+      <PagePreview sample={classes[0]} />
       <RowGroup>
+        <PhotoRow />
+        {TEXTS.map(({ name, glyph }) => (
+          <IconRow
+            key={name}
+            glyph={glyph}
+            label={t(`publishing.${name}.title`)}
+            detail={
+              truncate(studio[name], { length: 90, omission: '…' }) || t(`publishing.${name}.none`)
+            }
+            trailing={studio[name] ? undefined : <MissingPill />}
+            onPress={() => setEditing(name)}
+          />
+        ))}
         <IconRow
           glyph="link"
           label={t('publishing.link.title')}
@@ -31,16 +59,11 @@ export function PageDetails(): ReactElement {
           }
           onPress={() => setEditing('link')}
         />
-        <IconRow
-          glyph="note"
-          label={t('publishing.about.title')}
-          detail={studio.about || t('publishing.about.none')}
-          onPress={() => setEditing('about')}
-        />
       </RowGroup>
       <Card>
         <AccentPicker />
       </Card>
+      <ClassGaps classes={classes} />
       {editing === 'link' && (
         <PageTextSheet
           name="public_slug"
@@ -54,15 +77,15 @@ export function PageDetails(): ReactElement {
           onClose={close}
         />
       )}
-      {editing === 'about' && (
+      {editing !== null && editing !== 'link' && (
         <PageTextSheet
           multiline
-          name="about"
-          title={t('publishing.about.title')}
-          label={t('publishing.about.field')}
-          hint={t('publishing.about.hint')}
-          placeholder={t('publishing.about.example')}
-          initial={studio.about}
+          name={editing}
+          title={t(`publishing.${editing}.title`)}
+          label={t(`publishing.${editing}.field`)}
+          hint={t(`publishing.${editing}.hint`)}
+          placeholder={t(`publishing.${editing}.example`)}
+          initial={studio[editing]}
           onClose={close}
         />
       )}

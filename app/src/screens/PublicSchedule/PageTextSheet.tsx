@@ -9,12 +9,14 @@ import { useUpdateStudio } from '../../data/studio';
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
   title: string;
-  name: 'public_slug' | 'about';
+  name: 'public_slug' | 'about' | 'good_to_know' | 'contact';
   initial: string;
   onClose: () => void;
 }
 
-/** Edits one line of the public page. */
+const ONE_LINE = { returnKeyType: 'done', submitBehavior: 'blurAndSubmit' } as const;
+
+/** Edits one text of the public page. */
 export function PageTextSheet({ title, name, initial, onClose, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(studioChanges, { [name]: initial });
@@ -35,9 +37,7 @@ export function PageTextSheet({ title, name, initial, onClose, ...input }: Props
         {...input}
         form={form}
         name={name}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onSubmitEditing={save}
+        {...(name !== 'good_to_know' && { ...ONE_LINE, onSubmitEditing: save })}
       />
     </Sheet>
   );

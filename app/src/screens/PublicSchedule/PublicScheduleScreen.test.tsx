@@ -1,15 +1,31 @@
-import { accountApi, sessionApi, type Term, termApi } from '@studio/core';
+import { accountApi, sessionApi, studioPhotoApi, type Term, termApi } from '@studio/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { discardPhoto } from '../../services/photo-upload';
 import { fakeServer, type FakeServer, onePage } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { aStudio, aTerm } from '../../testing/samples';
 import { PublicScheduleScreen } from './PublicScheduleScreen';
 import { suggestSlug } from './suggestSlug';
 
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => {
+  const image = {
+    width: 3000,
+    height: 4000,
+    saveAsync: () => Promise.resolve({ uri: 'file:///small.png' }),
+  };
+  const editor = { resize: jest.fn(), renderAsync: () => Promise.resolve(image) };
+  return { ImageManipulator: { manipulate: () => editor }, SaveFormat: { PNG: 'png' } };
+});
+jest.mock('../../services/photo-upload', () => ({
+  ...jest.requireActual<object>('../../services/photo-upload'),
+  discardPhoto: jest.fn(),
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
@@ -43,6 +59,25 @@ test("the poster has the code and the address, and the instructor's markup stays
   expect(html).toContain('example.com/public/riverside');
   expect(html).toContain('Tea &amp; &lt;img src=x&gt;');
   expect(html).not.toMatch(/<script|<img/);
+});
+
+test('a photo from the library is sent and shown, and no copy stays on the phone', async () => {
+  const photo = { data_url: null as string | null };
+  server.on(studioPhotoApi.get, () => photo);
+  const sent = server.on(studioPhotoApi.set, () => Object.assign(photo, { data_url: 'data:,me' }));
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///picked.heic', width: 3000, height: 4000 }],
+  });
+  await renderScreen(<PublicScheduleScreen />);
+  fireEvent.press(await screen.findByText('Show who teaches the classes'));
+
+  expect(await screen.findByLabelText('Photo or logo')).toHaveProp('source', { uri: 'data:,me' });
+  expect(sent).toHaveLength(1);
+  expect(jest.mocked(discardPhoto).mock.calls).toEqual([
+    ['file:///picked.heic'],
+    ['file:///small.png'],
+  ]);
 });
 
 test('the embed snippet is copied', async () => {

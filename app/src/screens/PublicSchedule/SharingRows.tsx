@@ -35,7 +35,7 @@ function EmbedSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-/** The poster and the snippet for the instructor's own site. */
+/** The poster, the snippet for the instructor's own site, and the calendar feed. */
 export function SharingRows(): ReactElement {
   const { t } = useTranslation();
   const studio = useStudio();
@@ -45,6 +45,11 @@ export function SharingRows(): ReactElement {
     posterHtml(studio)
       .then(printHtml)
       .catch(() => toast({ message: t('publishing.poster.failed') }));
+  }
+
+  async function copyFeed(): Promise<void> {
+    const copied = await copyText(`${studio.public_url}/calendar.ics`);
+    toast({ message: t(copied ? 'common.copied' : 'forms.link.failed') });
   }
 
   return (
@@ -61,6 +66,12 @@ export function SharingRows(): ReactElement {
           label={t('publishing.embed.title')}
           detail={t('publishing.embed.detail')}
           onPress={() => setEmbedding(true)}
+        />
+        <IconRow
+          glyph="calendar"
+          label={t('publishing.feed.title')}
+          detail={t('publishing.feed.detail')}
+          onPress={() => void copyFeed()}
         />
       </RowGroup>
       {embedding && <EmbedSheet onClose={() => setEmbedding(false)} />}

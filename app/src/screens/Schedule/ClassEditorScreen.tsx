@@ -5,6 +5,7 @@ import { Notice, Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { useLeaveGuard } from '../../components/editing';
 import { ClassFields } from '../../components/schedule/ClassFields';
+import { NewcomerFields } from '../../components/schedule/NewcomerFields';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useClassForm } from '../../components/schedule/useClassForm';
 import { allOf } from '../../data/cache';
@@ -66,6 +67,7 @@ function EditClassForm(saved: SavedClass): ReactElement {
         template.generated && <Notice message={t('classes.editNotice')} />
       )}
       <ClassFields editing={editing} term={term} />
+      <NewcomerFields form={editing.form} />
     </Screen>
   );
 }

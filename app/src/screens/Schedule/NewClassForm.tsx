@@ -6,6 +6,7 @@ import { ChoiceField, GroupHeading, Screen, toast, Txt } from '../../components/
 import { OnlineButton } from '../../components/data';
 import { useLeaveGuard } from '../../components/editing';
 import { ClassFields } from '../../components/schedule/ClassFields';
+import { NewcomerFields } from '../../components/schedule/NewcomerFields';
 import { TermFields } from '../../components/schedule/TermFields';
 import { useClassForm } from '../../components/schedule/useClassForm';
 import { useMakeReady } from '../../components/schedule/useMakeReady';
@@ -78,6 +79,7 @@ export function NewClassForm({ terms, classes, termId }: Props): ReactElement {
         />
       )}
       <ClassFields editing={editing} term={chosen} />
+      <NewcomerFields form={editing.form} />
       {!chosen && (
         <>
           <GroupHeading title={t('classes.itsTerm')} />

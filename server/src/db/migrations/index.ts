@@ -14,6 +14,7 @@ import { clientAccounts } from './012-client-accounts';
 import { seats } from './013-seats';
 import { live } from './014-live';
 import { alerts } from './015-alerts';
+import { studioPhotos } from './016-studio-photos';
 import { clientPages } from './017-client-pages';
 import { storeRefunds } from './018-store-refunds';
 import { oneRecord } from './019-clients';
@@ -37,6 +38,7 @@ export const migrations: Record<string, Migration> = {
   '013-seats': seats,
   '014-live': live,
   '015-alerts': alerts,
+  '016-studio-photos': studioPhotos,
   '017-client-pages': clientPages,
   '018-store-refunds': storeRefunds,
   '019-clients': oneRecord,

@@ -7,6 +7,7 @@ import type { BookingTables } from './bookings';
 import type { ClientPageTables } from './client-pages';
 import type { ClientTables } from './clients';
 import type { CreditTables } from './credits';
+import type { ListingTables } from './listing';
 import type { MessageTables } from './messages';
 import type { MoneyTables } from './money';
 import type { ScheduleTables } from './schedule';
@@ -18,6 +19,7 @@ export interface Tables
     AccountTables,
     AlertTables,
     AssistantTables,
+    ListingTables,
     MessageTables,
     MoneyTables,
     BookingTables,

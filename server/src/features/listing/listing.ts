@@ -2,6 +2,7 @@ import {
   addDays,
   type Day,
   type Instant,
+  type PublicClass,
   type PublicSchedule,
   type PublicSession,
   SCHEDULE_DAYS,
@@ -9,14 +10,15 @@ import {
   type WallTime,
   weekdayOf,
 } from '@studio/core';
-import { compact, keyBy, memoize, min, pick, uniq } from 'lodash-es';
+import { min, pick, sortBy, uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
-import type { SessionRow } from '../../db/tables/schedule';
+import type { ClassRow, SessionRow, TermRow } from '../../db/tables/schedule';
 import { decimal } from '../../amounts';
 import { oldestForm } from '../forms/forms';
+import { type TermPlace, termPlaces } from '../seats/availability';
 import { addressOf } from './calendar-sessions';
-import { classesToCome, sessionsToCome, type Timetabled } from './listing-facts';
+import { photoId } from './photo';
 import type { Policy } from './wording';
 
 export interface ListedSession extends PublicSession {
@@ -30,28 +32,26 @@ export interface ListedSession extends PublicSession {
 }
 
 /** A class of an active term that still has sessions to run. */
-export interface ListedClass {
-  id: string;
-  name: string;
-  description: string;
+export interface ListedClass extends PublicClass {
   weekday: number;
   /** Of a one-off. */
   date: Day | null;
   start_time: WallTime;
   duration_min: number;
   location: string;
-  address: string;
   drop_in_price: string;
   term_price: string;
   term: { name: string; start_date: Day; end_date: Day };
   sessions_left: number;
-  /** A term place needs room in every session yet to start. */
-  full: boolean;
+  /** A session has taken place, so a term place no longer covers them all. */
+  begun: boolean;
 }
 
 /** All that the public may know about a studio. Each field is named here, and none is a client's. */
 export interface Listing {
-  studio: PublicSchedule['studio'] & Policy & { country: string; public_slug: string };
+  studio: Omit<PublicSchedule['studio'], 'photo_url'> &
+    Policy & { country: string; public_slug: string };
+  photo_id: string | null;
   signup_form_slug: string;
   today: Day;
   last_day: Day;
@@ -64,54 +64,81 @@ export interface Listing {
   next_start: Day | null;
 }
 
-function listedSessions(scope: Scope, classes: Timetabled[], rows: SessionRow[]): ListedSession[] {
-  const classById: Partial<Record<string, Timetabled>> = keyBy(classes, 'id');
-  const price = memoize((minor: number) => decimal(scope, minor));
-  const sessions = rows.map((row): ListedSession | undefined => {
-    const template = classById[row.class_id];
-    if (!template) return undefined;
-    return {
-      id: row.id,
-      class_id: row.class_id,
-      name: row.name,
-      starts_at: row.starts_at,
-      duration_min: row.duration_min,
-      location: row.location,
-      status: row.cancelled_by === null ? 'scheduled' : 'cancelled',
-      spaces_left: spacesLeft(row),
-      drop_in_price: price(row.drop_in_price),
-      term_price: price(template.term_price),
-      date: row.date,
-      start_time: row.start_time,
-      moved_from: row.moved_from,
-      relocated: row.relocated && row.location !== template.location,
-      address: addressOf(row, template),
-    };
-  });
-  return compact(sessions);
+type Timetabled = TermPlace & { term: TermRow };
+
+/** The public classes of active terms, by id. */
+async function timetabled(scope: Scope): Promise<Timetabled[]> {
+  const { db } = scope;
+  const terms = await db.selectFrom('terms').selectAll().where('status', '=', 'active').execute();
+  if (terms.length === 0) return [];
+  const listed = await db
+    .selectFrom('classes')
+    .select('id')
+    .where(
+      'term_id',
+      'in',
+      terms.map(({ id }) => id),
+    )
+    .where('listed', '=', true)
+    .execute();
+  const places = await termPlaces(
+    scope,
+    listed.map(({ id }) => id),
+  );
+  return sortBy(places, 'template.id').flatMap((place) =>
+    terms.filter(({ id }) => id === place.template.term_id).map((term) => ({ ...place, term })),
+  );
 }
 
-function listedClass(scope: Scope, row: Timetabled): ListedClass {
+function listedSession(scope: Scope, row: SessionRow, template: ClassRow): ListedSession {
   return {
-    ...pick(row, 'id', 'name', 'description', 'location', 'address'),
-    ...pick(row, 'weekday', 'date', 'start_time', 'duration_min', 'sessions_left'),
+    id: row.id,
+    class_id: row.class_id,
+    name: row.name,
+    starts_at: row.starts_at,
+    duration_min: row.duration_min,
+    location: row.location,
+    status: row.cancelled_by === null ? 'scheduled' : 'cancelled',
+    spaces_left: spacesLeft(row),
     drop_in_price: decimal(scope, row.drop_in_price),
-    term_price: decimal(scope, row.term_price),
-    term: { name: row.term_name, start_date: row.start_date, end_date: row.end_date },
-    full: (row.least_room ?? 0) <= 0,
+    term_price: decimal(scope, template.term_price),
+    date: row.date,
+    start_time: row.start_time,
+    moved_from: row.moved_from,
+    relocated: row.relocated && row.location !== template.location,
+    address: addressOf(row, template),
+  };
+}
+
+function listedClass(scope: Scope, place: Timetabled): ListedClass {
+  const { template, term, sessions, ahead, price, room } = place;
+  // A one-off is its session, wherever that has been moved.
+  const oneOff = template.date === null ? undefined : ahead[0];
+  const held = oneOff ?? template;
+  return {
+    ...pick(template, 'id', 'name', 'description', 'weekday'),
+    ...pick(held, 'date', 'start_time', 'duration_min', 'location'),
+    address: addressOf(held, template),
+    drop_in_price: decimal(scope, template.drop_in_price),
+    term_price: decimal(scope, template.term_price),
+    term: pick(term, 'name', 'start_date', 'end_date'),
+    sessions_left: ahead.length,
+    begun: sessions.some(({ starts_at }) => starts_at <= scope.now),
+    term_places_left: oneOff ? 0 : room,
+    join_price: decimal(scope, price),
   };
 }
 
 function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
-  const weekly = classes.filter(({ date }) => date === null);
-  const days = weekly.flatMap(({ exclusion_dates, weekday, start_date, end_date }) =>
-    exclusion_dates.filter(
+  const weekly = classes.filter(({ template }) => template.date === null && !template.ended);
+  const days = weekly.flatMap(({ template, term }) =>
+    term.exclusion_dates.filter(
       (day) =>
         day >= from &&
         day <= to &&
-        day >= start_date &&
-        day <= end_date &&
-        weekdayOf(day) === weekday,
+        day >= term.start_date &&
+        day <= term.end_date &&
+        weekdayOf(day) === template.weekday,
     ),
   );
   return uniq(days).sort();
@@ -119,34 +146,31 @@ function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
 
 /** Null while the schedule is switched off. */
 export async function publicListing(scope: Scope): Promise<Listing | null> {
-  const { studio, today } = scope;
+  const { studio, today, now } = scope;
   if (!studio.public_enabled) return null;
   const last_day = addDays(today, SCHEDULE_DAYS - 1);
   const form = await oldestForm(scope, 'signup');
   if (!form) return null;
-  const classes = await classesToCome(scope, last_day);
-  const sessions = await sessionsToCome(scope, last_day);
+  const classes = await timetabled(scope);
+  const running = classes.filter(({ ahead }) => ahead.length > 0);
+  const sessions = classes.flatMap(({ template, sessions: rows }) =>
+    rows
+      .filter(({ starts_at, date }) => starts_at > now && date <= last_day)
+      .map((row) => listedSession(scope, row, template)),
+  );
+  const days = running.flatMap(({ ahead }) => ahead.map(({ date }) => date));
   return {
-    studio: pick(
-      studio,
-      'name',
-      'about',
-      'contact',
-      'good_to_know',
-      'notice_hours',
-      'make_ups_per_term',
-      'accent',
-      'timezone',
-      'currency',
-      'country',
-      'public_slug',
-    ),
+    studio: {
+      ...pick(studio, 'name', 'about', 'accent', 'contact', 'good_to_know', 'public_slug'),
+      ...pick(studio, 'timezone', 'currency', 'country', 'notice_hours', 'make_ups_per_term'),
+    },
+    photo_id: await photoId(scope),
     signup_form_slug: form.slug,
     today,
     last_day,
-    sessions: listedSessions(scope, classes, sessions),
-    classes: classes.filter((row) => row.sessions_left > 0).map((row) => listedClass(scope, row)),
-    break_days: breakDays(classes, today, last_day),
-    next_start: min(classes.map((row) => row.later_start)) ?? null,
+    sessions: sortBy(sessions, 'date', 'start_time', 'id'),
+    classes: running.map((place) => listedClass(scope, place)),
+    break_days: breakDays(running, today, last_day),
+    next_start: min(days.filter((day) => day > last_day)) ?? null,
   };
 }

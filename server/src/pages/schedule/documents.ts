@@ -8,14 +8,22 @@ import { LRUCache } from 'lru-cache';
 
 import type { RenderedPage } from '../frame/document';
 
-const MAX_DOCUMENT_BYTES = 32_000_000;
+const MAX_DOCUMENT_BYTES = 16_000_000;
+/** Roughly what a document's headers take in memory. */
+const HEADER_BYTES = 1000;
 
 /** Higher qualities take many times as long for a few bytes less. */
 const BROTLI = {
-  params: { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 18 },
+  params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 17 },
 };
 
-type Encoding = 'br' | 'gzip' | 'identity';
+/** These run off the main thread, so that a large document holds nobody up. */
+const encoders = {
+  br: (body: Buffer) => promisify(brotliCompress)(body, BROTLI),
+  gzip: (body: Buffer) => promisify(gzip)(body),
+  identity: (body: Buffer) => Promise.resolve(body),
+};
+type Encoding = keyof typeof encoders;
 
 function encodingFor(accepted = ''): Encoding {
   if (/\bbr\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(accepted)) return 'br';
@@ -23,72 +31,70 @@ function encodingFor(accepted = ''): Encoding {
 }
 
 /** A response that is rendered and compressed once, and sent many times. */
-export interface PreparedDocument {
+interface Prepared {
   tag: string;
-  /** Those of a 304. */
+  body: Buffer;
   headers: OutgoingHttpHeaders;
-  encoded: Record<Encoding, { body: Buffer; headers: OutgoingHttpHeaders }>;
+  /** The headers of a 304. */
+  unchanged: OutgoingHttpHeaders;
 }
 
-/** Compresses off the main thread, so that a large document holds nobody up. */
-export async function prepare(page: RenderedPage): Promise<PreparedDocument> {
+export type Render = () => RenderedPage | Promise<RenderedPage>;
+
+async function prepare(render: Render, encoding: Encoding): Promise<Prepared> {
+  const page = await render();
   const tag = `"${createHash('sha256').update(page.body).digest('base64url').slice(0, 20)}"`;
-  const headers = {
+  const unchanged = {
     ...page.headers,
     etag: `W/${tag}`,
     'cache-control': 'no-cache',
     vary: 'accept-encoding',
   };
-  const as = (encoding: Encoding, body: Buffer): PreparedDocument['encoded'][Encoding] => ({
-    body,
-    headers: {
-      ...headers,
-      ...(encoding !== 'identity' && { 'content-encoding': encoding }),
-      'content-length': body.length,
-    },
-  });
-  const [brotli, gzipped] = await Promise.all([
-    promisify(brotliCompress)(page.body, BROTLI),
-    promisify(gzip)(page.body),
-  ]);
-  return {
-    tag,
-    headers,
-    encoded: {
-      br: as('br', brotli),
-      gzip: as('gzip', gzipped),
-      identity: as('identity', page.body),
-    },
+  const body = await encoders[encoding](page.body);
+  const headers = {
+    ...unchanged,
+    ...(encoding !== 'identity' && { 'content-encoding': encoding }),
+    'content-length': body.length,
   };
+  return { tag, body, headers, unchanged };
 }
 
-/** Writes straight to the socket: this is the server's busiest path. */
-export function sendDocument(reply: FastifyReply, document: PreparedDocument): void {
-  const { headers: asked } = reply.request.raw;
+/** Straight to the socket: this is the server's busiest path. */
+function write(reply: FastifyReply, { tag, body, headers, unchanged }: Prepared): void {
   const response = reply.hijack().raw;
-  if (asked['if-none-match']?.includes(document.tag)) {
-    response.writeHead(304, document.headers).end();
-    return;
-  }
-  const { body, headers } = document.encoded[encodingFor(asked['accept-encoding'])];
-  response.writeHead(200, headers).end(body);
+  if (reply.request.raw.headers['if-none-match']?.includes(tag))
+    response.writeHead(304, unchanged).end();
+  else response.writeHead(200, headers).end(body);
 }
-
-export type Render = () => RenderedPage | Promise<RenderedPage>;
 
 /** Keeps documents under keys that hold their version, so a write that shows nowhere costs no render. */
 export class Documents {
-  private readonly kept = new LRUCache<string, PreparedDocument, Render>({
+  private readonly kept = new LRUCache<string, Prepared, () => Promise<Prepared>>({
     maxSize: MAX_DOCUMENT_BYTES,
-    sizeCalculation: ({ encoded }) =>
-      Object.values(encoded).reduce((bytes, { body }) => bytes + body.length, 0),
-    fetchMethod: async (_key, _stale, { context: render }) => prepare(await render()),
+    sizeCalculation: ({ body }) => body.length + HEADER_BYTES,
+    fetchMethod: (_key, _stale, { context: make }) => make(),
     // One that is dropped while it is being made still reaches those who are waiting.
     ignoreFetchAbort: true,
   });
 
   /** At once if it is kept. Everyone who asks while it is being made shares that one render. */
-  get(key: string, render: Render): PreparedDocument | Promise<PreparedDocument> {
-    return this.kept.get(key) ?? this.kept.forceFetch(key, { context: render });
+  get(name: string, encoding: Encoding, render: Render): Prepared | Promise<Prepared> {
+    const key = encoding + name;
+    return (
+      this.kept.get(key) ?? this.kept.forceFetch(key, { context: () => prepare(render, encoding) })
+    );
   }
+
+  send(reply: FastifyReply, name: string, render: Render): unknown {
+    const encoding = encodingFor(reply.request.raw.headers['accept-encoding']);
+    return whenReady(this.get(name, encoding, render), (document) => write(reply, document));
+  }
+}
+
+/** Goes on at once with a value that is at hand, as promises would slow a cached page. */
+export function whenReady<Value>(
+  value: Value | Promise<Value>,
+  use: (value: Value) => unknown,
+): unknown {
+  return value instanceof Promise ? value.then(use) : use(value);
 }

@@ -1,4 +1,5 @@
 import type { ListedSession, Listing } from '../../features/listing/listing';
+import type { PhotoFormat } from '../../features/listing/photo';
 import { waysSold } from '../../features/listing/ways-sold';
 
 export function schedulePath({ studio }: Listing): string {
@@ -7,6 +8,15 @@ export function schedulePath({ studio }: Listing): string {
 
 export function sessionPath(listing: Listing, sessionId: string): string {
   return `${schedulePath(listing)}/sessions/${sessionId}`;
+}
+
+export function photoPath(listing: Listing, format: PhotoFormat): string | null {
+  return listing.photo_id && `${schedulePath(listing)}/photos/${listing.photo_id}.${format}`;
+}
+
+/** It opens the phone's map app where that claims the link. Nothing is loaded until it is tapped. */
+export function mapUrl(place: string): string {
+  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(place)}`;
 }
 
 export function signupPath(listing: Listing): string {

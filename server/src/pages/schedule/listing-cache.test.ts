@@ -95,7 +95,7 @@ test('nothing is kept while the change feed is lost, or from before it came back
 test('a document is rendered once per key, and the oldest make way for the newest', async () => {
   const documents = new Documents();
   const render = vi.fn(() => ({ body: Buffer.alloc(1_000_000), headers: {} }));
-  const get = async (key: string) => documents.get(key, render);
+  const get = async (key: string) => documents.get(key, 'identity', render);
   await Promise.all(['first', 'first', 'second', 'second'].map(get));
   expect(render).toHaveBeenCalledTimes(2);
 
@@ -109,8 +109,8 @@ test('a document is rendered once per key, and the oldest make way for the newes
 
 test('a render that fails is tried again by the next visitor', async () => {
   const documents = new Documents();
-  const failing = documents.get('page', () => Promise.reject(new Error('No memory')));
+  const failing = documents.get('page', 'identity', () => Promise.reject(new Error('No memory')));
   await expect(failing).rejects.toThrow('No memory');
   const page = { body: Buffer.from('page'), headers: {} };
-  expect((await documents.get('page', () => page)).encoded.identity.body).toEqual(page.body);
+  expect((await documents.get('page', 'identity', () => page)).body).toEqual(page.body);
 });

@@ -1,12 +1,22 @@
-import { type AccentName, accents } from '@studio/core';
+import { type AccentName, accents, PHOTO_SIDES } from '@studio/core';
 import { memoize, range } from 'lodash-es';
 
+import type { Listing } from '../../features/listing/listing';
 import { assetPath } from '../frame/assets';
+import { photoPath } from './links';
 
-export const PREVIEW_SIZE = { width: 1200, height: 630 };
+const PREVIEW_SIZE = { width: 1200, height: 630 };
 
 export function previewPath(accent: AccentName): string {
   return assetPath(`preview-${accent}.jpg`);
+}
+
+/** What stands beside a shared link: her photo, or else a drawing in her colour. */
+export function pictureOf(listing: Listing): { path: string; width: number; height: number } {
+  const path = photoPath(listing, 'jpg');
+  return path === null
+    ? { path: previewPath(listing.studio.accent), ...PREVIEW_SIZE }
+    : { path, width: PHOTO_SIDES.jpg, height: PHOTO_SIDES.jpg };
 }
 
 /** Three rows of a timetable. Chat apps that crop to a square keep the middle. */

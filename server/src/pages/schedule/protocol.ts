@@ -19,6 +19,11 @@ export interface RowsChange {
 /** The embedding site asks with this, and the frame answers with a `FrameHeight`. */
 export const HEIGHT_REQUEST = 'studio-schedule:height?';
 
+/** Asks the embedding site to bring this point of the frame, in pixels from its top, to the top. */
+export interface FrameScroll {
+  studioScheduleScroll: number;
+}
+
 export interface FrameHeight {
   studioScheduleHeight: number;
 }

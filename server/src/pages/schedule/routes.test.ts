@@ -139,7 +139,18 @@ describe('the JSON feed', () => {
         accent: 'violet',
         timezone: 'Europe/London',
         currency: 'GBP',
+        photo_url: null,
       },
+      classes: [
+        {
+          id: session.class_id,
+          name: 'Pilates',
+          description: '',
+          address: '',
+          term_places_left: 9,
+          join_price: '70.00',
+        },
+      ],
       signup_form_slug: expect.any(String),
     });
     expect(sessions[0]).toEqual({

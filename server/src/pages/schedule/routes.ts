@@ -1,4 +1,10 @@
-import { accentNames, EMBED_SCRIPT_PATH, publicApi, shape } from '@studio/core';
+import {
+  accentNames,
+  EMBED_SCRIPT_PATH,
+  publicApi,
+  type PublicSchedule,
+  shape,
+} from '@studio/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
@@ -9,9 +15,10 @@ import { sha256 } from '../../secrets';
 import { calendarSessions } from '../../features/listing/calendar-sessions';
 import { studioAdvice } from '../../features/listing/wording';
 import { calendarDocument } from './calendar';
-import { Documents, prepare, type Render, sendDocument } from './documents';
+import { Documents, type Render, whenReady } from './documents';
 import { type CurrentListing, ListingCache } from './listing-cache';
-import { schedulePath } from './links';
+import { photoBytes } from '../../features/listing/photo';
+import { photoPath, schedulePath } from './links';
 import type { ListedSession } from '../../features/listing/listing';
 import { previewImage, previewPath } from './preview-image';
 import { ROW_LAYOUTS, type RowLayout } from './protocol';
@@ -34,6 +41,11 @@ type Answer = (
 
 const ANY_ORIGIN = { 'access-control-allow-origin': '*' };
 const A_DAY = 'public, max-age=86400';
+const FOR_GOOD = 'public, max-age=31536000, immutable';
+const PHOTO_TYPES = [
+  ['webp', 'image/webp'],
+  ['jpg', 'image/jpeg'],
+] as const;
 const HIDDEN = { hide: true };
 
 function refuseWithPage(reply: FastifyReply): FastifyReply {
@@ -51,18 +63,19 @@ function listedSession({ listing }: CurrentListing, id = ''): ListedSession | un
   return listing.sessions.find((session) => session.id === id.toLowerCase());
 }
 
-/** Goes on at once with a value that is at hand: a promise would cost a cached page a tenth of its speed. */
-function whenReady<Value>(value: Value | Promise<Value>, use: (value: Value) => unknown): unknown {
-  return value instanceof Promise ? value.then(use) : use(value);
+/** The contract drops every field that it does not name. */
+function publicSchedule({ listing }: CurrentListing, origin: string): PublicSchedule {
+  const photo = photoPath(listing, 'jpg');
+  const studio = { ...listing.studio, photo_url: photo && origin + photo };
+  return publicApi.schedule.reply.parse({ ...listing, studio });
 }
 
-async function serveAssets(app: FastifyInstance): Promise<void> {
-  const embedScript = await prepare({
-    body: Buffer.from(browserAsset('embed.js')),
-    headers: { 'content-type': 'text/javascript; charset=utf-8' },
-  });
+function serveAssets(app: FastifyInstance, documents: Documents): void {
   app.get(EMBED_SCRIPT_PATH, { schema: HIDDEN }, (_request, reply) =>
-    sendDocument(reply, embedScript),
+    documents.send(reply, EMBED_SCRIPT_PATH, () => ({
+      body: Buffer.from(browserAsset('embed.js')),
+      headers: { 'content-type': 'text/javascript; charset=utf-8' },
+    })),
   );
   for (const accent of accentNames) {
     app.get(previewPath(accent), { schema: HIDDEN }, async (_request, reply) => {
@@ -104,9 +117,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
 
   /** A listing names its studio's slug, so no two studios share a version. */
   function send(reply: FastifyReply, version: string, name: string, render: Render): unknown {
-    return whenReady(documents.get(version + name, render), (document) =>
-      sendDocument(reply, document),
-    );
+    return documents.send(reply, version + name, render);
   }
 
   const schedule =
@@ -158,6 +169,14 @@ export const publicRoutes: PageRoutes = (app, services) => {
 
   serve('/public/:slug/calendar.ics', (current, _request, reply) => sendCalendar(reply, current));
 
+  for (const [format, type] of PHOTO_TYPES) {
+    serve(`/public/:slug/photos/:id.${format}`, async ({ scope }, { params }, reply) => {
+      const photo = await photoBytes(scope, params.id ?? '', format);
+      if (!photo) return refuseWithPage(reply);
+      return reply.type(type).header('cache-control', FOR_GOOD).send(photo);
+    });
+  }
+
   serve('/public/:slug/events', ({ scope, version }, { method, query }, reply) => {
     const known = typeof query.since === 'string' ? query.since : version;
     const rows = ROW_LAYOUTS.find((layout) => layout === query.rows);
@@ -170,7 +189,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
     path,
     (current, _request, reply) =>
       send(reply, current.version, 'json', () => ({
-        body: Buffer.from(JSON.stringify(feed.parse(current.listing))),
+        body: Buffer.from(JSON.stringify(publicSchedule(current, services.publicUrl()))),
         headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
       })),
     {
@@ -184,5 +203,5 @@ export const publicRoutes: PageRoutes = (app, services) => {
     },
   );
 
-  return serveAssets(app);
+  serveAssets(app, documents);
 };

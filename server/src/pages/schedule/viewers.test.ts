@@ -64,7 +64,11 @@ test('a viewer who asks for rows is sent those that a booking changed', async ()
   });
 
   const page = await read();
-  const [html] = new RegExp(`<li id="session-${session.id}".*?</li>`).exec(page) ?? [];
+  const changed = new RegExp(
+    `<li id="session-${session.id}".*?</li>|<div id="class-.*?</div></div>`,
+    'g',
+  );
+  const html = page.match(changed)?.join('');
   expect(html).toContain('11 left');
   await expect.poll(() => events).toEqual([JSON.stringify({ from, to: versionOf(page), html })]);
   await expect.poll(() => versions).toEqual([versionOf(page)]);

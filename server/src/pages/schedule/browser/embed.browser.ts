@@ -1,5 +1,5 @@
-// Runs on the instructor's own site, and fits each embedded schedule to its content.
-import { type FrameHeight, HEIGHT_REQUEST } from '../protocol';
+// Runs on the instructor's own site, fits each embedded schedule to its content, and scrolls for it.
+import { type FrameHeight, type FrameScroll, HEIGHT_REQUEST } from '../protocol';
 
 const { origin } = new URL((document.currentScript as HTMLScriptElement).src);
 
@@ -8,11 +8,16 @@ function schedules(): HTMLIFrameElement[] {
   return frames.filter(({ src }) => src.startsWith(`${origin}/public/`));
 }
 
-addEventListener('message', ({ source, data }: MessageEvent<Partial<FrameHeight> | null>) => {
-  const frame = schedules().find(({ contentWindow }) => contentWindow === source);
-  const height = data?.studioScheduleHeight;
-  if (frame && typeof height === 'number') frame.style.height = `${height}px`;
-});
+addEventListener(
+  'message',
+  ({ source, data }: MessageEvent<Partial<FrameHeight & FrameScroll> | null>) => {
+    const frame = schedules().find(({ contentWindow }) => contentWindow === source);
+    if (!frame || !data) return;
+    const { studioScheduleHeight: height, studioScheduleScroll: offset } = data;
+    if (typeof height === 'number') frame.style.height = `${height}px`;
+    if (typeof offset === 'number') scrollBy(0, frame.getBoundingClientRect().top + offset);
+  },
+);
 
 // A frame that loaded before this script has already reported to nobody.
 for (const frame of schedules()) frame.contentWindow?.postMessage(HEIGHT_REQUEST, '*');

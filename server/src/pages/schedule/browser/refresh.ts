@@ -27,7 +27,7 @@ function pulse(changed: Node): void {
 /** Notes what the visitor is looking at, and returns how to put it back after a change. */
 function holdPlace(): () => void {
   const focused = document.activeElement?.getAttribute('href');
-  const inView = [...document.querySelectorAll('.row')]
+  const inView = [...document.querySelectorAll('.row, .time')]
     .map((row) => ({ row, top: row.getBoundingClientRect().top }))
     .filter(({ top }) => scrollY > 0 && top >= 0 && top < innerHeight);
   return () => {
@@ -64,7 +64,7 @@ export function showRows({ from, to, html }: RowsChange): boolean {
   const live = document.getElementById('live');
   if (latest || live?.dataset.version !== from) return false;
   const putBack = holdPlace();
-  for (const row of parse(html).querySelectorAll('.row')) {
+  for (const row of parse(html).body.children) {
     const shown = document.getElementById(row.id);
     if (shown) morph(shown, row, pulse);
   }

@@ -14,8 +14,8 @@
 
 /* Rings spread from the corner. They darken the gradient, so the text keeps its contrast. */
 #live .banner {
-  gap: 20px;
-  padding: 20px;
+  gap: 12px;
+  padding: 16px;
   background:
     radial-gradient(
       circle at 100% 0,
@@ -28,20 +28,39 @@
 }
 
 #live .banner h1 {
-  margin-block: 16px 6px;
-  font-size: min(1rem + 4.6vw, 3.25rem, 12vw);
+  margin-top: 2px;
+  font-size: min(1rem + 2.6vw, 2.75rem, 10vw);
   line-height: 1.12;
   letter-spacing: -0.02em;
 }
 
 .banner p {
-  max-width: 36rem;
+  max-width: 40rem;
+}
+
+.identity {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+}
+
+.identity img {
+  flex: none;
+  width: clamp(56px, 18vw, 96px);
+  height: auto;
+  border: 2px solid #ffffff80;
+  border-radius: 28%;
+}
+
+.identity + p {
+  font-size: 0.9375rem;
 }
 
 .eyebrow {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 10px;
+  gap: 0 10px;
   font: 600 0.8125rem/1.4 var(--heading);
 }
 
@@ -70,31 +89,28 @@
   visibility: visible;
 }
 
-.next {
+.banner nav {
   display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  padding: 10px 12px 10px 16px;
-  border-radius: 16px;
+  flex-wrap: wrap;
+  gap: 6px;
+}
+
+.banner nav a {
+  display: grid;
+  flex: auto;
+  place-items: center;
+  min-height: 44px;
+  padding-inline: 4px;
+  border-radius: 12px;
   outline-color: currentColor;
   background: #00000038;
   color: inherit;
-  font-size: 0.875rem;
+  font: 600 clamp(0.75rem, 3.4vw, 0.8125rem) var(--heading);
   text-decoration: none;
 }
 
-.next:active {
+.banner nav a:is(:hover, :active) {
   background: #00000059;
-}
-
-.next b {
-  display: block;
-  font-size: 1rem;
-}
-
-.next .icon {
-  transform: scaleX(-1);
 }
 
 #zone {
@@ -129,7 +145,35 @@ footer h2 {
 }
 
 footer .actions {
-  margin-top: 12px;
+  margin-block: 12px;
+}
+
+.address {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+  margin-top: 6px;
+}
+
+#feed {
+  flex: 1 1 10rem;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: var(--raised);
+  font: 0.8125rem/1.3 var(--body);
+  user-select: all;
+}
+
+#copy {
+  min-height: 44px;
+  font-size: 0.875rem;
+}
+
+@media (scripting: none) {
+  #copy {
+    display: none;
+  }
 }
 
 .actions .button {
@@ -143,26 +187,58 @@ footer .actions {
 
 @media (min-width: 64rem) {
   .schedule:not(.bare) {
-    grid-template-columns: 19rem minmax(0, 1fr);
-    gap: 28px 40px;
+    grid-template:
+      'banner banner'
+      'timetable timetable'
+      'tools sessions'
+      'tools about'
+      'tools footer' / 19rem minmax(0, 1fr);
+    gap: 0 40px;
     max-width: 72rem;
-    padding: 32px;
+    padding: 24px 32px 32px;
   }
 
   #live .schedule .banner {
-    grid-column: 1 / -1;
-    padding: 40px;
+    margin-bottom: 16px;
+    padding: 24px 32px;
   }
 
   .schedule:not(.bare) .banner {
-    grid-template-columns: minmax(0, 1fr) 19rem;
+    grid-area: banner;
+    grid-template-columns: minmax(0, 1fr) auto;
     align-items: end;
-    font-size: 1.125rem;
+  }
+
+  .schedule:not(.bare) .banner > :not(nav) {
+    grid-column: 1;
+  }
+
+  .banner nav a {
+    padding-inline: 16px;
+  }
+
+  .identity + p {
+    font-size: 1.0625rem;
+  }
+
+  #tools {
+    grid-area: tools;
+  }
+
+  .schedule:not(.bare) :is(#tools, #sessions) {
+    margin-top: 24px;
+  }
+
+  .schedule:not(.bare) #sessions {
+    grid-area: sessions;
+  }
+
+  .schedule:not(.bare) #about {
+    grid-area: about;
   }
 
   .schedule:not(.bare) footer {
-    grid-column: 2;
-    margin: 0;
+    grid-area: footer;
   }
 
   footer .actions .button {
@@ -178,15 +254,18 @@ footer .actions {
 @media print {
   #tools,
   footer,
-  .row .button {
+  .banner nav,
+  .schedule .button {
     display: none;
   }
 
-  .banner {
+  .banner,
+  #timetable {
     print-color-adjust: exact;
   }
 
-  .row {
+  .row,
+  .card {
     break-inside: avoid;
   }
 }

@@ -9,6 +9,14 @@
   text-decoration: none;
 }
 
+#live .session .banner {
+  padding: 20px;
+}
+
+#live .session h1 {
+  margin-block: 8px;
+}
+
 .session .banner time {
   margin-right: 4px;
   font: 600 1.125rem var(--heading);
@@ -16,6 +24,23 @@
 
 .session.cancelled .banner time {
   text-decoration: line-through;
+}
+
+.session > .prose {
+  padding-inline: 4px;
+  font-size: 1rem;
+}
+
+.session #advice {
+  margin-top: 8px;
+}
+
+.facts .venue .icon {
+  display: none;
+}
+
+.facts .muted + .pill {
+  margin-top: 4px;
 }
 
 .facts {

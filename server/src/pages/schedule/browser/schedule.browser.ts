@@ -1,7 +1,8 @@
 import { type FrameHeight, HEIGHT_REQUEST } from '../protocol';
-import { REDRAWN, refresh } from './refresh';
+import { filterInPlace, matchAddress, revealChosenClass } from './filter';
+import { REDRAWN } from './refresh';
 import { followChanges } from './stream';
-import { markCurrentWeek } from './week-jumps';
+import { jumpWithinFrame, markCurrentWeek } from './week-jumps';
 
 function streamAddress(version: string): string {
   const [slug = '', under = ''] = location.pathname.split('/').slice(2);
@@ -9,23 +10,16 @@ function streamAddress(version: string): string {
   return `/public/${slug}/events?since=${version}${rows}`;
 }
 
-/** Follows a filter link in place. If that fails, the browser loads it as it would have. */
-function filterInPlace(event: MouseEvent): void {
-  const chosen = (event.target as Element).closest<HTMLAnchorElement>('#filter a');
-  if (!chosen || event.metaKey || event.ctrlKey || event.shiftKey) return;
-  event.preventDefault();
-  document.querySelector('#filter [aria-current]')?.removeAttribute('aria-current');
-  chosen.setAttribute('aria-current', 'true');
-  history.replaceState(null, '', chosen.href);
-  void refresh().then((shown) => {
-    if (!shown) location.reload();
-  });
-}
-
-function revealChosenClass(): void {
-  const chosen = document.querySelector<HTMLElement>('#filter [aria-current]');
-  const filter = chosen?.parentElement;
-  if (filter) filter.scrollLeft = chosen.offsetLeft - (filter.clientWidth - chosen.offsetWidth) / 2;
+/** Selects it too, for where the clipboard is closed to the page, as it is in a frame. */
+function copyFeedAddress({ target }: MouseEvent): void {
+  const [button, feed] = ['copy', 'feed'].map((id) => document.getElementById(id));
+  if (!button || !feed || target !== button) return;
+  getSelection()?.selectAllChildren(feed);
+  const copy = async (): Promise<void> => navigator.clipboard.writeText(feed.innerText);
+  copy().then(
+    () => (button.textContent = 'Copied'),
+    () => (button.textContent = 'Selected'),
+  );
 }
 
 function reportHeightToEmbeddingSite(): void {
@@ -48,4 +42,9 @@ addEventListener('scroll', markCurrentWeek, { passive: true });
 addEventListener(REDRAWN, markCurrentWeek);
 addEventListener('hashchange', markCurrentWeek);
 addEventListener('click', filterInPlace);
-if (parent !== window) reportHeightToEmbeddingSite();
+addEventListener('click', copyFeedAddress);
+addEventListener('popstate', matchAddress);
+if (parent !== window) {
+  reportHeightToEmbeddingSite();
+  addEventListener('click', jumpWithinFrame);
+}

@@ -39,6 +39,11 @@ export function wordsOf(html: string): string {
     .replace(/\s+/g, ' ');
 }
 
+/** A page's JSON-LD. */
+export function eventIn(html: string): unknown {
+  return JSON.parse(/<script type="application\/ld\+json">(.*?)<\/script>/s.exec(html)?.[1] ?? '');
+}
+
 export function versionOf(html: string): string | undefined {
   return /data-version="(\w+)"/.exec(html)?.[1];
 }

@@ -4,7 +4,7 @@ import { type PageOptions, type RenderedPage, renderPage } from '../../frame/doc
 import { type Formats, formatsFor } from '../../../formats';
 import { markup } from '../../frame/markup';
 import type { Listing } from '../../../features/listing/listing';
-import { PREVIEW_SIZE, previewPath } from '../preview-image';
+import { pictureOf } from '../preview-image';
 
 /** What every part of a public page is drawn from. */
 export interface View {
@@ -44,6 +44,7 @@ interface PreviewProps {
 /** What search engines and chat apps show for the link. */
 export function LinkPreview({ view, title, description, path }: PreviewProps): JSX.Element {
   const { origin, listing } = view;
+  const picture = pictureOf(listing);
   return markup`
     <meta name="description" content="${description}"/>
     <link rel="canonical" href="${origin + path}"/>
@@ -51,8 +52,8 @@ export function LinkPreview({ view, title, description, path }: PreviewProps): J
     <meta property="og:title" content="${title}"/>
     <meta property="og:description" content="${description}"/>
     <meta property="og:url" content="${origin + path}"/>
-    <meta property="og:image" content="${origin + previewPath(listing.studio.accent)}"/>
-    <meta property="og:image:width" content="${PREVIEW_SIZE.width}"/>
-    <meta property="og:image:height" content="${PREVIEW_SIZE.height}"/>
-    <meta name="twitter:card" content="summary_large_image"/>`;
+    <meta property="og:image" content="${origin + picture.path}"/>
+    <meta property="og:image:width" content="${picture.width}"/>
+    <meta property="og:image:height" content="${picture.height}"/>
+    <meta name="twitter:card" content="${listing.photo_id ? 'summary' : 'summary_large_image'}"/>`;
 }

@@ -2,13 +2,9 @@ import { sessionApi } from '@studio/core';
 import { describe, expect, test } from 'vitest';
 
 import { addActiveTerm, addClass, addClassToday, useTestServer } from '../../../testing';
-import { publishStudio, wordsOf } from '../testing/visitor';
+import { eventIn, publishStudio, wordsOf } from '../testing/visitor';
 
 const server = await useTestServer();
-
-function eventIn(html: string): unknown {
-  return JSON.parse(/<script type="application\/ld\+json">(.*?)<\/script>/s.exec(html)?.[1] ?? '');
-}
 
 describe('the schedule page', () => {
   test('gives each session its time, length, place, spaces, prices and sign-up link', async () => {
@@ -16,7 +12,7 @@ describe('the schedule page', () => {
     const { session } = await addClassToday(api, { capacity: 5 });
     const html = await read();
     expect(wordsOf(html)).toContain(
-      'Today Wed 10 Feb 18:00 60 min Pilates Village Hall 2 left Drop-in £8.50 Whole term £84.00 Sign up',
+      'Today Wed 10 Feb 18:00 60 min Pilates Village Hall 2 left Drop-in £8.50 Rest of term £70.00 Sign up',
     );
     expect(wordsOf(html)).toContain('All times are London time');
     expect(html).toContain(`href="/f/${(await feed()).signup_form_slug}?session=${session.id}"`);
@@ -24,11 +20,11 @@ describe('the schedule page', () => {
 
   test.each([
     ['10', '0', 'left Drop-in £10.00 Sign up', ['One session £10.00']],
-    ['0', '84', 'left Whole term £84.00 Sign up', ['Rest of term £70.00']],
+    ['0', '84', 'left Rest of term £70.00 Sign up', ['Rest of term £70.00']],
     [
       '0',
       '0',
-      'left Drop-in Free Whole term Free Sign up',
+      'left Drop-in Free Rest of term Free Sign up',
       ['One session Free', 'Rest of term Free'],
     ],
   ])(
@@ -54,7 +50,9 @@ describe('the schedule page', () => {
     await api(sessionApi.update, { id: moved, body: { date: '2027-03-04' } });
 
     const words = wordsOf(await read());
-    expect(words).toContain('Village Hall Full Drop-in £8.50 Whole term £84.00 Join waiting list');
+    expect(words).toContain(
+      'Village Hall Full Drop-in £8.50 Rest of term £63.00 Join waiting list',
+    );
     expect(words).toContain('17 Feb 18:00 60 min Pilates Village Hall Cancelled In 2 weeks');
     expect(words).toContain('19:00 60 min Pilates Park Different venue Moved from 18:00');
     expect(words).toContain(
@@ -93,7 +91,9 @@ describe('the schedule page', () => {
     const { template } = await addClass(api, term);
     const html = await read();
     expect(wordsOf(html)).toContain('The next class is on Wednesday 7 April.');
-    expect(wordsOf(html)).toContain('Spring · 5 Apr – 2 May Sessions 4 Whole term £84.00 Sign up');
+    expect(wordsOf(html)).toContain(
+      'Spring · 5 Apr – 2 May Village Hall £84.00 for all 4 classes 12 term places left Join the term',
+    );
     expect(html).toContain(`?class=${template.id}"`);
   });
 
@@ -103,7 +103,8 @@ describe('the schedule page', () => {
     await addClass(api, term);
     await addClass(api, term, { name: 'Legs & Core', location: 'Park' });
     await addClass(api, term, { name: 'legs & core', location: 'Park', weekday: 5 });
-    const places = async (query: string) => wordsOf(await read(query)).match(/Park|Village Hall/g);
+    const places = async (query: string) =>
+      wordsOf(await read(query)).match(/Park(?= \d+ left)|Village Hall(?= \d+ left)/g);
 
     expect(await places('?class=LEGS%20%26%20CORE')).toEqual(Array(8).fill('Park'));
     expect(await places('?class=Zumba')).toHaveLength(12);
@@ -153,8 +154,13 @@ describe('the session page', () => {
 
 test('markup in everything an instructor types stays text', async () => {
   const markup = `</script><img src=x><!--"'`;
-  const { api, read } = await publishStudio(server, { name: markup, about: markup });
-  const fields = { name: markup, location: markup };
+  const { api, read } = await publishStudio(server, {
+    name: markup,
+    about: markup,
+    contact: markup,
+    good_to_know: markup,
+  });
+  const fields = { name: markup, location: markup, address: markup, description: markup };
   const { sessions } = await addClass(api, await addActiveTerm(api, { name: markup }), fields);
   const later = { name: markup, start_date: '2027-05-01', end_date: '2027-06-01' };
   await addClass(api, await addActiveTerm(api, later), fields);

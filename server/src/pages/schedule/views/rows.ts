@@ -1,14 +1,14 @@
 import { classColour, withOffset } from '@studio/core';
 
 import { type Markup, markup } from '../../frame/markup';
-import { sessionPath, sessionSignupPath, termSignupPath } from '../links';
-import type { ListedClass, ListedSession } from '../../../features/listing/listing';
+import { sessionPath, sessionSignupPath } from '../links';
+import type { ListedSession } from '../../../features/listing/listing';
 import { waysSold } from '../../../features/listing/ways-sold';
 import { runs } from '../weeks';
 import type { View } from './live-page';
+import { classOf, placesFor, termLabel, termOffer } from './offers';
 
 const FEW_SPACES = 3;
-const FULL = markup`<span class="pill spaces">Full</span>`;
 const CANCELLED = markup`<span class="pill spaces danger">Cancelled</span>`;
 const NEW_TAB = markup` target="_blank"`;
 
@@ -20,11 +20,15 @@ export function swatch(className: string): Markup {
     </svg>`;
 }
 
-export function spacesPill(session: ListedSession): Markup {
-  const left = session.spaces_left;
+export function placesPill(left: number, words: string): Markup {
+  const tone = left <= FEW_SPACES ? 'warning' : 'good';
+  return markup`<span class="pill spaces${left > 0 && ` ${tone}`}">${words}</span>`;
+}
+
+export function spacesPill({ listing }: View, session: ListedSession): Markup {
   if (!runs(session)) return CANCELLED;
-  if (left === 0) return FULL;
-  return markup`<span class="pill spaces ${left <= FEW_SPACES ? 'warning' : 'good'}">${left} left</span>`;
+  const left = placesFor(listing, session);
+  return placesPill(left, left === 0 ? 'Full' : `${left} left`);
 }
 
 /** What differs from the usual week. */
@@ -53,19 +57,21 @@ function place(location: string): Markup | '' {
   return location && markup`<p dir="auto">${location}</p>`;
 }
 
-export function signupLabel(full: boolean): string {
-  return full ? 'Join waiting list' : 'Sign up';
+export function signupLabel(full: boolean, label = 'Sign up'): string {
+  return full ? 'Join waiting list' : label;
 }
 
 interface Signup {
   href: string;
   full: boolean;
+  label?: string;
   /** Tells one button from the next for a screen reader. */
   what: string;
 }
 
-function signupButton({ target }: View, { href, full, what }: Signup): Markup {
-  const label = signupLabel(full);
+export function signupButton({ target }: View, signup: Signup): Markup {
+  const { href, full, what } = signup;
+  const label = signupLabel(full, signup.label);
   const look = full ? 'button plain' : 'button';
   return markup`
     <a class="${look}" href="${href}"${target && NEW_TAB} aria-label="${label}: ${what}">
@@ -73,21 +79,20 @@ function signupButton({ target }: View, { href, full, what }: Signup): Markup {
     </a>`;
 }
 
-/** The form gives the lower price of what is left of a running term. */
-function termPrice({ formats }: View, { term_price }: ListedSession | ListedClass): Markup {
-  return markup`<p>Whole term <b>${formats.price(term_price)}</b></p>`;
-}
-
 function offer(view: View, session: ListedSession): Markup {
   const { listing, formats } = view;
-  const { bySession, byTerm } = waysSold(session);
+  const { bySession } = waysSold(session);
+  const listed = classOf(listing, session);
+  const term = termOffer(listed);
+  const full = placesFor(listing, session) === 0;
+  const onlyTermFull = !full && term?.term_places_left === 0;
   return markup`
     <div class="offer">
-      ${bySession && markup`<p>Drop-in <b>${formats.price(session.drop_in_price)}</b></p>`}
-      ${byTerm && termPrice(view, session)}
+      ${bySession && markup`<p>${listed?.date ? 'One-off' : 'Drop-in'} <b>${formats.price(session.drop_in_price)}</b></p>`}
+      ${term && markup`<p>${termLabel(term)} <b>${onlyTermFull ? 'Full' : formats.price(term.join_price)}</b></p>`}
       ${signupButton(view, {
         href: sessionSignupPath(listing, session),
-        full: session.spaces_left === 0,
+        full,
         what: `${session.name}, ${formats.day(session.date)}, ${formats.time(session.start_time)}`,
       })}
     </div>`;
@@ -105,34 +110,7 @@ export function sessionRow(view: View, session: ListedSession): Markup {
         ${place(session.location)}
         ${changesTo(view, session)}
       </div>
-      ${spacesPill(session)}
+      ${spacesPill(view, session)}
       ${runs(session) && offer(view, session)}
-    </li>`;
-}
-
-/** A class whose sessions all lie beyond the four weeks, so only its term place is offered. */
-export function laterClassRow(view: View, later: ListedClass): Markup {
-  const { listing, formats } = view;
-  const { id, name, term, full } = later;
-  const weekday = formats.weekday(later.weekday);
-  return markup`
-    <li id="class-${id}" class="row">
-      ${swatch(name)}
-      ${whenColumn(formats.time(later.start_time), weekday.slice(0, 3))}
-      <div class="what">
-        <h3 dir="auto">${name}</h3>
-        ${place(later.location)}
-        <p>${term.name} · ${formats.date(term.start_date)} – ${formats.date(term.end_date)}</p>
-      </div>
-      ${full && FULL}
-      <div class="offer">
-        <p>Sessions <b>${later.sessions_left}</b></p>
-        ${termPrice(view, later)}
-        ${signupButton(view, {
-          href: termSignupPath(listing, id),
-          full,
-          what: `${name}, ${weekday}s, ${term.name}`,
-        })}
-      </div>
     </li>`;
 }

@@ -1,17 +1,20 @@
-import { daysFromMonday } from '@studio/core';
-import { sortBy } from 'lodash-es';
+import { PHOTO_SIDES } from '@studio/core';
+import { uniq } from 'lodash-es';
 import type { JSX } from 'preact';
 
 import type { RenderedPage } from '../../frame/document';
 import { Icon } from '../../frame/icons';
 import type { CurrentListing } from '../listing-cache';
-import { schedulePath, sessionPath, signupPath } from '../links';
-import { waysSold } from '../../../features/listing/ways-sold';
-import { isNamed, runs, weeksOf } from '../weeks';
+import { placeLine } from '../../../features/listing/wording';
+import { photoPath, schedulePath, signupPath } from '../links';
+import { isNamed, weeksOf } from '../weeks';
+import { Advice } from './advice';
+import { classesSection } from './classes';
+import { StructuredData, studioData } from './structured-data';
 import { LinkPreview, livePage, type View, viewOf } from './live-page';
 import { classFilter, weekJumps } from './navigation';
-import { laterClassRow } from './rows';
-import { nearDay, weekSection } from './week-section';
+import { timetableSection, usualWeek } from './timetable';
+import { weekSection } from './week-section';
 
 interface PartProps {
   view: View;
@@ -19,35 +22,27 @@ interface PartProps {
   only?: string;
 }
 
-function NextClass({ view, only }: PartProps): JSX.Element | null {
-  const { listing, formats } = view;
-  const next = listing.sessions.find(
-    (session) => runs(session) && (!only || isNamed(session, only)),
-  );
-  if (!next) return null;
-  return (
-    <a class="next" href={sessionPath(listing, next.id)}>
-      <span>
-        Next class · {nearDay(view, next.date) ?? formats.day(next.date)},{' '}
-        {formats.time(next.start_time)} <b>{next.name}</b>
-      </span>
-      <Icon name="back" />
-    </a>
-  );
-}
-
-function StudioBanner({ view, only }: PartProps): JSX.Element {
-  const { name, about } = view.listing.studio;
+function StudioBanner({ view: { listing } }: PartProps): JSX.Element {
+  const { name, about } = listing.studio;
+  const photo = photoPath(listing, 'webp');
+  const side = PHOTO_SIDES.webp;
   return (
     <header class="banner">
-      <div>
-        <p class="eyebrow">
-          Class schedule <span class="signal">Live</span>
-        </p>
-        <h1 dir="auto">{name}</h1>
-        {about && <p dir="auto">{about}</p>}
+      <div class="identity">
+        {photo && <img src={photo} alt="" width={side} height={side} />}
+        <div>
+          <p class="eyebrow">
+            Class schedule <span class="signal">Live</span>
+          </p>
+          <h1 dir="auto">{name}</h1>
+        </div>
       </div>
-      <NextClass view={view} only={only} />
+      {about && <p dir="auto">{about}</p>}
+      <nav aria-label="On this page">
+        {usualWeek(listing).length > 0 && <a href="#timetable">Timetable</a>}
+        {listing.classes.length > 0 && <a href="#classes">Classes</a>}
+        <a href="#advice">Good to know</a>
+      </nav>
     </header>
   );
 }
@@ -75,26 +70,6 @@ function EmptyMonth({ view }: PartProps): JSX.Element {
   );
 }
 
-function LaterClasses({ view, only }: PartProps): JSX.Element | null {
-  const { classes, sessions } = view.listing;
-  const listed = new Set(sessions.map(({ class_id }) => class_id));
-  const later = sortBy(
-    classes.filter(
-      (each) => !listed.has(each.id) && waysSold(each).byTerm && (!only || isNamed(each, only)),
-    ),
-    [({ term }) => term.start_date, ({ weekday }) => daysFromMonday(weekday), 'start_time'],
-  );
-  if (later.length === 0) return null;
-  return (
-    <section id="later" class="week">
-      <h2>
-        Further ahead <span class="muted">Term places</span>
-      </h2>
-      <ul>{later.map((each) => laterClassRow(view, each))}</ul>
-    </section>
-  );
-}
-
 function Subscriptions({ view }: PartProps): JSX.Element {
   const feed = `${view.origin}${schedulePath(view.listing)}/calendar.ics`;
   const webcal = feed.replace(/^https?/, 'webcal');
@@ -111,6 +86,13 @@ function Subscriptions({ view }: PartProps): JSX.Element {
           Google
         </a>
       </div>
+      <p class="muted">Any other calendar takes this address:</p>
+      <div class="address">
+        <code id="feed">{feed}</code>
+        <button id="copy" class="button plain" type="button" aria-live="polite">
+          Copy
+        </button>
+      </div>
     </footer>
   );
 }
@@ -121,7 +103,7 @@ function Schedule({ view, only }: PartProps): JSX.Element {
   const weeks = isEmpty ? [] : weeksOf(listing, only);
   return (
     <div class={['schedule', embedded && 'embedded', isEmpty && 'bare'].filter(Boolean).join(' ')}>
-      {!embedded && <StudioBanner view={view} only={only} />}
+      {!embedded && <StudioBanner view={view} />}
       {!isEmpty && (
         <div id="tools">
           {classFilter(view, only)}
@@ -137,11 +119,26 @@ function Schedule({ view, only }: PartProps): JSX.Element {
           </p>
         )}
         {weeks.map((week, ahead) => weekSection(view, week, { ahead, only }))}
-        <LaterClasses view={view} only={only} />
       </main>
+      {timetableSection(view)}
+      <aside id="about" aria-label="About the classes">
+        {classesSection(view, only)}
+        <Advice view={view} />
+      </aside>
       <Subscriptions view={view} />
     </div>
   );
+}
+
+/** What a shared link says: one class's own words if it is filtered, then where the classes are. */
+function summary({ listing }: View, only?: string): string {
+  const classes = listing.classes.filter((each) => !only || isNamed(each, only));
+  const described = only && classes.find(({ description }) => description)?.description;
+  const opening = [described, listing.studio.about].find(Boolean);
+  const places = uniq(classes.map(placeLine)).slice(0, 2);
+  return [opening ?? 'See class times, prices and spaces left, and sign up.', ...places]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export interface ScheduleRequest extends Pick<CurrentListing, 'listing' | 'version'> {
@@ -153,18 +150,14 @@ export interface ScheduleRequest extends Pick<CurrentListing, 'listing' | 'versi
 export function schedulePage(request: ScheduleRequest): RenderedPage {
   const { listing, version, origin, embedded, only } = request;
   const view = viewOf(listing, origin, embedded);
-  const { name, about, accent } = listing.studio;
+  const { name, accent } = listing.studio;
   const title = `${name} · ${only ?? 'Class schedule'}`;
   const path = schedulePath(listing);
   const head = (
     <>
-      <LinkPreview
-        view={view}
-        title={title}
-        description={about || 'See class times, prices and spaces left, and sign up.'}
-        path={path}
-      />
+      <LinkPreview view={view} title={title} description={summary(view, only)} path={path} />
       <link rel="alternate" type="text/calendar" href={`${path}/calendar.ics`} />
+      {!embedded && <StructuredData data={studioData(view)} />}
     </>
   );
   return livePage(

@@ -6,10 +6,14 @@ import { Icon } from '../../frame/icons';
 import { endOf } from '../../../features/schedule/sessions';
 import type { CurrentListing } from '../listing-cache';
 import { schedulePath, sessionPath, sessionSignupPath } from '../links';
-import type { ListedSession } from '../../../features/listing/listing';
+import type { ListedClass, ListedSession } from '../../../features/listing/listing';
 import { waysSold } from '../../../features/listing/ways-sold';
 import { isNamed, runs } from '../weeks';
-import { eventJson } from './event-json';
+import { placeLine } from '../../../features/listing/wording';
+import { Advice } from './advice';
+import { termPlacesPill, venue } from './classes';
+import { classOf, placesFor, termCover, termOffer } from './offers';
+import { eventData, StructuredData } from './structured-data';
 import { LinkPreview, livePage, type View, viewOf } from './live-page';
 import { changesTo, signupLabel, spacesPill } from './rows';
 
@@ -29,37 +33,35 @@ function Fact({ label, children }: { label: string; children: ComponentChildren 
   );
 }
 
-function TermFact({ view: { listing, formats }, session }: SessionProps): JSX.Element {
-  const whole = listing.classes.find(({ id }) => id === session.class_id);
+function TermFact({ view: { formats }, listed }: { view: View; listed: ListedClass }): JSX.Element {
   return (
     <Fact label="Term">
-      <b>{formats.price(session.term_price)}</b>
-      {whole && (
-        <p class="muted">
-          {whole.term.name}, until {formats.date(whole.term.end_date)}
-          {whole.full && ' · Waiting list only'}
-        </p>
-      )}
-      {Number(session.term_price) > 0 && <p class="muted">Less if you join part-way through</p>}
+      <b>{formats.price(listed.join_price)}</b> {termCover(listed)}
+      <p class="muted">
+        {listed.term.name}, until {formats.date(listed.term.end_date)}
+      </p>
+      {termPlacesPill(listed)}
     </Fact>
   );
 }
 
 function Facts({ view, session }: SessionProps): JSX.Element {
   const changes = changesTo(view, session);
-  const { bySession, byTerm } = waysSold(session);
+  const listed = classOf(view.listing, session);
+  const term = termOffer(listed);
+  const place = venue(session);
   return (
     <dl class="card facts">
-      <Fact label={runs(session) ? 'Spaces' : 'Status'}>{spacesPill(session)}</Fact>
+      <Fact label={runs(session) ? 'Spaces' : 'Status'}>{spacesPill(view, session)}</Fact>
       {changes.length > 0 && <Fact label="Changed">{changes}</Fact>}
       <Fact label="Length">{session.duration_min} min</Fact>
-      {session.location && <Fact label="Place">{session.location}</Fact>}
-      {bySession && (
-        <Fact label="Drop-in">
+      {place && <Fact label="Place">{place}</Fact>}
+      {waysSold(session).bySession && (
+        <Fact label={listed?.date ? 'One-off' : 'Drop-in'}>
           <b>{view.formats.price(session.drop_in_price)}</b>
         </Fact>
       )}
-      {byTerm && <TermFact view={view} session={session} />}
+      {term && <TermFact view={view} listed={term} />}
     </dl>
   );
 }
@@ -70,7 +72,7 @@ function googleCalendarUrl({ view, session }: SessionProps): string {
     action: 'TEMPLATE',
     text: session.name,
     dates: dates.join('/'),
-    location: session.location,
+    location: placeLine(session),
     details: view.origin + schedulePath(view.listing),
   });
   return `https://calendar.google.com/calendar/render?${query.toString()}`;
@@ -81,7 +83,7 @@ function Actions(props: SessionProps): JSX.Element {
   return (
     <div id="actions" class="actions">
       <a class="button main" href={sessionSignupPath(view.listing, session)}>
-        {signupLabel(session.spaces_left === 0)}
+        {signupLabel(placesFor(view.listing, session) === 0)}
       </a>
       <a class="button plain" href={`${sessionPath(view.listing, session.id)}/calendar.ics`}>
         <Icon name="calendarAdd" /> Add to calendar
@@ -106,7 +108,7 @@ function OtherDates({ view, session }: SessionProps): JSX.Element | null {
         {others.map((other) => (
           <li id={`session-${other.id}`}>
             <a href={sessionPath(listing, other.id)}>
-              {formats.day(other.date)}, {formats.time(other.start_time)} {spacesPill(other)}
+              {formats.day(other.date)}, {formats.time(other.start_time)} {spacesPill(view, other)}
             </a>
           </li>
         ))}
@@ -117,6 +119,7 @@ function OtherDates({ view, session }: SessionProps): JSX.Element | null {
 
 function SessionDetails({ view, session }: SessionProps): JSX.Element {
   const { listing, formats } = view;
+  const description = classOf(listing, session)?.description;
   const ends = withOffset(endOf(session), listing.studio.timezone).slice(11, 16);
   return (
     <main class={runs(session) ? 'column session' : 'column session cancelled'}>
@@ -135,9 +138,15 @@ function SessionDetails({ view, session }: SessionProps): JSX.Element {
           </p>
         </div>
       </header>
+      {description && (
+        <p class="prose" dir="auto">
+          {description}
+        </p>
+      )}
       <Facts view={view} session={session} />
       {runs(session) && <Actions view={view} session={session} />}
       <OtherDates view={view} session={session} />
+      <Advice view={view} />
     </main>
   );
 }
@@ -153,9 +162,10 @@ export function sessionPage(
   const title = `${runs(session) ? '' : 'Cancelled: '}${session.name} · ${formats.instant(session.starts_at)}`;
   const description = [
     name,
-    session.location,
+    placeLine(session),
     `${session.duration_min} min`,
     waysSold(session).bySession && `Drop-in ${formats.price(session.drop_in_price)}`,
+    classOf(listing, session)?.description,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -167,10 +177,7 @@ export function sessionPage(
         description={description}
         path={sessionPath(listing, session.id)}
       />
-      <script
-        type="application/ld+json"
-        dangerouslySetInnerHTML={{ __html: eventJson(view, session, description) }}
-      />
+      <StructuredData data={eventData(view, session, description)} />
     </>
   );
   return livePage(

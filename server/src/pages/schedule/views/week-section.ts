@@ -11,7 +11,7 @@ export function weekAnchor({ monday }: Week): string {
 }
 
 /** `Today` or `Tomorrow`, for the two days that have such a name. */
-export function nearDay({ listing }: View, day: Day): string | undefined {
+function nearDay({ listing }: View, day: Day): string | undefined {
   return ['Today', 'Tomorrow'][daysBetween(listing.today, day)];
 }
 
