@@ -1,5 +1,7 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { mcpTokenApi } from '@studio/core';
 
+import { SigningInAssistant } from '../server/src/testing/signing-in-assistant';
 import { button, press, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -39,7 +41,7 @@ test('acceptance check 11: a token made and revoked in the app is unauthorized',
 
 test('a lost reply leaves one token, which the list shows', async ({ page, api, signIn }) => {
   await signIn();
-  await pressEach(page, 'Settings', /^Connections/, 'Connect an assistant');
+  await pressEach(page, 'Settings', /^Connections/, 'Create a token instead');
   await textbox(page, 'Name').fill('Laptop');
   // Under the stand-in's own fault, whether the browser resends depends on the socket it used.
   await page.route(
@@ -57,4 +59,37 @@ test('a lost reply leaves one token, which the list shows', async ({ page, api, 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(button(page, 'Revoke Laptop')).toBeVisible();
   expect((await api(mcpTokenApi.list, { query: {} })).items).toHaveLength(1);
+});
+
+test('an assistant given the address is let in from its sign-in page, and listed', async ({
+  page,
+  account,
+  standIn,
+  email,
+  signIn,
+  openPhone,
+}) => {
+  await signIn();
+  await pressEach(page, 'Settings', /^Connections/);
+  const address = await page.getByText(/\/mcp$/).innerText();
+  // Another origin, as a real assistant's is, though the same server answers it.
+  const returnTo = `${standIn.url.replace('127.0.0.1', 'localhost')}/health`;
+  const assistant = new SigningInAssistant(address, returnTo);
+
+  const browser = await openPhone();
+  await browser.goto((await assistant.askToSignIn()).href);
+  await textbox(browser, 'The email you sign in with').fill(email);
+  const code = await standIn.codeSentBy(email, () => press(browser, 'Email me a code'));
+  await textbox(browser, 'Code').fill(code);
+  await browser.getByRole('checkbox', { name: 'Create classes' }).check();
+  expect((await new AxeBuilder({ page: browser }).analyze()).violations).toEqual([]);
+  await press(browser, 'Allow');
+  await browser.waitForURL(`${returnTo}?code=*`);
+
+  const client = await assistant.finishSignIn(browser.url());
+  const listed = await client.callTool({ name: 'list_classes', arguments: {} });
+  expect(JSON.stringify(listed)).toContain(account.studio.name);
+  await client.close();
+  await expect(button(page, 'Revoke Helpful')).toBeVisible();
+  await expect(page.getByText('Create classes')).toBeVisible();
 });

@@ -7,6 +7,16 @@ import * as shape from './shapes';
 export const mcpScopes = ['read', 'classes:write', 'messages:send'] as const;
 export type McpScope = (typeof mcpScopes)[number];
 
+/** The app and the consent page describe each scope in the same words. */
+export const mcpScopeWording = {
+  read: {
+    label: 'Read',
+    detail: 'Classes, attendance and contact details. Never notes or form answers.',
+  },
+  'classes:write': { label: 'Create classes', detail: 'Add a weekly class and its sessions.' },
+  'messages:send': { label: 'Send messages', detail: 'After confirming the number of recipients.' },
+} as const satisfies Record<McpScope, object>;
+
 const mcpToken = z.object({
   id: shape.id,
   studio_id: shape.id,
@@ -45,6 +55,12 @@ export const mcpTokenApi = {
     summary: "List assistants' tokens, latest first",
     query: field.pageQuery,
     reply: shape.pageOf(mcpToken),
+  },
+  address: {
+    method: 'GET',
+    path: '/mcp-address',
+    summary: 'Read the address to give an assistant',
+    reply: z.object({ url: z.string() }),
   },
   create: {
     method: 'POST',

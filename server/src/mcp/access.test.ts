@@ -100,7 +100,9 @@ test('the endpoint refuses no token, a sign-in token, another origin and other m
   const ask = (method: string, headers: Record<string, string>): Promise<Response> =>
     fetch(issued.url, { method, headers });
 
-  expect((await ask('POST', {})).headers.get('www-authenticate')).toBe('Bearer');
+  expect((await ask('POST', {})).headers.get('www-authenticate')).toMatch(
+    /^Bearer resource_metadata=/,
+  );
   expect((await ask('POST', { authorization: `Bearer ${token}` })).status).toBe(401);
   expect((await ask('POST', { authorization, origin: 'https://example.com' })).status).toBe(403);
   expect((await ask('GET', { authorization })).status).toBe(405);

@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { bearerToken, type Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
 import { Refusal } from '../refusal';
+import { mcpUrl } from '../features/assistants/addresses';
 import {
   createMcpToken,
   type Grant,
@@ -15,19 +16,18 @@ import {
 const MCP_RATE = { max: 1200, minutes: 1 };
 
 export const assistantRoutes: Routes = (api, services) => {
-  const mcpUrl = (): string => `${services.publicUrl()}/mcp`;
-
+  api.serve(mcpTokenApi.address, () => Promise.resolve({ url: mcpUrl(services) }));
   api.serve(mcpTokenApi.list, (scope, { query }) => listMcpTokens(scope, query));
   api.serve(
     mcpTokenApi.create,
-    async (scope, { body }) => ({ ...(await createMcpToken(scope, body)), url: mcpUrl() }),
+    async (scope, { body }) => ({ ...(await createMcpToken(scope, body)), url: mcpUrl(services) }),
     { unrecorded: true },
   );
   api.serve(mcpTokenApi.revoke, (scope, { id }) => revokeMcpToken(scope, id));
 
   async function admit(request: FastifyRequest): Promise<void> {
     const { origin } = request.headers;
-    if (origin !== undefined && origin !== new URL(mcpUrl()).origin) {
+    if (origin !== undefined && origin !== new URL(mcpUrl(services)).origin) {
       throw new Refusal(403, { code: 'forbidden', message: 'Other sites may not call this.' });
     }
     request.setDecorator('grant', await grantFor(services, bearerToken(request)));
@@ -47,7 +47,7 @@ export const assistantRoutes: Routes = (api, services) => {
       // Loaded on first use: most servers never meet an assistant, and the SDK is large.
       const { answerMcp } = await import('../mcp/mcp-server');
       const headers = request.headers as Record<string, string>;
-      const asked = new Request(mcpUrl(), { method: 'POST', headers });
+      const asked = new Request(mcpUrl(services), { method: 'POST', headers });
       return answerMcp(services, request.getDecorator<Grant>('grant'), asked, request.body ?? {});
     },
   });

@@ -10,6 +10,8 @@ import { formRoutes } from './forms';
 import { messageRoutes } from './messages';
 import { statusRoutes } from '../pages/status/routes';
 import { unsubscribeRoutes } from '../pages/unsubscribe/routes';
+import { oauthRoutes } from './oauth';
+import { connectRoutes } from '../pages/connect/routes';
 import { paymentRoutes } from './payments';
 import { publicRoutes } from '../pages/schedule/routes';
 import { revenueRoutes } from './revenue';
@@ -42,6 +44,8 @@ export const apiRoutes: Routes[] = [
 
 export const pageRoutes: PageRoutes[] = [
   // The pages and feeds that people open without signing in.
+  connectRoutes,
+  oauthRoutes,
   fontRoutes,
   formPageRoutes,
   publicRoutes,

@@ -1,23 +1,22 @@
+import { mcpScopeWording } from '@studio/core';
+
+const { read, 'classes:write': classes, 'messages:send': messages } = mcpScopeWording;
+
 export const connections = {
   title: 'Connections',
   add: 'New connection',
-  addFirst: 'Connect an assistant',
+  addFirst: 'Create a token instead',
   emptyTitle: 'No assistants connected',
   emptyMessage:
     'An AI assistant that speaks MCP can answer attendance questions, create classes and message clients for you.',
+  signInTitle: 'ChatGPT, Claude and others',
+  signInSteps:
+    'In your assistant’s settings, add a connector with this address. It asks you to sign in and choose what it may do, and then appears here.',
   label: 'Name',
   labelHint: 'Which assistant, on which device.',
   allow: 'Allow it to',
-  scopes: {
-    read: 'Read',
-    classes: 'Create classes',
-    messages: 'Send messages',
-  },
-  scopeDetails: {
-    read: 'Classes, attendance and contact details. Never notes or form answers.',
-    classes: 'Add a weekly class and its sessions.',
-    messages: 'After confirming the number of recipients.',
-  },
+  scopes: { read: read.label, classes: classes.label, messages: messages.label },
+  scopeDetails: { read: read.detail, classes: classes.detail, messages: messages.detail },
   withoutRead: 'Without Read, it cannot look up your terms, classes or clients.',
   create: 'Create token',
   issuedTitle: 'Your token',

@@ -3,11 +3,21 @@ import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask, GlyphButton, NothingYet, RowList, Screen, StripeRow } from '../../components/common';
+import {
+  ask,
+  Card,
+  GlyphButton,
+  NothingYet,
+  RowList,
+  Screen,
+  StripeRow,
+  Txt,
+} from '../../components/common';
 import { QueryView } from '../../components/data';
-import { useConnections, useRevokeConnection } from '../../data/connections';
+import { useAssistantAddress, useConnections, useRevokeConnection } from '../../data/connections';
 import { useStudio } from '../../data/sign-in';
 import { formatInstant } from '../../utils/format';
+import { Copyable } from './Copyable';
 import { NewConnectionSheet } from './NewConnectionSheet';
 import { SCOPE_KEYS } from './scopes';
 import { TokenSheet } from './TokenSheet';
@@ -49,6 +59,25 @@ function ConnectionRow({ id, label, scopes, last_used_at, revoked }: McpToken): 
   );
 }
 
+function AddressCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const url = useAssistantAddress();
+  if (url === undefined) return null;
+  return (
+    <Card>
+      <Txt variant="strong">{t('connections.signInTitle')}</Txt>
+      <Txt variant="detail" tone="secondary">
+        {t('connections.signInSteps')}
+      </Txt>
+      <Copyable
+        label={t('connections.address')}
+        copyLabel={t('connections.copyAddress')}
+        text={url}
+      />
+    </Card>
+  );
+}
+
 export function ConnectionsScreen(): ReactElement {
   const { t } = useTranslation();
   const connections = useConnections();
@@ -67,6 +96,7 @@ export function ConnectionsScreen(): ReactElement {
             items={sortBy(tokens, 'revoked')}
             keyOf={(token) => token.id}
             renderRow={(token) => <ConnectionRow {...token} />}
+            header={<AddressCard />}
             onRefresh={connections.refetch}
             empty={
               <NothingYet

@@ -1,19 +1,9 @@
 import type { IssuedMcpToken } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  ActionButton,
-  FieldFrame,
-  GlyphButton,
-  layout,
-  Notice,
-  Sheet,
-  toast,
-  Txt,
-} from '../../components/common';
-import { copyText } from '../../services/clipboard';
+import { ActionButton, Notice, Sheet } from '../../components/common';
+import { Copyable, copyAndSay } from './Copyable';
 
 function clientConfiguration({ url, token }: IssuedMcpToken): string {
   const server = { type: 'http', url, headers: { Authorization: `Bearer ${token}` } };
@@ -27,22 +17,6 @@ interface Props {
 
 export function TokenSheet({ issued, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const copy = (text: string) => (): void => {
-    void copyText(text).then((copied) =>
-      toast({ message: t(copied ? 'common.copied' : 'connections.copyFailed') }),
-    );
-  };
-  const copyable = (label: string, copyLabel: string, text: string): ReactElement => (
-    <FieldFrame label={label}>
-      <View style={layout.row}>
-        <Txt selectable variant="detail" style={layout.fill}>
-          {text}
-        </Txt>
-        <GlyphButton glyph="copy" label={copyLabel} onPress={copy(text)} />
-      </View>
-    </FieldFrame>
-  );
-
   return (
     <Sheet
       title={t('connections.issuedTitle')}
@@ -51,13 +25,21 @@ export function TokenSheet({ issued, onClose }: Props): ReactElement {
         <ActionButton
           glyph="code"
           label={t('connections.copyConfiguration')}
-          onPress={copy(clientConfiguration(issued))}
+          onPress={() => copyAndSay(clientConfiguration(issued))}
         />
       }
     >
       <Notice tone="warning" message={t('connections.shownOnce')} />
-      {copyable(t('connections.address'), t('connections.copyAddress'), issued.url)}
-      {copyable(t('connections.token'), t('connections.copyToken'), issued.token)}
+      <Copyable
+        label={t('connections.address')}
+        copyLabel={t('connections.copyAddress')}
+        text={issued.url}
+      />
+      <Copyable
+        label={t('connections.token')}
+        copyLabel={t('connections.copyToken')}
+        text={issued.token}
+      />
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ import { studioPhotos } from './016-studio-photos';
 import { clientPages } from './017-client-pages';
 import { storeRefunds } from './018-store-refunds';
 import { oneRecord } from './019-clients';
+import { assistantSignIn } from './020-assistant-sign-in';
 import { erasing } from './021-erasing';
 import { waitingList } from './022-waiting-list';
 
@@ -42,6 +43,7 @@ export const migrations: Record<string, Migration> = {
   '017-client-pages': clientPages,
   '018-store-refunds': storeRefunds,
   '019-clients': oneRecord,
+  '020-assistant-sign-in': assistantSignIn,
   '021-erasing': erasing,
   '022-waiting-list': waitingList,
 };

@@ -14,9 +14,10 @@ import { pageOf } from '../../db/paging';
 import { requireRoom, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { StudioRow } from '../../db/tables/accounts';
-import { conflict, notFound, unauthorized } from '../../refusal';
+import { conflict, notFound, Refusal, unauthorized } from '../../refusal';
 import { newToken, sha256 } from '../../secrets';
 import type { Services } from '../../services';
+import { OAUTH_PATHS } from './addresses';
 
 const MAX_LIVE_TOKENS = 20;
 
@@ -24,6 +25,11 @@ const MAX_LIVE_TOKENS = 20;
 export interface Grant {
   studio: StudioRow;
   scopes: McpScope[];
+}
+
+export function requireRoomToConnect(scope: Scope): Promise<void> {
+  const live = scope.db.selectFrom('mcp_tokens').where('revoked', '=', false);
+  return requireRoom(live, { limit: MAX_LIVE_TOKENS, of: 'connections' });
 }
 
 export async function createMcpToken(
@@ -36,8 +42,7 @@ export async function createMcpToken(
       'This connection was created, but its token cannot be sent again. Revoke it and create another.',
     );
   }
-  const live = scope.db.selectFrom('mcp_tokens').where('revoked', '=', false);
-  await requireRoom(live, { limit: MAX_LIVE_TOKENS, of: 'connections' });
+  await requireRoomToConnect(scope);
   const token = `mcp_${newToken()}`;
   const saved = await scope.db
     .insertInto('mcp_tokens')
@@ -67,8 +72,19 @@ export function revokeMcpToken(scope: Scope, id: string): Promise<McpToken> {
     .executeTakeFirstOrThrow(() => notFound('connection'));
 }
 
+/** Its header is how an assistant that has only our address finds where to sign in. */
+function notLetIn({ publicUrl }: Services): Refusal {
+  const { status, detail } = unauthorized(
+    'This token is unknown, expired or revoked. Sign in again, or create another under Connections.',
+  );
+  const challenge = `Bearer resource_metadata="${publicUrl()}${OAUTH_PATHS.resource}"`;
+  return new Refusal(status, detail, { 'www-authenticate': challenge });
+}
+
 /** Checks the token and notes its use, to the minute. */
-export async function grantFor({ store, clock, log }: Services, token: string): Promise<Grant> {
+export async function grantFor(services: Services, token: string): Promise<Grant> {
+  const { store, clock, log } = services;
+  const now = clock();
   const token_hash = sha256(token);
   const { scopes, last_used_at, ...studio } = await store.shared
     .selectFrom('mcp_tokens')
@@ -76,10 +92,8 @@ export async function grantFor({ store, clock, log }: Services, token: string): 
     .selectAll('studios')
     .select(['scopes', 'last_used_at'])
     .where((eb) => eb.and({ token_hash, revoked: false }))
-    .executeTakeFirstOrThrow(() =>
-      unauthorized('This token is unknown or revoked. Create another under Connections.'),
-    );
-  const now = clock();
+    .where((eb) => eb('expires_at', 'is', null).or('expires_at', '>', now))
+    .executeTakeFirstOrThrow(() => notLetIn(services));
   if (last_used_at === null || last_used_at < addMs(now, -MINUTE_MS)) {
     await store
       .write(studio.id, ({ db }) =>

@@ -17,6 +17,8 @@ export interface PageOptions {
   script?: string;
   /** Lets other sites show the page in a frame. */
   frameable?: boolean;
+  /** Where a form's reply may redirect, besides this site. */
+  formTargets?: string[];
   /** Lets search engines list the page. */
   indexed?: boolean;
   head?: JSX.Element;
@@ -52,7 +54,8 @@ const styleWith = memoize((own: string | undefined) =>
 
 const scriptNamed = memoize((file: string) => inlined('script', browserAsset(file)));
 
-function policy(style: Inlined, script: Inlined | null, frameable: boolean): string {
+function policy(style: Inlined, script: Inlined | null, options: PageOptions): string {
+  const { frameable = false, formTargets = [] } = options;
   return [
     "default-src 'none'",
     `style-src ${style.source}`,
@@ -60,7 +63,7 @@ function policy(style: Inlined, script: Inlined | null, frameable: boolean): str
     "font-src 'self'",
     "img-src 'self' data:",
     "base-uri 'none'",
-    "form-action 'self'",
+    ["form-action 'self'", ...formTargets].join(' '),
     ...(frameable ? [] : ["frame-ancestors 'none'"]),
   ].join('; ');
 }
@@ -85,7 +88,7 @@ const chromeIn = memoize((accent: AccentName) => {
 
 /** A whole page in one response. Its policy allows only its own style and script: no `style=`. */
 export function renderPage(options: PageOptions, content: JSX.Element): RenderedPage {
-  const { title, accent = 'violet', frameable = false, indexed = false, head } = options;
+  const { title, accent = 'violet', indexed = false, head } = options;
   const style = styleWith(options.style);
   const script = options.script === undefined ? null : scriptNamed(options.script);
   const opening = markup`
@@ -109,7 +112,7 @@ export function renderPage(options: PageOptions, content: JSX.Element): Rendered
     ]),
     headers: {
       'content-type': 'text/html; charset=utf-8',
-      'content-security-policy': policy(style, script, frameable),
+      'content-security-policy': policy(style, script, options),
       'x-content-type-options': 'nosniff',
       // Some addresses hold a personal token.
       'referrer-policy': 'same-origin',
