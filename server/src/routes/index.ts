@@ -8,6 +8,7 @@ import { creditRoutes } from './credits';
 import { formPageRoutes } from '../pages/form/routes';
 import { formRoutes } from './forms';
 import { messageRoutes } from './messages';
+import { emailLinkRoutes } from '../pages/own/email-link';
 import { statusRoutes } from '../pages/status/routes';
 import { unsubscribeRoutes } from '../pages/unsubscribe/routes';
 import { oauthRoutes } from './oauth';
@@ -49,6 +50,7 @@ export const pageRoutes: PageRoutes[] = [
   fontRoutes,
   formPageRoutes,
   publicRoutes,
+  emailLinkRoutes,
   statusRoutes,
   unsubscribeRoutes,
 ];

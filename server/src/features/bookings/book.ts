@@ -57,7 +57,7 @@ export async function coveringBooking(
   return booking && covers({ ...booking, starts_on: null }, session) ? booking : undefined;
 }
 
-async function packDaysBookedAhead(scope: Scope, clientId: string): Promise<Day[]> {
+export async function packDaysBookedAhead(scope: Scope, clientId: string): Promise<Day[]> {
   const ahead = await scope.db
     .selectFrom('bookings')
     .innerJoin('sessions', 'sessions.id', 'bookings.session_id')

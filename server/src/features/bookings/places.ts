@@ -73,6 +73,13 @@ async function restOfEarlierPrices(
   return rests;
 }
 
+/** What `savePlaces` would charge for a place at its usual price. */
+export async function quotePlace(scope: Scope, claim: Claim, usual: number): Promise<number> {
+  const place = newPlace(scope, claim);
+  const rests = await restOfEarlierPrices(scope, [place]);
+  return Math.min(usual, rests.get(placeKey(place)) ?? usual);
+}
+
 /** Saves and prices the bookings, all alike or each by itself. The caller settles them. */
 export async function savePlaces(
   scope: Scope,

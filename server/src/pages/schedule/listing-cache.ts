@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Scope, Store } from '../../db/store';
 import type { StudioRow } from '../../db/tables/accounts';
+import { studioAtSlug } from '../../features/accounts/studio';
 import { sha256 } from '../../secrets';
 import type { Clock } from '../../services';
 import { type Listing, publicListing } from '../../features/listing/listing';
@@ -10,7 +11,6 @@ import { type Listing, publicListing } from '../../features/listing/listing';
 const MAX_STUDIOS = 5000;
 const MAX_LISTING_CHARACTERS = 8_000_000;
 const MAX_SLUGS = 20_000;
-const SLUG = /^[a-z0-9-]+$/;
 
 /** When a day ends in a zone, which is slow to work out and the same for most studios. */
 const midnights = new LRUCache<string, Instant, Listing>({
@@ -91,14 +91,8 @@ export class ListingCache {
 
   /** A slug's first visit finds the studio and reads its row in one query. */
   private async firstAt(slug: string): Promise<CurrentListing | null> {
-    if (!SLUG.test(slug)) return null;
     const heardBefore = this.changesHeard;
-    const studio = await this.store.shared
-      .selectFrom('public_slugs')
-      .innerJoin('studios', 'studios.id', 'public_slugs.studio_id')
-      .selectAll('studios')
-      .where('public_slugs.slug', '=', slug)
-      .executeTakeFirst();
+    const studio = await studioAtSlug(this.store.shared, slug);
     if (!studio) return null;
     this.studioIds.set(slug, studio.id);
     const isCurrent = this.changesHeard === heardBefore && !this.reads.has(studio.id);

@@ -16,6 +16,7 @@ import { calendarSessions } from '../../features/listing/calendar-sessions';
 import { studioAdvice } from '../../features/listing/wording';
 import { calendarDocument } from './calendar';
 import { Documents, type Render, whenReady } from './documents';
+import { rowsEvent } from './events';
 import { type CurrentListing, ListingCache } from './listing-cache';
 import { photoBytes } from '../../features/listing/photo';
 import { photoPath, schedulePath } from './links';
@@ -87,8 +88,9 @@ function serveAssets(app: FastifyInstance, documents: Documents): void {
 
 export const publicRoutes: PageRoutes = (app, services) => {
   const listingCache = new ListingCache(services.store, services.clock);
+  const canMail = services.gateways.messaging.email !== undefined;
   const documents = new Documents();
-  const viewers = new Viewers(listingCache, services);
+  const viewers = new Viewers({ of: (id) => listingCache.of(id), rowsEvent }, services);
   app.addHook('preClose', (done) => {
     viewers.close();
     done();
@@ -126,7 +128,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
       const only = classNamed(listing, query.class);
       const embedded = layout === 'embed';
       return send(reply, version, only === undefined ? layout : `${layout} ${only}`, () =>
-        schedulePage({ listing, version, origin: services.publicUrl(), embedded, only }),
+        schedulePage({ listing, version, origin: services.publicUrl(), embedded, only, canMail }),
       );
     };
 

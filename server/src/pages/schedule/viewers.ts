@@ -1,12 +1,12 @@
 import type { ServerResponse } from 'node:http';
 
+import type { Instant } from '@studio/core';
 import type { FastifyReply } from 'fastify';
 import { memoize } from 'lodash-es';
 
 import { rateLimited } from '../../refusal';
 import type { Services } from '../../services';
-import type { CurrentListing, ListingCache } from './listing-cache';
-import { rowsEvent, versionEvent } from './events';
+import { versionEvent } from './events';
 import { type RowLayout, SWITCHED_OFF } from './protocol';
 
 const MAX_VIEWERS = 10_000;
@@ -24,6 +24,18 @@ const STREAM_HEADERS = {
   'access-control-allow-origin': '*',
 };
 
+/** What a studio's pages show, until a write or the clock changes it. */
+export interface Watched {
+  version: string;
+  until: Instant;
+}
+
+interface Source<Current> {
+  of: (studioId: string) => Promise<Current | null>;
+  /** An event that saves a viewer the download, where one will do. */
+  rowsEvent?: (before: Current, after: Current, layout: RowLayout) => Buffer | null;
+}
+
 interface Viewer {
   /** The version that it is known to have. */
   version: string;
@@ -31,10 +43,10 @@ interface Viewer {
 }
 
 /** Everyone watching one studio. */
-interface Audience {
+interface Audience<Current> {
   viewers: Map<ServerResponse, Viewer>;
   /** What they were last told of. */
-  current: CurrentListing | null;
+  current: Current | null;
   /** Fires when the clock will have changed the schedule. */
   alarm?: NodeJS.Timeout;
   checking: boolean;
@@ -47,15 +59,15 @@ function tell(stream: ServerResponse, event: Buffer): void {
 }
 
 /** The open event streams. A viewer hears only of a version other than the one it has. */
-export class Viewers {
-  private readonly audiences = new Map<string, Audience>();
+export class Viewers<Current extends Watched> {
+  private readonly audiences = new Map<string, Audience<Current>>();
   private readonly countByAddress = new Map<string, number>();
   private count = 0;
   private closed = false;
   private readonly heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS).unref();
 
   constructor(
-    private readonly listingCache: ListingCache,
+    private readonly source: Source<Current>,
     private readonly services: Pick<Services, 'store' | 'clock' | 'log'>,
   ) {
     services.store.changes.on('changed', (studioId) => void this.check(studioId));
@@ -73,7 +85,7 @@ export class Viewers {
     }
     stream.writeHead(200, STREAM_HEADERS).write(HEARTBEAT);
 
-    const audience: Audience = this.audiences.get(studioId) ?? {
+    const audience: Audience<Current> = this.audiences.get(studioId) ?? {
       viewers: new Map(),
       current: null,
       checking: false,
@@ -151,13 +163,13 @@ export class Viewers {
   }
 
   /** Returns how long the clock will leave the schedule as it is. */
-  private async announce(studioId: string, audience: Audience): Promise<number | null> {
-    const [before, current] = [audience.current, await this.listingCache.of(studioId)];
+  private async announce(studioId: string, audience: Audience<Current>): Promise<number | null> {
+    const [before, current] = [audience.current, await this.source.of(studioId)];
     audience.current = current;
     const version = current?.version ?? SWITCHED_OFF;
     const notice = versionEvent(version);
     const rowsFor = memoize((rows?: RowLayout) =>
-      rows && before && current ? rowsEvent(before, current, rows) : null,
+      rows && before && current ? this.source.rowsEvent?.(before, current, rows) : null,
     );
     for (const [stream, viewer] of audience.viewers) {
       if (viewer.version === version) continue;

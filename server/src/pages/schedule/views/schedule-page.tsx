@@ -20,6 +20,8 @@ interface PartProps {
   view: View;
   /** The one class to show. */
   only?: string;
+  /** The server can send a client their link. */
+  canMail?: boolean;
 }
 
 function StudioBanner({ view: { listing } }: PartProps): JSX.Element {
@@ -70,7 +72,7 @@ function EmptyMonth({ view }: PartProps): JSX.Element {
   );
 }
 
-function Subscriptions({ view }: PartProps): JSX.Element {
+function Subscriptions({ view, canMail }: PartProps): JSX.Element {
   const feed = `${view.origin}${schedulePath(view.listing)}/calendar.ics`;
   const webcal = feed.replace(/^https?/, 'webcal');
   const google = `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcal)}`;
@@ -93,11 +95,22 @@ function Subscriptions({ view }: PartProps): JSX.Element {
           Copy
         </button>
       </div>
+      {canMail && (
+        <div class="actions">
+          <a
+            class="button plain"
+            href={`${schedulePath(view.listing)}/my-link`}
+            target={view.target}
+          >
+            Already a client? Email me my link
+          </a>
+        </div>
+      )}
     </footer>
   );
 }
 
-function Schedule({ view, only }: PartProps): JSX.Element {
+function Schedule({ view, only, canMail }: PartProps): JSX.Element {
   const { listing, formats, embedded } = view;
   const isEmpty = listing.sessions.length === 0;
   const weeks = isEmpty ? [] : weeksOf(listing, only);
@@ -125,7 +138,7 @@ function Schedule({ view, only }: PartProps): JSX.Element {
         {classesSection(view, only)}
         <Advice view={view} />
       </aside>
-      <Subscriptions view={view} />
+      <Subscriptions view={view} canMail={canMail} />
     </div>
   );
 }
@@ -144,11 +157,12 @@ function summary({ listing }: View, only?: string): string {
 export interface ScheduleRequest extends Pick<CurrentListing, 'listing' | 'version'> {
   origin: string;
   embedded: boolean;
+  canMail: boolean;
   only?: string;
 }
 
 export function schedulePage(request: ScheduleRequest): RenderedPage {
-  const { listing, version, origin, embedded, only } = request;
+  const { listing, version, origin, embedded, only, canMail } = request;
   const view = viewOf(listing, origin, embedded);
   const { name, accent } = listing.studio;
   const title = `${name} · ${only ?? 'Class schedule'}`;
@@ -162,6 +176,6 @@ export function schedulePage(request: ScheduleRequest): RenderedPage {
   );
   return livePage(
     { title, accent, version, head, frameable: embedded, indexed: !embedded },
-    <Schedule view={view} only={only} />,
+    <Schedule view={view} only={only} canMail={canMail} />,
   );
 }
