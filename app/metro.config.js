@@ -13,4 +13,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
     : found;
 };
 
+// A module runs when it is first used, so the start pays for Today and not for every screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -12,22 +12,22 @@ import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const tabs: { name: keyof TabParams; glyph: GlyphName; component: ComponentType }[] = [
-  { name: 'Today', glyph: 'today', component: TodayScreen },
-  { name: 'Schedule', glyph: 'schedule', component: ScheduleScreen },
-  { name: 'Clients', glyph: 'clients', component: ClientsScreen },
-  { name: 'Messages', glyph: 'messages', component: MessagesScreen },
+const tabs: { name: keyof TabParams; glyph: GlyphName; load: () => ComponentType }[] = [
+  { name: 'Today', glyph: 'today', load: () => TodayScreen },
+  { name: 'Schedule', glyph: 'schedule', load: () => ScheduleScreen },
+  { name: 'Clients', glyph: 'clients', load: () => ClientsScreen },
+  { name: 'Messages', glyph: 'messages', load: () => MessagesScreen },
 ];
 
 export function MainTabRoutes(): ReactElement {
   const { t } = useTranslation();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <DockBar {...bar} />}>
-      {tabs.map(({ name, glyph, component }) => (
+      {tabs.map(({ name, glyph, load }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={load}
           options={dockTab(t(`shell.tabs.${name}`), glyph)}
         />
       ))}

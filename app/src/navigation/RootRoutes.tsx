@@ -15,10 +15,10 @@ import { navigationRef } from './use-navigation';
 
 const Stack = createStackNavigator<StackParams>();
 
-const homes: Record<Home, ComponentType> = {
-  SignIn: SignInScreen,
-  Onboarding: OnboardingScreen,
-  Tabs: MainTabRoutes,
+const homes: Record<Home, () => ComponentType> = {
+  SignIn: () => SignInScreen,
+  Onboarding: () => OnboardingScreen,
+  Tabs: () => MainTabRoutes,
 };
 
 function useHome(): Home {
@@ -51,11 +51,11 @@ export function RootRoutes(): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: layout.fill }}
         screenListeners={browserHistory.listeners}
       >
-        {Object.entries(routes).map(([name, component]) => (
+        {Object.entries(routes).map(([name, load]) => (
           <Stack.Screen
             key={name}
             name={name as keyof StackParams}
-            component={component as ComponentType}
+            getComponent={load as () => ComponentType}
           />
         ))}
       </Stack.Navigator>

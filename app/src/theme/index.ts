@@ -6,6 +6,6 @@ export { useNavigationTheme } from './libraryThemes';
 export { useLook } from './look';
 export type { Ink, Tone } from './look';
 export { LookProvider } from './LookProvider';
-export { useArrival, usePressSpring } from './motion';
+export { MovingView, useArrival, usePressSpring } from './motion';
 export { mostGrowth, TEXT_SCALE, textSize, useTextRoom } from './textScale';
 export * from './tokens';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import {
+import Animated, {
   ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
@@ -9,7 +9,12 @@ import {
 import type { AnimatedStyle } from 'react-native-reanimated';
 import type { ViewStyle } from 'react-native';
 
-const ARRIVAL = { duration: 200, reduceMotion: ReduceMotion.System };
+import { ARRIVAL_MS, PRESSED_SCALE } from './tokens';
+
+/** The view that takes the styles below. */
+export const MovingView = Animated.View;
+
+const ARRIVAL = { duration: ARRIVAL_MS, reduceMotion: ReduceMotion.System };
 const SPRING = { damping: 18, stiffness: 380, mass: 0.6, reduceMotion: ReduceMotion.System };
 
 /** Fades a view in when it mounts, rising by `rise` points. */
@@ -34,7 +39,7 @@ export function usePressSpring(): PressSpring {
   const scale = useSharedValue(1);
   return {
     style: useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] })),
-    onPressIn: () => scale.set(withSpring(0.96, SPRING)),
+    onPressIn: () => scale.set(withSpring(PRESSED_SCALE, SPRING)),
     onPressOut: () => scale.set(withSpring(1, SPRING)),
   };
 }

@@ -31,3 +31,6 @@ export const CHROME_FONT_SCALE = 1.3;
 export const FLOATING_SHADOW = '0 4px 20px rgba(0, 0, 0, 0.16)';
 
 export const SCRIM = 'rgba(9, 7, 16, 0.6)';
+
+export const ARRIVAL_MS = 200;
+export const PRESSED_SCALE = 0.96;

@@ -1,5 +1,5 @@
 import { addDays } from '@studio/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,8 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const hidden = useAmountsHidden();
   const week = useSessionsBetween(today, addDays(today, DAYS_AHEAD));
+  // Drawn after the first frame, since it lies below what she opens the app for.
+  const started = useDeferredValue(true, false);
   const comingDays = [...new Set(week.data?.map(({ date }) => date))].filter((day) => day > today);
 
   return (
@@ -69,10 +71,9 @@ export function TodayScreen(): ReactElement {
             <DayBanner sessions={sessions} />
             {!hidden && <MoneyStrip />}
             <DaySessions day={today} sessions={sessions} />
-            <ThingsToDo />
-            {comingDays.map((day) => (
-              <DaySessions key={day} day={day} sessions={sessions} />
-            ))}
+            {started && <ThingsToDo />}
+            {started &&
+              comingDays.map((day) => <DaySessions key={day} day={day} sessions={sessions} />)}
           </>
         )}
       </QueryView>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { corner, size, space, useLook, usePressSpring } from '../../../theme';
+import { corner, MovingView, size, space, useLook, usePressSpring } from '../../../theme';
 import type { Ink } from '../../../theme';
 import { AccentGradient } from '../art/AccentGradient';
 import type { Action } from './action';
@@ -49,7 +48,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   const tone = INKS[shown];
 
   return (
-    <Animated.View style={[styles.frame, style, spring]}>
+    <MovingView style={[styles.frame, style, spring]}>
       <Touch
         label={note ? `${label}, ${note}` : label}
         onPress={onPress}
@@ -75,7 +74,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
           </Txt>
         ) : null}
       </Touch>
-    </Animated.View>
+    </MovingView>
   );
 }
 

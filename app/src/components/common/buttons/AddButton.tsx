@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { create } from 'zustand';
 
-import { corner, size, space, usePressSpring } from '../../../theme';
+import { corner, MovingView, size, space, usePressSpring } from '../../../theme';
 import { useBottomEdge } from '../../navigation/dockRoom';
 import { AccentGradient } from '../art/AccentGradient';
 import type { Action } from './action';
@@ -33,12 +32,12 @@ export function AddButton({ glyph = 'add', ...action }: Action): ReactElement {
   }, [focused]);
 
   return (
-    <Animated.View style={[styles.float, { bottom }, spring]}>
+    <MovingView style={[styles.float, { bottom }, spring]}>
       <Touch {...action} {...springHandlers} style={styles.button}>
         <AccentGradient radius={corner.row} />
         <Glyph name={glyph} tone="onAccent" size={24} weight="bold" />
       </Touch>
-    </Animated.View>
+    </MovingView>
   );
 }
 

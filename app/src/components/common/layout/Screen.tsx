@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../../../services/keyboard';
 import { size, space, useLook } from '../../../theme';
 import { useBottomEdge } from '../../navigation/dockRoom';
 import type { Action } from '../buttons/action';

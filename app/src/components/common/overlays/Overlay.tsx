@@ -11,12 +11,11 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCRIM, space, useArrival, useLook } from '../../../theme';
+import { KeyboardAvoidingView } from '../../../services/keyboard';
+import { MovingView, SCRIM, space, useArrival, useLook } from '../../../theme';
 import { pushLayer, useLayers } from '../../../theme/layers';
 import { admitTap, shieldLatestTap } from '../buttons/double-taps';
 import { layout } from '../layout/layout';
@@ -82,16 +81,16 @@ function Layer(props: Props & { shown: boolean }): ReactElement {
 
   return (
     <View aria-hidden={!onTop} style={[StyleSheet.absoluteFill, !shown && styles.aside]}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
+      <MovingView aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
         <Pressable
           tabIndex={-1}
           onPress={(event) => admitTap(event) && onClose()}
           style={layout.fill}
         />
-      </Animated.View>
+      </MovingView>
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.stage, styles[placement], { paddingTop: insets.top + space.xxl }]}>
-          <Animated.View
+          <MovingView
             ref={panel}
             role="dialog"
             aria-modal
@@ -106,7 +105,7 @@ function Layer(props: Props & { shown: boolean }): ReactElement {
             ]}
           >
             {children}
-          </Animated.View>
+          </MovingView>
         </View>
       </KeyboardAvoidingView>
     </View>

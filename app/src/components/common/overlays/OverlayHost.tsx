@@ -1,11 +1,18 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated from 'react-native-reanimated';
 
-import { corner, FLOATING_SHADOW, size, space, useArrival, useLook } from '../../../theme';
+import { KeyboardStickyView } from '../../../services/keyboard';
+import {
+  corner,
+  FLOATING_SHADOW,
+  MovingView,
+  size,
+  space,
+  useArrival,
+  useLook,
+} from '../../../theme';
 import { useDockLift } from '../../navigation/dockRoom';
 import { ActionButton } from '../buttons/ActionButton';
 import { useAddButtonRoom } from '../buttons/AddButton';
@@ -56,7 +63,7 @@ function Toast({ message, action }: ToastContent): ReactElement {
 
   return (
     <KeyboardStickyView style={[styles.float, { bottom }]}>
-      <Animated.View style={[layout.column, arrival]}>
+      <MovingView style={[layout.column, arrival]}>
         <View
           role="status"
           style={[styles.toast, { backgroundColor: palette.raised, borderColor: outline }]}
@@ -74,7 +81,7 @@ function Toast({ message, action }: ToastContent): ReactElement {
             />
           )}
         </View>
-      </Animated.View>
+      </MovingView>
     </KeyboardStickyView>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { space, useArrival } from '../../../theme';
+import { MovingView, space, useArrival } from '../../../theme';
 import { listKeyboard, useScrolling } from '../layout/scrolling';
 import type { Refresh } from '../layout/scrolling';
 
 /** Only the first screenful fades in; rows reached by scrolling are simply there. */
-const FIRST_SCREENFUL = 12;
+const FIRST_SCREENFUL = 10;
 /** Two screens of rows either side of the one in view. Each mounted row slows a tap. */
 const MOUNTED_SCREENS = 5;
 
@@ -56,7 +55,7 @@ export function RowList<Item>({
 
 function ArrivingRow({ children }: { children: ReactNode }): ReactElement {
   const arrival = useArrival(space.sm);
-  return <Animated.View style={[styles.row, arrival]}>{children}</Animated.View>;
+  return <MovingView style={[styles.row, arrival]}>{children}</MovingView>;
 }
 
 function StillRow({ children }: { children: ReactNode }): ReactElement {
