@@ -1,4 +1,4 @@
-import { channelsTo, field, fullName } from '@studio/core';
+import { channelsTo, field, fullName, type RegisterEntry } from '@studio/core';
 import { pick } from 'lodash-es';
 import { z } from 'zod';
 
@@ -8,13 +8,20 @@ import { findClient } from '../features/clients/clients';
 import { listClients } from '../features/clients/search';
 import { findSession } from '../features/schedule/sessions';
 import { absentees, attendanceRates } from '../features/attendance/figures';
+import { sessionsAwayFrom } from '../features/seats/away';
+import { usableMakeUps } from '../features/seats/make-ups';
+import { describeMakeUp, waitingList } from './places';
 import { describeSession } from './schedule';
 import { bounded, defineTool, paging } from './tool';
 
 const within = { term_id: field.id.optional(), class_id: field.id.optional() };
 
 const WHAT_COUNTS =
-  'Only ended sessions whose register was taken count, and anyone not marked present there missed it. With no filter it covers the active terms.';
+  'Only ended sessions whose register was taken count, and anyone not marked present there missed it, unless they were away. With no filter it covers the active terms.';
+
+function who({ client }: RegisterEntry): object {
+  return { client_id: client.id, name: fullName(client) };
+}
 
 export const clientTools = [
   defineTool({
@@ -42,29 +49,41 @@ export const clientTools = [
 
   defineTool({
     name: 'session_attendance',
-    description: 'Says who came to a session, who was absent, and who is booked but not marked.',
+    description:
+      'Says who came to a session, who was absent, who is booked but not marked, who said they would be away, who is making up another session, and who is waiting for a place.',
     needs: 'read',
     input: z.object({ session_id: field.id }),
     async run(scope, { session_id }) {
-      const { session, entries } = await registerOf(scope, await findSession(scope, session_id));
+      const {
+        session,
+        entries,
+        away = [],
+      } = await registerOf(scope, await findSession(scope, session_id));
       const marked = (value: boolean | null): object =>
-        bounded(
-          entries
-            .filter(({ present }) => present === value)
-            .map(({ client }) => ({ client_id: client.id, name: fullName(client) })),
-        );
+        bounded(entries.filter(({ present }) => present === value).map(who));
       return {
         session: describeSession(session),
         present: marked(true),
         absent: marked(false),
         not_marked: marked(null),
+        away: bounded(
+          away.map((entry) => ({ ...who(entry), got_make_up: entry.make_up !== null })),
+        ),
+        making_up: bounded(entries.filter(({ booking }) => booking.make_up).map(who)),
+        waiting: await waitingList(
+          scope,
+          (request) =>
+            request.class_id === session.class_id &&
+            (request.session_id ?? session_id) === session_id,
+        ),
       };
     },
   }),
 
   defineTool({
     name: 'client_attendance',
-    description: "Lists one client's attendance marks, latest first.",
+    description:
+      "Lists one client's attendance marks, latest first, with the sessions they were or will be away from, their usable make-ups and the waiting lists they are on.",
     needs: 'read',
     input: z.object({ client_id: field.id, ...paging }),
     async run(scope, query) {
@@ -74,6 +93,9 @@ export const clientTools = [
         name,
         items: items.map((mark) => ({ ...pick(mark, 'date', 'present'), class: mark.name })),
         next_cursor,
+        away: bounded(await sessionsAwayFrom(scope, query.client_id)),
+        make_ups: bounded((await usableMakeUps(scope, query.client_id)).map(describeMakeUp)),
+        waiting: await waitingList(scope, ({ client_id }) => client_id === query.client_id),
       };
     },
   }),

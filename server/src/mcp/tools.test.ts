@@ -7,11 +7,21 @@ import {
   DAY_MS,
   HOUR_MS,
   messageApi,
+  seatApi,
   sessionApi,
 } from '@studio/core';
 import { describe, expect, test } from 'vitest';
 
-import { addClassToday, addDraftTerm, START, TODAY, useTestServer } from '../testing';
+import {
+  addClassToday,
+  addClass,
+  addDraftTerm,
+  fillIn,
+  publishForm,
+  START,
+  TODAY,
+  useTestServer,
+} from '../testing';
 import { connectAssistant } from '../testing/assistant';
 import { addWillingClients, chosen, settled } from '../testing/messaging';
 
@@ -89,6 +99,36 @@ test('answers who came, who has missed the last three, and the rate per class', 
   expect(await use('client_attendance', { client_id: ben, limit: 1 })).toMatchObject({
     items: [{ date: '2027-03-03', present: false }],
   });
+});
+
+test('answers who is away, who has make-ups, and who is waiting', async () => {
+  const { api } = await server.signUp();
+  const { term, template, sessions, clients } = await addClassToday(api, { capacity: 3 });
+  const [amy = '', ben = ''] = clients.map(({ id }) => id);
+  const id = sessions[3]?.id ?? '';
+  const instead = (await addClass(api, term, { name: 'Yoga', weekday: 5 })).sessions[3]?.id;
+  await fillIn(api, await publishForm(api), { class_id: template.id });
+  await api(seatApi.away, { id, body: { client_id: amy } });
+  await api(seatApi.away, { id, body: { client_id: ben, instead } });
+  const { use } = await connectAssistant(api, ['read']);
+
+  const waiting = { items: [{ name: 'Zoë Marsden', wants: 'a term place', position: 1 }] };
+  expect(await use('session_attendance', { session_id: id })).toMatchObject({
+    not_marked: { items: [{ name: 'Cara Clark' }] },
+    away: { items: [{ name: 'Amy Adams', got_make_up: true }, { name: 'Ben Brook' }] },
+    waiting,
+  });
+  expect(await use('session_attendance', { session_id: instead })).toMatchObject({
+    making_up: { items: [{ name: 'Ben Brook' }] },
+    waiting: { items: [] },
+  });
+  const missed = { class: 'Pilates', date: '2027-02-17' };
+  expect(await use('client_attendance', { client_id: amy })).toMatchObject({
+    away: { items: [missed] },
+    make_ups: { items: [{ for_missing: missed, expires_on: term.end_date }] },
+  });
+  expect(await use('list_make_ups')).toMatchObject({ items: [{ name: 'Amy Adams' }] });
+  expect(await use('waiting_lists', { class_id: template.id })).toMatchObject(waiting);
 });
 
 test('creates a class with its sessions, once, and spends no credits', async () => {
