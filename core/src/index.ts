@@ -41,6 +41,7 @@ export * from './rules/duplicates';
 export * from './rules/joining';
 export * from './rules/money';
 export * from './rules/occurrences';
+export * from './rules/offers';
 export * from './rules/packs';
 export * from './rules/phones';
 export * from './rules/placeholders';

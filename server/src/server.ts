@@ -13,6 +13,7 @@ import {
 import { sql } from 'kysely';
 
 import { version } from '../../package.json';
+import { advanceQueues } from './features/signups/waiting-list';
 import { Api } from './http/api';
 import { compressReplies } from './http/compression';
 import { answerErrors } from './http/errors';
@@ -88,6 +89,7 @@ export async function startServer(
   });
   let url = '';
   const services = { ...environment, publicUrl: (): string => settings.PUBLIC_URL ?? url };
+  store.finishWrite = advanceQueues;
   store.sending = {
     channels: channels.filter((channel) => environment.gateways.messaging[channel]),
     dailyLimit: settings.DAILY_MESSAGE_LIMIT,

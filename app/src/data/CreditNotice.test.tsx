@@ -28,7 +28,16 @@ test('a term that the balance will not cover is announced, until credits are bou
     credits_owed: 0,
     session_at_risk: null,
     stores: [],
-    upcoming: [{ term_id: 'summer', name: 'Summer', start_date, end_date: start_date, needed: 12 }],
+    upcoming: [
+      {
+        term_id: 'summer',
+        name: 'Summer',
+        start_date,
+        end_date: start_date,
+        needed: 12,
+        at_most: 12,
+      },
+    ],
   };
   fakeServer().on(creditApi.billing, () => billing);
   await signIn();

@@ -6,7 +6,14 @@ const NOW = '2027-06-01T12:00:00.000Z';
 const CLASS = '2027-06-02T17:00:00.000Z';
 
 function draft(start_date: string, needed: number): Billing['upcoming'][number] {
-  return { term_id: start_date, name: 'Summer', start_date, end_date: '2027-12-01', needed };
+  return {
+    term_id: start_date,
+    name: 'Summer',
+    start_date,
+    end_date: '2027-12-01',
+    needed,
+    at_most: needed,
+  };
 }
 
 test.each<[string, Partial<Billing>, string | undefined]>([

@@ -97,7 +97,11 @@ const creditUsage = z.object({
 });
 export type CreditUsage = z.output<typeof creditUsage>;
 
-const upcomingCharge = ofTerm.extend({ needed: z.number() });
+const upcomingCharge = ofTerm.extend({
+  needed: z.number(),
+  /** If everyone who is invited, and has yet to answer, says yes. */
+  at_most: z.number(),
+});
 export type UpcomingCharge = z.output<typeof upcomingCharge>;
 
 const billing = z.object({

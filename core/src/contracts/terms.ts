@@ -38,7 +38,12 @@ export type NewTerm = z.output<typeof newTerm>;
 export const termChanges = termFields.partial();
 export type TermChanges = z.output<typeof termChanges>;
 
-const termCopy = newTerm.extend({ client_ids: field.clientIds });
+const termCopy = newTerm.extend({
+  client_ids: field.clientIds.default([]),
+  /** Their old places are held through `reply_by`, and booked only when they say yes. */
+  invite_client_ids: field.clientIds.optional(),
+  reply_by: field.day.nullish(),
+});
 export type TermCopy = z.output<typeof termCopy>;
 
 export const termApi = {

@@ -46,6 +46,8 @@ export interface Scope {
 export class Store {
   /** Set by the server. A command sends nothing. */
   sending: Sending = { channels: [], dailyLimit: 0 };
+  /** The last step of every write, inside its transaction. The server serves the waiting lists here. */
+  finishWrite: (scope: Scope) => Promise<void> = () => Promise.resolve();
   private readonly transact: Transact;
 
   constructor(
@@ -81,7 +83,10 @@ export class Store {
         .returning(this.engine.announcement.as('announced'))
         .executeTakeFirst();
       if (!studio) throw unauthorized('This account has been deleted.');
-      return work(this.scope(studio, transaction));
+      const scope = this.scope(studio, transaction);
+      const outcome = await work(scope);
+      await this.finishWrite(scope);
+      return outcome;
     });
     this.changes.emit('changed', studioId);
     return result;

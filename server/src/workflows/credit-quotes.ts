@@ -1,4 +1,5 @@
 import {
+  costOfAdding,
   type CreditQuote,
   planCharges,
   type Removal,
@@ -17,6 +18,7 @@ import { standingsOf } from '../features/credits/charging';
 import { chargesMadeBy } from '../features/credits/history';
 import { activeTermIds, draftTerms } from '../features/schedule/term-lists';
 import { getTerm } from '../features/schedule/terms';
+import { invitedTo } from '../features/signups/invitations';
 import { deleteClass, deleteClient } from './deletion';
 import { cancelDay, cancelSession } from './sessions';
 import { closeTerm } from './terms';
@@ -26,14 +28,11 @@ export async function termStandings(scope: Scope, termId: string): Promise<Stand
   return standingsOf(scope, await headcountOf(scope, termId));
 }
 
-async function chargedOnActivation(scope: Scope, termId: string): Promise<string[]> {
-  return planCharges(await termStandings(scope, termId), scope.now).charge;
-}
-
 /** Only a draft can be activated, so any other term costs nothing more. */
 export async function quoteActivation(scope: Scope, termId: string): Promise<TermCharge> {
   const { status } = await getTerm(scope, termId);
-  const ids = status === 'draft' ? await chargedOnActivation(scope, termId) : [];
+  const ids =
+    status === 'draft' ? planCharges(await termStandings(scope, termId), scope.now).charge : [];
   const clients = sortBy(await clientsWithIds(scope, ids), 'sort_name');
   return { needed: ids.length, balance: scope.studio.credit_balance, clients };
 }
@@ -41,7 +40,14 @@ export async function quoteActivation(scope: Scope, termId: string): Promise<Ter
 export async function upcomingCharges(scope: Scope): Promise<UpcomingCharge[]> {
   const upcoming: UpcomingCharge[] = [];
   for (const draft of await draftTerms(scope)) {
-    upcoming.push({ ...draft, needed: (await chargedOnActivation(scope, draft.term_id)).length });
+    const standings = await termStandings(scope, draft.term_id);
+    const { charge } = planCharges(standings, scope.now);
+    const mayCount = [...charge, ...(await invitedTo(scope, draft.term_id))];
+    upcoming.push({
+      ...draft,
+      needed: charge.length,
+      at_most: costOfAdding(standings, mayCount, scope.now),
+    });
   }
   return upcoming;
 }

@@ -11,6 +11,7 @@ import { activeTermIds, draftTerms } from '../features/schedule/term-lists';
 import { getTerm, removeTerm } from '../features/schedule/terms';
 import { returnMakeUps } from '../features/seats/make-ups';
 import { marked } from '../features/seats/marks';
+import { endRequestsOf } from '../features/signups/outcomes';
 import { conflict, type Refusal } from '../refusal';
 
 function hasHistory(name: string, history: string): Refusal {
@@ -29,6 +30,7 @@ export async function deleteClass(scope: Scope, id: string): Promise<void> {
   await voidPrices(scope, bookingIds);
   await returnMakeUps(scope, bookingIds);
   await removeClass(scope, id);
+  scope.roomChanged.add(id);
   await settleBookings(scope, bookings);
 }
 
@@ -50,6 +52,7 @@ export async function deleteClient(scope: Scope, id: string): Promise<void> {
   ]);
   const live = await bookingsWhere(scope, { client_id: id, status: 'booked' });
   const bookings = live.filter(({ term_id }) => open.has(term_id));
+  await endRequestsOf(scope, [id]);
   await withdraw(scope, bookings, { keepMarks: true });
   // First, so that their seats in sessions that have begun are kept.
   await storeClient(scope, client, { deleted_at: scope.now });

@@ -2,10 +2,12 @@ import type { Instant } from '@studio/core';
 
 import type { Store } from '../db/store';
 import { forgetOldAttempts } from '../features/accounts/attempts';
+import { finishErasing } from '../features/accounts/deletion';
 import { forgetIdleTokens } from '../features/accounts/tokens';
 import { forgetOldChanges } from '../features/signups/client-changes';
 import { forgetOldNotices } from '../features/signups/notices';
 import { forgetExpiredFormKeys } from '../features/signups/submissions';
+import { passDeadlines } from '../features/signups/waiting-list';
 import { forgetOldPreviews } from '../features/assistants/previews';
 import { forgetOldKeys } from '../features/idempotency/keys';
 import type { Services } from '../services';
@@ -13,6 +15,7 @@ import { blankDeletedClients } from './blanking';
 import { closeFinishedTerms } from './terms';
 
 const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
+  passDeadlines,
   closeFinishedTerms,
   blankDeletedClients,
   ({ shared }, now) => forgetOldPreviews(shared, now),
@@ -22,6 +25,7 @@ const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
   ({ shared }, now) => forgetExpiredFormKeys(shared, now),
   ({ shared }, now) => forgetOldNotices(shared, now),
   ({ shared }, now) => forgetOldChanges(shared, now),
+  finishErasing,
 ];
 
 /** Does whatever time has made due. Each chore is safe to repeat, in any number of processes. */

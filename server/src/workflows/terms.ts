@@ -16,6 +16,7 @@ import {
   requireOpen,
   setTermStatus,
 } from '../features/schedule/terms';
+import { carryQueuesOver } from '../features/signups/invitations';
 import { conflict } from '../refusal';
 import { cancelSessionsToCome } from './sessions';
 import { refreshSessions } from './timetable';
@@ -61,6 +62,7 @@ export async function copyTerm(scope: Scope, sourceId: string, copy: TermCopy): 
   const copies = await copyClasses(scope, sourceId, term.id);
   await refreshSessions(scope, term, [...copies.values()]);
   await carryPlacesOver(scope, copies, copy.client_ids);
+  await carryQueuesOver(scope, copies, copy);
   return term;
 }
 

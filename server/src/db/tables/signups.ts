@@ -12,14 +12,33 @@ export interface SignupTables {
   };
   /** Each client's last submission, kept just long enough to recognise a double submit. */
   recent_submissions: OfStudio & { client_id: string; fingerprint: string; expires_at: Instant };
-  signup_requests: Entity & {
-    client_id: string;
-    class_id: string;
-    session_id: string | null;
-    status: SignupRequest['status'];
-    was_full: boolean;
-    requested_at: Instant;
-  };
+  /** It keeps the place's name and time as asked for, since it outlives the class and session. */
+  signup_requests: Entity &
+    Pick<
+      SignupRequest,
+      | 'client_id'
+      | 'term_id'
+      | 'class_id'
+      | 'session_id'
+      | 'name'
+      | 'date'
+      | 'start_time'
+      | 'status'
+      | 'reason'
+      | 'reply_by'
+      | 'requested_at'
+    > & {
+      /** It has found no room, which makes it wait its turn. */
+      was_full: boolean;
+      pays_with: 'make_up' | null;
+      /** `untold`: its offer freed its seats untold, and it holds nothing until she offers it. */
+      stage: 'offered' | 'needs_credit' | 'untold' | null;
+      offered_at: Instant | null;
+      told_at: Instant | null;
+      expires_at: Instant | null;
+      /** When the clock alone next changes it. */
+      due_at: Instant | null;
+    };
 }
 
 export type SignupRow = Selectable<SignupTables['signup_requests']>;

@@ -70,7 +70,7 @@ export function classFull(what: string, taken: number, capacity: number, joining
 
 /**
  * Refuses unless all these clients fit in each session. For a client, held seats are taken, but
- * for their own. Only the instructor can override.
+ * for their own. A client overrides only by taking up an offer that she overfilled.
  */
 export async function requireSeats(
   scope: Scope,
@@ -78,8 +78,8 @@ export async function requireSeats(
   clientIds: readonly string[],
   { override_capacity = false }: { override_capacity?: boolean },
 ): Promise<void> {
+  if (override_capacity) return;
   const asker = scope.byClient ? 'public' : 'instructor';
-  if (override_capacity && asker === 'instructor') return;
   const tight = sessions.filter((session) => spacesLeft(session, asker) < clientIds.length);
   const tightIds = tight.map(({ id }) => id);
   const theirs = (await seatsIn(scope, tightIds, clientIds)).filter(

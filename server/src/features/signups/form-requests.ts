@@ -1,8 +1,9 @@
 import type { Scope } from '../../db/store';
+import { askForPlace, requestFor } from './asking';
 import { recordChange } from './client-changes';
 import type { OpenPlace } from './open-places';
 import { getRequest } from './request-list';
-import { acceptRequest, askForPlace, requestFor } from './requests';
+import { acceptRequest } from './requests';
 import { asClient, booksAtOnce } from './self-booking';
 import { openStatusPage } from './status-pages';
 

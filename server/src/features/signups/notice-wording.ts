@@ -17,6 +17,15 @@ const WORDINGS = {
     news: (place) => `you are booked for ${place}.`,
     beforeLink: "See your classes and how to pay, or say you can't come:",
   },
+  offered: {
+    news: (place, deadline) =>
+      `a place has come free in ${place}. It is held for you until ${deadline}.`,
+    beforeLink: 'Say yes or no here:',
+  },
+  withdrawn: {
+    news: (place) =>
+      `sorry, the place I offered you in ${place} has gone. You keep your turn on the waiting list.`,
+  },
   declined: { news: (place) => `thank you for asking. Sorry, I can't offer you ${place}.` },
   cancelled: { news: (place) => `thank you for asking. Sorry, ${place} is cancelled.` },
 } satisfies Record<string, Wording>;

@@ -32,32 +32,47 @@ export async function dropNotice(scope: Scope, requestId: string): Promise<void>
   await scope.db.deleteFrom('notices').where('request_id', '=', requestId).execute();
 }
 
+type NoticeSubject = AskedFor & { id: string; client_id: string };
+
+async function keepNotice(
+  scope: Scope,
+  { id: request_id, client_id }: NoticeSubject,
+  notice: { kind: NoticeKind; news: string; batch_id: string | null },
+): Promise<void> {
+  await dropNotice(scope, request_id);
+  await scope.db
+    .insertInto('notices')
+    .values({ ...notice, id: randomUUID(), client_id, request_id, created_at: scope.now })
+    .execute();
+}
+
 /**
- * Tells a client what became of a request, and says whether a gateway took it. If none did, or it
- * fails there, they are listed as yet to be told. It replaces the request's earlier notice.
+ * Tells a client what became of a request. If no gateway takes it, or it fails there, they are
+ * listed as yet to be told. It replaces the request's earlier notice.
  */
 export async function sendNotice(
   scope: Scope,
-  request: AskedFor & { id: string; client_id: string },
+  request: NoticeSubject,
   kind: NoticeKind,
   detail = '',
-): Promise<boolean> {
+): Promise<void> {
   const client = await requireRow(scope, 'clients', request.client_id, 'client');
   const notice = { kind, news: newsOf(scope, kind, request, detail) };
   const batch_id = await sendByGateway(scope, client, noticeBody(scope, client, notice));
-  await dropNotice(scope, request.id);
-  await scope.db
-    .insertInto('notices')
-    .values({
-      ...notice,
-      id: randomUUID(),
-      client_id: client.id,
-      request_id: request.id,
-      batch_id,
-      created_at: scope.now,
-    })
-    .execute();
-  return batch_id !== null;
+  await keepNotice(scope, request, { ...notice, batch_id });
+}
+
+/** For what follows from the instructor's action, which she did not ask to have sent. */
+export function listAsUntold(
+  scope: Scope,
+  request: NoticeSubject,
+  kind: NoticeKind,
+): Promise<void> {
+  return keepNotice(scope, request, {
+    kind,
+    news: newsOf(scope, kind, request, ''),
+    batch_id: null,
+  });
 }
 
 export function listUntold(scope: Scope, query: PageQuery): Promise<Page<Notice>> {

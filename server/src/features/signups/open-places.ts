@@ -3,7 +3,8 @@ import { pick, sortBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import { decimal } from '../../amounts';
-import type { Listing } from '../listing/listing';
+import { conflict, Refusal } from '../../refusal';
+import { type Listing, publicListing } from '../listing/listing';
 import { waysSold } from '../listing/ways-sold';
 import { termPlaces } from '../seats/availability';
 
@@ -85,4 +86,17 @@ export function placeFor(offers: readonly OpenPlace[], wish: Wish): OpenPlace | 
       ? offer.session_id === wish.session_id
       : offer.session_id === null && offer.class_id === wish.class_id,
   );
+}
+
+export const NOT_ON_OFFER = 'That class is no longer open for sign-up.';
+
+/** A draft's session and another studio's get the same answer as one that never existed. */
+export async function requireOpenPlace(scope: Scope, wish: Wish): Promise<OpenPlace> {
+  const listing = await publicListing(scope);
+  const place = placeFor(await openPlaces(scope, listing), wish);
+  if (place) return place;
+  if (listing?.sessions.some(({ id }) => id === wish.session_id)) {
+    throw conflict('session_cancelled', 'That session has been cancelled.');
+  }
+  throw new Refusal(404, { code: 'not_found', message: NOT_ON_OFFER });
 }

@@ -6,23 +6,20 @@ import {
   spacesLeft,
 } from '@studio/core';
 import type { SelectQueryBuilder } from 'kysely';
-import { groupBy, uniq } from 'lodash-es';
+import { uniq } from 'lodash-es';
 
-import { matching } from '../../db/filters';
+import { decimal } from '../../amounts';
+import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
 import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
-import type { BookingRow } from '../../db/tables/bookings';
 import type { SignupRow } from '../../db/tables/signups';
 import { notFound } from '../../refusal';
-import { decimal } from '../../amounts';
-import { type TermPlace, termPlaces } from '../seats/availability';
-import { seatKey, seatsIn } from '../seats/seats';
+import { holdsSeats, pendingIn, type Queue, queuesOf } from './queue';
+import { asItStands } from './telling';
 
 type NamedRow = SignupRow & { first_name: string; last_name: string };
 type NamedRequests = SelectQueryBuilder<Tables, 'signup_requests' | 'clients', NamedRow>;
-
-const OLDEST_FIRST = ['requested_at', 'signup_requests.id'] as const;
 
 function requests(scope: Scope): NamedRequests {
   return scope.db
@@ -33,119 +30,92 @@ function requests(scope: Scope): NamedRequests {
     .where('deleted_at', 'is', null);
 }
 
-/**
- * A pending request lapses once nothing that it asks for is yet to start. One for a cancelled
- * session stays until that session's time, as the person has still to be told.
- */
-function unlapsed(scope: Scope): NamedRequests {
-  return requests(scope).where((eb) =>
-    eb('status', '!=', 'pending').or(
-      eb.exists(
-        eb
-          .selectFrom('sessions')
-          .select('sessions.id')
-          .whereRef('sessions.class_id', '=', 'signup_requests.class_id')
-          .where((inner) =>
-            inner('session_id', '=', inner.ref('sessions.id')).or(
-              inner('session_id', 'is', null).and('cancelled_by', 'is', null),
-            ),
-          )
-          .where('starts_at', '>', scope.now),
-      ),
-    ),
+/** Those in the queue who want a seat that this request wants, itself among them. */
+function rivalsOf(row: SignupRow, queue: Queue): SignupRow[] {
+  return queue.requests.filter(
+    (other) =>
+      (row.session_id === null ||
+        other.session_id === null ||
+        other.session_id === row.session_id) &&
+      !queue.hasPlace(other),
   );
 }
 
-/** Everything about one class that its requests are judged by. */
-function describerFor(
-  scope: Scope,
-  place: TermPlace,
-  bookings: BookingRow[],
-  seated: Set<string>,
-  pending: NamedRow[],
-): (row: NamedRow) => SignupRequest {
-  const sessionOf = (row: SignupRow): TermPlace['sessions'][number] | undefined =>
-    place.sessions.find(({ id }) => id === row.session_id);
-  const live = groupBy(
-    bookings.filter(({ status }) => status === 'booked'),
-    'client_id',
-  );
-  const isBooked = ({ client_id, session_id }: SignupRow): boolean =>
-    session_id === null
-      ? (live[client_id] ?? []).some(({ type }) => type === 'term')
-      : seated.has(seatKey({ client_id, session_id }));
-  const unbooked = pending.filter((row) => !isBooked(row));
+type Standing = Pick<
+  SignupRequest,
+  'position' | 'waiting' | 'place_freed' | 'out_of_turn' | 'full_on'
+>;
 
-  return (row) => {
-    const session = sessionOf(row);
-    const cancelled = Boolean(session?.cancelled_by);
-    const room = session ? spacesLeft(session) : place.room;
-    const queue = unbooked.filter(({ session_id }) => session_id === row.session_id);
-    const position = queue.findIndex(({ id }) => id === row.id) + 1 || null;
-    const givenUp = bookings.filter(
-      ({ cancelled_at, session_id }) =>
-        cancelled_at !== null &&
-        cancelled_at >= row.requested_at &&
-        (!session || session_id === null || session_id === session.id),
-    );
-    // It may have filled after the request was made: then all its room has been given up since.
-    const waited = !cancelled && (row.was_full || room <= givenUp.length);
-    return {
-      ...row,
-      client_name: fullName(row),
-      term_id: place.template.term_id,
-      name: (session ?? place.template).name,
-      date: (session ?? place.ahead[0])?.date ?? null,
-      start_time: (session ?? place.template).start_time,
-      price: decimal(scope, session?.drop_in_price ?? place.price),
-      full: room === 0,
-      cancelled,
-      booked: isBooked(row),
-      position,
-      waiting: waited && position !== null && position > room,
-      place_freed: waited && position !== null && position <= room,
-    };
+const OUT_OF_THE_QUEUE: Standing = {
+  position: null,
+  waiting: false,
+  place_freed: false,
+  out_of_turn: false,
+  full_on: [],
+};
+
+function standingOf(row: SignupRow, queue: Queue): Standing {
+  const rivals = rivalsOf(row, queue);
+  const index = rivals.findIndex(({ id }) => id === row.id);
+  if (index < 0) return OUT_OF_THE_QUEUE;
+  const blocking = holdsSeats(row) ? [] : queue.blocking(row);
+  const place_freed = row.stage !== null && blocking.length === 0;
+  return {
+    position: index + 1,
+    place_freed,
+    waiting: row.was_full && !place_freed,
+    out_of_turn:
+      blocking.some(({ held_count }) => held_count > 0) ||
+      (blocking.length > 0 && rivals.slice(0, index).some(({ was_full }) => was_full)),
+    full_on: blocking.map(({ date }) => date),
+  };
+}
+
+function requestView(scope: Scope, row: NamedRow, queue: Queue | undefined): SignupRequest {
+  const { told_at, expires_at, stage, date, start_time } = row;
+  const session = queue?.sessionOf(row);
+  const forTerm = row.session_id === null ? queue?.place : undefined;
+  const places_left = session ? spacesLeft(session) : (forTerm?.room ?? 0);
+  const hasMoved = session && (session.date !== date || session.start_time !== start_time);
+  return {
+    ...asItStands(row, queue),
+    ...(queue ? standingOf(row, queue) : OUT_OF_THE_QUEUE),
+    client_name: fullName(row),
+    price: decimal(scope, session?.drop_in_price ?? forTerm?.price ?? 0),
+    places_left,
+    full: places_left === 0 && !holdsSeats(row),
+    cancelled: row.reason === 'cancelled' || Boolean(session?.cancelled_by),
+    booked: queue?.hasPlace(row) ?? false,
+    first_asked: hasMoved && date !== null ? { date, start_time } : null,
+    offer: holdsSeats(row) ? { told_at, expires_at } : null,
+    needs_credit: stage === 'needs_credit',
   };
 }
 
 async function described(scope: Scope, rows: NamedRow[]): Promise<SignupRequest[]> {
   if (rows.length === 0) return [];
   const classIds = uniq(rows.map(({ class_id }) => class_id));
-  const bookings = await scope.db
-    .selectFrom('bookings')
-    .selectAll()
-    .where('class_id', 'in', classIds)
-    .execute();
-  const pending = await unlapsed(scope)
-    .where('status', '=', 'pending')
-    .where('signup_requests.class_id', 'in', classIds)
-    .orderBy(OLDEST_FIRST[0])
-    .orderBy(OLDEST_FIRST[1])
-    .execute();
-  const askedFor = uniq([...rows, ...pending].flatMap(({ session_id }) => session_id ?? []));
-  const seats = await seatsIn(scope, askedFor);
-  const seated = new Set(seats.filter(({ state }) => state !== 'held').map(seatKey));
-  const describers = new Map(
-    (await termPlaces(scope, classIds)).map((place) => {
-      const ofClass = ({ class_id }: { class_id: string }): boolean =>
-        class_id === place.template.id;
-      const describe = describerFor(
-        scope,
-        place,
-        bookings.filter(ofClass),
-        seated,
-        pending.filter(ofClass),
-      );
-      return [place.template.id, describe];
-    }),
-  );
-  return rows.flatMap((row) => describers.get(row.class_id)?.(row) ?? []);
+  const queues = await queuesOf(scope, classIds, await pendingIn(scope, classIds));
+  return rows.map((row) => requestView(scope, row, queues.get(row.class_id)));
 }
 
 export async function listRequests(scope: Scope, query: SignupQuery): Promise<Page<SignupRequest>> {
-  const rows = matching(unlapsed(scope), { status: query.status });
-  const page = await pageOf(rows, query, { by: OLDEST_FIRST }, (row) => row);
+  await requireReferences(scope, query);
+  const { status, class_id, term_id } = query;
+  const rows = matching(requests(scope), { status, class_id, term_id });
+  const page = await pageOf(
+    rows,
+    query,
+    { by: ['requested_at', 'signup_requests.id'] },
+    (row) => row,
+  );
   return { ...page, items: await described(scope, page.items) };
+}
+
+/** A client's pending requests, oldest first. */
+export async function pendingOf(scope: Scope, client_id: string): Promise<SignupRequest[]> {
+  const rows = matching(requests(scope), { client_id, status: 'pending' });
+  return described(scope, await rows.orderBy('requested_at').execute());
 }
 
 export async function getRequest(scope: Scope, id: string): Promise<SignupRequest> {

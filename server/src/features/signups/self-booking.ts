@@ -9,7 +9,11 @@ export function asClient(scope: Scope): Scope {
   return { ...scope, byClient: true };
 }
 
-async function costsCredit(scope: Scope, termId: string, clientId: string): Promise<boolean> {
+export async function costsCredit(
+  scope: Scope,
+  termId: string,
+  clientId: string,
+): Promise<boolean> {
   const standings = await standingsOf(scope, await headcountOf(scope, termId, [clientId]));
   return costOfAdding(standings, [clientId], scope.now) > 0;
 }

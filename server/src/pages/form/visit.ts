@@ -10,12 +10,12 @@ import { scheduleUrl } from '../../features/accounts/studio';
 import { publicListing } from '../../features/listing/listing';
 import {
   hasWish,
+  NOT_ON_OFFER,
   type OpenPlace,
   placeFor,
   openPlaces,
   type Wish,
 } from '../../features/signups/open-places';
-import { NOT_ON_OFFER } from '../../features/signups/requests';
 import { linkHolder } from '../../features/forms/personal-links';
 import { LINK_EXPIRED } from '../../features/signups/submissions';
 import { formPage, type FormSetting } from './form-page';
