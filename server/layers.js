@@ -9,6 +9,7 @@ const SOURCE = join(import.meta.dirname, 'src');
 const FEATURES = [
   'assistants',
   'scan',
+  'export',
   'revenue',
   'signups',
   'messages',

@@ -3,10 +3,10 @@ import { stringify } from 'csv-stringify/sync';
 const NEGATIVE_AMOUNT = /^-\d+(\.\d+)?$/;
 
 /** Rows as a file that spreadsheets open correctly, and that cannot hold a formula. */
-export function spreadsheetCsv(rows: unknown[][]): string {
+export function spreadsheetCsv(rows: unknown[][], { continued = false } = {}): string {
   return stringify(rows, {
     // Without the mark, Excel misreads accented names.
-    bom: true,
+    bom: !continued,
     // A refund's minus sign must reach a spreadsheet as it is.
     cast: { string: (value) => ({ value, escape_formulas: !NEGATIVE_AMOUNT.test(value) }) },
     // Some spreadsheets also split an unquoted cell at a semicolon.

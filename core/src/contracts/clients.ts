@@ -71,6 +71,32 @@ const clientQuery = field.pageQuery.extend({
 });
 export type ClientQuery = z.output<typeof clientQuery>;
 
+const otherClient = z.object({ other_id: field.id });
+
+const count = z.number();
+
+const mergePreview = z.object({
+  /** The client who stays, as they will be. */
+  client,
+  /** What the other client has. */
+  moves: z.object({
+    bookings: count,
+    marks: count,
+    payments: count,
+    packs: count,
+    make_ups: count,
+    answers: count,
+    requests: count,
+    messages: count,
+  }),
+  /** The places that both hold. One booking of each is cancelled at no price. */
+  doubles: count,
+});
+export type MergePreview = z.output<typeof mergePreview>;
+
+export const followUpReasons = ['owes', 'missed', 'pack_low', 'not_rebooked'] as const;
+export type FollowUpReason = (typeof followUpReasons)[number];
+
 export const clientApi = {
   list: {
     method: 'GET',
@@ -100,6 +126,34 @@ export const clientApi = {
     path: '/clients/:id',
     summary: 'Delete a client and cancel their bookings',
     reply: field.nothing,
+  },
+  previewMerge: {
+    method: 'GET',
+    path: '/clients/:id/merge',
+    summary: 'See what merging another client into this one would do',
+    query: otherClient,
+    reply: mergePreview,
+  },
+  merge: {
+    method: 'POST',
+    path: '/clients/:id/merge',
+    summary: 'Move everything of another client to this one. It cannot be undone',
+    body: otherClient,
+    reply: client,
+  },
+  followUps: {
+    method: 'GET',
+    path: '/follow-ups',
+    summary:
+      'List the clients who owe, missed three in a row, are low on a pack or have not rebooked',
+    query: z.object({ reason: field.choice(followUpReasons) }),
+    reply: z.object({ client_ids: z.array(shape.id) }),
+  },
+  exportAll: {
+    method: 'GET',
+    path: '/studio/export',
+    summary: 'Export everything, as a zip with one CSV for each kind of record',
+    reply: z.unknown(),
   },
   recordConsent: {
     method: 'POST',

@@ -22,6 +22,8 @@ export type Pack = z.output<typeof pack>;
 export const packFields = z.object({
   name: field.requiredLine(80),
   sessions_total: field.wholeNumber(1, 500),
+  /** For a pack that was begun elsewhere. By default, all of them. */
+  sessions_left: field.wholeNumber(0, 500).nullish(),
   price: field.typedMoney,
   expires_on: field.day.nullish(),
 });

@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { ReadRecorder } from '../db/read-sources';
 import type { Scope } from '../db/store';
 import { studioForToken } from '../features/accounts/tokens';
+import { currentId } from '../features/clients/clients';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { oncePerKey } from '../features/idempotency/keys';
@@ -53,6 +54,13 @@ export function bearerToken(request: FastifyRequest): string {
 
 function inputOf<E extends Endpoint>({ params, query, body }: FastifyRequest): Parsed<E> {
   return { ...(params as object), query, body } as Parsed<E>;
+}
+
+/** A write that was queued on a phone may name a client who has since been merged away. */
+async function followingMerges<Input>(scope: Scope, input: Input): Promise<Input> {
+  const { body } = input as { body?: { client_id?: unknown } };
+  if (typeof body?.client_id !== 'string') return input;
+  return { ...input, body: { ...body, client_id: await currentId(scope, body.client_id) } };
 }
 
 type Work = (scope: Scope) => Promise<unknown>;
@@ -165,9 +173,10 @@ export class Api {
   ): Handler<E> {
     return ({ studio }, input, exchange) =>
       this.services.store.write(studio.id, async (scope) => {
-        if (options.unrecorded) return handler(scope, input, exchange);
+        const current = await followingMerges(scope, input);
+        if (options.unrecorded) return handler(scope, current, exchange);
         const work = async (): Promise<unknown> =>
-          endpoint.reply.parse(await handler(scope, input, exchange));
+          endpoint.reply.parse(await handler(scope, current, exchange));
         return (await oncePerKey(scope, exchange.request, work)) as Reply<E>;
       });
   }

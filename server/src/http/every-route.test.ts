@@ -77,6 +77,7 @@ async function furnished(): Promise<TestAccount & { ids: Ids }> {
     class: template.id,
     session: session.id,
     client: client_id,
+    other: (await addClient(api)).id,
     booking: booking_id,
     ref: pack.id,
     pack: pack.id,

@@ -1,9 +1,13 @@
+import { Readable } from 'node:stream';
+
 import { clientApi, contactApi, MAX_SHEET_BYTES } from '@studio/core';
 
 import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
 import { acceptUploads, uploadedFile } from '../http/uploads';
 import { deleteClient } from '../workflows/deletion';
+import { mergeClients, previewMerge } from '../workflows/merging';
+import { followUps } from '../features/attendance/follow-ups';
 import {
   createClient,
   findClient,
@@ -14,9 +18,11 @@ import {
 import { IMPORT_BODY_BYTES, importContacts, readContacts } from '../features/clients/import';
 import { listClients } from '../features/clients/search';
 import { previewSpreadsheet } from '../features/clients/spreadsheet/preview';
+import { studioArchive } from '../features/export/archive';
 
 const SPREADSHEET = { field: 'file', noun: 'spreadsheet', maxBytes: MAX_SHEET_BYTES };
 const SPREADSHEET_RATE = { max: 120, minutes: 1 };
+const EXPORT_RATE = { max: 10, minutes: 1 };
 
 export const clientRoutes: Routes = async (api, services) => {
   await acceptUploads(api.app);
@@ -39,6 +45,22 @@ export const clientRoutes: Routes = async (api, services) => {
   api.serve(clientApi.get, (scope, { id }) => findClient(scope, id));
   api.serve(clientApi.update, (scope, { id, body }) => updateClient(scope, id, body));
   api.serveAction(clientApi.remove, (scope, { id }) => deleteClient(scope, id));
+  api.serve(clientApi.previewMerge, (scope, { id, query }) =>
+    previewMerge(scope, id, query.other_id),
+  );
+  api.serve(clientApi.merge, (scope, { id, body }) => mergeClients(scope, id, body.other_id));
+  api.serve(clientApi.followUps, async (scope, { query }) => ({
+    client_ids: await followUps(scope, query.reason),
+  }));
+  api.serve(
+    clientApi.exportAll,
+    (scope, _input, { reply }) => {
+      reply.type('application/zip');
+      reply.header('content-disposition', `attachment; filename="studio-${scope.today}.zip"`);
+      return Promise.resolve(Readable.from(studioArchive(scope), { objectMode: false }));
+    },
+    { guard: rateGuard(api.app, services, EXPORT_RATE) },
+  );
   api.serveAction(clientApi.recordConsent, (scope, { body: { client_ids, ...consent } }) =>
     recordConsent(scope, client_ids, consent),
   );

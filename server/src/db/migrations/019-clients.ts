@@ -13,6 +13,7 @@ function searchText({ sort_name, search_text, tag_text }: Stored): string {
 export const oneRecord: Migration = async ({ db, run }) => {
   await run(`
     alter table clients add column merged_into text;
+    create index clients_merged on clients (studio_id, merged_into) where merged_into is not null;
     alter table forms add column closed_at text;
 
     create table form_additions (

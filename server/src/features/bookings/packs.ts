@@ -60,10 +60,25 @@ export function packsOf(scope: Scope, clientId: string): Promise<PackRow[]> {
   return scope.db.selectFrom('packs').selectAll().where('client_id', '=', clientId).execute();
 }
 
-export async function sellPack(scope: Scope, { price: typed, ...input }: NewPack): Promise<Pack> {
+function requireLeftAtMost(left: number, most: number): void {
+  if (left > most) throw invalid({ sessions_left: `At most ${most} can be left.` });
+}
+
+/** Those taken here. A pack that was begun elsewhere has used more. */
+async function sessionsTaken(scope: Scope, { id, client_id }: PackRow): Promise<number> {
+  const marks = scope.db.selectFrom('attendance').select('id');
+  return (await marks.where((eb) => eb.and({ client_id, pack_id: id })).execute()).length;
+}
+
+export async function sellPack(
+  scope: Scope,
+  { price: typed, sessions_left: left, ...input }: NewPack,
+): Promise<Pack> {
   const { id = randomUUID(), client_id } = input;
   await findClient(scope, client_id);
   const price = minorUnits(scope, 'price', typed);
+  const sessions_left = left ?? input.sessions_total;
+  requireLeftAtMost(sessions_left, input.sessions_total);
   const details = { ...input, expires_on: input.expires_on ?? null };
   if (await isRepeat(scope, 'packs', input.id, details)) {
     const pack = await getPack(scope, id);
@@ -72,7 +87,7 @@ export async function sellPack(scope: Scope, { price: typed, ...input }: NewPack
   }
   await scope.db
     .insertInto('packs')
-    .values({ ...details, id, sessions_left: input.sessions_total, created_at: scope.now })
+    .values({ ...details, id, sessions_left, created_at: scope.now })
     .execute();
   await recordSales(scope, [{ ref_id: id, client_id, type: 'pack', term_id: null, price }]);
   return getPack(scope, id);
@@ -81,12 +96,14 @@ export async function sellPack(scope: Scope, { price: typed, ...input }: NewPack
 export async function updatePack(
   scope: Scope,
   id: string,
-  { price, ...changes }: PackChanges,
+  { price, sessions_left: left, ...changes }: PackChanges,
 ): Promise<Pack> {
   const pack = await requireRow(scope, 'packs', id, 'pack');
   const used = pack.sessions_total - pack.sessions_left;
-  const sessions_left = (changes.sessions_total ?? pack.sessions_total) - used;
+  const total = changes.sessions_total ?? pack.sessions_total;
+  const sessions_left = left ?? total - used;
   if (sessions_left < 0) throw invalid({ sessions_total: `${used} sessions are already used.` });
+  requireLeftAtMost(sessions_left, total - (await sessionsTaken(scope, pack)));
   if (price !== undefined) {
     await setPrices(scope, [{ ref_id: id, price: minorUnits(scope, 'price', price) }]);
   }
@@ -100,7 +117,7 @@ export async function updatePack(
 
 export async function deletePack(scope: Scope, id: string): Promise<void> {
   const pack = await requireRow(scope, 'packs', id, 'pack');
-  if (pack.sessions_left < pack.sessions_total || (await withPayments(scope, [id])).has(id)) {
+  if ((await sessionsTaken(scope, pack)) > 0 || (await withPayments(scope, [id])).has(id)) {
     throw conflict('has_history', 'This pack has been used or paid for, so it cannot be deleted.');
   }
   await voidPrices(scope, [id]);

@@ -14,7 +14,7 @@ import {
 } from '@studio/core';
 import { chunk, isEmpty, pick, uniqBy } from 'lodash-es';
 
-import { insertRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
+import { insertRows, isRepeat, requireRoom, requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { ClientRow } from '../../db/tables/clients';
 import { invalid, notFound } from '../../refusal';
@@ -49,6 +49,11 @@ export async function findClient(scope: Scope, id: string): Promise<ClientRow> {
   const client = await requireRow(scope, 'clients', id, 'client');
   if (client.deleted_at !== null) throw notFound('client');
   return client;
+}
+
+/** The id that this client has now. A phone that was offline may still use one that was merged away. */
+export async function currentId(scope: Scope, clientId: string): Promise<string> {
+  return (await rowById(scope, 'clients', clientId))?.merged_into ?? clientId;
 }
 
 export async function clientsWithIds(scope: Scope, ids: readonly string[]): Promise<ClientRow[]> {
@@ -120,7 +125,7 @@ export async function createClient(scope: Scope, input: NewClient): Promise<Clie
   ) {
     await addClients(scope, [{ ...input, id }]);
   }
-  return findClient(scope, id);
+  return findClient(scope, await currentId(scope, id));
 }
 
 /** Writes values that are already clean. Every change to a client goes through here. */

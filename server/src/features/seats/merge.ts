@@ -2,6 +2,7 @@ import type { SeatState } from '@studio/core';
 import { groupBy, sortBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
+import type { BookingRow } from '../../db/tables/bookings';
 import { SEAT_COLUMNS, writeSeats } from './seats';
 
 const BEST_SEAT_FIRST: SeatState[] = ['booked', 'away', 'held'];
@@ -55,4 +56,36 @@ export async function moveSeats(scope: Scope, fromId: string, toId: string): Pro
     .where('client_id', '=', fromId)
     .execute();
   return moveMarks(scope, fromId, toId);
+}
+
+/**
+ * Hands a booking's seats and marks to another of the same client. Returns a pack's id for each
+ * session that no longer needs one.
+ */
+export async function carryMarks(
+  scope: Scope,
+  clientId: string,
+  from: BookingRow,
+  to: BookingRow,
+): Promise<string[]> {
+  const onOld = { client_id: clientId, booking_id: from.id };
+  const seats = await scope.db
+    .selectFrom('seats')
+    .select(SEAT_COLUMNS)
+    .where((eb) => eb.and(onOld))
+    .execute();
+  await writeSeats(scope, { save: seats.map((seat) => ({ ...seat, booking_id: to.id })) });
+
+  const marks = await scope.db
+    .selectFrom('attendance')
+    .select('pack_id')
+    .where((eb) => eb.and(onOld))
+    .execute();
+  const needsPack = to.type === 'pack';
+  await scope.db
+    .updateTable('attendance')
+    .set({ booking_id: to.id, ...(!needsPack && { pack_id: null }) })
+    .where((eb) => eb.and(onOld))
+    .execute();
+  return needsPack ? [] : marks.flatMap(({ pack_id }) => pack_id ?? []);
 }
