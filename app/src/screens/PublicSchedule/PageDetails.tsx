@@ -7,7 +7,6 @@ import { AccentPicker } from '../../components/studio/AccentPicker';
 import { useStudio } from '../../data/sign-in';
 import { useTextRoom } from '../../theme';
 import { ClassGaps } from './ClassGaps';
-import { MissingPill } from './MissingPill';
 import { PagePreview } from './PagePreview';
 import { PageTextSheet } from './PageTextSheet';
 import { PhotoRow } from './PhotoRow';
@@ -45,7 +44,8 @@ export function PageDetails(): ReactElement {
             detail={
               truncate(studio[name], { length: 90, omission: '…' }) || t(`publishing.${name}.none`)
             }
-            trailing={studio[name] ? undefined : <MissingPill />}
+            warning
+            value={studio[name] ? undefined : t('publishing.missing')}
             onPress={() => setEditing(name)}
           />
         ))}

@@ -29,7 +29,12 @@ export function PagePreview({ sample }: { sample?: ClassTemplate }): ReactElemen
         <AccentGradient radius={corner.row} />
         <View style={cramped ? styles.stack : layout.row}>
           {photo ? (
-            <Image alt={t('publishing.photo.title')} source={{ uri: photo }} style={styles.photo} />
+            <Image
+              accessible
+              aria-label={t('publishing.photo.title')}
+              source={{ uri: photo }}
+              style={styles.photo}
+            />
           ) : null}
           <View style={!cramped && layout.fill}>
             <Txt variant="label" tone="onAccent">

@@ -21,7 +21,7 @@ export function PageTextSheet({ title, name, initial, onClose, ...input }: Props
   const { t } = useTranslation();
   const form = useZodForm(studioChanges, { [name]: initial });
   const close = useGuardedClose(form, onClose);
-  const update = useUpdateStudio({ form });
+  const update = useUpdateStudio({ form, whole: true });
 
   const save = form.submit(async (body) => {
     if (await update.run({ body })) onClose();

@@ -6,7 +6,6 @@ import { useOnline } from '../../data/connection';
 import { useRemoveStudioPhoto, useSetStudioPhoto, useStudioPhoto } from '../../data/studio-photo';
 import { pickPortrait } from '../../services/camera';
 import { discardPhoto, photoUpload } from '../../services/photo-upload';
-import { MissingPill } from './MissingPill';
 
 export function PhotoRow(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +38,8 @@ export function PhotoRow(): ReactElement {
         glyph="image"
         label={t('publishing.photo.title')}
         detail={online ? t(`publishing.photo.${state}`) : t('shell.needsConnection')}
-        trailing={photo === null ? <MissingPill /> : undefined}
+        warning
+        value={photo === null ? t('publishing.missing') : undefined}
         disabled={!online || busy}
         onPress={photo ? () => setChoosing(true) : choose}
       />

@@ -1,6 +1,6 @@
 import { addMs, type Instant } from '@studio/core';
 import { range } from 'lodash-es';
-import { afterEach, assert, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
 import { addClassToday, START, useTestServer } from '../../testing';
 import { Documents } from './documents';

@@ -7,6 +7,7 @@ import { breakable } from '../../../utils/format';
 import { Glyph } from '../art/Glyph';
 import type { GlyphName } from '../art/glyphs';
 import { layout } from '../layout/layout';
+import { PillRow } from './Pill';
 import { rowStyles, RowText, spoken } from './RowText';
 import { Touch } from '../buttons/Touch';
 import { Txt } from '../layout/Txt';
@@ -17,6 +18,8 @@ interface IconRowProps {
   detail?: string;
   /** A short current value, on the right. */
   value?: string;
+  /** Shows the value as a warning pill. */
+  warning?: boolean;
   danger?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -29,17 +32,20 @@ export function IconRow({
   glyph,
   detail,
   value,
+  warning,
   danger,
   disabled,
   onPress,
   trailing,
 }: IconRowProps): ReactElement {
   const { cramped } = useTextRoom();
-  const shownValue = value ? (
+  const plainValue = value ? (
     <Txt tone="secondary" style={!cramped && styles.value}>
       {value}
     </Txt>
   ) : null;
+  const shownValue =
+    value && warning ? <PillRow pills={[{ label: value, tone: 'warning' }]} /> : plainValue;
   const content = (
     <>
       {glyph && !cramped && (
