@@ -11,6 +11,7 @@ import { ShortfallHost } from './src/components/credits/BuyCreditsSheet';
 import { onCallFailed } from './src/data/api';
 import { queryClient } from './src/data/cache';
 import { watchConnection } from './src/data/connection';
+import { CreditNotice } from './src/data/CreditNotice';
 import { LiveUpdates } from './src/data/live/LiveUpdates';
 import { ReceiptResender } from './src/data/purchases/ReceiptResender';
 import { QueueSync } from './src/data/queue/QueueSync';
@@ -35,6 +36,7 @@ const signedInHosts: Record<string, ComponentType> = {
   QueueSync,
   ShortfallHost,
   ReceiptResender,
+  CreditNotice,
   ReviewPrompt,
 };
 

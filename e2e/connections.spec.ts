@@ -41,7 +41,7 @@ test('acceptance check 11: a token made and revoked in the app is unauthorized',
 
 test('a lost reply leaves one token, which the list shows', async ({ page, api, signIn }) => {
   await signIn();
-  await pressEach(page, 'Settings', /^Connections/, 'Create a token instead');
+  await pressEach(page, 'Settings', /^Connections/, 'New connection');
   await textbox(page, 'Name').fill('Laptop');
   // Under the stand-in's own fault, whether the browser resends depends on the socket it used.
   await page.route(

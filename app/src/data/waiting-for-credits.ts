@@ -80,12 +80,14 @@ export function activateOnPurchase(waiting: readonly Waiting[]): void {
   asked = waiting.filter(({ kind }) => kind === 'activation');
 }
 
-/** Whatever still cannot be done stays in the list. */
-export async function finishWaiting(): Promise<void> {
-  for (const { finish } of sortBy([...asked, ...walkIns(currentQueue().items)], 'since')) {
+/** Whatever still cannot be done stays in the list. Says whether anything was waiting. */
+export async function finishWaiting(): Promise<boolean> {
+  const waiting = sortBy([...asked, ...walkIns(currentQueue().items)], 'since');
+  for (const { finish } of waiting) {
     await finish().catch((error: unknown) => {
       if (!(error instanceof ApiError)) throw error;
     });
   }
   await refreshReads();
+  return waiting.length > 0;
 }

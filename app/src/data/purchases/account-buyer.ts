@@ -21,10 +21,11 @@ export const buyerFor: (accountId: string) => Buyer = memoize(
           ? call(creditApi.redeem, { body })
           : Promise.reject(new Error('The account that made this purchase is not signed in.')),
       async onAdded({ credit_balance }) {
-        toast({
-          message: i18next.t('credits.store.added', { credits: formatCredits(credit_balance) }),
-        });
-        await finishWaiting();
+        const credits = formatCredits(credit_balance);
+        const message = (await finishWaiting())
+          ? i18next.t('credits.store.addedForWaiting')
+          : i18next.t('credits.store.added', { credits });
+        toast({ message });
       },
     }),
 );

@@ -9,11 +9,11 @@ export const billing = {
   views: { ledger: 'Ledger', terms: 'By term', rules: 'How it works' },
   about: 'about {{price}}',
   pace: {
-    unknown: 'There is too little history yet to say how long these will last.',
-    soon: 'At your pace, these will last less than a month.',
-    months_one: 'At your pace, these should last about a month.',
-    months_other: 'At your pace, these should last about {{count}} months.',
-    years: 'At your pace, these should last over {{count}} years.',
+    unknown: 'There is too little history yet to say how long this will last.',
+    soon: 'At your pace, this will last less than a month.',
+    months_one: 'At your pace, this should last about a month.',
+    months_other: 'At your pace, this should last about {{count}} months.',
+    years: 'At your pace, this should last over {{count}} years.',
   },
   year: {
     cost: 'Last 12 months',

@@ -5,13 +5,12 @@ const { read, 'classes:write': classes, 'messages:send': messages } = mcpScopeWo
 export const connections = {
   title: 'Connections',
   add: 'New connection',
-  addFirst: 'Create a token instead',
   emptyTitle: 'No assistants connected',
   emptyMessage:
     'An AI assistant that speaks MCP can answer attendance questions, create classes and message clients for you.',
   signInTitle: 'ChatGPT, Claude and others',
   signInSteps:
-    'In your assistant’s settings, add a connector with this address. It asks you to sign in and choose what it may do, and then appears here.',
+    'In your assistant’s settings, add a connector with this address. It asks you to sign in and choose what it may do, and then appears here. For a tool that wants a token, tap +.',
   label: 'Name',
   labelHint: 'Which assistant, on which device.',
   allow: 'Allow it to',

@@ -87,6 +87,7 @@ export const credits = {
     buyPack: 'Buy {{credits}}',
     local: 'Purchases here are local and free.',
     added: 'Purchase added. You have {{credits}}.',
+    addedForWaiting: 'Purchase added, and used for what was waiting.',
     pendingTitle: 'Waiting for the store',
     pending:
       'Your purchase still needs an approval or a payment. The credits arrive by themselves once it has that.',

@@ -20,7 +20,7 @@ test('revoked tokens come after live ones', async () => {
 test('a token that may write but not read is warned of', async () => {
   fakeServer().on(mcpTokenApi.list, () => onePage([]));
   await renderScreen(<ConnectionsScreen />);
-  fireEvent.press(await screen.findByText('Create a token instead'));
+  fireEvent.press(await screen.findByLabelText('New connection'));
   fireEvent.press(await screen.findByText('Create classes'));
   expect(screen.queryByText(/^Without Read/)).toBeNull();
   fireEvent.press(screen.getByText('Read'));
@@ -30,7 +30,7 @@ test('a token that may write but not read is warned of', async () => {
 test('closing the sheet asks before a typed name is lost', async () => {
   fakeServer().on(mcpTokenApi.list, () => onePage([]));
   await renderScreen(<ConnectionsScreen />);
-  fireEvent.press(await screen.findByText('Create a token instead'));
+  fireEvent.press(await screen.findByLabelText('New connection'));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Laptop');
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   fireEvent.press(await screen.findByText('Keep editing'));

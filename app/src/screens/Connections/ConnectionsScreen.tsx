@@ -103,7 +103,6 @@ export function ConnectionsScreen(): ReactElement {
                 glyph="assistant"
                 title={t('connections.emptyTitle')}
                 message={t('connections.emptyMessage')}
-                action={{ label: t('connections.addFirst'), onPress: () => setAdding(true) }}
               />
             }
           />
