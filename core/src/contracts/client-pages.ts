@@ -160,6 +160,13 @@ export const visitorEndpoints = {
     body: ownSession,
     reply: field.nothing,
   },
+  answer: {
+    method: 'POST',
+    path: '/me/:token/answer',
+    summary: 'Take an offered place or turn it down. A no also leaves a waiting list',
+    body: z.object({ request_id: field.id, accept: field.flag }),
+    reply: z.object({ status: requestOutcome }),
+  },
   status: {
     method: 'GET',
     path: '/status/:token',

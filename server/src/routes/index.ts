@@ -9,6 +9,7 @@ import { formPageRoutes } from '../pages/form/routes';
 import { formRoutes } from './forms';
 import { messageRoutes } from './messages';
 import { emailLinkRoutes } from '../pages/own/email-link';
+import { ownPageRoutes } from '../pages/own/routes';
 import { statusRoutes } from '../pages/status/routes';
 import { unsubscribeRoutes } from '../pages/unsubscribe/routes';
 import { oauthRoutes } from './oauth';
@@ -51,6 +52,7 @@ export const pageRoutes: PageRoutes[] = [
   formPageRoutes,
   publicRoutes,
   emailLinkRoutes,
+  ownPageRoutes,
   statusRoutes,
   unsubscribeRoutes,
 ];

@@ -30,7 +30,7 @@ export interface SignupTables {
     > & {
       /** It has found no room, which makes it wait its turn. */
       was_full: boolean;
-      pays_with: 'make_up' | null;
+      pays_with: 'make_up' | 'pack' | null;
       /** `untold`: its offer freed its seats untold, and it holds nothing until she offers it. */
       stage: 'offered' | 'needs_credit' | 'untold' | null;
       offered_at: Instant | null;

@@ -5,12 +5,11 @@ import type { Scope } from '../../db/store';
 import type { SignupRow } from '../../db/tables/signups';
 import { conflict, invalid, type Refusal } from '../../refusal';
 import { createBooking } from '../bookings/book';
-import { findSession } from '../schedule/sessions';
 import { getTerm, requireOpen } from '../schedule/terms';
 import { termPlaces } from '../seats/availability';
 import { sendNotice } from './notices';
 import { endRequest } from './outcomes';
-import { ownWayToPay } from './paying';
+import { ownWayToPay } from './own/paying';
 import { holdsSeats } from './queue';
 import { getRequest } from './request-list';
 import { advanceQueues } from './waiting-list';
@@ -37,12 +36,7 @@ async function bookSingle(
     : pays_with !== null || stage === 'needs_credit';
   const way =
     book_as === undefined && clientChose
-      ? await ownWayToPay(
-          scope,
-          await findSession(scope, session_id),
-          client_id,
-          pays_with !== null,
-        )
+      ? await ownWayToPay(scope, session_id, client_id, pays_with === 'make_up')
       : { type: book_as ?? 'drop_in' };
   await createBooking(scope, { ...way, amount, override_capacity, client_id, session_id });
 }

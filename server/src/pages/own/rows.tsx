@@ -1,0 +1,102 @@
+import { type Day, spacesLeft } from '@studio/core';
+import type { JSX } from 'preact';
+
+import type { OwnSession } from '../../features/signups/own/overview';
+import { type Wallet, waysToPay } from '../../features/signups/own/paying';
+import type { ClassSession } from '../../features/signups/own/sessions';
+import { Row, type View } from './shell';
+
+const FEW_SPACES = 3;
+
+export function dayColumn({ formats, today }: View, date: Day): [string, string] {
+  return [date === today ? 'Today' : formats.weekday(date).slice(0, 3), formats.date(date)];
+}
+
+export function named({ formats }: View, { name, date, start_time }: ClassSession): string {
+  return `${name} on ${formats.day(date)} at ${formats.time(start_time)}`;
+}
+
+interface LinkProps {
+  view: View;
+  session: ClassSession;
+  label: string;
+  filled?: boolean;
+}
+
+function SessionLink({ view, session, label, filled }: LinkProps): JSX.Element {
+  return (
+    <a
+      class={filled ? 'button' : 'button plain'}
+      href={`${view.home}/sessions/${session.id}`}
+      aria-label={`${label}: ${named(view, session)}`}
+    >
+      {label}
+    </a>
+  );
+}
+
+export function SpacesPill({ left }: { left: number }): JSX.Element {
+  if (left === 0) return <span class="pill">Full</span>;
+  return <span class={left > FEW_SPACES ? 'pill good' : 'pill warning'}>{left} left</span>;
+}
+
+function StatePill({ session }: { session: OwnSession }): JSX.Element | null {
+  if (session.state === 'cancelled') return <span class="pill danger">Cancelled</span>;
+  if (session.state === 'away') return <span class="pill">You are away</span>;
+  if (session.moved_from !== null) return <span class="pill warning">Moved</span>;
+  const elsewhere = session.relocated && session.location !== session.usual_location;
+  return elsewhere ? <span class="pill warning">Different venue</span> : null;
+}
+
+export function OwnRow({ view, session }: { view: View; session: OwnSession }): JSX.Element {
+  const { id, name, date, start_time, location, state } = session;
+  return (
+    <Row
+      id={`own-${id}`}
+      name={name}
+      when={dayColumn(view, date)}
+      detail={[view.formats.time(start_time), location].filter(Boolean).join(' · ')}
+      off={state !== 'booked'}
+      pill={<StatePill session={session} />}
+    >
+      {state !== 'cancelled' && (
+        <SessionLink
+          view={view}
+          session={session}
+          label={state === 'away' ? 'I can come' : "Can't come"}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface OpenRowProps {
+  view: View;
+  session: ClassSession;
+  wallet: Wallet;
+}
+
+export function OpenRow({ view, session, wallet }: OpenRowProps): JSX.Element {
+  const { id, name, date, start_time, drop_in_price } = session;
+  const { makeUp, otherwise } = waysToPay(wallet, session);
+  const usual = otherwise === 'pack' ? 'On your pack' : otherwise && view.price(drop_in_price);
+  const pays = makeUp ? 'Use a make-up' : usual;
+  const left = spacesLeft(session);
+  const label = left === 0 ? 'Wait for a place' : 'Book';
+  return (
+    <Row
+      id={`open-${id}`}
+      name={name}
+      when={dayColumn(view, date)}
+      detail={`${view.formats.time(start_time)} · ${pays ?? 'Term places only'}`}
+      pill={pays !== null && <SpacesPill left={left} />}
+    >
+      <SessionLink
+        view={view}
+        session={session}
+        label={pays === null ? 'See term' : label}
+        filled={pays !== null && left > 0}
+      />
+    </Row>
+  );
+}
