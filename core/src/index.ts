@@ -6,6 +6,7 @@ export * from './contracts/alerts';
 export * from './contracts/assistants';
 export * from './contracts/attendance';
 export * from './contracts/bookings';
+export * from './contracts/changes';
 export * from './contracts/classes';
 export * from './contracts/client-pages';
 export * from './contracts/clients';

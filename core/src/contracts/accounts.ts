@@ -164,5 +164,3 @@ export const accountApi = {
     reply: field.nothing,
   },
 } as const satisfies Endpoints;
-
-export * from './changes';

@@ -36,7 +36,22 @@ export interface Footprint {
 /** No reply is read from these. */
 const UNSEEN = new Set(['idempotency_keys', 'sign_in_tokens']);
 /** Deleting from any other table may cascade to rows that the query does not name. */
-const CHILDLESS = new Set([...UNSEEN, 'attendance', 'seats', 'message_previews']);
+export const CHILDLESS = new Set([
+  ...UNSEEN,
+  'alerts',
+  'attendance',
+  'client_changes',
+  'client_links',
+  'form_additions',
+  'item_totals',
+  'lost_bookings',
+  'make_ups',
+  'message_previews',
+  'notices',
+  'purchases',
+  'recent_submissions',
+  'seats',
+]);
 
 /** The values that a query gives a column, or narrows it to, in every row that it writes. */
 type ValuesOf = (column: string) => unknown[] | undefined;

@@ -12,9 +12,11 @@ import { ChangeFeed } from './change-feed';
 import { decodeRows } from './decode-rows';
 import type { Engine, Transact } from './engine';
 import { eraseStudio } from './erase';
+import { WriteRecorder } from './footprint';
 import { migrate } from './migrate';
 import type { UntypedDb } from './migration';
 import { postgresEngine } from './postgres';
+import { recordWrite } from './recent-writes';
 import { sqliteEngine } from './sqlite';
 import { studioFilter } from './studio-filter';
 import type { Db, Tables } from './tables';
@@ -51,7 +53,10 @@ export class Store {
   private readonly transact: Transact;
 
   constructor(
-    /** Unfiltered, and never for use inside `write`: SQLite has one connection. */
+    /**
+     * Unfiltered, and never for use inside `write`: SQLite has one connection. Phones do not hear
+     * of what is written through it.
+     */
     readonly shared: Db,
     readonly changes: ChangeFeed,
     private readonly engine: Engine,
@@ -83,9 +88,11 @@ export class Store {
         .returning(this.engine.announcement.as('announced'))
         .executeTakeFirst();
       if (!studio) throw unauthorized('This account has been deleted.');
-      const scope = this.scope(studio, transaction);
+      const recorder = new WriteRecorder();
+      const scope = this.scope(studio, transaction.withPlugin(recorder));
       const outcome = await work(scope);
       await this.finishWrite(scope);
+      await recordWrite(transaction, studio, recorder.footprint);
       return outcome;
     });
     this.changes.emit('changed', studioId);
