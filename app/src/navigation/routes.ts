@@ -36,6 +36,8 @@ interface Routes {
   FormEditor: { formId?: string; readyMade?: boolean; sendToClientId?: string } | undefined;
   FormShare: { formId: string };
   SignupRequests: undefined;
+  WaitingList: { classId: string };
+  Invitations: { termId: string };
   PublicSchedule: undefined;
 
   Compose: { audience?: Audience; channel?: Channel; body?: string } | undefined;

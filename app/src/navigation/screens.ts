@@ -26,7 +26,9 @@ import { TermScreen } from '../screens/Schedule/TermScreen';
 import { PasswordScreen } from '../screens/Settings/PasswordScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StudioDetailsScreen } from '../screens/Settings/StudioDetailsScreen';
+import { InvitationsScreen } from '../screens/Signups/InvitationsScreen';
 import { SignupRequestsScreen } from '../screens/Signups/SignupRequestsScreen';
+import { WaitingListScreen } from '../screens/Signups/WaitingListScreen';
 import type { Home, ScreenProps, StackParams } from './routes';
 
 type InnerScreens = {
@@ -53,6 +55,8 @@ export const innerScreens: InnerScreens = {
   FormShare: () => FormShareScreen,
   Forms: () => FormsScreen,
   SignupRequests: () => SignupRequestsScreen,
+  WaitingList: () => WaitingListScreen,
+  Invitations: () => InvitationsScreen,
   Compose: () => ComposeScreen,
   Batch: () => BatchScreen,
   Connections: () => ConnectionsScreen,

@@ -1,5 +1,4 @@
-import { classColour, dayIn, packsStretchTo, type SignupRequest } from '@studio/core';
-import type { TFunction } from 'i18next';
+import { classColour, packsStretchTo, type SignupRequest } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,32 +9,14 @@ import { usePacks } from '../../data/packs';
 import { useMoney, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space, TEXT_SCALE } from '../../theme';
-import { formatShortDate } from '../../utils/format';
 import { SharedDetailsNotice } from '../clients/SharedDetailsNotice';
 import { ActionButton, CheckRow, StripeRow } from '../common';
-import type { PillProps } from '../common/rows/Pill';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton } from '../data';
+import { standingOf } from './groups';
+import { standingPills } from './standingPills';
 import { useAnswerRequest } from './useAnswerRequest';
 import { askedFor } from './wording';
-
-function standingPills(t: TFunction, request: SignupRequest): PillProps[] {
-  const { booked, cancelled, place_freed, waiting, position } = request;
-  if (cancelled) return [{ label: t('signups.cancelled'), tone: 'danger' }];
-  if (booked) return [{ label: t('signups.booked'), glyph: 'check' }];
-  if (place_freed) {
-    return [
-      {
-        label: t(position === 1 ? 'signups.freed' : 'signups.freedNext'),
-        tone: 'good',
-        glyph: 'checkCircle',
-      },
-    ];
-  }
-  return waiting && position !== null
-    ? [{ label: t('signups.position', { position }), tone: 'warning', glyph: 'waiting' }]
-    : [];
-}
 
 /** One request with its answers. The row itself opens the client, whose form answers are there. */
 export function RequestRow({ request }: { request: SignupRequest }): ReactElement {
@@ -44,19 +25,23 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
   const money = useMoney();
   const online = useOnline();
   const { timezone } = useStudio();
-  const { client_id, session_id, date, booked, cancelled, waiting } = request;
+  const { client_id, session_id, date, booked, waiting, needs_credit } = request;
   const client = useClient(client_id).data;
   const { note } = useCreditCost(request.term_id, [client_id]);
   const packs = usePacks(client_id).data ?? [];
   const [notify, setNotify] = useState(true);
-  const { accept, decline, accepting, declining } = useAnswerRequest(request, notify);
+  const { accept, decline, offer, busy } = useAnswerRequest(request, notify);
 
   const hasPack = session_id !== null && date !== null && !booked && packsStretchTo(packs, [date]);
-  const asked = t('signups.asked', {
-    date: formatShortDate(dayIn(request.requested_at, timezone)),
+  const standing = standingOf(request);
+  const isOffered = standing === 'offered';
+  const mayOffer = standing === 'freed' && !needs_credit;
+  const plainLabel = waiting ? 'signups.acceptFull' : mayOffer ? 'signups.book' : 'signups.accept';
+  const button = (action: typeof busy): { compact: true; busy: boolean; disabled: boolean } => ({
+    compact: true,
+    busy: busy === action,
+    disabled: !online || (busy !== null && busy !== action),
   });
-  const plainLabel = waiting ? 'signups.acceptFull' : 'signups.accept';
-  const accepts = { compact: true, note, busy: accepting, disabled: declining };
 
   return (
     <StripeRow
@@ -64,37 +49,25 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
       detail={askedFor(request)}
       stripe={classColour(request.name)}
       value={booked ? undefined : money(request.price)}
-      pills={[...standingPills(t, request), { label: asked }]}
+      pills={standingPills(request, timezone)}
       onPress={() => navigation.navigate('Client', { clientId: client_id })}
     >
       {client && <SharedDetailsNotice client={client} tone="warning" />}
-      <CheckRow label={t('signups.notify')} value={notify} onChange={setNotify} />
-      {hasPack && !cancelled && (
-        <OnlineButton
-          {...accepts}
-          label={t('signups.usePack')}
-          onPress={() => void accept('pack')}
-        />
+      {!isOffered && <CheckRow label={t('signups.notify')} value={notify} onChange={setNotify} />}
+      {mayOffer && <OnlineButton {...button('offer')} label={t('signups.offer')} onPress={() => void offer()} />}
+      {hasPack && (
+        <OnlineButton {...button('accept')} kind={standing === 'open' ? 'filled' : 'outlined'} label={t('signups.usePack')} note={note} onPress={() => void accept('pack')} />
       )}
       <View style={styles.answers}>
-        <ActionButton
-          compact
-          kind={cancelled ? 'filled' : 'quiet'}
-          label={t('signups.decline')}
-          busy={declining}
-          disabled={accepting || !online}
-          style={styles.decline}
-          onPress={() => void decline()}
+        <ActionButton {...button('decline')} kind="quiet" label={t(isOffered ? 'signups.saidNo' : 'signups.decline')} style={styles.decline} onPress={() => void decline()} />
+        <OnlineButton
+          {...button('accept')}
+          kind={(standing === 'open' && !hasPack) || needs_credit ? 'filled' : 'outlined'}
+          label={t(hasPack ? 'signups.acceptDropIn' : isOffered ? 'signups.saidYes' : plainLabel)}
+          note={note}
+          style={styles.accept}
+          onPress={() => void accept(hasPack ? 'drop_in' : undefined)}
         />
-        {!cancelled && (
-          <OnlineButton
-            {...accepts}
-            kind={waiting || hasPack ? 'outlined' : 'filled'}
-            label={t(hasPack ? 'signups.acceptDropIn' : plainLabel)}
-            style={styles.accept}
-            onPress={() => void accept()}
-          />
-        )}
       </View>
     </StripeRow>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupHeading, StripeRow } from '../../components/common';
 import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
-import { formatCredits, formatListPrice } from '../../utils/credits';
+import { formatCost, formatCredits, formatListPrice } from '../../utils/credits';
 import { dotted, formatDate } from '../../utils/format';
 
 /** What each draft term will cost. A row opens to who is charged. */
@@ -17,13 +17,14 @@ export function UpcomingCharges({
   return (
     <>
       {upcoming.length > 0 && <GroupHeading title={t('billing.upcoming.title')} />}
-      {upcoming.map(({ term_id, name, start_date, needed }) => (
+      {upcoming.map(({ term_id, name, start_date, needed, at_most }) => (
         <StripeRow
           key={term_id}
           title={name}
           detail={dotted(
             t('billing.upcoming.starts', { date: formatDate(start_date) }),
             needed > 0 && t('billing.about', { price: formatListPrice(needed) }),
+ at_most > needed && t('signups.invitations.atMost', { cost: formatCost(at_most) }),
           )}
           value={formatCredits(needed)}
           pill={

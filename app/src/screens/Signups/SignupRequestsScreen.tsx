@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupHeading, NothingYet, RowList, Screen } from '../../components/common';
 import { QueryView } from '../../components/data';
-import { byStanding } from '../../components/signups/groups';
+import { byStanding, isOpenInvitation } from '../../components/signups/groups';
 import { RequestRow } from '../../components/signups/RequestRow';
 import { usePendingRequests } from '../../data/signups';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -28,7 +28,7 @@ export function SignupRequestsScreen(): ReactElement {
       <QueryView read={pending}>
         {(requests) => (
           <RowList
-            items={byStanding(requests).flatMap((group) => [group, ...group.members])}
+            items={byStanding(requests.filter((each) => !isOpenInvitation(each))).flatMap((group) => [group, ...group.members])}
             keyOf={(item) => ('standing' in item ? item.standing : item.id)}
             renderRow={(item) =>
               'standing' in item ? (
