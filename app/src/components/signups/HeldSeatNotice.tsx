@@ -16,13 +16,22 @@ export function HeldSeatNotice({ sessions, clientIds }: Props): ReactElement | n
   const offers = usePendingRequests().data?.filter(({ offer }) => offer);
   const [tight] = sessions.flatMap((session) => {
     const holders = (offers ?? []).filter(
-      ({ class_id, session_id }) => class_id === session.class_id && (session_id ?? session.id) === session.id,
+      ({ class_id, session_id }) =>
+        class_id === session.class_id && (session_id ?? session.id) === session.id,
     );
     const needed = clientIds.filter((id) => !holders.some(({ client_id }) => client_id === id));
     return session.held_count > 0 && spacesLeft(session) < needed.length ? [holders] : [];
   });
   if (!tight) return null;
   const name = tight.at(-1)?.client_name ?? t('signups.heldSeat.someone');
-  const overfills = sessions.length === 1 && tight.length > 0 && tight.every(({ session_id }) => session_id === null);
-  return <Notice tone="warning" message={t(`signups.heldSeat.${overfills ? 'overfills' : 'withdraws'}`, { name })} />;
+  const overfills =
+    sessions.length === 1 &&
+    tight.length > 0 &&
+    tight.every(({ session_id }) => session_id === null);
+  return (
+    <Notice
+      tone="warning"
+      message={t(`signups.heldSeat.${overfills ? 'overfills' : 'withdraws'}`, { name })}
+    />
+  );
 }

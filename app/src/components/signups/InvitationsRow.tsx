@@ -1,4 +1,3 @@
-import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,8 @@ import { byAnswer } from './groups';
 export function InvitationsRow({ termId }: { termId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counts = mapValues(byAnswer(useRequestsIn(termId).data ?? []), 'length');
+  const { yes, no, none } = byAnswer(useRequestsIn(termId).data ?? []);
+  const counts = { yes: yes.length, no: no.length, none: none.length };
   if (counts.yes + counts.no + counts.none === 0) return null;
   return (
     <IconRow

@@ -16,7 +16,13 @@ export function QueueRow({ classId }: { classId: string }): ReactElement {
     <IconRow
       glyph="waiting"
       label={t('signups.queue.title')}
-      detail={queue && dotted(t('signups.queue.count', { count: queue.length }), held > 0 && t('signups.queue.held', { count: held }))}
+      detail={
+        queue &&
+        dotted(
+          t('signups.queue.count', { count: queue.length }),
+          held > 0 && t('signups.queue.held', { count: held }),
+        )
+      }
       onPress={() => navigation.navigate('WaitingList', { classId })}
     />
   );

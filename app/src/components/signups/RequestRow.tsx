@@ -54,12 +54,30 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
     >
       {client && <SharedDetailsNotice client={client} tone="warning" />}
       {!isOffered && <CheckRow label={t('signups.notify')} value={notify} onChange={setNotify} />}
-      {mayOffer && <OnlineButton {...button('offer')} label={t('signups.offer')} onPress={() => void offer()} />}
+      {mayOffer && (
+        <OnlineButton
+          {...button('offer')}
+          label={t('signups.offer')}
+          onPress={() => void offer()}
+        />
+      )}
       {hasPack && (
-        <OnlineButton {...button('accept')} kind={standing === 'open' ? 'filled' : 'outlined'} label={t('signups.usePack')} note={note} onPress={() => void accept('pack')} />
+        <OnlineButton
+          {...button('accept')}
+          kind={standing === 'open' ? 'filled' : 'outlined'}
+          label={t('signups.usePack')}
+          note={note}
+          onPress={() => void accept('pack')}
+        />
       )}
       <View style={styles.answers}>
-        <ActionButton {...button('decline')} kind="quiet" label={t(isOffered ? 'signups.saidNo' : 'signups.decline')} style={styles.decline} onPress={() => void decline()} />
+        <ActionButton
+          {...button('decline')}
+          kind="quiet"
+          label={t(isOffered ? 'signups.saidNo' : 'signups.decline')}
+          style={styles.decline}
+          onPress={() => void decline()}
+        />
         <OnlineButton
           {...button('accept')}
           kind={(standing === 'open' && !hasPack) || needs_credit ? 'filled' : 'outlined'}

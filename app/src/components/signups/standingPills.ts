@@ -17,22 +17,32 @@ function turnPill(request: SignupRequest, zone: string): PillProps {
     return { label, tone: 'accent', glyph: 'waiting' };
   }
   if (place_freed) {
-    return { label: t(offer ? 'signups.held' : 'signups.notHeld'), tone: 'good', glyph: 'checkCircle' };
+    return {
+      label: t(offer ? 'signups.held' : 'signups.notHeld'),
+      tone: 'good',
+      glyph: 'checkCircle',
+    };
   }
-  return waiting
+  return waiting && position !== null
     ? { label: t('signups.position', { position }), tone: 'warning', glyph: 'waiting' }
     : { label: t('signups.placesLeft', { count: places_left }) };
 }
 
 export function standingPills(request: SignupRequest, zone: string): PillProps[] {
   const { session_id, full_on, first_asked, requested_at } = request;
-  const isNearlyFree = session_id === null && full_on.length > 0 && full_on.length <= FEW_FULL_SESSIONS;
+  const isNearlyFree =
+    session_id === null && full_on.length > 0 && full_on.length <= FEW_FULL_SESSIONS;
   return compact<PillProps>([
     turnPill(request, zone),
-    isNearlyFree && { label: t('signups.fullOn', { days: full_on.map(formatShortDate).join(', ') }) },
+    isNearlyFree && {
+      label: t('signups.fullOn', { days: full_on.map(formatShortDate).join(', ') }),
+    },
     first_asked && {
       tone: 'warning',
-      label: t('signups.moved', { day: formatDay(first_asked.date), time: formatWallTime(first_asked.start_time) }),
+      label: t('signups.moved', {
+        day: formatDay(first_asked.date),
+        time: formatWallTime(first_asked.start_time),
+      }),
     },
     { label: t('signups.asked', { date: formatShortDate(dayIn(requested_at, zone)) }) },
   ]);

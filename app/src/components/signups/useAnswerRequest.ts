@@ -16,7 +16,11 @@ interface Answering {
 /** With `notify`, the server tells the person, or lists them on Today as yet to be told. */
 export function useAnswerRequest(request: SignupRequest, notify: boolean): Answering {
   const { t } = useTranslation();
-  const writes = { accept: useAcceptRequest(), decline: useDeclineRequest(), offer: useOfferPlace() };
+  const writes = {
+    accept: useAcceptRequest(),
+    decline: useDeclineRequest(),
+    offer: useOfferPlace(),
+  };
   const { id, client_name: name, out_of_turn } = request;
   // Once they have been asked, a no that she enters is theirs.
   const reason = standingOf(request) === 'offered' ? 'client' : 'instructor';

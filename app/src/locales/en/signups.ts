@@ -4,7 +4,12 @@ export const signups = {
   emptyTitle: 'No requests waiting',
   emptyMessage: 'They arrive here when someone signs up on your public schedule.',
   emptyAction: 'Share your schedule',
-  groups: { freed: 'A place has come free', open: 'To answer', offered: 'Offered', waiting: 'Waiting list' },
+  groups: {
+    freed: 'A place has come free',
+    open: 'To answer',
+    offered: 'Offered',
+    waiting: 'Waiting list',
+  },
   askedFor: {
     session: '{{name}} · {{time}}\nOne session on {{day}}',
     term: '{{name}} · {{time}}\nTerm place from {{day}}',
@@ -41,12 +46,14 @@ export const signups = {
   },
   outOfTurn: {
     title: 'Book {{name}} out of turn?',
-    message: 'Others asked first. If the place is held for one of them, they lose the offer and keep their turn.',
+    message:
+      'Others asked first. If the place is held for one of them, they lose the offer and keep their turn.',
     confirm: 'Book out of turn',
   },
   heldSeat: {
     someone: 'someone on the waiting list',
-    withdraws: 'This place is held for {{name}}. If you book it, they lose the offer and keep their turn.',
+    withdraws:
+      'This place is held for {{name}}. If you book it, they lose the offer and keep their turn.',
     overfills: 'A term place is held for {{name}}. If they take it too, this session is one over.',
   },
   queue: {

@@ -24,7 +24,7 @@ export function UpcomingCharges({
           detail={dotted(
             t('billing.upcoming.starts', { date: formatDate(start_date) }),
             needed > 0 && t('billing.about', { price: formatListPrice(needed) }),
- at_most > needed && t('signups.invitations.atMost', { cost: formatCost(at_most) }),
+            at_most > needed && t('signups.invitations.atMost', { cost: formatCost(at_most) }),
           )}
           value={formatCredits(needed)}
           pill={

@@ -3,7 +3,15 @@ import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, FigureStrip, GroupHeading, RowList, Screen, StripeRow, Txt } from '../../components/common';
+import {
+  ActionButton,
+  FigureStrip,
+  GroupHeading,
+  RowList,
+  Screen,
+  StripeRow,
+  Txt,
+} from '../../components/common';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { type Answer, answers, byAnswer, isOpenInvitation } from '../../components/signups/groups';
 import { invitationMessage } from '../../components/signups/inviting';
@@ -25,12 +33,18 @@ function InvitationRow({ request }: { request: SignupRequest }): ReactElement {
   const { accept, decline, busy } = useAnswerRequest(request, false);
   const { client_id, client_name: name, date, status, needs_credit } = request;
   const isOpen = status === 'pending';
-  const note = needs_credit ? t('signups.needsCredit') : request.reason === 'no_answer' && t('signups.invitations.lapsed');
+  const note = needs_credit
+    ? t('signups.needsCredit')
+    : request.reason === 'no_answer' && t('signups.invitations.lapsed');
   const choice = { compact: true, disabled: busy !== null };
   return (
     <StripeRow
       title={name}
-      detail={dotted(request.name, date && weekdayName(weekdayOf(date), 'short'), formatWallTime(request.start_time))}
+      detail={dotted(
+        request.name,
+        date && weekdayName(weekdayOf(date), 'short'),
+        formatWallTime(request.start_time),
+      )}
       stripe={classColour(request.name)}
       pills={note ? [{ label: note, tone: needs_credit ? 'warning' : 'neutral' }] : []}
       onPress={() => navigation.navigate('Client', { clientId: client_id })}
@@ -38,8 +52,18 @@ function InvitationRow({ request }: { request: SignupRequest }): ReactElement {
       trailing={
         isOpen && (
           <>
-            <ActionButton {...choice} kind="quiet" label={t('signups.invitations.no')} onPress={() => void decline()} />
-            <ActionButton {...choice} kind="outlined" label={t('signups.invitations.yes')} onPress={() => void accept()} />
+            <ActionButton
+              {...choice}
+              kind="quiet"
+              label={t('signups.invitations.no')}
+              onPress={() => void decline()}
+            />
+            <ActionButton
+              {...choice}
+              kind="outlined"
+              label={t('signups.invitations.yes')}
+              onPress={() => void accept()}
+            />
           </>
         )
       }
@@ -57,7 +81,8 @@ function Forecast({ term, invited }: { term: Term; invited: string[] }): ReactEl
       {upcoming
         ? dotted(
             t('signups.invitations.confirmed', { cost: formatCost(upcoming.needed) }),
-            upcoming.at_most > upcoming.needed && t('signups.invitations.atMost', { cost: formatCost(upcoming.at_most) }),
+            upcoming.at_most > upcoming.needed &&
+              t('signups.invitations.atMost', { cost: formatCost(upcoming.at_most) }),
           )
         : t('signups.invitations.ifAll', { note })}
     </Txt>
@@ -77,7 +102,10 @@ function Invitations({ term, requests }: { term: Term; requests: SignupRequest[]
   return (
     <Screen
       title={t('signups.invitations.title')}
-      subtitle={dotted(term.name, replyBy && t('signups.invitations.by', { day: formatDay(replyBy) }))}
+      subtitle={dotted(
+        term.name,
+        replyBy && t('signups.invitations.by', { day: formatDay(replyBy) }),
+      )}
       help={t('signups.invitations.help')}
       scroll={false}
       footer={
@@ -86,7 +114,9 @@ function Invitations({ term, requests }: { term: Term; requests: SignupRequest[]
             kind="main"
             glyph="messages"
             label={t('signups.invitations.remind', { count: invited.length })}
-            onPress={() => navigation.navigate('Compose', invitationMessage(term.name, replyBy, invited))}
+            onPress={() =>
+              navigation.navigate('Compose', invitationMessage(term.name, replyBy, invited))
+            }
           />
         )
       }
@@ -96,12 +126,21 @@ function Invitations({ term, requests }: { term: Term; requests: SignupRequest[]
         keyOf={(item) => (typeof item === 'string' ? item : item.id)}
         header={
           <>
-            <FigureStrip figures={answers.map((answer) => ({ label: t(`signups.invitations.${answer}`), value: grouped[answer].length }))} />
+            <FigureStrip
+              figures={answers.map((answer) => ({
+                label: t(`signups.invitations.${answer}`),
+                value: grouped[answer].length,
+              }))}
+            />
             <Forecast term={term} invited={invited} />
           </>
         }
         renderRow={(item) =>
-          typeof item === 'string' ? <GroupHeading title={t(`signups.invitations.${item}`)} /> : <InvitationRow request={item} />
+          typeof item === 'string' ? (
+            <GroupHeading title={t(`signups.invitations.${item}`)} />
+          ) : (
+            <InvitationRow request={item} />
+          )
         }
       />
     </Screen>

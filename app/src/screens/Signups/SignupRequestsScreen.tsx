@@ -28,7 +28,9 @@ export function SignupRequestsScreen(): ReactElement {
       <QueryView read={pending}>
         {(requests) => (
           <RowList
-            items={byStanding(requests.filter((each) => !isOpenInvitation(each))).flatMap((group) => [group, ...group.members])}
+            items={byStanding(requests.filter((each) => !isOpenInvitation(each))).flatMap(
+              (group) => [group, ...group.members],
+            )}
             keyOf={(item) => ('standing' in item ? item.standing : item.id)}
             renderRow={(item) =>
               'standing' in item ? (

@@ -39,14 +39,33 @@ function AddToQueue({ template, sessions }: AddProps): ReactElement {
   ];
 
   async function queue(client: Client, session_id: string | null): Promise<void> {
-    const request = await add.run({ body: { client_id: client.id, class_id: template.id, session_id } });
-    if (request) toast({ message: t('signups.queue.added', { name: request.client_name, position: request.position }) });
+    const request = await add.run({
+      body: { client_id: client.id, class_id: template.id, session_id },
+    });
+    if (request?.position)
+      toast({
+        message: t('signups.queue.added', {
+          name: request.client_name,
+          position: request.position,
+        }),
+      });
   }
 
   return (
     <>
-      <OnlineButton glyph="addClient" label={t('signups.queue.add')} busy={add.busy} onPress={() => setStep('who')} />
-      {step === 'who' && <ClientPicker title={t('signups.queue.who')} onPick={setStep} onClose={() => setStep(null)} />}
+      <OnlineButton
+        glyph="addClient"
+        label={t('signups.queue.add')}
+        busy={add.busy}
+        onPress={() => setStep('who')}
+      />
+      {step === 'who' && (
+        <ClientPicker
+          title={t('signups.queue.who')}
+          onPick={setStep}
+          onClose={() => setStep(null)}
+        />
+      )}
       {step !== null && step !== 'who' && (
         <ChoiceSheet<string | null | undefined>
           title={t('signups.queue.what', { name: step.first_name })}
@@ -82,7 +101,13 @@ export function WaitingListScreen({ route }: ScreenProps<'WaitingList'>): ReactE
             items={requests.filter(({ class_id }) => class_id === classId)}
             keyOf={({ id }) => id}
             renderRow={(request) => <RequestRow request={request} />}
-            empty={<NothingYet glyph="waiting" title={t('signups.queue.count', { count: 0 })} message={t('signups.queue.empty')} />}
+            empty={
+              <NothingYet
+                glyph="waiting"
+                title={t('signups.queue.count', { count: 0 })}
+                message={t('signups.queue.empty')}
+              />
+            }
             onRefresh={read.refetch}
           />
         </Screen>
