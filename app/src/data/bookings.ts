@@ -28,5 +28,6 @@ export async function hasAttended({
 
 export const useCreateBooking = writeHook(bookingApi.create);
 export const useEnrol = writeHook(bookingApi.enrol);
+export const usePriceBooking = writeHook(bookingApi.update);
 export const useMoveBooking = writeHook(bookingApi.move);
 export const useBookingCancellation = writeHook(bookingApi.cancel);

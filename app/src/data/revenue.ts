@@ -21,8 +21,13 @@ export function usePayments(period: Period): PagedRead<ClientPurchase> {
   return usePagedRead(revenueApi.payments, { query: period });
 }
 
+/** Reading a reply as text may drop the byte order mark, which Excel needs. */
+const marked = (csv: string): string => csv.replace(/^\uFEFF?/, '\uFEFF');
+
 export async function fetchPaymentsCsv(period: Period): Promise<string> {
-  const csv = await call(revenueApi.paymentsCsv, { query: period });
-  // Reading the reply as text may drop the byte order mark, which Excel needs.
-  return csv.replace(/^\uFEFF?/, '\uFEFF');
+  return marked(await call(revenueApi.paymentsCsv, { query: period }));
+}
+
+export async function fetchUnpaidCsv(): Promise<string> {
+  return marked(await call(revenueApi.unpaidCsv, {}));
 }

@@ -10,7 +10,7 @@ import type { Breakdown } from './wording';
 export function BarChart({ title, lines }: Breakdown): ReactElement {
   const money = useMoney();
   const { accent, wash } = useLook();
-  const largest = Math.max(...lines.map(({ total }) => Number(total))) || 1;
+  const largest = Math.max(0, ...lines.map(({ total }) => Number(total))) || 1;
   return (
     <Card>
       <View role="list" aria-label={title} style={layout.stack}>
@@ -26,7 +26,7 @@ export function BarChart({ title, lines }: Breakdown): ReactElement {
               <View
                 style={[
                   styles.bar,
-                  { backgroundColor: accent.text, width: `${(Number(total) / largest) * 100}%` },
+                  { backgroundColor: accent.text, width: `${(Math.max(0, Number(total)) / largest) * 100}%` },
                 ]}
               />
             </View>

@@ -16,7 +16,7 @@ import { OnlineButton, QueryView } from '../data';
 const DAYS_AHEAD = 90;
 
 interface Props {
-  dropIn: ClientPurchase;
+  dropIn: Pick<ClientPurchase, 'ref_id' | 'client_id' | 'client_name'>;
   onClose: () => void;
 }
 

@@ -5,7 +5,7 @@ import { dotted, formatDate } from '../../utils/format';
 import { printedPage } from '../../utils/printed-page';
 import { type Breakdown, breakdownsOf, periodName } from './wording';
 
-interface Summary {
+export interface Summary {
   studioName: string;
   period: Period;
   today: Day;
@@ -13,7 +13,12 @@ interface Summary {
   money: (decimal: string) => string;
 }
 
-export function summaryHtml({ studioName, period, today, revenue, money }: Summary): string {
+export function bylineOf({ studioName, today }: Summary): string {
+  return dotted(studioName, t('revenue.printedOn', { date: formatDate(today) }));
+}
+
+export function summaryHtml(summary: Summary): string {
+  const { period, revenue, money } = summary;
   const totals: Breakdown = {
     title: periodName(period),
     lines: [
@@ -25,6 +30,5 @@ export function summaryHtml({ studioName, period, today, revenue, money }: Summa
     title,
     lines: lines.map(({ label, total }) => ({ label, value: money(total) })),
   }));
-  const byline = dotted(studioName, t('revenue.printedOn', { date: formatDate(today) }));
-  return printedPage(t('revenue.printed'), byline, tables);
+  return printedPage(t('revenue.printed'), bylineOf(summary), tables);
 }

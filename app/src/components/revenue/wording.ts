@@ -1,5 +1,6 @@
-import { bookingTypes, type ClientPurchase, type Period, type Revenue } from '@studio/core';
+import { bookingTypes, type Currency, fromDecimal, type Period, type Purchase, type Revenue, toDecimal } from '@studio/core';
 import { t } from 'i18next';
+import sumBy from 'lodash/sumBy';
 
 import { nameWithDay } from '../../utils/classes';
 import { dotted, formatDateRange, formatDay, formatMonth } from '../../utils/format';
@@ -41,8 +42,15 @@ export function periodName({ from, to }: Period): string {
   return from && to ? formatDateRange(from, to) : t('revenue.period.allTime');
 }
 
+export function totalOf(purchases: readonly Purchase[], currency: Currency): string {
+  return toDecimal(sumBy(purchases, ({ amount }) => fromDecimal(amount, currency)), currency);
+}
+
+type Bought = Pick<Purchase, 'name' | 'weekday' | 'type' | 'session_date' | 'term_name'>;
+
 /** `Pilates (Wed) · Spring` or `Pilates · Drop-in · Wed 10 Feb` */
-export function boughtIn({ name, weekday, type, session_date, term_name }: ClientPurchase): string {
+export function boughtIn({ name, weekday, type, session_date, term_name }: Bought): string {
+  if (name === '') return t('revenue.paidAhead');
   if (type === 'term') {
     return dotted(weekday === null ? name : nameWithDay({ name, weekday }), term_name);
   }

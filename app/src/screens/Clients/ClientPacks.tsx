@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StripeRow } from '../../components/common';
+import { standingOf } from '../../components/payments/standing';
 import { usePacks } from '../../data/packs';
 import { useMoney, useToday } from '../../data/sign-in';
 import { dotted, formatDate } from '../../utils/format';
@@ -30,9 +31,8 @@ export function ClientPacks({ clientId }: { clientId: string }): ReactElement {
             <StripeRow
               title={pack.name}
               detail={dotted(
-                pack.paid
-                  ? money(pack.price)
-                  : t('clients.purchases.owes', { amount: money(pack.owed) }),
+                pack.paid && money(pack.price),
+                (!pack.paid || Number(pack.waived) > 0) && standingOf(pack, money).label,
                 expires_on && t('clients.packs.until', { date: formatDate(expires_on) }),
               )}
               pill={{

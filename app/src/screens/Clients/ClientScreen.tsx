@@ -16,11 +16,11 @@ import { useClient, useClients, useDeleteClient } from '../../data/clients';
 import { useOnline } from '../../data/connection';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
+import { ClientAccount } from './ClientAccount';
 import { ClientAttendance } from './ClientAttendance';
 import { ClientBookings } from './ClientBookings';
 import { ClientDetails } from './ClientDetails';
 import { ClientPacks } from './ClientPacks';
-import { ClientPurchases } from './ClientPurchases';
 
 function ClientPage({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +73,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
       <ClientDetails client={client} />
       <ClientBookings client={client} />
       <ClientPacks clientId={id} />
-      <ClientPurchases clientId={id} />
+      <ClientAccount client={client} />
       <ClientAnswers clientId={id} />
       <ClientAttendance clientId={id} />
       {intakeForm.chooser}

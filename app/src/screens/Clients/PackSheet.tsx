@@ -1,4 +1,4 @@
-import { type Pack, packFields } from '@studio/core';
+import { type Day, type Pack, packFields } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +14,8 @@ import {
   useZodForm,
 } from '../../components/editing';
 import { useDeletePack, usePacks, useSellPack, useUpdatePack } from '../../data/packs';
+import { useToday } from '../../data/sign-in';
+import { formatDate } from '../../utils/format';
 
 interface Props {
   clientId: string;
@@ -24,6 +26,7 @@ interface Props {
 /** Edits a pack, or sells one that starts out like the last one sold. */
 export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const latest = usePacks().data?.at(-1);
   const model = pack ?? latest;
   const form = useZodForm(packFields, {
@@ -37,7 +40,17 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
   const change = useUpdatePack({ form });
   const removal = useDeletePack();
 
+  function agreesToExpired(day: Day): Promise<boolean> {
+    return ask({
+      title: t('payments.expiredPack.title'),
+      message: t('payments.expiredPack.message', { date: formatDate(day) }),
+      confirmLabel: t('payments.expiredPack.confirm'),
+    });
+  }
+
   const save = form.submit(async (body) => {
+    const { expires_on } = body;
+    if (!pack && expires_on && expires_on < today && !(await agreesToExpired(expires_on))) return;
     const saving = pack
       ? change.run({ id: pack.id, body })
       : sale.run({ body: { ...body, client_id: clientId } });

@@ -1,4 +1,4 @@
-import { type ComponentProps, Fragment, type ReactElement, useState } from 'react';
+import { type ComponentProps, Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupHeading, LinkRow, Txt } from '../../components/common';
@@ -12,6 +12,8 @@ const MORE_ROWS = 20;
 interface Props<Item> extends ComponentProps<typeof GroupHeading> {
   read: Read<Item[]>;
   none: string;
+  /** Between the heading and the rows. */
+  lead?: ReactNode;
   children: (item: Item) => ReactElement;
 }
 
@@ -19,6 +21,7 @@ interface Props<Item> extends ComponentProps<typeof GroupHeading> {
 export function Section<Item extends { id: string }>({
   read,
   none,
+  lead,
   children,
   ...heading
 }: Props<Item>): ReactElement | null {
@@ -28,6 +31,7 @@ export function Section<Item extends { id: string }>({
   return (
     <>
       <GroupHeading {...heading} />
+      {lead}
       <QueryView read={read} quiet>
         {(items) => (
           <>

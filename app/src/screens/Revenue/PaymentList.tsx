@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GlyphButton, Loading, RowList, StripeRow } from '../../components/common';
 import { QueryView } from '../../components/data';
-import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
+import { useAccountActions } from '../../components/payments/useAccountActions';
 import { boughtIn } from '../../components/revenue/wording';
 import { useOnline } from '../../data/connection';
 import { usePayments } from '../../data/revenue';
@@ -24,7 +24,7 @@ export function PaymentList({
   const money = useMoney();
   const { timezone } = useStudio();
   const online = useOnline();
-  const { undo } = usePurchaseActions();
+  const { undo } = useAccountActions();
   const read = usePayments(period);
 
   return (
@@ -40,7 +40,9 @@ export function PaymentList({
           onEndReached={read.loadMore}
           renderRow={(payment) => {
             const { amount, method, paid_at } = payment;
+            const isRefund = Number(amount) < 0;
             const taken = dotted(
+              isRefund && t('payments.entries.refund'),
               paid_at && formatDateIn(paid_at, timezone),
               method && t(`payments.methods.${method}`),
             );
@@ -49,17 +51,17 @@ export function PaymentList({
                 title={shownName(payment.client_name)}
                 detail={boughtIn(payment)}
                 value={money(amount)}
-                pills={[{ label: taken, tone: 'good' }]}
+                pills={[{ label: taken, tone: isRefund ? 'warning' : 'good' }]}
                 trailing={
                   <GlyphButton
                     glyph="undo"
                     tone="secondary"
-                    label={t('revenue.undoNamed', {
+                    label={t(isRefund ? 'revenue.undoRefundNamed' : 'revenue.undoNamed', {
                       amount: money(amount),
                       name: shownName(payment.client_name),
                     })}
                     disabled={!online}
-                    onPress={() => void undo(payment)}
+                    onPress={() => void undo(isRefund ? 'refund' : 'payment', payment)}
                   />
                 }
               />

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Segments } from '../../components/common';
+import { Screen, Segments, toggled } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { useRevenueExports } from '../../components/revenue/useRevenueExports';
 import { refreshReads } from '../../data/cache';
@@ -10,6 +10,7 @@ import { useToday } from '../../data/sign-in';
 import { presetPeriod } from '../../utils/periods';
 import { PaymentList } from './PaymentList';
 import { type PeriodChoice, PeriodChooser, PeriodDates } from './PeriodChooser';
+import { RecordTicked } from './RecordTicked';
 import { Summary } from './Summary';
 import { UnpaidList } from './UnpaidList';
 
@@ -22,7 +23,10 @@ export function RevenueScreen(): ReactElement {
   const [choice, setChoice] = useState<PeriodChoice>('twelveMonths');
   const period = typeof choice === 'string' ? presetPeriod(choice, today) : choice;
   const read = useRevenue(period);
-  const { print, shareCsv, sharing } = useRevenueExports(period);
+  const onUnpaid = view === 'unpaid';
+  const { print, shareCsv, sharing } = useRevenueExports(period, onUnpaid);
+  const [ticked, setTicked] = useState<string[]>([]);
+  const toRecord = read.data?.unpaid.filter(({ ref_id }) => ticked.includes(ref_id)) ?? [];
 
   const dates = typeof choice !== 'string' && <PeriodDates value={choice} onChange={setChoice} />;
   const pinned = (
@@ -33,7 +37,7 @@ export function RevenueScreen(): ReactElement {
         value={view}
         onChange={setView}
       />
-      {view !== 'unpaid' && <PeriodChooser value={choice} onChange={setChoice} />}
+      {!onUnpaid && <PeriodChooser value={choice} onChange={setChoice} />}
     </>
   );
   return (
@@ -43,13 +47,14 @@ export function RevenueScreen(): ReactElement {
       actions={[
         {
           glyph: 'print',
-          label: t('revenue.print'),
+          label: t(onUnpaid ? 'revenue.unpaid.print' : 'revenue.print'),
           disabled: !read.data,
           onPress: () => read.data && print(read.data),
         },
-        { glyph: 'download', label: t('revenue.export'), disabled: sharing, onPress: shareCsv },
+        { glyph: 'download', label: t(onUnpaid ? 'revenue.unpaid.export' : 'revenue.export'), disabled: sharing, onPress: shareCsv },
       ]}
       pinned={pinned}
+      footer={onUnpaid && toRecord.length > 0 && <RecordTicked debts={toRecord} onRecorded={() => setTicked([])} />}
       scroll={view === 'summary'}
       onRefresh={refreshReads}
     >
@@ -59,8 +64,8 @@ export function RevenueScreen(): ReactElement {
       ) : (
         <QueryView read={read}>
           {(revenue) =>
-            view === 'unpaid' ? (
-              <UnpaidList revenue={revenue} />
+            onUnpaid ? (
+              <UnpaidList revenue={revenue} ticked={ticked} onTick={(refId) => setTicked((before) => toggled(before, refId))} />
             ) : (
               <Summary revenue={revenue} period={period} onShowUnpaid={() => setView('unpaid')} />
             )

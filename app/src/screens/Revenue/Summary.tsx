@@ -1,9 +1,8 @@
 import type { Period, Revenue } from '@studio/core';
-import uniqBy from 'lodash/uniqBy';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupHeading, IconRow, Notice, RowGroup, SummaryBanner } from '../../components/common';
+import { GroupHeading, IconRow, RowGroup, SummaryBanner } from '../../components/common';
 import { BarChart } from '../../components/revenue/BarChart';
 import { breakdownsOf, periodName } from '../../components/revenue/wording';
 import { useMoney } from '../../data/sign-in';
@@ -18,7 +17,6 @@ interface Props {
 export function Summary({ revenue, period, onShowUnpaid }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const toRefund = uniqBy(revenue.to_refund, 'ref_id').length;
   return (
     <>
       <SummaryBanner
@@ -41,14 +39,16 @@ export function Summary({ revenue, period, onShowUnpaid }: Props): ReactElement 
             onPress={onShowUnpaid}
           />
         )}
+        {Number(revenue.on_account) > 0 && (
+          <IconRow
+            glyph="cash"
+            label={t('revenue.onAccount')}
+            detail={t('revenue.onAccountDetail')}
+            value={money(revenue.on_account)}
+            onPress={onShowUnpaid}
+          />
+        )}
       </RowGroup>
-      {toRefund > 0 && (
-        <Notice
-          tone="warning"
-          message={t('revenue.lost.notice', { count: toRefund })}
-          action={{ label: t('revenue.lost.review'), onPress: onShowUnpaid }}
-        />
-      )}
       {revenue.by_month.length === 0 ? (
         <NoPayments />
       ) : (

@@ -7,25 +7,26 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   ActionButton,
+  Glyph,
   GroupHeading,
   NothingYet,
   Notice,
   RowList,
   SearchField,
   StripeRow,
+  Touch,
   Txt,
 } from '../../components/common';
 import { useMatches } from '../../components/common/fields/option';
-import { PaymentSheet } from '../../components/payments/PaymentSheet';
-import { usePurchaseActions } from '../../components/payments/usePurchaseActions';
+import { AccountPaymentSheet } from '../../components/payments/AccountPaymentSheet';
 import { boughtIn } from '../../components/revenue/wording';
 import { refreshReads } from '../../data/cache';
 import { useMoney, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
-import { ToRefund } from './ToRefund';
+import { OnAccount } from './OnAccount';
 
 /** More rows than this do not fit a screen. */
 const SHORT_LIST = 7;
@@ -36,6 +37,7 @@ function RemindButton({ due }: { due: ClientPurchase[] }): ReactElement | null {
   const studio = useStudio();
   const client_ids = uniq(due.flatMap((debt) => (debt.client_deleted ? [] : debt.client_id)));
   if (client_ids.length === 0) return null;
+  const reminder = t('revenue.unpaid.reminder');
   return (
     <ActionButton
       kind="outlined"
@@ -44,7 +46,7 @@ function RemindButton({ due }: { due: ClientPurchase[] }): ReactElement | null {
       onPress={() =>
         navigation.navigate('Compose', {
           audience: { type: 'manual', client_ids },
-          body: t('revenue.unpaid.reminder', { studio: studio.name }),
+          body: studio.how_to_pay ? `${reminder}\n${t('revenue.unpaid.howToPay')}` : reminder,
         })
       }
     />
@@ -81,13 +83,30 @@ function useListed(unpaid: ClientPurchase[], query: string): readonly ClientPurc
   return useMatches(options, query);
 }
 
-export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
+function TickBox(props: { debt: ClientPurchase; ticked: boolean; onPress: () => void }): ReactElement {
+  const { debt, ticked, onPress } = props;
+  const { t } = useTranslation();
+  const label = t('revenue.unpaid.tick', { name: shownName(debt.client_name), what: boughtIn(debt) });
+  return (
+    <Touch role="checkbox" aria-checked={ticked} label={label} onPress={onPress} style={styles.tick}>
+      {ticked ? <Glyph name="checkSquare" size={26} tone="accent" weight="fill" /> : <Glyph name="square" size={26} tone="muted" />}
+    </Touch>
+  );
+}
+
+interface Props {
+  revenue: Revenue;
+  /** The bookings and packs to record together. */
+  ticked: string[];
+  onTick: (refId: string) => void;
+}
+
+export function UnpaidList({ revenue, ticked, onTick }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const { record, waive } = usePurchaseActions();
   const [settling, setSettling] = useState<ClientPurchase>();
   const [query, setQuery] = useState('');
-  const { unpaid, due_total, draft_total, to_refund } = revenue;
+  const { unpaid, due_total, draft_total } = revenue;
   const due = unpaid.filter(({ in_draft }) => !in_draft);
   const listed = useListed(unpaid, query);
   const firstInDraft = listed.find(({ in_draft }) => in_draft);
@@ -95,7 +114,7 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
 
   const header = (
     <>
-      <ToRefund payments={to_refund} />
+      <OnAccount revenue={revenue} />
       {due.length > 0 && (
         <GroupHeading
           title={t('revenue.unpaid.title', { amount: money(due_total) })}
@@ -141,7 +160,6 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
               title={shownName(debt.client_name)}
               detail={boughtIn(debt)}
               value={money(debt.amount)}
-              pill={{ label: t('payments.record'), tone: 'accent' }}
               // Once the name is erased, the title says so.
               pills={
                 debt.client_deleted && debt.client_name
@@ -149,21 +167,23 @@ export function UnpaidList({ revenue }: { revenue: Revenue }): ReactElement {
                   : []
               }
               onPress={() => setSettling(debt)}
+              trailing={<TickBox debt={debt} ticked={ticked.includes(debt.ref_id)} onPress={() => onTick(debt.ref_id)} />}
             />
           </>
         )}
       />
       {settling && (
-        <PaymentSheet
+        <AccountPaymentSheet
           title={dotted(shownName(settling.client_name), settling.name)}
+          clientId={settling.client_id}
+          refId={settling.ref_id}
           owed={settling.amount}
           onClose={close}
-          onPay={async (payment) => (await record(settling.ref_id, payment)) && close()}
-          onWaive={async () => (await waive(settling.ref_id)) && close()}
         />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ draftHeading: { gap: space.xs, marginBottom: space.md } });
+const styles = StyleSheet.create({ draftHeading: { gap: space.xs, marginBottom: space.md },
+ tick: { width: size.field, height: size.row, alignItems: 'center', justifyContent: 'center' } });
