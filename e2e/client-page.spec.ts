@@ -19,9 +19,10 @@ test('edits a pack, deletes it, and waives the price of another', async ({ page,
   await pressEach(page, 'Save', /6 of 6 left/, 'Delete pack', 'Delete');
   await expect(page.getByText('Spare', { exact: true })).toHaveCount(0);
 
-  await pressEach(page, /^Gift.*Owed/, 'Waive');
+  await pressEach(page, /^Gift · Class pack.*Owes/, 'Waive');
   await pressEach(page.getByRole('dialog', { name: 'Waive £40.00?' }), 'Waive');
-  await expect(page.getByRole('button', { name: /Owed/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Gift · Class pack.*Waived$/ })).toBeVisible();
+  await expect(page.getByText('Nothing owed')).toBeVisible();
   await expect
     .poll(async () => (await api(packApi.list, { query: {} })).items)
     .toMatchObject([{ name: 'Gift', owed: '0.00' }]);

@@ -59,14 +59,14 @@ test('sells a pack, takes part of the price, undoes it and deletes the client', 
   await openTab(page, 'Clients');
   await pressEach(page, /^Amy Adams/, 'Sell a pack');
   await page.getByLabel('Price').fill('70,50');
-  await pressEach(page, 'Save', /Owed/);
+  await pressEach(page, 'Save', 'Take a payment');
   await page.getByLabel('Amount').fill('80');
   await pressEach(page, 'Record payment');
-  await expect(page.getByText('That is more than the £70.50 owed.')).toBeVisible();
+  await pressEach(page.getByRole('dialog', { name: 'That is more than the £70.50 owed' }), 'Cancel');
   await page.getByLabel('Amount').fill('£20');
   await pressEach(page, 'Record payment');
   await expect.poll(owed).toBe('50.50');
-  await pressEach(page, /Paid 10 Feb/, 'Undo payment');
+  await pressEach(page, /^Payment · Cash, 10 Feb/, 'Undo payment');
   await expect.poll(owed).toBe('70.50');
 
   await pressEach(page, 'More', 'Delete client');

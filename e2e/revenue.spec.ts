@@ -90,7 +90,7 @@ test('a part payment is recorded and undone, and the rest are reminded', async (
   await choose(page, 'Unpaid');
   await expect(page.getByRole('heading', { name: '£168.00 owed' })).toBeVisible();
   await press(page, 'Message the 2 who owe');
-  await expect(textbox(page, 'Message')).toHaveValue(/payment to Riverside Pilates is still due/);
+  await expect(textbox(page, 'Message')).toHaveValue(/{amount} is still due to {studio}/);
 });
 
 test('a draft term’s places are not owed or chased, and can be paid early', async ({
@@ -140,17 +140,17 @@ test('drop-ins paid for a cancelled session are refunded or moved', async ({
   await api(sessionApi.cancel, { id: session.id });
   await signIn();
   await press(page, 'Revenue');
-  await press(page, 'Refund or move');
+  await press(page, /^On account.*£17.00/);
 
   await page.getByRole('button', { name: 'Refund', exact: true }).first().click();
-  await press(page.getByRole('dialog', { name: /^Refund £8.50 to/ }), 'Refund');
+  await press(page.getByRole('dialog', { name: /^Refund to/ }), 'Record refund');
   await expect(page.getByRole('button', { name: 'Move', exact: true })).toHaveCount(1);
 
   await press(page, 'Move');
   await press(page, /^New session/);
   await choose(page, /^Pilates · Wed,? 17 Feb/);
   await press(page, 'Move drop-in, Uses 1 credit, about £0.30 · 19 left');
-  await expect(page.getByText('To refund or move')).toBeHidden();
+  await expect(page.getByText(/on account$/)).toBeHidden();
   expect(await api(revenueApi.report, { query: {} })).toMatchObject({
     total: '8.50',
     unpaid: [],

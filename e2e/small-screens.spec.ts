@@ -110,7 +110,7 @@ for (const scale of [1, 2]) {
 
       await openTab(page, 'Clients');
       await visit(page, [], '3 clients');
-      await visit(page, [/^Amy Fernández/], 'Purchases');
+      await visit(page, [/^Amy Fernández/], 'Account');
       await pressEach(page, 'Back');
       await openTab(page, 'Messages');
       await visit(page, [], 'Messages');

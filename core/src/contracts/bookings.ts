@@ -66,17 +66,21 @@ export type BookingChanges = z.output<typeof bookingChanges>;
 const cancellation = z.object({ keep: field.typedMoney.nullish() });
 export type Cancellation = z.output<typeof cancellation>;
 
+/** With this price standing: what is still owed on it, and what was paid over it. */
+const leavingOutcome = z.object({ keep: shape.money, owed: shape.money, released: shape.money });
+export type LeavingOutcome = z.output<typeof leavingOutcome>;
+
 /** The figures for cancelling or moving a booking now. */
 const leaving = z.object({
-  price: shape.money,
   paid: shape.money,
-  waived: shape.money,
-  attended: z.boolean(),
   sessions: z.number(),
   sessions_so_far: z.number(),
-  price_so_far: shape.money,
-  /** What stands if the cancellation gives no `keep`. */
-  default_keep: shape.money,
+  /** If the cancellation gives no `keep`. */
+  by_default: leavingOutcome,
+  so_far: leavingOutcome,
+  whole: leavingOutcome,
+  /** What another class costs after a move, unless it gives an `amount`. */
+  rest: shape.money,
 });
 export type Leaving = z.output<typeof leaving>;
 

@@ -5,10 +5,10 @@ import { createBooking } from '../features/bookings/book';
 import { getBooking, listBookings } from '../features/bookings/bookings';
 import { cancelBooking } from '../features/bookings/cancel';
 import { enrol } from '../features/bookings/enrol';
+import { quoteLeaving } from '../features/bookings/leaving';
 import { moveBooking } from '../features/bookings/move';
 import { deletePack, getPack, listPacks, sellPack, updatePack } from '../features/bookings/packs';
 import { priceBooking } from '../features/bookings/reprice';
-import { quoteLeaving } from '../features/bookings/standing';
 
 export const bookingRoutes: Routes = (api) => {
   api.serve(bookingApi.list, (scope, { query }) => listBookings(scope, query));

@@ -3,6 +3,7 @@ import { planCharges } from '@studio/core';
 import { rehearse } from '../db/rehearse';
 import type { Scope, Store } from '../db/store';
 import { ledgerMismatches } from '../features/credits/audit';
+import { accountMismatches } from '../features/money/audit';
 import { activeTermIds } from '../features/schedule/term-lists';
 import { seatMismatches } from '../features/seats/audit';
 import { termStandings } from './credit-quotes';
@@ -18,7 +19,7 @@ async function unsettledCharges(scope: Scope): Promise<string[]> {
   return found;
 }
 
-const CHECKS = [ledgerMismatches, unsettledCharges, seatMismatches];
+const CHECKS = [ledgerMismatches, unsettledCharges, seatMismatches, accountMismatches];
 
 /** Says what is wrong with a studio's kept figures. It holds the lock, so the server may be running. */
 export function auditStudio(store: Store, studioId: string): Promise<string[]> {

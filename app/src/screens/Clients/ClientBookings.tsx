@@ -13,7 +13,7 @@ import { nameWithDay } from '../../utils/classes';
 import { dotted, formatDay } from '../../utils/format';
 import { Section } from './Section';
 
-/** The places a client holds now. Past ones show as purchases and attendance. */
+/** The places a client holds now. Past ones show in their account and attendance. */
 export function ClientBookings({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +27,8 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
       (session_date ?? today) >= today && !closed?.some(({ id }) => id === term_id),
   );
   return (
-    <Section
+    <>
+<Section
       title={t('clients.bookings.title')}
       none={t('clients.bookings.none')}
       read={{ ...bookings, data: current }}
@@ -49,12 +50,14 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
                 glyph="cancel"
                 tone="muted"
                 label={t('clients.bookings.cancel', { name })}
-                onPress={() => void cancel(booking, client)}
+                onPress={() => void cancel.start(booking, client)}
               />
             }
           />
         );
       }}
     </Section>
+{cancel.sheet}
+</>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GlyphButton, IconRow, RowGroup, Txt } from '../../components/common';
 import { QueryView } from '../../components/data';
+import { standingOf } from '../../components/payments/standing';
 import { useCancelBooking } from '../../components/schedule/useCancelBooking';
 import { useBookings } from '../../data/bookings';
 import { allOf } from '../../data/cache';
@@ -27,6 +28,7 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
   });
 
   return (
+    <>
     <QueryView read={read} quiet>
       {({ clients, places }) => {
         const placeOf = keyBy(places, 'client_id');
@@ -39,9 +41,7 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
               key={client.id}
               label={name}
               detail={dotted(
-                place.paid
-                  ? t('enrolment.paid')
-                  : t('enrolment.owes', { amount: money(place.owed) }),
+                standingOf(place, money).label,
                 place.starts_on && t('enrolment.since', { day: formatShortDate(place.starts_on) }),
               )}
               onPress={() => navigation.navigate('Client', { clientId: client.id })}
@@ -51,7 +51,7 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
                   tone="muted"
                   label={t('enrolment.cancel.action', { name })}
                   disabled={!online}
-                  onPress={() => void cancelBooking(place, client)}
+                  onPress={() => void cancelBooking.start(place, client)}
                 />
               }
             />
@@ -66,5 +66,7 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
         );
       }}
     </QueryView>
+{cancelBooking.sheet}
+</>
   );
 }

@@ -1,13 +1,10 @@
-import type { Leaving } from '@studio/core';
 import { groupBy, uniq } from 'lodash-es';
 
-import { decimal } from '../../amounts';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
-import { itemOf, itemsById } from '../money/account';
+import { itemsById } from '../money/account';
 import { setPrices } from '../money/prices';
-import { type AccountItem, paidOn, priceOfShares, waivedOn } from '../money/work-out';
-import { findBooking } from './bookings';
+import { type AccountItem, paidOn, priceOfShares } from '../money/work-out';
 
 /** What price stands of a booking that ends. */
 
@@ -68,7 +65,7 @@ export async function useOf(scope: Scope, bookings: readonly BookingRow[]): Prom
   };
 }
 
-function countSoFar({ sale, repaid }: AccountItem, use: Use): number {
+export function countSoFar({ sale, repaid }: AccountItem, use: Use): number {
   return (use.sessionsSoFar.get(sale.ref_id) ?? []).filter((id) => !repaid.has(id)).length;
 }
 
@@ -101,20 +98,4 @@ export async function reviewStanding(scope: Scope, bookingIds: readonly string[]
     scope,
     [...items].map(([ref_id, item]) => ({ ref_id, price: defaultKeep(item, use) })),
   );
-}
-
-export async function quoteLeaving(scope: Scope, id: string): Promise<Leaving> {
-  const use = await useOf(scope, [await findBooking(scope, id)]);
-  const item = await itemOf(scope, id);
-  const sessions = Math.max(1, item.sale.shares - item.repaid.size);
-  return {
-    price: decimal(scope, item.price),
-    paid: decimal(scope, paidOn(item)),
-    waived: decimal(scope, waivedOn(item)),
-    attended: use.attended.has(id),
-    sessions,
-    sessions_so_far: Math.min(sessions, countSoFar(item, use)),
-    price_so_far: decimal(scope, priceSoFar(item, use)),
-    default_keep: decimal(scope, defaultKeep(item, use)),
-  };
 }

@@ -45,12 +45,18 @@ export const waivedOn = (item: AccountItem): number =>
 
 export const owedOn = (item: AccountItem): number => item.price - paidOn(item) - waivedOn(item);
 
+/** What was paid beyond its price, which goes on account. */
+export const surplusOn = (item: AccountItem): number => Math.max(0, paidOn(item) - item.price);
+
+/** A session that was repaid as money has left the split. */
+export const sharesOf = (item: AccountItem): number => Math.max(1, item.sale.shares - item.repaid.size);
+
 /** What it cost before it was cancelled. */
 export const fullPriceOf = (item: AccountItem): number => item.earlierPrices[0] ?? item.price;
 
 /** The price of so many of its sessions. All of them add up to the full price exactly. */
 export function priceOfShares(item: AccountItem, sessions: number): number {
-  const shares = Math.max(1, item.sale.shares - item.repaid.size);
+  const shares = sharesOf(item);
   return Math.floor((fullPriceOf(item) * Math.min(sessions, shares)) / shares);
 }
 
@@ -192,7 +198,7 @@ function apply(account: Account, entry: Entry, entries: readonly Entry[]): void 
       if (!item) break;
       if (entry.kind === 'waived') item.waiver += entry.amount;
       else changePrice(item, entry);
-      release(account, item, paidOn(item) - item.price);
+      release(account, item, surplusOn(item));
     }
   }
 }
