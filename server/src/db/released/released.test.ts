@@ -11,7 +11,7 @@ import {
   revenueApi,
   searchText,
 } from '@studio/core';
-import { Kysely, type TableMetadata, type UnknownRow } from 'kysely';
+import { Kysely, sql, type TableMetadata, type UnknownRow } from 'kysely';
 import { expect, it } from 'vitest';
 
 import { logToConsole } from '../../log';
@@ -51,7 +51,7 @@ async function contents(db: AnyDb, tables: TableMetadata[]): Promise<Record<stri
   return found;
 }
 
-it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
+async function installReleased() {
   const DATABASE_URL = await newDatabaseUrl();
   const { folder, run, start } = install({ DATABASE_URL });
   if (DATABASE_URL === undefined) {
@@ -60,8 +60,11 @@ it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
   } else {
     await runOnPostgres(DATABASE_URL, released('0.1.0.sql').toString());
   }
+  return { settings: { DATABASE_URL, DATA_DIR: folder }, run, start };
+}
 
-  const settings = { DATABASE_URL, DATA_DIR: folder };
+it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
+  const { settings, run, start } = await installReleased();
   const tables = await inspect(settings, (db) => db.introspection.getTables());
   const before = await inspect(settings, (db) => contents(db, tables));
   expect(before.clients).toHaveLength(40);
@@ -84,4 +87,43 @@ it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
   const questions = (await api(formApi.list, { query: {} })).items.flatMap(({ fields }) => fields);
   expect(questions.filter(({ flag }) => flag)).toHaveLength(3);
   expect(await api(revenueApi.report, { query: {} })).toMatchObject({ total: '3867.00' });
+});
+
+/** What the sample lacks: paid drop-ins that lost their session, beside debts and a waived pack. */
+const CHANGED_PLANS = [
+  `update bookings set status = 'cancelled', lost_session = true, cancelled_at = created_at
+    where type = 'drop_in' and id in (select ref_id from purchases where paid_at is not null)`,
+  `insert into packs select studio_id, 'pack' || id, client_id, 'Pack', 5, 5, null, 2000, created_at
+    from bookings where lost_session`,
+  `insert into purchases select studio_id, 'debt' || id, client_id, 'pack', id, null,
+    case when id = (select max(id) from packs where name = 'Pack') then 1900 else 300 end, null, null, created_at
+    from packs where name = 'Pack'`,
+  `update terms set status = 'closed' where status = 'active'`,
+  `update studios set currency = 'HUF'`,
+];
+
+it('keeps each month, and each debt net of what was to be refunded, as accounts', async () => {
+  const { settings, run } = await installReleased();
+  const rowsOf = async (query: string): Promise<unknown[]> =>
+    (await inspect(settings, (db) => sql.raw(query).execute(db))).rows;
+  const figures = async (held: string): Promise<unknown[][]> => [
+    await rowsOf(`select substr(paid_at, 1, 7) as paid_in, sum(amount) as total from purchases
+      where paid_at is not null group by 1 order by 1`),
+    await rowsOf(`select client_id,
+      sum(case when paid_at is null then amount when ${held} then -amount else 0 end) as net
+      from purchases group by 1 order by 1`),
+  ];
+  for (const change of CHANGED_PLANS) await rowsOf(change);
+  const before = await figures('ref_id in (select id from bookings where lost_session)');
+
+  expect(await run(['audit'])).toContain('Mismatches: 0.');
+  expect(await figures(`state = 'on_account'`)).toEqual(before);
+  expect(await rowsOf(`select id from purchases where state = 'on_account'`)).not.toEqual([]);
+  expect(await rowsOf('select price, waived from item_totals order by waived desc limit 1')).toEqual([
+    { price: 2000, waived: 1700 },
+  ]);
+  const written = new Intl.NumberFormat('en', { style: 'currency', currency: 'HUF' });
+  expect(await rowsOf('select currency_digits from studios')).toEqual([
+    { currency_digits: written.resolvedOptions().maximumFractionDigits },
+  ]);
 });

@@ -86,27 +86,26 @@ export async function savePlaces(
   places: readonly Place[],
   pricing: Pricing | ((place: Place) => Pricing),
 ): Promise<void> {
-  const priced = places.map((place) => ({
-    place,
-    ...(typeof pricing === 'function' ? pricing(place) : pricing),
-  }));
-  const atUsual = priced.filter(({ agreed, movedFrom }) => agreed == null && !movedFrom);
+  const priced = places.map((place) => {
+    const { agreed, ...terms } = typeof pricing === 'function' ? pricing(place) : pricing;
+    const price = agreed == null ? terms.usual : minorUnits(scope, 'amount', agreed);
+    return { ...terms, place, price };
+  });
+  // Phones send the price that they showed, so the usual one typed out is no special agreement.
+  const atUsual = priced.filter(({ price, usual, movedFrom }) => price === usual && !movedFrom);
   const rests = await restOfEarlierPrices(
     scope,
     atUsual.map(({ place }) => place),
   );
-  const sales = priced.map(({ place, usual, agreed, shares, movedFrom }) => {
-    const price = agreed == null ? usual : minorUnits(scope, 'amount', agreed);
-    return {
-      ref_id: place.id,
-      client_id: place.client_id,
-      type: place.type,
-      term_id: place.term_id,
-      price: Math.min(price, rests.get(placeKey(place)) ?? price),
-      shares,
-      movedFrom,
-    };
-  });
+  const sales = priced.map(({ place, price, shares, movedFrom }) => ({
+    ref_id: place.id,
+    client_id: place.client_id,
+    type: place.type,
+    term_id: place.term_id,
+    price: Math.min(price, rests.get(placeKey(place)) ?? price),
+    shares,
+    movedFrom,
+  }));
   await insertRows(scope, 'bookings', places);
   await recordSales(scope, sales);
 }

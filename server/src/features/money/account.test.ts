@@ -34,6 +34,7 @@ const server = await useTestServer();
 const TEN_WEEKS = { end_date: '2027-04-01' };
 
 let api: Api;
+let token: string;
 let studioId: string;
 let client_id: string;
 let pilates: string;
@@ -42,7 +43,7 @@ let sessions: Session[];
 
 beforeEach(async () => {
   const account = await server.signUp();
-  ({ api } = account);
+  ({ api, token } = account);
   studioId = account.studio.id;
   const term = await addActiveTerm(api, TEN_WEEKS);
   const first = await addClass(api, term, { term_price: 80 });
@@ -72,6 +73,11 @@ const refund = (amount: number, more: Body<typeof paymentApi.refund> = {}): Prom
 const undo = ({ id }: { id: string }) => api(paymentApi.undo, { id });
 const waive = (ref_id: string) => api(paymentApi.waive, { body: { ref_id } });
 const revenue = () => api(revenueApi.report, { query: {} });
+
+async function csv({ path }: { path: string }): Promise<string> {
+  const headers = { authorization: `Bearer ${token}` };
+  return (await fetch(new URL(path, server.url), { headers })).text();
+}
 
 /** Positive when owed, negative when on account. */
 async function balance(): Promise<number> {
@@ -203,7 +209,7 @@ describe('refunding', () => {
     });
     const { items } = await api(revenueApi.payments, { query: {} });
     expect(items.map(({ amount }) => amount)).toEqual(['-60.00', '80.00']);
-    expect((await api(revenueApi.paymentsCsv, { query: {} })).split('\r\n').slice(1)).toEqual([
+    expect((await csv(revenueApi.paymentsCsv)).split('\r\n').slice(1)).toEqual([
       '2027-01-28,Zara,Term place,Pilates,,Spring,Cash,80.00,GBP',
       '2027-02-10,Zara,Term place,Pilates,,Spring,Transfer,-60.00,GBP',
       '',
@@ -271,7 +277,7 @@ it('records a batch whole or not at all, skipping what is paid', async () => {
   const batch = (ids: string[]) =>
     api(paymentApi.recordMany, { body: { ref_ids: ids, method: 'transfer' } });
   await expect(batch([...ref_ids, randomUUID()])).rejects.toMatchObject({ status: 404 });
-  expect(await api(revenueApi.unpaidCsv)).toContain('Zara,Term place,Yoga,,Spring,Yes,100.00,GBP');
+  expect(await csv(revenueApi.unpaidCsv)).toContain('Zara,Term place,Yoga,,Spring,Yes,100.00,GBP');
   expect((await batch([...ref_ids, ...ref_ids])).items).toMatchObject([{ amount: '100.00' }]);
   expect((await batch(ref_ids)).items).toEqual([]);
 });
