@@ -62,7 +62,10 @@ test('sells a pack, takes part of the price, undoes it and deletes the client', 
   await pressEach(page, 'Save', 'Take a payment');
   await page.getByLabel('Amount').fill('80');
   await pressEach(page, 'Record payment');
-  await pressEach(page.getByRole('dialog', { name: 'That is more than the £70.50 owed' }), 'Cancel');
+  await pressEach(
+    page.getByRole('dialog', { name: 'That is more than the £70.50 owed' }),
+    'Cancel',
+  );
   await page.getByLabel('Amount').fill('£20');
   await pressEach(page, 'Record payment');
   await expect.poll(owed).toBe('50.50');

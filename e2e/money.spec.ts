@@ -47,7 +47,11 @@ test('a paid place is moved, left and refunded, and the statement keeps it all',
   await expect(page.getByText('£60.00 on account')).toBeVisible();
 });
 
-test('leaving starts on the whole price only for someone who came', async ({ page, api, signIn }) => {
+test('leaving starts on the whole price only for someone who came', async ({
+  page,
+  api,
+  signIn,
+}) => {
   const { session, clients } = await addClassToday(api);
   await api(attendanceApi.mark, {
     body: { session_id: session.id, client_id: String(clients[0]?.id), present: true },

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 export interface Region {
   country: string;
   currency: string;
+  currency_digits?: number;
   timezone: string;
 }
 
@@ -56,7 +57,7 @@ function localesOf(country: string): { words: string; figures: string; hour12?: 
 /** Making a formatter is slower still, so each country and currency in use keeps its own. */
 const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>({
   max: 100,
-  memoMethod(_key, _stale, { context: { country, currency } }) {
+  memoMethod(_key, _stale, { context: { country, currency, currency_digits } }) {
     const { words, figures, hour12 } = localesOf(country);
     const writer = (
       options: Intl.DateTimeFormatOptions,
@@ -67,7 +68,9 @@ const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>(
       return remembering((value) => format.format(new Date(iso(value))));
     };
     const weekday = writer({ weekday: 'long' });
-    const amount = remembering((decimal) => formatMoney(decimal, currency, figures));
+    const amount = remembering((decimal) =>
+      formatMoney(decimal, { currency, currency_digits }, figures),
+    );
     return {
       time: writer(
         hour12
@@ -87,8 +90,8 @@ const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>(
 });
 
 export function formatsFor(region: Region): Formats {
-  const { country, currency, timezone } = region;
-  const write = writers.memo(`${country} ${currency}`, { context: region });
+  const { country, currency, currency_digits, timezone } = region;
+  const write = writers.memo(`${country} ${currency} ${currency_digits}`, { context: region });
   return {
     ...write,
     instant(instant) {

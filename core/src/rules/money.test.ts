@@ -121,10 +121,13 @@ test('a currency is shown by its symbol, or else its code', () => {
   expect(['GBP', 'AUD', 'JPY', 'CHF'].map(currencySymbol)).toEqual(['£', '$', '¥', 'CHF']);
 });
 
-test.each(['HUF', 'IDR', 'COP', 'PKR'])('%s has the digits of the table, or those stored', (currency) => {
-  expect(toDecimal(2500, currency)).toBe('25.00');
-  const kept = { currency, currency_digits: 0 };
-  expect(toDecimal(2500, kept)).toBe('2500');
-  expect(readMoney('2500', kept)).toEqual({ minor: 2500 });
-  expect(formatMoney('2500', currency, 'en')).toMatch(/2,500$/);
-});
+test.each(['HUF', 'IDR', 'COP', 'PKR'])(
+  '%s has the digits of the table, or those stored',
+  (currency) => {
+    expect(toDecimal(2500, currency)).toBe('25.00');
+    const kept = { currency, currency_digits: 0 };
+    expect(toDecimal(2500, kept)).toBe('2500');
+    expect(readMoney('2500', kept)).toEqual({ minor: 2500 });
+    expect(formatMoney('2500', kept, 'en')).toMatch(/2,500$/);
+  },
+);

@@ -40,9 +40,9 @@ export function fromDecimal(decimal: string, unit: Currency): number {
 /** Each is made once, as making a format costs far more than using it. */
 const formats = new Map<string, Intl.NumberFormat>();
 
-/** Shows as many decimal places as the API gave. */
-export function formatMoney(decimal: string, currency: string, locale?: string): string {
-  const digits = decimal.split('.')[1]?.length ?? 0;
+export function formatMoney(decimal: string, unit: Currency, locale?: string): string {
+  const currency = codeOf(unit);
+  const digits = currencyDigits(unit);
   const key = [currency, locale, digits].join();
   const places = { minimumFractionDigits: digits, maximumFractionDigits: digits };
   const format =

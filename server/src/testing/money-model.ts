@@ -69,7 +69,8 @@ export class MoneyModel {
 
   pay(payment: Dated, item?: Bought): void {
     this.payments.push(payment);
-    for (let n = 0; n < payment.amount; n++) this.spare.push({ payment: payment.id, lastFor: item?.id });
+    for (let n = 0; n < payment.amount; n++)
+      this.spare.push({ payment: payment.id, lastFor: item?.id });
     if (item) this.spend(item, (penny) => penny.payment === payment.id);
   }
 

@@ -69,7 +69,10 @@ function booked(world: World, booking: Booking, price: number, movedFrom?: Bough
   world.model.buy({ id, place, term, price, due: !world.drafts.has(term) }, movedFrom);
 }
 
-function dated(world: World, amount: number): { id: string; amount: number; month: string; paid_at: Instant } {
+function dated(
+  world: World,
+  amount: number,
+): { id: string; amount: number; month: string; paid_at: Instant } {
   const paid_at = addMs(world.now, -DAY_MS * (world.pick([0, 0, 0, 45]) ?? 0));
   return { id: randomUUID(), amount, paid_at, month: dayIn(paid_at, MONTH_ZONE).slice(0, 7) };
 }
@@ -84,7 +87,8 @@ const book: Plan = (world) => {
   const price = model.priceOf(place, type === 'term' ? TERM_PENCE : DROP_IN_PENCE);
   return {
     refusal: holds(world, place) && 'already_booked',
-    run: async (scope) => booked(world, await createBooking(scope, { client_id, type, ...target }), price),
+    run: async (scope) =>
+      booked(world, await createBooking(scope, { client_id, type, ...target }), price),
   };
 };
 
@@ -100,12 +104,14 @@ const buyPack: Plan = (world) => ({
 const reprice: Plan = (world) => {
   const item = world.pick(world.model.bought);
   const price = upTo(world, 90);
-  return item && {
-    async run(scope) {
-      await (item.term ? priceBooking : updatePack)(scope, item.id, { price: pounds(price) });
-      world.model.reprice(item, price);
-    },
-  };
+  return (
+    item && {
+      async run(scope) {
+        await (item.term ? priceBooking : updatePack)(scope, item.id, { price: pounds(price) });
+        world.model.reprice(item, price);
+      },
+    }
+  );
 };
 
 const pay: Plan = (world) => {
@@ -126,23 +132,28 @@ const pay: Plan = (world) => {
 
 const waive: Plan = ({ model, pick }) => {
   const item = pick(model.bought.filter((each) => model.owedOn(each) > 0));
-  return item && {
-    async run(scope) {
-      await waiveDebt(scope, item.id);
-      item.waiver += model.owedOn(item);
-    },
-  };
+  return (
+    item && {
+      async run(scope) {
+        await waiveDebt(scope, item.id);
+        item.waiver += model.owedOn(item);
+      },
+    }
+  );
 };
 
 const attend: Plan = (world) => {
   const item = world.pick(liveBookings(world).filter(({ due }) => due));
-  const session = item && sessionsOf(world, item).findLast(({ starts_at }) => starts_at <= world.now);
-  return session && {
-    async run(scope) {
-      const mark = { client_id: world.client_id, session_id: session.id, present: true };
-      world.attended.add((await markAttendance(scope, mark)).booking_id);
-    },
-  };
+  const session =
+    item && sessionsOf(world, item).findLast(({ starts_at }) => starts_at <= world.now);
+  return (
+    session && {
+      async run(scope) {
+        const mark = { client_id: world.client_id, session_id: session.id, present: true };
+        world.attended.add((await markAttendance(scope, mark)).booking_id);
+      },
+    }
+  );
 };
 
 const cancel: Plan = (world) => {
@@ -165,18 +176,22 @@ const move: Plan = (world) => {
   const choices = isTerm
     ? world.termSessions.filter(({ term_id }) => term_id === item.term)
     : world.dropInSessions;
-  const to = world.pick(choices.filter(({ id, class_id }) => !holds(world, isTerm ? class_id : id)));
+  const to = world.pick(
+    choices.filter(({ id, class_id }) => !holds(world, isTerm ? class_id : id)),
+  );
   const stands = isTerm ? priceSoFar(world, item) : 0;
   const rest = item.price - stands;
-  return to && {
-    refusal: !isTerm && world.attended.has(item.id) && 'attended',
-    async run(scope) {
-      const target = isTerm ? { class_id: to.class_id } : { session_id: to.id };
-      const moved = await moveBooking(scope, item.id, target);
-      world.model.cancel(item, stands);
-      booked(world, moved, rest, item);
-    },
-  };
+  return (
+    to && {
+      refusal: !isTerm && world.attended.has(item.id) && 'attended',
+      async run(scope) {
+        const target = isTerm ? { class_id: to.class_id } : { session_id: to.id };
+        const moved = await moveBooking(scope, item.id, target);
+        world.model.cancel(item, stands);
+        booked(world, moved, rest, item);
+      },
+    }
+  );
 };
 
 const refund: Plan = (world) => {
@@ -185,7 +200,12 @@ const refund: Plan = (world) => {
   return {
     refusal: given.amount > model.spare.length && 'invalid',
     async run(scope) {
-      await recordRefund(scope, { ...given, client_id, amount: pounds(given.amount), method: 'card' });
+      await recordRefund(scope, {
+        ...given,
+        client_id,
+        amount: pounds(given.amount),
+        method: 'card',
+      });
       model.refund(given);
     },
   };

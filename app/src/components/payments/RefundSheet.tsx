@@ -29,7 +29,7 @@ export function RefundSheet({ title, clientId, item, onClose }: Props): ReactEle
   const studio = useStudio();
   const held = useClientAccount(clientId).data?.on_account;
   const form = useZodForm(refundFields, { amount: '', price: '' });
-  const { dateField, methodField, confirm } = useTransferFields();
+  const { dateField, methodField, confirm } = useTransferFields('refund');
   const { landed, send } = useSentOnce('refund', clientId);
   const refund = useRecordRefund({ form });
   const { announce } = useAccountActions();
@@ -51,7 +51,12 @@ export function RefundSheet({ title, clientId, item, onClose }: Props): ReactEle
   });
 
   const button = (
-    <OnlineButton kind="main" label={t('payments.refund.record')} busy={refund.busy} onPress={save} />
+    <OnlineButton
+      kind="main"
+      label={t('payments.refund.record')}
+      busy={refund.busy}
+      onPress={save}
+    />
   );
   return (
     <Sheet title={title} onClose={onClose} footer={button}>
@@ -67,7 +72,10 @@ export function RefundSheet({ title, clientId, item, onClose }: Props): ReactEle
           name="price"
           label={t('payments.price.label')}
           placeholder={keptPrice}
-          hint={t('payments.refund.priceHint', { price: money(item.price), paid: money(item.paid) })}
+          hint={t('payments.refund.priceHint', {
+            price: money(item.price),
+            paid: money(item.paid),
+          })}
         />
       )}
       {methodField}

@@ -26,7 +26,10 @@ export function useAccountActions(): AccountActions {
 
   return {
     announce(message, recorded) {
-      toast({ message, action: { label: t('common.undo'), onPress: () => void undoAll(recorded) } });
+      toast({
+        message,
+        action: { label: t('common.undo'), onPress: () => void undoAll(recorded) },
+      });
     },
     async waive(ref_id, owed) {
       const agreed = await ask({

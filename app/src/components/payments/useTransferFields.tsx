@@ -1,4 +1,10 @@
-import { type Day, type Instant, instantAt, type PaymentMethod, paymentMethods } from '@studio/core';
+import {
+  type Day,
+  type Instant,
+  instantAt,
+  type PaymentMethod,
+  paymentMethods,
+} from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,12 +27,13 @@ interface TransferFields {
 }
 
 /** How and when money changed hands. */
-export function useTransferFields(): TransferFields {
+export function useTransferFields(kind: 'payment' | 'refund' = 'payment'): TransferFields {
   const { t } = useTranslation();
   const { timezone } = useStudio();
   const today = useToday();
   const [method, setMethod] = useState(useLastMethod());
   const [day, setDay] = useState<Day | null>(null);
+  const methodLabel = t(kind === 'refund' ? 'payments.refund.method' : 'payments.method');
   return {
     dateField: (
       <DateField
@@ -38,10 +45,13 @@ export function useTransferFields(): TransferFields {
       />
     ),
     methodField: (
-      <FieldFrame label={t('payments.method')}>
+      <FieldFrame label={methodLabel}>
         <Segments
-          label={t('payments.method')}
-          options={paymentMethods.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}
+          label={methodLabel}
+          options={paymentMethods.map((value) => ({
+            value,
+            label: t(`payments.methods.${value}`),
+          }))}
           value={method}
           onChange={setMethod}
         />

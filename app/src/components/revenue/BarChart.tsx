@@ -26,7 +26,10 @@ export function BarChart({ title, lines }: Breakdown): ReactElement {
               <View
                 style={[
                   styles.bar,
-                  { backgroundColor: accent.text, width: `${(Math.max(0, Number(total)) / largest) * 100}%` },
+                  {
+                    backgroundColor: accent.text,
+                    width: `${(Math.max(0, Number(total)) / largest) * 100}%`,
+                  },
                 ]}
               />
             </View>

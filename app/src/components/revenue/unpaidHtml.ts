@@ -20,7 +20,13 @@ export function unpaidHtml(summary: Summary): string {
     return sortBy(lines, ({ label }) => fold(label));
   };
   return printedPage(t('revenue.views.unpaid'), bylineOf(summary), [
-    { title: t('revenue.unpaid.title', { amount: money(revenue.due_total) }), lines: linesOf(false) },
-    { title: t('revenue.unpaid.draftTitle', { amount: money(revenue.draft_total) }), lines: linesOf(true) },
+    {
+      title: t('revenue.unpaid.title', { amount: money(revenue.due_total) }),
+      lines: linesOf(false),
+    },
+    {
+      title: t('revenue.unpaid.draftTitle', { amount: money(revenue.draft_total) }),
+      lines: linesOf(true),
+    },
   ]);
 }

@@ -1,4 +1,12 @@
-import { bookingTypes, type Currency, fromDecimal, type Period, type Purchase, type Revenue, toDecimal } from '@studio/core';
+import {
+  bookingTypes,
+  type Currency,
+  fromDecimal,
+  type Period,
+  type Purchase,
+  type Revenue,
+  toDecimal,
+} from '@studio/core';
 import { t } from 'i18next';
 import sumBy from 'lodash/sumBy';
 
@@ -43,7 +51,10 @@ export function periodName({ from, to }: Period): string {
 }
 
 export function totalOf(purchases: readonly Purchase[], currency: Currency): string {
-  return toDecimal(sumBy(purchases, ({ amount }) => fromDecimal(amount, currency)), currency);
+  return toDecimal(
+    sumBy(purchases, ({ amount }) => fromDecimal(amount, currency)),
+    currency,
+  );
 }
 
 type Bought = Pick<Purchase, 'name' | 'weekday' | 'type' | 'session_date' | 'term_name'>;

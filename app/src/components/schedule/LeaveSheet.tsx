@@ -1,4 +1,10 @@
-import { type Booking, bookingApi, type Client, type Leaving, type LeavingOutcome } from '@studio/core';
+import {
+  type Booking,
+  bookingApi,
+  type Client,
+  type Leaving,
+  type LeavingOutcome,
+} from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -57,7 +57,9 @@ export function MoveClassSheet({ booking, client, onClose }: Props): ReactElemen
       <QueryView read={read} quiet>
         {({ classes, held, leaving }) => {
           const taken = held.filter(({ type }) => type === 'term').map((place) => place.class_id);
-          const open = classes.filter(({ id, ended, date }) => !ended && !date && !taken.includes(id));
+          const open = classes.filter(
+            ({ id, ended, date }) => !ended && !date && !taken.includes(id),
+          );
           if (open.length === 0) return <Txt tone="secondary">{t('enrolment.move.none')}</Txt>;
           return (
             <>

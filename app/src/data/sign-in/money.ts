@@ -10,6 +10,9 @@ const phoneLanguage = once(() => getLocales()[0].languageTag);
 
 /** Formats the API's decimal strings in the studio's currency and the phone's locale. */
 export function useMoney(): (decimal: string) => string {
-  const { currency } = useStudio();
-  return useMemo(() => (decimal) => formatMoney(decimal, currency, phoneLanguage()), [currency]);
+  const { currency, currency_digits } = useStudio();
+  return useMemo(
+    () => (decimal) => formatMoney(decimal, { currency, currency_digits }, phoneLanguage()),
+    [currency, currency_digits],
+  );
 }

@@ -46,6 +46,7 @@ export const payments = {
   refund: {
     action: 'Refund',
     to: 'Refund to {{name}}',
+    method: 'Paid back by',
     record: 'Record refund',
     hint: 'Give the money back yourself. It comes off your revenue on this date.',
     priceHint: 'They paid {{paid}} of {{price}}. Left blank, the price becomes what you keep.',

@@ -28,36 +28,36 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
   );
   return (
     <>
-<Section
-      title={t('clients.bookings.title')}
-      none={t('clients.bookings.none')}
-      read={{ ...bookings, data: current }}
-    >
-      {(booking) => {
-        const { class_name: name, session_date } = booking;
-        const template = classes?.find(({ id }) => id === booking.class_id);
-        return (
-          <StripeRow
-            title={template && !session_date ? nameWithDay(template) : name}
-            stripe={classColour(name)}
-            detail={dotted(
-              t(`clients.types.${booking.type}`),
-              session_date ? formatDay(session_date) : booking.term_name,
-            )}
-            onPress={() => navigation.navigate('Class', { classId: booking.class_id })}
-            trailing={
-              <GlyphButton
-                glyph="cancel"
-                tone="muted"
-                label={t('clients.bookings.cancel', { name })}
-                onPress={() => void cancel.start(booking, client)}
-              />
-            }
-          />
-        );
-      }}
-    </Section>
-{cancel.sheet}
-</>
+      <Section
+        title={t('clients.bookings.title')}
+        none={t('clients.bookings.none')}
+        read={{ ...bookings, data: current }}
+      >
+        {(booking) => {
+          const { class_name: name, session_date } = booking;
+          const template = classes?.find(({ id }) => id === booking.class_id);
+          return (
+            <StripeRow
+              title={template && !session_date ? nameWithDay(template) : name}
+              stripe={classColour(name)}
+              detail={dotted(
+                t(`clients.types.${booking.type}`),
+                session_date ? formatDay(session_date) : booking.term_name,
+              )}
+              onPress={() => navigation.navigate('Class', { classId: booking.class_id })}
+              trailing={
+                <GlyphButton
+                  glyph="cancel"
+                  tone="muted"
+                  label={t('clients.bookings.cancel', { name })}
+                  onPress={() => void cancel.start(booking, client)}
+                />
+              }
+            />
+          );
+        }}
+      </Section>
+      {cancel.sheet}
+    </>
   );
 }

@@ -38,16 +38,29 @@ export function ItemActions({ clientId, item, onClose }: Props): ReactElement {
     (name) => ({ label: t(`payments.figures.${name}`), value: money(item[name]) }),
   );
   const actions = [
-    Number(owed) > 0 && ({ glyph: 'cash', label: t('payments.record'), onPress: () => setStep('payment') } as const),
+    Number(owed) > 0 &&
+      ({ glyph: 'cash', label: t('payments.record'), onPress: () => setStep('payment') } as const),
     { glyph: 'edit', label: t('payments.price.action'), onPress: () => setStep('price') } as const,
-    Number(owed) > 0 && ({ glyph: 'gift', label: t('payments.waive'), onPress: () => void waive(ref_id, owed).then((done) => done && onClose()) } as const),
-    Number(paid) > 0 && ({ glyph: 'undo', label: t('payments.refund.action'), onPress: () => setStep('refund') } as const),
+    Number(owed) > 0 &&
+      ({
+        glyph: 'gift',
+        label: t('payments.waive'),
+        onPress: () => void waive(ref_id, owed).then((done) => done && onClose()),
+      } as const),
+    Number(paid) > 0 &&
+      ({
+        glyph: 'undo',
+        label: t('payments.refund.action'),
+        onPress: () => setStep('refund'),
+      } as const),
   ];
   return (
     <Sheet {...sheet}>
       <FigureStrip figures={figures} />
       <View>
-        {actions.map((action) => action && <IconRow key={action.label} {...action} trailing={null} />)}
+        {actions.map(
+          (action) => action && <IconRow key={action.label} {...action} trailing={null} />,
+        )}
       </View>
     </Sheet>
   );

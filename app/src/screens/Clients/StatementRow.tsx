@@ -33,7 +33,11 @@ export function StatementRow({ entry, item, onOpen }: Props): ReactElement {
         title={dotted(t(`payments.entries.${kind}`), method && t(`payments.methods.${method}`))}
         detail={dotted(date, about)}
         value={money(kind === 'refund' ? `-${amount}` : amount)}
-        valueTone={stands ? ({ payment: 'good', refund: 'danger', waived: 'secondary' } as const)[kind] : 'muted'}
+        valueTone={
+          stands
+            ? ({ payment: 'good', refund: 'danger', waived: 'secondary' } as const)[kind]
+            : 'muted'
+        }
         pill={stands ? undefined : { label: t('payments.entries.undone') }}
         onPress={stands ? () => void undo(kind, entry) : undefined}
       />

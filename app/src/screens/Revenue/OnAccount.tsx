@@ -46,7 +46,11 @@ export function OnAccount({ revenue }: { revenue: Revenue }): ReactElement {
               onPress={() => setRefunding(first)}
             />
             {lost && (
-              <OnlineButton {...button} label={t('revenue.lost.move')} onPress={() => setMoving(lost)} />
+              <OnlineButton
+                {...button}
+                label={t('revenue.lost.move')}
+                onPress={() => setMoving(lost)}
+              />
             )}
           </View>
         </StripeRow>

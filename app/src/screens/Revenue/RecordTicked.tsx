@@ -19,7 +19,11 @@ export function RecordTicked({ debts, onRecorded }: Props): ReactElement {
   const ticked = { count: debts.length, amount: money(totalOf(debts, useStudio())) };
   return (
     <>
-      <OnlineButton kind="main" label={t('payments.batch.open', ticked)} onPress={() => setOpen(true)} />
+      <OnlineButton
+        kind="main"
+        label={t('payments.batch.open', ticked)}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <BatchPaymentSheet
           title={t('payments.batch.title', ticked)}

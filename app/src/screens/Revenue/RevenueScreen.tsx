@@ -51,10 +51,18 @@ export function RevenueScreen(): ReactElement {
           disabled: !read.data,
           onPress: () => read.data && print(read.data),
         },
-        { glyph: 'download', label: t(onUnpaid ? 'revenue.unpaid.export' : 'revenue.export'), disabled: sharing, onPress: shareCsv },
+        {
+          glyph: 'download',
+          label: t(onUnpaid ? 'revenue.unpaid.export' : 'revenue.export'),
+          disabled: sharing,
+          onPress: shareCsv,
+        },
       ]}
       pinned={pinned}
-      footer={onUnpaid && toRecord.length > 0 && <RecordTicked debts={toRecord} onRecorded={() => setTicked([])} />}
+      footer={
+        onUnpaid &&
+        toRecord.length > 0 && <RecordTicked debts={toRecord} onRecorded={() => setTicked([])} />
+      }
       scroll={view === 'summary'}
       onRefresh={refreshReads}
     >
@@ -65,7 +73,11 @@ export function RevenueScreen(): ReactElement {
         <QueryView read={read}>
           {(revenue) =>
             onUnpaid ? (
-              <UnpaidList revenue={revenue} ticked={ticked} onTick={(refId) => setTicked((before) => toggled(before, refId))} />
+              <UnpaidList
+                revenue={revenue}
+                ticked={ticked}
+                onTick={(refId) => setTicked((before) => toggled(before, refId))}
+              />
             ) : (
               <Summary revenue={revenue} period={period} onShowUnpaid={() => setView('unpaid')} />
             )

@@ -83,13 +83,30 @@ function useListed(unpaid: ClientPurchase[], query: string): readonly ClientPurc
   return useMatches(options, query);
 }
 
-function TickBox(props: { debt: ClientPurchase; ticked: boolean; onPress: () => void }): ReactElement {
+function TickBox(props: {
+  debt: ClientPurchase;
+  ticked: boolean;
+  onPress: () => void;
+}): ReactElement {
   const { debt, ticked, onPress } = props;
   const { t } = useTranslation();
-  const label = t('revenue.unpaid.tick', { name: shownName(debt.client_name), what: boughtIn(debt) });
+  const label = t('revenue.unpaid.tick', {
+    name: shownName(debt.client_name),
+    what: boughtIn(debt),
+  });
   return (
-    <Touch role="checkbox" aria-checked={ticked} label={label} onPress={onPress} style={styles.tick}>
-      {ticked ? <Glyph name="checkSquare" size={26} tone="accent" weight="fill" /> : <Glyph name="square" size={26} tone="muted" />}
+    <Touch
+      role="checkbox"
+      aria-checked={ticked}
+      label={label}
+      onPress={onPress}
+      style={styles.tick}
+    >
+      {ticked ? (
+        <Glyph name="checkSquare" size={26} tone="accent" weight="fill" />
+      ) : (
+        <Glyph name="square" size={26} tone="muted" />
+      )}
     </Touch>
   );
 }
@@ -167,7 +184,13 @@ export function UnpaidList({ revenue, ticked, onTick }: Props): ReactElement {
                   : []
               }
               onPress={() => setSettling(debt)}
-              trailing={<TickBox debt={debt} ticked={ticked.includes(debt.ref_id)} onPress={() => onTick(debt.ref_id)} />}
+              trailing={
+                <TickBox
+                  debt={debt}
+                  ticked={ticked.includes(debt.ref_id)}
+                  onPress={() => onTick(debt.ref_id)}
+                />
+              }
             />
           </>
         )}
@@ -185,5 +208,7 @@ export function UnpaidList({ revenue, ticked, onTick }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ draftHeading: { gap: space.xs, marginBottom: space.md },
- tick: { width: size.field, height: size.row, alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  draftHeading: { gap: space.xs, marginBottom: space.md },
+  tick: { width: size.field, height: size.row, alignItems: 'center', justifyContent: 'center' },
+});

@@ -29,44 +29,45 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
 
   return (
     <>
-    <QueryView read={read} quiet>
-      {({ clients, places }) => {
-        const placeOf = keyBy(places, 'client_id');
-        const rows = clients.flatMap((client) => {
-          const place = placeOf[client.id];
-          if (place === undefined) return [];
-          const name = shownName(client);
-          return (
-            <IconRow
-              key={client.id}
-              label={name}
-              detail={dotted(
-                standingOf(place, money).label,
-                place.starts_on && t('enrolment.since', { day: formatShortDate(place.starts_on) }),
-              )}
-              onPress={() => navigation.navigate('Client', { clientId: client.id })}
-              trailing={
-                <GlyphButton
-                  glyph="close"
-                  tone="muted"
-                  label={t('enrolment.cancel.action', { name })}
-                  disabled={!online}
-                  onPress={() => void cancelBooking.start(place, client)}
-                />
-              }
-            />
+      <QueryView read={read} quiet>
+        {({ clients, places }) => {
+          const placeOf = keyBy(places, 'client_id');
+          const rows = clients.flatMap((client) => {
+            const place = placeOf[client.id];
+            if (place === undefined) return [];
+            const name = shownName(client);
+            return (
+              <IconRow
+                key={client.id}
+                label={name}
+                detail={dotted(
+                  standingOf(place, money).label,
+                  place.starts_on &&
+                    t('enrolment.since', { day: formatShortDate(place.starts_on) }),
+                )}
+                onPress={() => navigation.navigate('Client', { clientId: client.id })}
+                trailing={
+                  <GlyphButton
+                    glyph="close"
+                    tone="muted"
+                    label={t('enrolment.cancel.action', { name })}
+                    disabled={!online}
+                    onPress={() => void cancelBooking.start(place, client)}
+                  />
+                }
+              />
+            );
+          });
+          return rows.length > 0 ? (
+            <RowGroup>{rows}</RowGroup>
+          ) : (
+            <Txt tone="secondary" centred>
+              {t('enrolment.nobody')}
+            </Txt>
           );
-        });
-        return rows.length > 0 ? (
-          <RowGroup>{rows}</RowGroup>
-        ) : (
-          <Txt tone="secondary" centred>
-            {t('enrolment.nobody')}
-          </Txt>
-        );
-      }}
-    </QueryView>
-{cancelBooking.sheet}
-</>
+        }}
+      </QueryView>
+      {cancelBooking.sheet}
+    </>
   );
 }

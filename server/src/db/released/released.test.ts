@@ -119,9 +119,9 @@ it('keeps each month, and each debt net of what was to be refunded, as accounts'
   expect(await run(['audit'])).toContain('Mismatches: 0.');
   expect(await figures(`state = 'on_account'`)).toEqual(before);
   expect(await rowsOf(`select id from purchases where state = 'on_account'`)).not.toEqual([]);
-  expect(await rowsOf('select price, waived from item_totals order by waived desc limit 1')).toEqual([
-    { price: 2000, waived: 1700 },
-  ]);
+  expect(
+    await rowsOf('select price, waived from item_totals order by waived desc limit 1'),
+  ).toEqual([{ price: 2000, waived: 1700 }]);
   const written = new Intl.NumberFormat('en', { style: 'currency', currency: 'HUF' });
   expect(await rowsOf('select currency_digits from studios')).toEqual([
     { currency_digits: written.resolvedOptions().maximumFractionDigits },

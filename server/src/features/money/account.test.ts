@@ -284,7 +284,8 @@ it('records a batch whole or not at all, skipping what is paid', async () => {
 
 it('lets one of several racing payments, and one of several refunds, through', async () => {
   const succeeded = async (attempt: () => Promise<unknown>): Promise<number> =>
-    (await Promise.allSettled(range(4).map(attempt))).filter(({ status }) => status === 'fulfilled').length;
+    (await Promise.allSettled(range(4).map(attempt))).filter(({ status }) => status === 'fulfilled')
+      .length;
   const place = await enrol();
   expect(await succeeded(() => pay(80, { client_id }))).toBe(1);
   await cancel(place, { keep: 0 });
@@ -299,7 +300,12 @@ it.each([
   await enrol();
   const { store } = server.services;
   const set = (value: number) =>
-    store.write(studioId, ({ db }) => db.updateTable(table).set({ [column]: value }).execute());
+    store.write(studioId, ({ db }) =>
+      db
+        .updateTable(table)
+        .set({ [column]: value })
+        .execute(),
+    );
   await set(1);
   expect((await auditStudio(store, studioId)).join()).toContain(client_id);
   await set(8000);

@@ -10,7 +10,13 @@ import type { SessionRow } from '../../db/tables/schedule';
 import { Refusal } from '../../refusal';
 import { newDatabaseUrl, START, testEngine } from '../../testing';
 import { MoneyModel } from '../../testing/money-model';
-import { DROP_IN_PENCE, MONTH_ZONE, moneyPlans, TERM_PENCE, type World } from '../../testing/money-steps';
+import {
+  DROP_IN_PENCE,
+  MONTH_ZONE,
+  moneyPlans,
+  TERM_PENCE,
+  type World,
+} from '../../testing/money-steps';
 import { auditStudio } from '../../workflows/audit';
 import { openStudio, updateStudio } from '../../workflows/studio';
 import { activateTerm } from '../../workflows/terms';
@@ -34,7 +40,10 @@ const seen = { owing: 0, holding: 0, refunded: 0, refused: 0 };
 const pence = (decimal: string): number => fromDecimal(decimal, 'GBP');
 
 /** Three classes, of which the last is for dropping in. */
-async function addTerm(scope: Scope, name: string): Promise<{ id: string; classes: SessionRow[][] }> {
+async function addTerm(
+  scope: Scope,
+  name: string,
+): Promise<{ id: string; classes: SessionRow[][] }> {
   const dates = { start_date: '2027-02-01', end_date: '2027-06-30', exclusion_dates: [] };
   const { id } = await createTerm(scope, { name, ...dates });
   for (const weekday of [1, 2, 3]) {
@@ -104,7 +113,7 @@ async function liveOneStudio(dice: IterableIterator<number>): Promise<void> {
   const { id } = await openStudio({ store, clock }, `${randomUUID()}@example.com`);
   const world = await store.write(id, (scope) => arrange(scope, pick));
 
-  for (let taken = 0; taken < STEPS_EACH; ) {
+  for (let taken = 0; taken < STEPS_EACH;) {
     const step = pick(moneyPlans)?.(world);
     if (step === undefined) continue;
     const refusal = await store.write(id, step.run).then(() => false, codeOf);

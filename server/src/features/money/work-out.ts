@@ -49,7 +49,8 @@ export const owedOn = (item: AccountItem): number => item.price - paidOn(item) -
 export const surplusOn = (item: AccountItem): number => Math.max(0, paidOn(item) - item.price);
 
 /** A session that was repaid as money has left the split. */
-export const sharesOf = (item: AccountItem): number => Math.max(1, item.sale.shares - item.repaid.size);
+export const sharesOf = (item: AccountItem): number =>
+  Math.max(1, item.sale.shares - item.repaid.size);
 
 /** What it cost before it was cancelled. */
 export const fullPriceOf = (item: AccountItem): number => item.earlierPrices[0] ?? item.price;
