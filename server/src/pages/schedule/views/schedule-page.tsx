@@ -63,9 +63,13 @@ function EmptyMonth({ view }: PartProps): JSX.Element {
           ? 'New dates will appear here as soon as they are set. You can leave your details now.'
           : `The next class is on ${formats.longDay(next_start)}.`}
       </p>
-      {next_start === null && (
+      {next_start === null ? (
         <a class="button" href={signupPath(listing)} target={target}>
           Sign up
+        </a>
+      ) : (
+        <a class="button" href="#classes">
+          See the classes
         </a>
       )}
     </section>
