@@ -4,7 +4,7 @@ import type { Upgrades } from './engine';
 
 export const postgresUpgrades: Omit<Upgrades, 'guard'> = {
   // Text sorts by code point on both engines, so pages and ranges agree.
-  inDialect: (statement) => statement.replace(/ text\b/g, ' text collate "C"'),
+  inDialect: (statement) => statement.replace(/(?<! as) text\b/g, ' text collate "C"'),
   // Here that drops the foreign keys which point at it, and no rows.
   dropTable: (table) => `drop table ${table} cascade`,
 
