@@ -94,7 +94,13 @@ const mergePreview = z.object({
 });
 export type MergePreview = z.output<typeof mergePreview>;
 
-export const followUpReasons = ['owes', 'missed', 'pack_low', 'not_rebooked'] as const;
+export const followUpReasons = [
+  'owes',
+  'missed',
+  'pack_low',
+  'not_rebooked',
+  'never_booked',
+] as const;
 export type FollowUpReason = (typeof followUpReasons)[number];
 
 export const clientApi = {
@@ -127,6 +133,13 @@ export const clientApi = {
     summary: 'Delete a client and cancel their bookings',
     reply: field.nothing,
   },
+  removeMany: {
+    method: 'POST',
+    path: '/clients/delete',
+    summary: 'Delete many clients and cancel their bookings, skipping those already deleted',
+    body: z.object({ client_ids: field.clientIds }),
+    reply: field.nothing,
+  },
   previewMerge: {
     method: 'GET',
     path: '/clients/:id/merge',
@@ -144,8 +157,7 @@ export const clientApi = {
   followUps: {
     method: 'GET',
     path: '/follow-ups',
-    summary:
-      'List the clients who owe, missed three in a row, are low on a pack or have not rebooked',
+    summary: 'List the ids of the clients who need a word for one reason',
     query: z.object({ reason: field.choice(followUpReasons) }),
     reply: z.object({ client_ids: z.array(shape.id) }),
   },

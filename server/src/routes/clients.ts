@@ -5,7 +5,7 @@ import { clientApi, contactApi, MAX_SHEET_BYTES } from '@studio/core';
 import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
 import { acceptUploads, uploadedFile } from '../http/uploads';
-import { deleteClient } from '../workflows/deletion';
+import { deleteClient, deleteClients } from '../workflows/deletion';
 import { mergeClients, previewMerge } from '../workflows/merging';
 import { followUps } from '../features/attendance/follow-ups';
 import {
@@ -45,6 +45,7 @@ export const clientRoutes: Routes = async (api, services) => {
   api.serve(clientApi.get, (scope, { id }) => findClient(scope, id));
   api.serve(clientApi.update, (scope, { id, body }) => updateClient(scope, id, body));
   api.serveAction(clientApi.remove, (scope, { id }) => deleteClient(scope, id));
+  api.serveAction(clientApi.removeMany, (scope, { body }) => deleteClients(scope, body.client_ids));
   api.serve(clientApi.previewMerge, (scope, { id, query }) =>
     previewMerge(scope, id, query.other_id),
   );

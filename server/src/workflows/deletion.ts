@@ -1,8 +1,9 @@
 import type { Scope } from '../db/store';
-import { bookingsWhere } from '../features/bookings/bookings';
+import { bookingsWhere, liveBookingsOf } from '../features/bookings/bookings';
 import { withdraw } from '../features/bookings/cancel';
 import { settleBookings } from '../features/bookings/settle';
-import { findClient, storeClient } from '../features/clients/clients';
+import { clientsWithIds, findClient } from '../features/clients/clients';
+import { markDeleted } from '../features/clients/deletion';
 import { hasUsedCredits } from '../features/credits/usage';
 import { voidPrices } from '../features/money/prices';
 import { withPayments } from '../features/money/purchases';
@@ -12,7 +13,7 @@ import { getTerm, removeTerm } from '../features/schedule/terms';
 import { returnMakeUps } from '../features/seats/make-ups';
 import { marked } from '../features/seats/marks';
 import { endRequestsOf } from '../features/signups/outcomes';
-import { conflict, type Refusal } from '../refusal';
+import { conflict, notFound, type Refusal } from '../refusal';
 
 function hasHistory(name: string, history: string): Refusal {
   return conflict('has_history', `${name} has ${history}, so it cannot be deleted.`);
@@ -44,17 +45,23 @@ export async function deleteTerm(scope: Scope, id: string): Promise<void> {
 }
 
 /** A soft delete: purchases and past registers keep the client. */
-export async function deleteClient(scope: Scope, id: string): Promise<void> {
-  const client = await findClient(scope, id);
+export async function deleteClients(scope: Scope, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  if ((await clientsWithIds(scope, ids)).length < ids.length) throw notFound('client');
   const open = new Set([
     ...(await activeTermIds(scope)),
     ...(await draftTerms(scope)).map(({ term_id }) => term_id),
   ]);
-  const live = await bookingsWhere(scope, { client_id: id, status: 'booked' });
+  const live = await liveBookingsOf(scope, ids);
   const bookings = live.filter(({ term_id }) => open.has(term_id));
-  await endRequestsOf(scope, [id]);
+  await endRequestsOf(scope, ids);
   await withdraw(scope, bookings, { keepMarks: true });
   // First, so that their seats in sessions that have begun are kept.
-  await storeClient(scope, client, { deleted_at: scope.now });
+  await markDeleted(scope, ids);
   await settleBookings(scope, bookings);
+}
+
+export async function deleteClient(scope: Scope, id: string): Promise<void> {
+  await findClient(scope, id);
+  await deleteClients(scope, [id]);
 }

@@ -1,4 +1,5 @@
 import {
+  accountApi,
   addDays,
   addMs,
   attendanceApi,
@@ -17,6 +18,9 @@ import {
   addClient,
   addDraftTerm,
   type Api,
+  fillIn,
+  pendingRequests,
+  publishForm,
   sellPack,
   START,
   TODAY,
@@ -84,4 +88,26 @@ it('finds packs that are nearly out or have just run out, part-used ones too', a
     fields: { sessions_left: 'At most 9 can be left.' },
   });
   await api(packApi.remove, { id: (await sellPack(api, client_id, 10, { sessions_left: 5 })).id });
+});
+
+it('finds those who only filled in a form, and deletes many at once or none', async () => {
+  const { api } = await server.signUp();
+  const { clients, template } = await addClassToday(api, { enrolled: 2 });
+  const form = await publishForm(api);
+  for (const first_name of ['Bot 1', 'Bot 2'])
+    await fillIn(api, form, { first_name, class_id: template.id });
+  expect(await needing(api, 'never_booked')).toEqual(['Bot 1', 'Bot 2']);
+
+  const bots = await api(clientApi.followUps, { query: { reason: 'never_booked' } });
+  const client_ids = [...bots.client_ids, String(clients[0]?.id)];
+  await expect(
+    api(clientApi.removeMany, { body: { client_ids: [...client_ids, template.id] } }),
+  ).rejects.toMatchObject({ status: 404 });
+  expect(await pendingRequests(api)).toHaveLength(2);
+
+  await api(clientApi.removeMany, { body: { client_ids } });
+  await api(clientApi.removeMany, { body: { client_ids } });
+  expect((await api(clientApi.list, { query: {} })).items).toMatchObject([{ first_name: 'Ben' }]);
+  expect(await pendingRequests(api)).toEqual([]);
+  expect(await api(accountApi.getStudio)).toMatchObject({ credit_balance: 19 });
 });

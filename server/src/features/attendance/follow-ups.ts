@@ -64,11 +64,27 @@ async function notRebooked(scope: Scope): Promise<string[]> {
   return difference(await enrolledIn(scope, current), await enrolledIn(scope, coming));
 }
 
+/** What a script leaves behind on a public form, along with real people who went no further. */
+async function neverBooked(scope: Scope): Promise<string[]> {
+  const { db } = scope;
+  const registered = db
+    .selectFrom('clients')
+    .select('id as client_id')
+    .where('source', '=', 'self');
+  return idsOf(
+    await registered
+      .where('id', 'not in', db.selectFrom('bookings').select('client_id'))
+      .where('id', 'not in', db.selectFrom('packs').select('client_id'))
+      .execute(),
+  );
+}
+
 const FINDERS: Record<FollowUpReason, (scope: Scope) => Promise<string[]>> = {
   owes: owing,
   missed: missing,
   pack_low: runningOut,
   not_rebooked: notRebooked,
+  never_booked: neverBooked,
 };
 
 /** The current clients who need a word for this reason. */

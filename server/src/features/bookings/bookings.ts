@@ -82,6 +82,11 @@ export async function listBookings(scope: Scope, query: BookingQuery): Promise<P
   return pageOf(bookings, query, { by: ['created_at', 'id'] }, (row) => bookingView(scope, row));
 }
 
+export function liveBookingsOf(scope: Scope, clientIds: readonly string[]): Promise<BookingRow[]> {
+  const live = scope.db.selectFrom('bookings').selectAll().where('status', '=', 'booked');
+  return live.where('client_id', 'in', clientIds).execute();
+}
+
 export function bookingsWhere(
   scope: Scope,
   filter: Partial<Record<'class_id' | 'session_id' | 'term_id' | 'client_id' | 'status', string>>,
