@@ -154,7 +154,7 @@ test('a full phone gives its cache up to the queue, and a newer server is unders
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('a refused mark is reached from its cancelled register, and Discard names the money', async ({
+test('a refusal is reached from its cancelled register, and Discard names the money', async ({
   page,
   api,
   signIn,
@@ -170,6 +170,8 @@ test('a refused mark is reached from its cancelled register, and Discard names t
   await page.getByRole('radio', { name: 'Cash' }).click();
   await button(page, 'Add and mark present').click();
   await api(sessionApi.cancel, { id: session.id });
+  const error = { code: 'invalid', message: 'Check the phone number.' };
+  await page.route('**/clients', (route) => route.fulfill({ status: 422, json: { error } }));
   await reconnect();
 
   await expect(page.getByRole('checkbox')).toHaveCount(0, { timeout: 20_000 });

@@ -8,12 +8,10 @@ import { deleteAccount } from '../features/accounts/deletion';
 import { checkPassword, setPassword } from '../features/accounts/passwords';
 import { studioView } from '../features/accounts/studio';
 import { issueToken, revokeOtherTokens, revokeToken } from '../features/accounts/tokens';
-import { changeRoutes } from './changes';
 
 const SIGN_IN_RATE = { max: 120, minutes: 1 };
 
 export const accountRoutes: Routes = (api, services) => {
-  void changeRoutes(api, services);
   const signInRate = rateGuard(api.app, services, SIGN_IN_RATE);
 
   api.serveOpen(accountApi.requestCode, signInRate, async ({ body }) => {

@@ -3,6 +3,7 @@ import { assistantRoutes } from './assistants';
 import { attendanceRoutes } from './attendance';
 import { bookingRoutes } from './bookings';
 import { clientPageRoutes } from './client-pages';
+import { changeRoutes } from './changes';
 import { clientRoutes } from './clients';
 import { creditRoutes } from './credits';
 import { formPageRoutes } from '../pages/form/routes';
@@ -27,6 +28,7 @@ import { fontRoutes, type PageRoutes } from '../pages/frame/routes';
 
 export const apiRoutes: Routes[] = [
   accountRoutes,
+  changeRoutes,
   scheduleRoutes,
   clientRoutes,
   clientPageRoutes,

@@ -1,8 +1,10 @@
 import {
+  alertApi,
   attendanceApi,
   bookingApi,
   type Client,
   clientApi,
+  clientPageApi,
   creditApi,
   type Endpoint,
   fold,
@@ -12,6 +14,7 @@ import {
   paymentApi,
   type Register,
   revenueApi,
+  seatApi,
   signupApi,
 } from '@studio/core';
 import { hashKey, type Query } from '@tanstack/react-query';
@@ -31,10 +34,15 @@ function pathsOf(...endpoints: Endpoint[]): Set<unknown> {
 
 /** These look a client up, and show none of their details. */
 const SHOW_NO_DETAILS = pathsOf(
+  alertApi.list,
   attendanceApi.list,
   bookingApi.list,
   packApi.list,
+  paymentApi.account,
   paymentApi.listPurchases,
+  seatApi.attendance,
+  seatApi.coming,
+  seatApi.makeUps,
   formApi.listResponses,
   creditApi.standings,
   creditApi.billing,
@@ -42,7 +50,11 @@ const SHOW_NO_DETAILS = pathsOf(
 );
 
 /** These show a client's details only beside their id. */
-const SHOW_DETAILS_BY_ID = pathsOf(signupApi.list);
+const SHOW_DETAILS_BY_ID = pathsOf(
+  signupApi.list,
+  clientPageApi.listChanges,
+  clientPageApi.listNotices,
+);
 
 function listWith(listed: Client[], changed: readonly Client[]): Client[] {
   const list = listed.filter(({ id }) => !changed.some((client) => client.id === id));
