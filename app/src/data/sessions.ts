@@ -47,3 +47,4 @@ export const useGenerateSessions = writeHook(sessionApi.generate);
 export const useUpdateSession = writeHook(sessionApi.update);
 export const useCancelSession = writeHook(sessionApi.cancel);
 export const useCancelDay = writeHook(sessionApi.cancelDay);
+export const useRestoreSession = writeHook(sessionApi.restore);

@@ -1,49 +1,53 @@
 import {
   type Attendance,
-  type Booking,
-  bookingsByClient,
   type Client,
+  outcomeOf,
+  type Seat,
   type Session,
+  wasTaught,
 } from '@studio/core';
+import countBy from 'lodash/countBy';
 
-export type GridCell = 'present' | 'absent' | 'unmarked' | 'cancelled' | 'unbooked';
+export type GridCell = 'present' | 'absent' | 'away' | 'unmarked' | 'cancelled' | 'unbooked';
 
 export interface GridRow {
   client: Client;
   /** One for each session. */
   cells: GridCell[];
   attended: number;
-  /** Present or absent. A session with no mark says nothing either way. */
+  /** The sessions that count: those they attended or missed. */
   marked: number;
 }
 
 interface ClassRecord {
   sessions: Session[];
-  bookings: Booking[];
+  seats: Seat[];
   marks: Attendance[];
   clients: Client[];
 }
 
-/** A row for each client who was booked or marked on any session that was not cancelled. */
-export function attendanceGrid(record: ClassRecord): GridRow[] {
-  const marks = new Map(
-    record.marks.map((mark) => [`${mark.session_id} ${mark.client_id}`, mark.present]),
-  );
-  const columns = record.sessions.map((session) => {
-    const booked = bookingsByClient(record.bookings, session);
-    return ({ id }: Client): GridCell => {
-      if (session.status === 'cancelled') return 'cancelled';
-      const present = marks.get(`${session.id} ${id}`) ?? null;
-      if (present !== null) return present ? 'present' : 'absent';
-      return booked.has(id) ? 'unmarked' : 'unbooked';
-    };
-  });
+const CELL_OF = { attended: 'present', missed: 'absent', away: 'away' } as const;
 
-  return record.clients.flatMap((client) => {
-    const cells = columns.map((cellOf) => cellOf(client));
+const keyOf = (sessionId: string, clientId: string): string => `${sessionId} ${clientId}`;
+
+/** A row for each client who had a seat or a mark in any session that was not cancelled. */
+export function attendanceGrid({ sessions, clients, ...record }: ClassRecord): GridRow[] {
+  const marks = new Map(record.marks.map((at) => [keyOf(at.session_id, at.client_id), at.present]));
+  const seats = new Map(record.seats.map((at) => [keyOf(at.session_id, at.client_id), at.state]));
+  const marksIn = countBy(record.marks, 'session_id');
+  const taught = sessions.map((session) => wasTaught(session, marksIn[session.id] ?? 0));
+
+  return clients.flatMap((client) => {
+    const cells = sessions.map((session, column): GridCell => {
+      if (session.status === 'cancelled') return 'cancelled';
+      const present = marks.get(keyOf(session.id, client.id)) ?? null;
+      const outcome = outcomeOf(seats.get(keyOf(session.id, client.id)), present);
+      if (outcome === null) return 'unbooked';
+      const isUndecided = outcome === 'missed' && present === null && !taught[column];
+      return isUndecided ? 'unmarked' : CELL_OF[outcome];
+    });
     if (cells.every((cell) => cell === 'unbooked' || cell === 'cancelled')) return [];
-    const attended = cells.filter((cell) => cell === 'present').length;
-    const missed = cells.filter((cell) => cell === 'absent').length;
-    return { client, cells, attended, marked: attended + missed };
+    const { present = 0, absent = 0 } = countBy(cells.filter((_, column) => taught[column]));
+    return { client, cells, attended: present, marked: present + absent };
   });
 }

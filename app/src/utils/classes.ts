@@ -1,19 +1,29 @@
 import { type ClassTemplate, type Day, type WallTime, weekdayOf } from '@studio/core';
 
-import { dotted, formatWallTime, weekdayName } from './format';
+import { dotted, formatDay, formatWallTime, weekdayName } from './format';
 
 type Slot = Pick<ClassTemplate, 'weekday' | 'start_time' | 'duration_min'>;
 
 export type ClassPlan = Slot &
   Pick<
     ClassTemplate,
-    'name' | 'capacity' | 'drop_in_price' | 'term_price' | 'location' | 'address' | 'description'
+    | 'name'
+    | 'capacity'
+    | 'drop_in_price'
+    | 'term_price'
+    | 'location'
+    | 'address'
+    | 'description'
+    | 'date'
+    | 'listed'
   >;
 
 /** First values for a new class. What her classes usually share comes from the one before. */
 export function planClass(today: Day, before?: ClassPlan): ClassPlan {
   return {
     name: '',
+    date: null,
+    listed: true,
     weekday: weekdayOf(today),
     start_time: '18:00',
     duration_min: before?.duration_min ?? 60,
@@ -35,9 +45,14 @@ export function overlaps(a: Slot, b: Slot): boolean {
   return a.weekday === b.weekday && gap < a.duration_min && -gap < b.duration_min;
 }
 
-/** `Wednesday · 18:00` */
-export function formatSlot({ weekday, start_time }: Slot): string {
-  return dotted(weekdayName(weekday), formatWallTime(start_time));
+/** A one-off is sold only by the session, and is not copied to the next term. */
+export function takesTermPlaces({ ended, date }: ClassTemplate): boolean {
+  return !ended && date === null;
+}
+
+/** `Wednesday · 18:00`, or for a one-off `Sat 6 Mar · 10:00` */
+export function formatSlot({ weekday, date, start_time }: Slot & { date: Day | null }): string {
+  return dotted(date ? formatDay(date) : weekdayName(weekday), formatWallTime(start_time));
 }
 
 /** `Pilates (Wed)`, which tells apart classes of one name. */

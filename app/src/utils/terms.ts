@@ -45,11 +45,6 @@ export function termToRollOver(terms: readonly Term[], today: Day): Term | undef
     : undefined;
 }
 
-/** In a running term a new client joins today. Before it, they join from the start. */
-export function joiningDay(term: Term, today: Day): Day | null {
-  return today > term.start_date ? today : null;
-}
-
 export function weeksIn({ start_date, end_date }: Pick<Term, 'start_date' | 'end_date'>): number {
   return Math.ceil((daysBetween(start_date, end_date) + 1) / 7);
 }

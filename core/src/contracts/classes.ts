@@ -27,6 +27,8 @@ const classTemplate = z.object({
   ended: z.boolean(),
   /** Live term bookings. */
   enrolled_count: z.number(),
+  /** How many more fit in every session to come, as the public page says. */
+  term_places_left: z.number().nullable().default(null),
 });
 export type ClassTemplate = z.output<typeof classTemplate>;
 
@@ -64,7 +66,10 @@ export type NewClass = z.output<typeof newClass>;
 
 export const classChanges = classFields.partial().extend({
   /** Only a one-off has one. */
-  date: field.day.optional(),
+  date: field.day
+    .nullish()
+    .transform((day) => day ?? undefined)
+    .optional(),
   /** In a draft term, term places at the old `term_price` with no payment take the new one. */
   reprice_draft_places: field.flag.optional(),
 });

@@ -21,6 +21,8 @@ export type CancellationTarget = z.output<typeof cancellationTarget>;
 
 const cancellationSums = z.object({
   sessions: z.number(),
+  /** The marks that would be cleared. */
+  marks: z.number(),
   /** Those who keep their term place, and so can be compensated. */
   term_clients: z.number(),
   /** How many `make_up` would give. */
@@ -51,7 +53,7 @@ export type TimetableEdit = z.output<typeof timetableEdit>;
 
 const timetableEffects = z.object({
   term_status: z.enum(termStatuses),
-  /** A day for each session that would start or stop running. */
+  /** A day for each session with bookings that would start or stop running. */
   added: z.array(shape.day),
   removed: z.array(shape.day),
   bookings_lost: z.number(),
@@ -68,6 +70,8 @@ const timetableEffects = z.object({
   lapsing: z.array(z.object({ name: z.string(), kind: z.enum(['pack', 'make_up']) })),
   /** The most booked in any session that the new capacity is too small for. */
   over_capacity: z.number().nullable(),
+  /** Everyone booked on a session to come that is added, removed, moved or held elsewhere. */
+  client_ids: z.array(shape.id),
 });
 export type TimetableEffects = z.output<typeof timetableEffects>;
 

@@ -21,7 +21,10 @@ export interface CoveredSession {
   starts_at: Instant;
 }
 
-/** A cancelled term booking keeps the sessions that had started, so past registers stand. */
+/**
+ * Whether a booking's dates take in a session, which is how it first gets its seats. A cancelled
+ * term booking keeps the sessions that had started, so past registers stand.
+ */
 export function covers(booking: CoveringBooking, session: CoveredSession): boolean {
   if (booking.type !== 'term') {
     return booking.status === 'booked' && booking.session_id === session.id;
@@ -31,22 +34,6 @@ export function covers(booking: CoveringBooking, session: CoveredSession): boole
     (booking.starts_on === null || booking.starts_on <= session.date) &&
     (booking.cancelled_at === null || session.starts_at <= booking.cancelled_at)
   );
-}
-
-/** Each booked client's booking for the session. Where two overlap, the term booking stands. */
-export function bookingsByClient<Booking extends CoveringBooking>(
-  bookings: readonly Booking[],
-  session: CoveredSession,
-): Map<string, Booking> {
-  const rank = (booking: Booking): number =>
-    (booking.type === 'term' ? 2 : 0) + (booking.status === 'booked' ? 1 : 0);
-  const byClient = new Map<string, Booking>();
-  for (const booking of bookings) {
-    if (!covers(booking, session)) continue;
-    const rival = byClient.get(booking.client_id);
-    if (!rival || rank(booking) > rank(rival)) byClient.set(booking.client_id, booking);
-  }
-  return byClient;
 }
 
 /** How many sessions a client who joins on `startsOn` gets. */

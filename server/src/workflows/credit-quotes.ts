@@ -65,8 +65,12 @@ function carryOut(scope: Scope, removal: Removal): Promise<unknown> {
   return changes ? editTerm(scope, term_id, changes) : closeTerm(scope, term_id);
 }
 
-/** Lent for a rehearsal, so that an action which the balance would stop still shows its cost. */
 const AMPLE_CREDITS = 1_000_000;
+
+/** For a rehearsal, so that an action which the balance would stop still shows what it does. */
+export function lendCredits(scope: Scope): void {
+  scope.studio.credit_balance += AMPLE_CREDITS;
+}
 
 /** Does the real work and takes it back, so a quote cannot differ from the charge or refund. */
 export function quoteWork(
@@ -76,7 +80,7 @@ export function quoteWork(
 ): Promise<CreditQuote> {
   return rehearse(store, studioId, async (scope) => {
     const balance = scope.studio.credit_balance;
-    scope.studio.credit_balance += AMPLE_CREDITS;
+    lendCredits(scope);
     const termIds = await activeTermIds(scope);
     const before = await bookingsHeld(scope, termIds);
     const { charged, refunded } = await chargesMadeBy(scope, work);

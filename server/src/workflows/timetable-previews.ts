@@ -1,11 +1,13 @@
-import type {
-  CancellationSums,
-  CancellationTarget,
-  LeftOut,
-  TimetableEdit,
-  TimetableEffects,
+import {
+  type CancellationSums,
+  type CancellationTarget,
+  covers,
+  type Day,
+  type LeftOut,
+  type TimetableEdit,
+  type TimetableEffects,
 } from '@studio/core';
-import { groupBy, keyBy, max, sum, sumBy, uniq } from 'lodash-es';
+import { groupBy, isMatch, keyBy, max, sum, sumBy, uniq } from 'lodash-es';
 
 import { decimal } from '../amounts';
 import { requireReferences } from '../db/filters';
@@ -19,8 +21,9 @@ import { findClass } from '../features/schedule/classes';
 import { clashesWith, findSession, sessionsWhere } from '../features/schedule/sessions';
 import { getTerm } from '../features/schedule/terms';
 import { makeUpsFor } from '../features/seats/make-ups';
-import { marked } from '../features/seats/marks';
+import { countMarks } from '../features/seats/marks';
 import { seatKey, seatsIn } from '../features/seats/seats';
+import { lendCredits } from './credit-quotes';
 import {
   cancelDay,
   cancelSession,
@@ -35,6 +38,8 @@ import { editClass, editTerm, endClass } from './timetable';
 
 const idsOf = (rows: readonly { id: string }[]): string[] => rows.map(({ id }) => id);
 const isRunning = ({ cancelled_by }: SessionRow): boolean => cancelled_by === null;
+const bookedDays = (sessions: SessionRow[]): Day[] =>
+  sessions.filter(({ booked_count }) => booked_count > 0).map(({ date }) => date);
 
 function cancelForMoney(scope: Scope, target: CancellationTarget): Promise<unknown> {
   if ('session_id' in target) return cancelSession(scope, target.session_id, 'money');
@@ -56,6 +61,7 @@ export async function cancellationSums(
   const live = isForGood ? await bookingsWhere(scope, { ...target, status: 'booked' }) : [];
   const placeIds = uniq([...seats.map(({ ref_id }) => ref_id), ...idsOf(live)]);
   const before = await itemsById(scope, placeIds);
+  const marks = await countMarks(scope, sessionIds);
 
   await cancelForMoney(scope, target);
 
@@ -71,6 +77,7 @@ export async function cancellationSums(
   );
   return {
     sessions: sessionIds.length,
+    marks,
     term_clients: falls.length,
     make_ups: owedSomething.filter((seat) => !hasMakeUp.has(seatKey(seat))).length,
     money: decimal(scope, sum(falls)),
@@ -104,6 +111,7 @@ export async function timetableEffects(
   scope: Scope,
   edit: TimetableEdit,
 ): Promise<TimetableEffects> {
+  lendCredits(scope);
   const reach = await reachOf(scope, edit);
   const before = (await sessionsWhere(scope, reach)).filter(isRunning);
   const bookingsBefore = await bookingsWhere(scope, { ...reach, status: 'booked' });
@@ -121,10 +129,18 @@ export async function timetableEffects(
   const overfull = ahead.filter(
     ({ id, capacity, booked_count }) => booked_count > capacity && was[id]?.capacity !== capacity,
   );
+  const removed = before.filter(({ id }) => !runs.has(id));
+  const altered = ahead.filter(
+    ({ id, starts_at, location }) => !isMatch(was[id] ?? {}, { starts_at, location }),
+  );
+  const keeping = (await seatsIn(scope, idsOf(altered))).filter(({ state }) => state === 'booked');
+  const losing = bookingsBefore.filter((booking) =>
+    removed.some((session) => session.starts_at > scope.now && covers(booking, session)),
+  );
   return {
     term_status: (await getTerm(scope, reach.term_id)).status,
-    added: added.map(({ date }) => date),
-    removed: before.filter(({ id }) => !runs.has(id)).map(({ date }) => date),
+    added: bookedDays(added),
+    removed: bookedDays(removed),
     bookings_lost: bookingsBefore.filter(({ id }) => !stillBooked.has(id)).length,
     left_out,
     first_moved: first?.date ?? null,
@@ -132,9 +148,10 @@ export async function timetableEffects(
       .filter(({ starts_at }) => first && starts_at < first.starts_at)
       .map(({ date }) => date),
     into_past: moved.some(({ starts_at }) => starts_at <= scope.now),
-    marks_move: (await marked(scope, 'session_id', idsOf(moved))).size > 0,
+    marks_move: (await countMarks(scope, idsOf(moved))) > 0,
     clashes: await clashesWith(scope, moved),
     lapsing: await lapsingPlaces(scope, moved),
     over_capacity: max(overfull.map(({ booked_count }) => booked_count)) ?? null,
+    client_ids: uniq([...keeping, ...losing].map(({ client_id }) => client_id)),
   };
 }

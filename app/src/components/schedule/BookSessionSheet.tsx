@@ -1,10 +1,10 @@
-import { addDays, type Client, covers, type Session } from '@studio/core';
+import { addDays, type Client, type Session } from '@studio/core';
 import groupBy from 'lodash/groupBy';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookings } from '../../data/bookings';
 import { allOf } from '../../data/cache';
+import { useComingSeats } from '../../data/seats';
 import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { dayHeading, formatDay } from '../../utils/format';
@@ -21,7 +21,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Books one session ahead: a drop-in, a pack place or a free make-up class. */
+/** Books one session ahead: with a make-up, a pack or as a drop-in. */
 export function BookSessionSheet({ client, visible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -42,7 +42,7 @@ function SessionThenKind({ client, onClose }: Props): ReactElement {
   const [chosen, setChosen] = useState<Session>();
   const read = allOf({
     sessions: useSessionsBetween(today, until),
-    bookings: useBookings({ client_id: client.id, status: 'booked' }),
+    seats: useComingSeats(client.id),
   });
 
   if (chosen) {
@@ -59,10 +59,11 @@ function SessionThenKind({ client, onClose }: Props): ReactElement {
   }
   return (
     <QueryView read={read} quiet>
-      {({ sessions, bookings }) => {
+      {({ sessions, seats }) => {
         const bookable = sessions.filter(
           (session) =>
-            session.status === 'scheduled' && !bookings.some((held) => covers(held, session)),
+            session.status === 'scheduled' &&
+            !seats.some(({ session_id }) => session_id === session.id),
         );
         return (
           <>

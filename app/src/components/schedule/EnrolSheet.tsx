@@ -6,7 +6,7 @@ import { useBookings } from '../../data/bookings';
 import { allOf } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useTerms } from '../../data/terms';
-import { formatSlot } from '../../utils/classes';
+import { formatSlot, takesTermPlaces } from '../../utils/classes';
 import { isOpen } from '../../utils/terms';
 import { GroupHeading, LinkRow, NothingYet, Sheet, StripeRow } from '../common';
 import { QueryView } from '../data';
@@ -79,7 +79,9 @@ export function ClassThenPrice({ clientIds, imported, onClose }: ChoiceProps): R
       {({ terms, classes, places }) => {
         const taken = new Set(places.map(({ class_id }) => class_id));
         const groups = terms.filter(isOpen).flatMap((term) => {
-          const running = classes.filter(({ term_id, ended }) => term_id === term.id && !ended);
+          const running = classes.filter(
+            (each) => each.term_id === term.id && takesTermPlaces(each),
+          );
           return running.length > 0 ? [{ term, running }] : [];
         });
         if (groups.length === 0) {

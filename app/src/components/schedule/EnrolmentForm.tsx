@@ -3,6 +3,7 @@ import {
   type ClassTemplate,
   type Day,
   fromDecimal,
+  joiningTerms,
   meetingDays,
   proRataPrice,
   type Session,
@@ -17,10 +18,9 @@ import { View } from 'react-native';
 
 import { useEnrol } from '../../data/bookings';
 import { allOf } from '../../data/cache';
-import { useMoney, useStudio, useToday } from '../../data/sign-in';
+import { useMoney, useNow, useStudio, useToday } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
-import { joiningDay } from '../../utils/terms';
 import { DateField, layout, SwitchRow, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton, QueryView } from '../data';
@@ -53,13 +53,17 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
   const { currency } = useStudio();
   const money = useMoney();
   const days = meetingDays(term, template.weekday, sessions);
+  const termPrice = fromDecimal(template.term_price, currency);
   const priceFrom = (day: Day | null): string =>
-    toDecimal(proRataPrice(fromDecimal(template.term_price, currency), days, day), currency);
+    toDecimal(proRataPrice(termPrice, days, day), currency);
 
-  const firstDay = joiningDay(term, useToday());
+  const usual = joiningTerms(
+    { term, weekday: template.weekday, termPrice, sessions },
+    { now: useNow(), today: useToday() },
+  );
   const form = useZodForm(termsOfJoining, {
-    starts_on: firstDay,
-    amount: priceFrom(firstDay),
+    starts_on: usual.starts_on,
+    amount: toDecimal(usual.price, currency),
   });
   const startField = useField({ form, name: 'starts_on' });
   const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;
@@ -95,7 +99,7 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
           max={term.end_date}
           style={layout.half}
           onChange={(day) => {
-            const joins = day && joiningDay(term, day);
+            const joins = day !== null && day > term.start_date ? day : null;
             startField.onChange(joins);
             form.setValue('amount', priceFrom(joins), { shouldValidate: true });
           }}

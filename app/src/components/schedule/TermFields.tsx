@@ -20,11 +20,11 @@ export function TermFields({ form, saved = false }: Props): ReactElement {
   const [start, end] = useWatch({ control: form.control, name: ['start_date', 'end_date'] });
   const startField = useField({ form, name: 'start_date' });
   const endField = useField({ form, name: 'end_date' });
-  const [endIsSet, setEndIsSet] = useState(saved);
+  const [endIsSet, setEndIsSet] = useState(false);
 
   const moveStart = (day: Day | null): void => {
     startField.onChange(day);
-    if (day !== null && (!endIsSet || day > end)) {
+    if (day !== null && (!(saved || endIsSet) || day > end)) {
       endField.onChange(addDays(day, daysBetween(start, end)));
     }
   };

@@ -1,9 +1,12 @@
 import { classColour, type ClassTemplate } from '@studio/core';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   dotted,
+  formatDay,
   formatMinutes,
   formatWallTime,
   weekdayName,
@@ -18,13 +21,13 @@ interface Props {
   trailingFor?: (template: ClassTemplate) => ReactNode;
 }
 
-/** A term's classes under their weekdays. */
+/** A term's classes under their weekdays, then its one-offs. */
 export function Timetable({ classes, onOpen, trailingFor }: Props): ReactElement {
   const { t } = useTranslation();
   if (classes.length === 0) return <Txt tone="secondary">{t('classes.none')}</Txt>;
 
   const row = (template: ClassTemplate): ReactElement => {
-    const { id, name, ended, generated, enrolled_count: booked, capacity } = template;
+    const { id, name, date, listed, ended, generated, enrolled_count: booked, capacity } = template;
     const status = ended
       ? { label: t('classes.ended') }
       : ({ label: t('schedule.booked', { booked, capacity }), glyph: 'clients' } as const);
@@ -33,12 +36,14 @@ export function Timetable({ classes, onOpen, trailingFor }: Props): ReactElement
         key={id}
         title={name}
         detail={dotted(
+          date && formatDay(date),
           formatWallTime(template.start_time),
           formatMinutes(template.duration_min),
           template.location,
+          !listed && t('classes.private'),
         )}
         stripe={classColour(name)}
-        pill={trailingFor ? undefined : status}
+        pill={trailingFor || (date && !ended) ? undefined : status}
         pills={
           generated || ended || trailingFor
             ? []
@@ -50,21 +55,27 @@ export function Timetable({ classes, onOpen, trailingFor }: Props): ReactElement
     );
   };
 
+  const [weekly, oneOffs] = partition(classes, { date: null });
+  const groups = [
+    ...WEEKDAYS_FROM_MONDAY.map((weekday) => ({
+      title: weekdayName(weekday),
+      members: weekly.filter((template) => template.weekday === weekday),
+    })),
+    { title: t('classes.oneOffs'), members: sortBy(oneOffs, 'date') },
+  ];
   return (
     <>
-      {WEEKDAYS_FROM_MONDAY.map((weekday) => {
-        const onDay = classes.filter((template) => template.weekday === weekday);
-        return (
-          onDay.length > 0 && (
-            <Fragment key={weekday}>
+      {groups.map(
+        ({ title, members }) =>
+          members.length > 0 && (
+            <Fragment key={title}>
               <Txt role="heading" variant="label" tone="secondary">
-                {weekdayName(weekday)}
+                {title}
               </Txt>
-              {onDay.map(row)}
+              {members.map(row)}
             </Fragment>
-          )
-        );
-      })}
+          ),
+      )}
     </>
   );
 }

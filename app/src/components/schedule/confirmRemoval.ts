@@ -1,5 +1,6 @@
 import type { Removal } from '@studio/core';
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 
 import { ask } from '../common';
 import { refundNote } from '../credits/refundNote';
@@ -10,6 +11,7 @@ interface Wording {
   effects: (string | false)[];
   confirmLabel: string;
   cancelLabel?: string;
+  children?: ReactNode;
 }
 
 /** An effect, for cancelling sessions whose registers hold this many marks. */

@@ -7,6 +7,7 @@ import {
   sessionApi,
   type Term,
   termApi,
+  seatApi,
 } from '@studio/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -41,6 +42,17 @@ const template: ClassTemplate = {
   description: '',
   address: '',
   enrolled_count: 0,
+  term_places_left: 12,
+};
+
+const makeUp = {
+  id: 'a-make-up',
+  client_id: client.id,
+  session_id: 'missed',
+  name: 'Barre',
+  date: session.date,
+  expires_on: term.end_date,
+  booking_id: null,
 };
 
 function aServer(): ReturnType<typeof fakeServer> {
@@ -51,6 +63,8 @@ function aServer(): ReturnType<typeof fakeServer> {
   server.on(sessionApi.list, () => onePage([session]));
   server.on(bookingApi.list, () => onePage([]));
   server.on(packApi.list, () => onePage([]));
+  server.on(seatApi.coming, () => ({ items: [] }));
+  server.on(seatApi.makeUps, () => onePage([makeUp]));
   return server;
 }
 
@@ -71,17 +85,20 @@ test('a client is enrolled from the start of a term to come, at the price typed'
   ]);
 });
 
-test('a make-up class is a drop-in that costs nothing, and a pack place needs a pack', async () => {
+test('a make-up is offered first, and a pack place needs a pack', async () => {
   const sent = aServer().on(bookingApi.create, () => {
     throw failure.dropped();
   });
   await renderScreen(<BookSessionSheet client={client} onClose={jest.fn()} />);
   await press('button', /^Mat Pilates/);
+  expect(await screen.findByRole('radio', { name: 'Make-up' })).toBeChecked();
   await press('radio', 'Pack');
   expect(screen.getByRole('button', { name: /^Book session/ })).toBeDisabled();
   await press('radio', 'Make-up');
   await press('button', /^Book session/);
   await waitFor(() =>
-    expect(sent).toMatchObject([{ body: { type: 'drop_in', amount: 0, session_id: session.id } }]),
+    expect(sent).toMatchObject([
+      { body: { type: 'drop_in', make_up: true, session_id: session.id } },
+    ]),
   );
 });

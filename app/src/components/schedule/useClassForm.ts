@@ -1,4 +1,4 @@
-import { classFields, type ClassTemplate } from '@studio/core';
+import { classFields, type ClassTemplate, field } from '@studio/core';
 import { useState } from 'react';
 import type { z } from 'zod';
 
@@ -7,24 +7,29 @@ import { newId } from '../../services/ids';
 import type { ClassPlan } from '../../utils/classes';
 import { useZodForm, type ZodForm } from '../editing';
 
-export type ClassValues = z.output<typeof classFields>;
+/** With a `date` it is a one-off, and the server takes no notice of its weekday or term price. */
+const classForm = classFields.extend({ date: field.day.nullable() });
+
+export type ClassValues = z.output<typeof classForm>;
 
 export interface ClassEditing {
   id: string;
-  form: ZodForm<z.input<typeof classFields>, ClassValues>;
+  isNew: boolean;
+  form: ZodForm<z.input<typeof classForm>, ClassValues>;
   save: (termId: string, values: ClassValues) => Promise<ClassTemplate | undefined>;
   busy: boolean;
 }
 
 /** Edits a class, or makes one from a plan. It keeps one id, so saving again never makes a second. */
 export function useClassForm(first: ClassPlan & { id?: string }): ClassEditing {
-  const form = useZodForm(classFields, first);
+  const form = useZodForm(classForm, first);
   const create = useCreateClass({ form });
   const update = useUpdateClass({ form });
   const [id] = useState(() => first.id ?? newId());
   const isListed = useClasses().data?.some((template) => template.id === id) ?? false;
   return {
     id,
+    isNew: first.id === undefined,
     form,
     busy: create.busy || update.busy,
     save: (term_id, body) =>

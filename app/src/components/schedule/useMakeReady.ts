@@ -15,7 +15,8 @@ export function useMakeReady(): MakeReady {
   return {
     busy: generate.busy || activate.busy,
     run: async ({ id, status }) =>
-      (await generate.run({ body: { term_id: id } })) !== undefined &&
-      (status !== 'draft' || (await activate.run({ id })) !== undefined),
+      (await (status === 'draft'
+        ? activate.run({ id })
+        : generate.run({ body: { term_id: id } }))) !== undefined,
   };
 }

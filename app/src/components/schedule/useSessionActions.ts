@@ -5,36 +5,36 @@ import { useCancelSession } from '../../data/sessions';
 import { useNavigation } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';
 import type { MenuItem } from '../common';
-import { confirmRemoval, marksWarning } from './confirmRemoval';
-import { offerMessage } from './tellBooked';
+import { marksWarning } from './confirmRemoval';
+import { useCallOff } from './useCallOff';
+import { useRestore } from './useRestore';
 import { useWhenOnline } from './useWhenOnline';
 
-/** Items for a `MenuSheet`: move or relocate, and cancel. `marks` is how many it holds. */
+/** Items for a `MenuSheet`: move, and cancel or restore. `marks` is how many it holds. */
 export function useSessionActions(session: Session, marks: number): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cancellation = useCancelSession();
   const whenOnline = useWhenOnline();
+  const callOff = useCallOff();
+  const restore = useRestore(session);
+  const { id, name, date } = session;
+  if (restore) {
+    const label = t('schedule.restore.action');
+    return [whenOnline({ glyph: 'undo', label, onPress: () => void restore() })];
+  }
   if (session.status === 'cancelled') return [];
-  const { id, name, date, booked_count } = session;
 
-  const cancel = async (): Promise<void> => {
-    const confirmed = await confirmRemoval(
-      { session_id: id },
-      {
-        title: t('schedule.cancel.title', { name, day: formatDay(date) }),
-        effects: [marksWarning(marks), t('schedule.cancel.message')],
-        confirmLabel: t('schedule.cancel.confirm'),
-      },
-    );
-    if (!confirmed || !(await cancellation.run({ id }))) return;
-    await offerMessage({
-      title: t('schedule.cancel.done'),
-      count: booked_count,
-      audience: { type: 'session', id },
-      body: t('schedule.cancel.body'),
+  const cancel = (): Promise<void> =>
+    callOff({
+      target: { session_id: id },
+      title: t('schedule.cancel.title', { name, day: formatDay(date) }),
+      effects: () => [marksWarning(marks), t('schedule.cancel.message')],
+      confirmLabel: t('schedule.cancel.confirm'),
+      run: (body) => cancellation.run({ id, body }),
+      done: () => t('schedule.cancel.done'),
+      body: (gets) => t('schedule.cancel.body', { gets }),
     });
-  };
 
   return [
     whenOnline({

@@ -11,7 +11,7 @@ import { useZodForm, type ZodForm } from '../editing';
 export type TermValues = z.output<typeof termFields>;
 export type TermForm = ZodForm<z.input<typeof termFields>, TermValues>;
 
-interface TermEditing {
+export interface TermEditing {
   form: TermForm;
   save: (values: TermValues) => Promise<Term | undefined>;
   busy: boolean;

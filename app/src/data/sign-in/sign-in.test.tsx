@@ -33,7 +33,7 @@ import {
   useToday,
 } from '.';
 
-const register = { session: aSession(), term_status: 'active' as const, entries: [] };
+const register = { session: aSession(), term_status: 'active' as const, entries: [], away: [] };
 const sent = { id: register.session.id };
 
 /** Loses everything in memory, as when the app is closed, and starts with no server. */

@@ -8,6 +8,17 @@ export const classes = {
   noSessions: 'No sessions yet',
   name: 'Class name',
   namePlaceholder: 'Mat Pilates',
+  repeats: 'How often',
+  weekly: 'Every week',
+  oneOff: 'One-off',
+  oneOffs: 'One-offs',
+  date: 'Date',
+  price: 'Price',
+  openRegister: 'Open the register',
+  private: 'Private',
+  listed: 'Show on my public page',
+  listedDetail: 'Anyone can see it and ask for a place',
+  privateDetail: 'Private: only its own clients see it',
   weekday: 'Weekday',
   startTime: 'Start time',
   duration: 'Duration (min)',
@@ -30,8 +41,13 @@ export const classes = {
     'This term is a draft, so a new term price also applies to clients already enrolled, unless they have made a payment or have their own price.',
   added: '{{name}} added',
   saved: 'Class saved',
+  savedFrom: 'Class moved, from {{day}}',
+  changeTitle: 'Change {{name}}?',
   changedBody:
-    'Hi {first_name}, from now on {{name}} is on {{weekday}} at {{time}}{{place}}.{{lost}} {studio}',
+    'Hi {first_name}, from {{from}}, {{name}} is on {{weekday}} at {{time}}{{place}}.{{until}}{{lost}} {studio}',
+  nowOn: 'now on',
+  asUsual: ' Until then it is as usual, on {{days}}.',
+  oneOffBody: 'Hi {first_name}, {{name}} is now on {{day}} at {{time}}{{place}}. {studio}',
   lose: {
     message_one:
       'The session on {{days}} cannot move: that week’s {{weekday}} is a day off or outside the term.',
@@ -48,9 +64,9 @@ export const classes = {
   end: {
     action: 'End class',
     title: 'End {{name}}?',
-    message: 'Its sessions to come are cancelled. Past registers and payments stay.',
+    message: 'Its sessions to come are cancelled, for good. Past registers and payments stay.',
     done: 'Class ended',
-    body: 'Hi {first_name}, sorry, {{name}} has ended and its remaining sessions are cancelled. {studio}',
+    body: 'Hi {first_name}, sorry, {{name}} has ended and its remaining sessions are cancelled.{{gets}} {studio}',
   },
   delete: {
     action: 'Delete class',
@@ -71,6 +87,7 @@ export const classes = {
     cell: {
       present: 'Present',
       absent: 'Absent',
+      away: 'Away',
       unmarked: 'Not marked',
       cancelled: 'Cancelled',
       unbooked: 'Not booked',

@@ -22,3 +22,4 @@ export { revenue } from './revenue';
 export { settings } from './settings';
 export { publishing } from './publishing';
 export { clientPages } from './client-pages';
+export { absences } from './absences';

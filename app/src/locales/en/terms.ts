@@ -39,6 +39,20 @@ export const terms = {
     confirm: 'Save and remove',
     saved: 'Term saved',
   },
+  change: {
+    title: 'Change the dates of {{name}}?',
+    closes:
+      'That last day has passed, so the term closes and takes no more bookings. To reopen it, move the last day to today or later.',
+    reopens: 'The term opens again.',
+    adds_one: 'It adds {{count}} booked session, on {{days}}.',
+    adds_other: 'It adds {{count}} booked sessions, on {{days}}.',
+    pricesStay: 'Nobody’s term price changes.',
+    confirm: 'Save dates',
+    body: 'Hi {first_name}, classes are on for {{on}}, and your place is kept.{{off}} {studio}',
+  },
+  endedNotice: 'This term closed when its last day passed.',
+  reopen: 'Reopen',
+  reopenHint: 'Choose today or later to open the term again.',
   close: {
     action: 'Close term',
     title: 'Close {{name}}?',
@@ -46,7 +60,7 @@ export const terms = {
     message_one: 'Its {{count}} session to come is cancelled. It cannot be opened again.',
     message_other: 'Its {{count}} sessions to come are cancelled. It cannot be opened again.',
     done: 'Term closed',
-    body: 'Hi {first_name}, sorry, the remaining classes of {{name}} are cancelled. {studio}',
+    body: 'Hi {first_name}, sorry, the remaining classes of {{name}} are cancelled.{{gets}} {studio}',
   },
   remove: {
     action: 'Delete term',
@@ -75,5 +89,6 @@ export const terms = {
     short_one: 'You will need {{count}} more credit before you activate it.',
     short_other: 'You will need {{count}} more credits before you activate it.',
     done: '{{name}} is ready as a draft',
+    started: 'You have already started {{name}}',
   },
 } as const;

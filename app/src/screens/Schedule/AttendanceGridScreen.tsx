@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { NothingYet, Screen } from '../../components/common';
 import { QueryView } from '../../components/data';
-import { useBookings } from '../../data/bookings';
 import { allOf, useReadAll } from '../../data/cache';
 import { useClass } from '../../data/classes';
 import { useClients } from '../../data/clients';
+import { useClassSeats } from '../../data/seats';
 import { useSessionsOf } from '../../data/sessions';
 import type { ScreenProps } from '../../navigation/routes';
 import { attendanceGrid } from '../../utils/attendance-grid';
@@ -22,7 +22,7 @@ export function AttendanceGridScreen({ route }: ScreenProps<'AttendanceGrid'>): 
   const template = useClass(query.class_id).data;
   const read = allOf({
     sessions: useSessionsOf(query),
-    bookings: useBookings(query),
+    seats: useClassSeats(query.class_id),
     marks: useReadAll(attendanceApi.list, { query }),
     clients: useClients(),
   });

@@ -10,7 +10,6 @@ import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useClassForm } from '../../components/schedule/useClassForm';
 import { allOf } from '../../data/cache';
 import { useClass, useClasses } from '../../data/classes';
-import { useSessionsOf } from '../../data/sessions';
 import { useTerm, useTerms } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewClassForm } from './NewClassForm';
@@ -37,7 +36,6 @@ function EditClass({ classId }: { classId: string }): ReactElement {
   const read = allOf({
     template,
     term: useTerm(template.data?.term_id),
-    sessions: useSessionsOf({ class_id: classId }),
   });
   return (
     <ReadScreen title={t('classes.edit')} read={read}>
@@ -64,7 +62,7 @@ function EditClassForm(saved: SavedClass): ReactElement {
       {term.status === 'draft' && template.enrolled_count > 0 ? (
         <Notice message={t('classes.draftNotice')} />
       ) : (
-        template.generated && <Notice message={t('classes.editNotice')} />
+        template.generated && !template.date && <Notice message={t('classes.editNotice')} />
       )}
       <ClassFields editing={editing} term={term} />
       <NewcomerFields form={editing.form} />

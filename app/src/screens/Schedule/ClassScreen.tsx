@@ -55,10 +55,11 @@ function ClassDetail({ template, read }: Props): ReactElement {
   const { end, remove } = useClassRemoval();
   const term = useTerm(template.term_id).data;
   const sessions = useSessionsOf({ class_id: template.id }).data;
-  const [list, setList] = useState<(typeof LISTS)[number]>('clientsTab');
   const [menuOpen, setMenuOpen] = useState(false);
-  const { id: classId, name, ended, enrolled_count: booked, capacity } = template;
+  const { id: classId, name, date, listed, ended } = template;
   const isRunning = !ended && term !== undefined && isOpen(term);
+  const [only] = date === null ? [] : (sessions ?? []);
+  const status = isRunning ? placesPill(template) : { label: t('classes.ended') };
 
   const removeAndLeave = async (): Promise<void> => {
     if (await remove(template)) navigation.goBack();
@@ -78,13 +79,22 @@ function ClassDetail({ template, read }: Props): ReactElement {
         { glyph: 'more', label: t('common.more'), onPress: () => setMenuOpen(true) },
       ]}
       footer={
-        isRunning && (
+        only ? (
           <ActionButton
             kind="main"
-            glyph="addClient"
-            label={t('enrolment.action')}
-            onPress={() => navigation.navigate('Enrol', { classId })}
+            label={t('classes.openRegister')}
+            onPress={() => navigation.navigate('Register', { sessionId: only.id })}
           />
+        ) : (
+          isRunning &&
+          date === null && (
+            <ActionButton
+              kind="main"
+              glyph="addClient"
+              label={t('enrolment.action')}
+              onPress={() => navigation.navigate('Enrol', { classId })}
+            />
+          )
         )
       }
     >
@@ -97,8 +107,62 @@ function ClassDetail({ template, read }: Props): ReactElement {
           formatMinutes(template.duration_min),
           template.location,
         )}
-        pills={[isRunning ? placesPill(template) : { label: t('classes.ended') }]}
+        pills={[
+          date === null ? status : { label: t('classes.oneOff') },
+          ...(listed ? [] : [{ label: t('classes.private'), glyph: 'lock' } as const]),
+        ]}
       />
+      {date === null ? (
+        <WeeklyDetail template={template} />
+      ) : (
+        <>
+          <FigureStrip
+            figures={[
+              { label: t('classes.price'), value: money(template.drop_in_price) },
+              { label: t('classes.capacity'), value: template.capacity },
+            ]}
+          />
+          <ClassSessions template={template} />
+        </>
+      )}
+      <MenuSheet
+        visible={menuOpen}
+        title={name}
+        onClose={() => setMenuOpen(false)}
+        items={[
+          {
+            glyph: 'messages',
+            label: t('classes.message'),
+            onPress: () =>
+              navigation.navigate('Compose', { audience: { type: 'class', id: classId } }),
+          },
+          isRunning &&
+            date === null &&
+            whenOnline({
+              glyph: 'calendarOff',
+              label: t('classes.end.action'),
+              onPress: () => void end(template),
+            }),
+          whenOnline({
+            glyph: 'delete',
+            label: t('classes.delete.action'),
+            danger: true,
+            onPress: () => void removeAndLeave(),
+          }),
+        ]}
+      />
+    </Screen>
+  );
+}
+
+function WeeklyDetail({ template }: Pick<Props, 'template'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const [list, setList] = useState<(typeof LISTS)[number]>('clientsTab');
+  const { id: classId, enrolled_count: booked, capacity } = template;
+  return (
+    <>
       <FigureStrip
         figures={[
           { label: t('enrolment.already'), value: t('schedule.booked', { booked, capacity }) },
@@ -125,32 +189,6 @@ function ClassDetail({ template, read }: Props): ReactElement {
       ) : (
         <ClassSessions template={template} />
       )}
-      <MenuSheet
-        visible={menuOpen}
-        title={name}
-        onClose={() => setMenuOpen(false)}
-        items={[
-          {
-            glyph: 'messages',
-            label: t('classes.message'),
-            onPress: () =>
-              navigation.navigate('Compose', { audience: { type: 'class', id: classId } }),
-          },
-          isRunning &&
-            sessions !== undefined &&
-            whenOnline({
-              glyph: 'calendarOff',
-              label: t('classes.end.action'),
-              onPress: () => void end(template, sessions),
-            }),
-          whenOnline({
-            glyph: 'delete',
-            label: t('classes.delete.action'),
-            danger: true,
-            onPress: () => void removeAndLeave(),
-          }),
-        ]}
-      />
-    </Screen>
+    </>
   );
 }

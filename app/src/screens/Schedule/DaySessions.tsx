@@ -3,13 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, GroupHeading, Txt } from '../../components/common';
-import { confirmRemoval, marksWarning } from '../../components/schedule/confirmRemoval';
+import { marksWarning } from '../../components/schedule/confirmRemoval';
 import { SessionRow } from '../../components/schedule/SessionRow';
-import {
-  entriesOf,
-  offerNoClassesMessage,
-  readBookedOn,
-} from '../../components/schedule/tellBooked';
+import { useCallOff } from '../../components/schedule/useCallOff';
 import { useOnline } from '../../data/connection';
 import { useCancelDay } from '../../data/sessions';
 import { useNow, useToday } from '../../data/sign-in';
@@ -28,33 +24,22 @@ export function DaySessions({ day, sessions }: Props): ReactElement {
   const now = useNow();
   const online = useOnline();
   const cancellation = useCancelDay();
+  const callOff = useCallOff();
 
-  const cancelDay = async (): Promise<void> => {
-    const bookedOn = await readBookedOn(sessions);
-    if (!bookedOn) return;
-    const notStarted = sessions.filter(({ starts_at }) => starts_at > now);
-    const earlyMarks = entriesOf(notStarted, bookedOn).filter(({ present }) => present !== null);
-    const confirmed = await confirmRemoval(
-      { date: day },
-      {
-        title: t('schedule.cancelDay.title', { day: formatDay(day) }),
-        effects: [
-          marksWarning(earlyMarks.length),
-          t('schedule.cancel.message'),
-          notStarted.length < sessions.length && t('schedule.cancelDay.keepsTaught'),
-        ],
-        confirmLabel: t('schedule.cancelDay.confirm'),
-      },
-    );
-    if (!confirmed) return;
-    const lost = (await cancellation.run({ body: { date: day } }))?.items;
-    if (lost === undefined) return;
-    await offerNoClassesMessage(
-      t('schedule.cancelDay.done', { count: lost.length }),
-      lost,
-      bookedOn,
-    );
-  };
+  const cancelDay = (): Promise<void> =>
+    callOff({
+      target: { date: day },
+      title: t('schedule.cancelDay.title', { day: formatDay(day) }),
+      effects: ({ marks }) => [
+        marksWarning(marks),
+        t('schedule.cancelDay.message'),
+        sessions.some(({ starts_at }) => starts_at <= now) && t('schedule.cancelDay.keepsTaught'),
+      ],
+      confirmLabel: t('schedule.cancelDay.confirm'),
+      run: (body) => cancellation.run({ body: { ...body, date: day } }),
+      done: (sums) => t('schedule.cancelDay.done', { count: sums.sessions }),
+      body: (gets) => t('schedule.cancelDay.body', { days: formatDay(day), gets }),
+    });
 
   return (
     <>

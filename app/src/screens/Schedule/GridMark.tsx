@@ -6,7 +6,7 @@ import { Glyph, layout, Txt } from '../../components/common';
 import { space, useLook } from '../../theme';
 import type { GridCell } from '../../utils/attendance-grid';
 
-const KEYED = ['present', 'absent', 'unmarked', 'cancelled'] as const;
+const KEYED = ['present', 'absent', 'away', 'unmarked', 'cancelled'] as const;
 
 /** Each state has a shape of its own, so the grid reads without colour. */
 export function GridMark({ cell }: { cell: GridCell }): ReactElement | null {
@@ -20,6 +20,8 @@ export function GridMark({ cell }: { cell: GridCell }): ReactElement | null {
       );
     case 'absent':
       return <Glyph name="close" tone="danger" size={16} weight="bold" />;
+    case 'away':
+      return <Glyph name="calendarOff" tone="muted" size={16} />;
     case 'unmarked':
       return <View style={[styles.ring, { borderColor: palette.muted }]} />;
     case 'cancelled':

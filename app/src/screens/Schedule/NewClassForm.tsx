@@ -1,8 +1,9 @@
 import { type ClassTemplate, type Term } from '@studio/core';
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, GroupHeading, Screen, toast, Txt } from '../../components/common';
+import { ChoiceField, GroupHeading, Screen, Segments, toast, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { useLeaveGuard } from '../../components/editing';
 import { ClassFields } from '../../components/schedule/ClassFields';
@@ -19,6 +20,7 @@ import { formatDateRange } from '../../utils/format';
 import { isOpen, termAround } from '../../utils/terms';
 
 const NEW_TERM = 'new';
+const KINDS = ['weekly', 'oneOff'] as const;
 
 interface Props {
   terms: readonly Term[];
@@ -39,7 +41,13 @@ export function NewClassForm({ terms, classes, termId }: Props): ReactElement {
   const newTerm = useTermForm(undefined);
   const generate = useGenerateSessions();
   const makeReady = useMakeReady();
+  const isOneOff = useWatch({ control: editing.form.control, name: 'date' }) !== null;
   useLeaveGuard(editing.form);
+
+  const setKind = (kind: (typeof KINDS)[number]): void => {
+    const firstDay = chosen && chosen.start_date > today ? chosen.start_date : today;
+    editing.form.setValue('date', kind === 'oneOff' ? firstDay : null);
+  };
 
   const saveNewTerm = async (): Promise<Term | undefined> =>
     (await newTerm.form.trigger()) ? newTerm.save(newTerm.form.getValues()) : undefined;
@@ -78,12 +86,18 @@ export function NewClassForm({ terms, classes, termId }: Props): ReactElement {
           onChange={setChoice}
         />
       )}
+      <Segments
+        label={t('classes.repeats')}
+        options={KINDS.map((value) => ({ value, label: t(`classes.${value}`) }))}
+        value={isOneOff ? 'oneOff' : 'weekly'}
+        onChange={setKind}
+      />
       <ClassFields editing={editing} term={chosen} />
       <NewcomerFields form={editing.form} />
       {!chosen && (
         <>
           <GroupHeading title={t('classes.itsTerm')} />
-          <Txt tone="secondary">{t('classes.itsTermHint')}</Txt>
+          {!isOneOff && <Txt tone="secondary">{t('classes.itsTermHint')}</Txt>}
           <TermFields form={newTerm.form} />
         </>
       )}

@@ -9,7 +9,7 @@ import {
 } from '@studio/core';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -32,13 +32,13 @@ import { allOf } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useClients } from '../../data/clients';
 import { useNow, useStudio, useToday } from '../../data/sign-in';
-import { useCopyTerm, useTerm } from '../../data/terms';
+import { useCopyTerm, useTerm, useTerms } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 import { newId } from '../../services/ids';
-import { nameWithDay } from '../../utils/classes';
+import { nameWithDay, takesTermPlaces } from '../../utils/classes';
 import { dotted } from '../../utils/format';
-import { planTerm } from '../../utils/terms';
+import { isOpen, planTerm } from '../../utils/terms';
 
 export function NextTermScreen({ route }: ScreenProps<'NextTerm'>): ReactElement {
   const { t } = useTranslation();
@@ -74,8 +74,19 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
   const [choosing, setChoosing] = useState(false);
   useLeaveGuard(form);
 
+  // Starting it twice, here or on another phone, opens the first copy.
+  const first = useTerms().data?.find(
+    (term) => term.copied_from === last.id && term.id !== id && isOpen(term),
+  );
+  useEffect(() => {
+    if (first === undefined) return;
+    form.markSaved();
+    toast({ message: t('terms.next.started', { name: first.name }) });
+    navigation.replace('Term', { termId: first.id });
+  }, [first, form, navigation, t]);
+
   // An ended class is not copied, so its clients have no place to keep.
-  const copied = useMemo(() => classes.filter(({ ended }) => !ended), [classes]);
+  const copied = useMemo(() => classes.filter(takesTermPlaces), [classes]);
   const options = useMemo(() => {
     const byClient = groupBy(bookings, 'client_id');
     return clients.flatMap((client) => {

@@ -6,10 +6,12 @@ import { View } from 'react-native';
 import { layout, Screen, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { FormDate, FormText, FormTime, useLeaveGuard, useZodForm } from '../../components/editing';
+import { confirmWarnings, foresee, warningsOf } from '../../components/schedule/foresee';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { atPlace, offerMessage } from '../../components/schedule/tellBooked';
 import { useSession, useUpdateSession } from '../../data/sessions';
 import { useTerm } from '../../data/terms';
+import { fetchEffects } from '../../data/timetable';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dotted, formatLongDay, formatWallTime } from '../../utils/format';
@@ -34,6 +36,9 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   const was = t('schedule.when', { day: formatLongDay(date), time: formatWallTime(start_time) });
 
   const save = form.submit(async (body) => {
+    const effects = await foresee(fetchEffects({ session_id: id, changes: body }), form);
+    const title = t('schedule.edit.confirmTitle');
+    if (!effects || !(await confirmWarnings(title, warningsOf(effects)))) return;
     const saved = await update.run({ id, body });
     if (saved === undefined) return;
     navigation.goBack();
@@ -41,7 +46,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
     const place = saved.location === location ? '' : atPlace(saved.location);
     void offerMessage({
       title: t('schedule.edit.saved'),
-      count: moved || place !== '' ? saved.booked_count : 0,
+      count: (moved || place !== '') && !effects.into_past ? saved.booked_count : 0,
       audience: { type: 'session', id },
       body: moved
         ? t('schedule.edit.movedBody', { was, place })

@@ -1,26 +1,19 @@
-import { isTeachingDay, type Session, type Term } from '@studio/core';
+import type { Term } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common';
 import { OnlineButton } from '../../components/data';
-import { FormText, useLeaveGuard } from '../../components/editing';
-import { confirmRemoval } from '../../components/schedule/confirmRemoval';
+import { FormDate, FormText, useLeaveGuard } from '../../components/editing';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
-import {
-  listDays,
-  offerNoClassesMessage,
-  readBookedOn,
-} from '../../components/schedule/tellBooked';
 import { TermFields } from '../../components/schedule/TermFields';
 import { type TermValues, useTermForm } from '../../components/schedule/useTermForm';
-import { allOf } from '../../data/cache';
-import { useNow } from '../../data/sign-in';
-import { useSessionsOf } from '../../data/sessions';
+import { useToday } from '../../data/sign-in';
 import { useTerm } from '../../data/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
-import { isOpen, isToCome } from '../../utils/terms';
+import { isOpen } from '../../utils/terms';
+import { useTermChange } from './useTermChange';
 
 export function TermEditorScreen({ route }: ScreenProps<'TermEditor'>): ReactElement {
   const termId = route.params?.termId;
@@ -29,51 +22,25 @@ export function TermEditorScreen({ route }: ScreenProps<'TermEditor'>): ReactEle
 
 function SavedTerm({ termId }: { termId: string }): ReactElement {
   const { t } = useTranslation();
-  const read = allOf({ term: useTerm(termId), sessions: useSessionsOf({ term_id: termId }) });
   return (
-    <ReadScreen title={t('terms.edit')} read={read}>
-      {(loaded) => <TermForm {...loaded} />}
+    <ReadScreen title={t('terms.edit')} read={useTerm(termId)}>
+      {(term) => <TermForm term={term} />}
     </ReadScreen>
   );
 }
 
-function TermForm({ term, sessions = [] }: { term?: Term; sessions?: Session[] }): ReactElement {
+function TermForm({ term }: { term?: Term }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
-  const { form, save, busy } = useTermForm(term);
+  const today = useToday();
+  const editing = useTermForm(term);
+  const { form, save, busy } = editing;
+  const change = useTermChange(editing);
   useLeaveGuard(form);
 
   const add = async (values: TermValues): Promise<void> => {
     const added = await save(values);
     if (added) navigation.replace('Term', { termId: added.id });
-  };
-
-  const change = async (saved: Term, changes: TermValues): Promise<void> => {
-    const lost = sessions.filter(
-      (session) =>
-        isToCome(session, now) &&
-        session.booked_count > 0 &&
-        !isTeachingDay({ ...saved, ...changes }, session.date),
-    );
-    const confirmed =
-      lost.length === 0 ||
-      (await confirmRemoval(
-        { term_id: saved.id, changes },
-        {
-          title: t('terms.lose.title', { count: lost.length }),
-          effects: [
-            t('terms.lose.message', { days: listDays(lost) }),
-            t('schedule.cancel.paidDropIns'),
-          ],
-          confirmLabel: t('terms.lose.confirm'),
-        },
-      ));
-    // Nobody has been told a draft's dates yet.
-    const bookedOn = confirmed && (await readBookedOn(saved.status === 'active' ? lost : []));
-    if (!bookedOn || !(await save(changes))) return;
-    navigation.goBack();
-    void offerNoClassesMessage(t('terms.lose.saved'), lost, bookedOn);
   };
 
   const submit = form.submit((values) => (term ? change(term, values) : add(values)));
@@ -86,6 +53,15 @@ function TermForm({ term, sessions = [] }: { term?: Term; sessions?: Session[] }
         <FormText form={form} name="name" label={t('terms.name')} />
       ) : (
         <TermFields form={form} saved={term !== undefined} />
+      )}
+      {term?.closed_by === 'last_day' && (
+        <FormDate
+          form={form}
+          name="end_date"
+          label={t('terms.end')}
+          hint={t('terms.reopenHint')}
+          min={today}
+        />
       )}
     </Screen>
   );

@@ -95,6 +95,13 @@ function TermDetail({ term, classes, sessions, read }: Props): ReactElement {
       {isDraft && (
         <Notice tone="warning" title={t('terms.notPublic')} message={t('terms.draftNotice')} />
       )}
+      {term.closed_by === 'last_day' && (
+        <Notice
+          tone="neutral"
+          message={t('terms.endedNotice')}
+          action={{ label: t('terms.reopen'), onPress: edit }}
+        />
+      )}
       <RowGroup>
         <ValueRow
           label={t('terms.daysOff')}
@@ -166,9 +173,6 @@ function TermDetail({ term, classes, sessions, read }: Props): ReactElement {
         termId={termId}
         visible={sheet === 'activate'}
         onClose={() => setSheet(null)}
-        onActivated={() => {
-          if (classes.some(({ generated, ended }) => !generated && !ended)) void generate();
-        }}
       />
     </Screen>
   );

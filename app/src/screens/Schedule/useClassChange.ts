@@ -1,84 +1,74 @@
-import {
-  type ClassTemplate,
-  isTeachingDay,
-  plannedTiming,
-  type Term,
-  type Session,
-} from '@studio/core';
-import uniq from 'lodash/uniq';
+import type { ClassTemplate, Term } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
-import {
-  atPlace,
-  entriesOf,
-  listDays,
-  offerMessage,
-  readBookedOn,
-} from '../../components/schedule/tellBooked';
+import { confirmWarnings, foresee, warningsOf } from '../../components/schedule/foresee';
+import { atPlace, listDays, offerMessage } from '../../components/schedule/tellBooked';
 import type { ClassEditing, ClassValues } from '../../components/schedule/useClassForm';
-import { useNow, useStudio } from '../../data/sign-in';
+import { fetchEffects } from '../../data/timetable';
 import { useNavigation } from '../../navigation/use-navigation';
-import { formatWallTime, weekdayName } from '../../utils/format';
-import { isToCome } from '../../utils/terms';
-
-const AFFECTS_CLIENTS = ['weekday', 'start_time', 'location'] as const;
+import { formatDay, formatLongDay, formatWallTime, weekdayName } from '../../utils/format';
 
 export interface SavedClass {
   template: ClassTemplate;
   term: Term;
-  sessions: Session[];
 }
 
 /**
- * Saves an edit to a class. It asks first if a new weekday would lose booked sessions, and
- * afterwards offers to tell everyone booked, drop-ins included.
+ * Saves an edit to a class. It asks first if booked sessions would be lost or anything else may
+ * surprise her, and afterwards offers to tell everyone booked, drop-ins included.
  */
 export function useClassChange(
-  { template, term, sessions }: SavedClass,
+  { template, term }: SavedClass,
   editing: ClassEditing,
 ): (changes: ClassValues) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timezone } = useStudio();
-  const now = useNow();
-  const booked = sessions.filter((session) => isToCome(session, now) && session.booked_count > 0);
 
   return async (changes) => {
+    const edit = {
+      class_id: template.id,
+      changes: { ...changes, date: changes.date ?? undefined },
+    };
+    const effects = await foresee(fetchEffects(edit), editing.form);
+    if (effects === undefined) return;
+    const { removed, bookings_lost, first_moved, unmoved, client_ids } = effects;
     const weekday = weekdayName(changes.weekday);
-    const lost = booked.filter(
-      (session) => !isTeachingDay(term, plannedTiming(session, changes, timezone, now).date),
-    );
-    const loss = { count: lost.length, days: listDays(lost), weekday };
-    const confirmed =
-      lost.length === 0 ||
-      (await confirmRemoval(
-        { class_id: template.id, changes },
-        {
+    const loss = { count: removed.length, days: listDays(removed), weekday };
+    const warnings = warningsOf(effects);
+    const confirmed = await (removed.length > 0
+      ? confirmRemoval(edit, {
           title: t('terms.lose.title', loss),
-          effects: [t('classes.lose.message', loss), t('schedule.cancel.paidDropIns')],
+          effects: [
+            t('classes.lose.message', loss),
+            bookings_lost > 0 && t('schedule.cancel.singles', { count: bookings_lost }),
+            ...warnings,
+          ],
           confirmLabel: t('terms.lose.confirm'),
-        },
-      ));
-    // Nobody has been told a draft's times yet.
-    const isNews =
-      term.status === 'active' && AFFECTS_CLIENTS.some((key) => changes[key] !== template[key]);
-    const bookedOn = confirmed && (await readBookedOn(isNews ? booked : []));
-    if (!bookedOn || !(await editing.save(term.id, changes))) return;
+        })
+      : confirmWarnings(t('classes.changeTitle', { name: template.name }), warnings));
+    if (!confirmed || !(await editing.save(term.id, changes))) return;
     navigation.goBack();
 
-    const client_ids = uniq(entriesOf(booked, bookedOn).map(({ client }) => client.id));
+    const news = {
+      name: changes.name,
+      weekday,
+      time: formatWallTime(changes.start_time),
+      place: atPlace(changes.location ?? ''),
+      from: first_moved ? formatLongDay(first_moved) : t('classes.nowOn'),
+      until: unmoved.length > 0 ? t('classes.asUsual', { days: listDays(unmoved) }) : '',
+      lost: removed.length > 0 ? t('classes.lose.told', loss) : '',
+    };
     void offerMessage({
-      title: t('classes.saved'),
-      count: client_ids.length,
+      title: first_moved
+        ? t('classes.savedFrom', { day: formatDay(first_moved) })
+        : t('classes.saved'),
+      // Nobody has been told a draft's times yet.
+      count: term.status === 'active' ? client_ids.length : 0,
       audience: { type: 'manual', client_ids },
-      body: t('classes.changedBody', {
-        name: changes.name,
-        weekday,
-        time: formatWallTime(changes.start_time),
-        place: atPlace(changes.location ?? ''),
-        lost: lost.length > 0 ? t('classes.lose.told', loss) : '',
-      }),
+      body: changes.date
+        ? t('classes.oneOffBody', { ...news, day: formatLongDay(changes.date) })
+        : t('classes.changedBody', news),
     });
   };
 }

@@ -2,20 +2,17 @@ import { type Session, type Term } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { ask, toast } from '../../components/common';
-import { confirmRemoval } from '../../components/schedule/confirmRemoval';
-import { offerNoClassesMessage, readBookedOn } from '../../components/schedule/tellBooked';
+import { useCallOff } from '../../components/schedule/useCallOff';
 import { useGenerateSessions } from '../../data/sessions';
-import { useNow } from '../../data/sign-in';
 import { useCloseTerm, useDeleteTerm } from '../../data/terms';
 import { useNavigation } from '../../navigation/use-navigation';
-import { isToCome } from '../../utils/terms';
 
 type TermActions = Record<'generate' | 'close' | 'remove', () => Promise<void>>;
 
 export function useTermActions({ id, name }: Term, sessions: readonly Session[]): TermActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
+  const callOff = useCallOff();
   const generation = useGenerateSessions();
   const closing = useCloseTerm();
   const removal = useDeleteTerm();
@@ -30,21 +27,16 @@ export function useTermActions({ id, name }: Term, sessions: readonly Session[])
       });
     },
 
-    close: async () => {
-      const lost = sessions.filter((session) => isToCome(session, now));
-      const confirmed = await confirmRemoval(
-        { term_id: id },
-        {
-          title: t('terms.close.title', { name }),
-          effects: [t('terms.close.message', { count: lost.length })],
-          confirmLabel: t('terms.close.action'),
-        },
-      );
-      const bookedOn = confirmed && (await readBookedOn(lost));
-      if (!bookedOn || !(await closing.run({ id }))) return;
-      const body = t('terms.close.body', { name });
-      await offerNoClassesMessage(t('terms.close.done'), lost, bookedOn, body);
-    },
+    close: () =>
+      callOff({
+        target: { term_id: id },
+        title: t('terms.close.title', { name }),
+        effects: (sums) => [t('terms.close.message', { count: sums.sessions })],
+        confirmLabel: t('terms.close.action'),
+        run: (body) => closing.run({ id, body }),
+        done: () => t('terms.close.done'),
+        body: (gets) => t('terms.close.body', { name, gets }),
+      }),
 
     remove: async () => {
       const confirmed = await ask({

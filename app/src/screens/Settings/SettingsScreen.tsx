@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AbsenceSetting } from '../../components/absences/AbsenceSetting';
 import {
   BrandMark,
   Card,
@@ -132,6 +133,11 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('settings.title')}>
       <GroupHeading title={t('settings.groups.studio')} />
       <StudioRows />
+      <GroupHeading title={t('absences.settings.group')} />
+      <RowGroup>
+        <AbsenceSetting name="notice_hours" />
+        <AbsenceSetting name="make_ups_per_term" />
+      </RowGroup>
       <GroupHeading title={t('settings.groups.online')} />
       <PublishingRows />
       <GroupHeading title={t('settings.groups.appearance')} />

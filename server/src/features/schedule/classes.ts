@@ -6,10 +6,11 @@ import {
   type ClassTemplate,
   type NewClass,
   type Page,
+  termPlacesLeft,
   weekdayOf,
 } from '@studio/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { omit } from 'lodash-es';
+import { groupBy, omit } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
@@ -43,12 +44,28 @@ function countedClasses(scope: Scope): SelectQueryBuilder<Tables, 'classes', Cou
     ]);
 }
 
-function classView(scope: Scope, row: CountedClass): ClassTemplate {
-  return {
-    ...row,
-    drop_in_price: decimal(scope, row.drop_in_price),
-    term_price: decimal(scope, row.term_price),
-  };
+/** Until a class has sessions, its capacity is all there is to go by. A one-off has no term places. */
+async function classViews(scope: Scope, rows: CountedClass[]): Promise<ClassTemplate[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map(({ id }) => id);
+  const ahead = await scope.db
+    .selectFrom('sessions')
+    .select(['class_id', 'capacity', 'booked_count', 'held_count'])
+    .where('class_id', 'in', ids)
+    .where('starts_at', '>', scope.now)
+    .where('cancelled_by', 'is', null)
+    .execute();
+  const aheadOf = groupBy(ahead, 'class_id');
+  return rows.map((row) => {
+    const planned = { capacity: row.capacity, booked_count: row.enrolled_count };
+    const sessions = row.generated ? (aheadOf[row.id] ?? []) : [planned];
+    return {
+      ...row,
+      drop_in_price: decimal(scope, row.drop_in_price),
+      term_price: decimal(scope, row.term_price),
+      term_places_left: row.date === null ? termPlacesLeft(sessions) : null,
+    };
+  });
 }
 
 export function findClass(scope: Scope, id: string): Promise<ClassRow> {
@@ -60,15 +77,20 @@ export function classesOfTerm(scope: Scope, termId: string): Promise<ClassRow[]>
 }
 
 export async function getClass(scope: Scope, id: string): Promise<ClassTemplate> {
-  const query = countedClasses(scope).where('id', '=', id);
-  return classView(scope, await query.executeTakeFirstOrThrow(() => notFound('class')));
+  const [template] = await classViews(
+    scope,
+    await countedClasses(scope).where('id', '=', id).execute(),
+  );
+  if (!template) throw notFound('class');
+  return template;
 }
 
 export async function listClasses(scope: Scope, query: ClassQuery): Promise<Page<ClassTemplate>> {
   await requireReferences(scope, query);
   const classes = matching(countedClasses(scope), { term_id: query.term_id });
   const bySlot = scope.db.selectFrom(classes.as('listed')).selectAll();
-  return pageOf(bySlot, query, { by: ['slot', 'id'] }, (row) => classView(scope, row));
+  const page = await pageOf(bySlot, query, { by: ['slot', 'id'] }, (row) => row);
+  return { ...page, items: await classViews(scope, page.items) };
 }
 
 export async function createClass(scope: Scope, input: NewClass): Promise<ClassRow> {

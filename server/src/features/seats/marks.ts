@@ -40,6 +40,16 @@ export async function marked(
   return new Set(marks.map((mark) => mark[of]));
 }
 
+export async function countMarks(scope: Scope, sessionIds: readonly string[]): Promise<number> {
+  if (sessionIds.length === 0) return 0;
+  const { count } = await scope.db
+    .selectFrom('attendance')
+    .select(({ fn }) => fn.count<number>('present').as('count'))
+    .where('session_id', 'in', sessionIds)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export async function saveMark(scope: Scope, mark: Mark): Promise<void> {
   const { present, marked_at, booking_id, pack_id } = mark;
   await scope.db

@@ -16,6 +16,8 @@ export interface Question {
   /** `null` leaves only the confirm button, for a prompt that just informs. */
   cancelLabel?: string | null;
   danger?: boolean;
+  /** Under the message, such as a choice that goes with the answer. */
+  children?: ReactNode;
 }
 
 interface Props extends Question {
@@ -24,7 +26,6 @@ interface Props extends Question {
   confirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  children?: ReactNode;
 }
 
 export function Prompt({
