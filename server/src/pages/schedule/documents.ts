@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
@@ -42,6 +43,8 @@ interface Prepared {
 export type Render = () => RenderedPage | Promise<RenderedPage>;
 
 async function prepare(render: Render, encoding: Encoding): Promise<Prepared> {
+  // Reading a large studio's listing has just taken this turn, so others go first.
+  await nextTurn();
   const page = await render();
   const tag = `"${createHash('sha256').update(page.body).digest('base64url').slice(0, 20)}"`;
   const unchanged = {
