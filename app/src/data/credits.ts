@@ -1,6 +1,7 @@
 import {
   type ActionClient,
   type Billing,
+  type CostlyRequest,
   type CreditAction,
   creditApi,
   type CreditQuote,
@@ -49,6 +50,10 @@ export function fetchStatementCsv(termId: string): Promise<string> {
 
 export function useCreditUsage(): Read<CreditUsage> {
   return useRead(creditApi.usage, {});
+}
+
+export function useCostlyRequests(): CostlyRequest[] {
+  return useRead(creditApi.costlyRequests, {}).data?.items ?? [];
 }
 
 export function useTermCharge(termId: string): Read<TermCharge> {

@@ -1,4 +1,13 @@
-import { type Billing, type Day, fullName, type Instant, termApi } from '@studio/core';
+import {
+  type Billing,
+  type CostlyRequest,
+  creditApi,
+  type Day,
+  fullName,
+  type Instant,
+  signupApi,
+  termApi,
+} from '@studio/core';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
@@ -6,19 +15,19 @@ import uniqBy from 'lodash/uniqBy';
 import { draftsDue, dueFrom } from '../utils/credit-outlook';
 import { ApiError, call } from './api';
 import { refreshReads } from './cache';
-import { useBilling } from './credits';
+import { useBilling, useCostlyRequests } from './credits';
 import { currentQueue, useQueue } from './queue/account-queue';
 import type { QueueItem } from './queue/items';
 import { useToday } from './sign-in';
 
 /** Something that only the balance has stopped. */
 export interface Waiting {
-  kind: 'activation' | 'walk_in';
+  kind: 'activation' | 'walk_in' | 'request' | 'offer';
   /** Equal for two things that one credit covers. */
   key: string;
   /** The client, or the term to activate. */
   who: string;
-  /** The class, and the day where it is one session. */
+  /** The class. */
   place?: string;
   date: Day | null;
   since: Instant | Day;
@@ -46,6 +55,19 @@ function walkIns(items: readonly QueueItem[]): Waiting[] {
     }));
 }
 
+function requests(costly: readonly CostlyRequest[]): Waiting[] {
+  return costly.map(({ id, client_id, term_id, date, ...request }) => ({
+    kind: request.needs_credit ? 'offer' : 'request',
+    key: `${client_id} ${term_id}`,
+    who: request.client_name,
+    place: request.name,
+    date,
+    since: request.requested_at,
+    needed: 1,
+    finish: () => call(signupApi.accept, { id, body: { notify: true } }),
+  }));
+}
+
 function activations(billing: Billing, today: Day): Waiting[] {
   return draftsDue(billing, today)
     .filter(({ needed }) => needed > 0)
@@ -64,30 +86,43 @@ export function creditsFor(waiting: readonly Waiting[]): number {
   return sumBy(uniqBy(waiting, 'key'), 'needed');
 }
 
-/** Oldest first. A draft that is due waits only while the balance cannot cover everything. */
+/** She has not said yes to these yet, so no purchase finishes them unless she asks it to. */
+function isHersToDecide({ kind }: Waiting): boolean {
+  return kind === 'activation' || kind === 'request';
+}
+
+/** Oldest first. What is hers to decide waits only while the balance cannot cover everything. */
 export function useWaitingForCredits(): Waiting[] {
   const today = useToday();
   const billing = useBilling().data;
-  const stopped = walkIns(useQueue(({ items }) => items));
-  const all = [...stopped, ...(billing ? activations(billing, today) : [])];
-  return sortBy(creditsFor(all) > (billing?.credit_balance ?? 0) ? all : stopped, 'since');
+  const all = [
+    ...walkIns(useQueue(({ items }) => items)),
+    ...requests(useCostlyRequests()),
+    ...(billing ? activations(billing, today) : []),
+  ];
+  const isShort = billing !== undefined && creditsFor(all) > billing.credit_balance;
+  return sortBy(isShort ? all : all.filter((each) => !isHersToDecide(each)), 'since');
 }
 
-/** A term is never activated unasked, so a purchase finishes only those in this list. */
 let asked: readonly Waiting[] = [];
 
-export function activateOnPurchase(waiting: readonly Waiting[]): void {
-  asked = waiting.filter(({ kind }) => kind === 'activation');
+/** Says which of the things that are hers to decide the next purchase is for. */
+export function finishOnPurchase(waiting: readonly Waiting[]): void {
+  asked = waiting.filter(isHersToDecide);
 }
 
-/** Whatever still cannot be done stays in the list. Says whether anything was waiting. */
+/** Whatever cannot be done stays in the list. */
+function leaveWaiting(error: unknown): undefined {
+  if (!(error instanceof ApiError)) throw error;
+}
+
+/** Says whether anything was waiting. */
 export async function finishWaiting(): Promise<boolean> {
-  const waiting = sortBy([...asked, ...walkIns(currentQueue().items)], 'since');
-  for (const { finish } of waiting) {
-    await finish().catch((error: unknown) => {
-      if (!(error instanceof ApiError)) throw error;
-    });
-  }
+  const chosen = asked;
+  const costly = await call(creditApi.costlyRequests, {}).catch(leaveWaiting);
+  const offers = requests(costly?.items ?? []).filter((each) => !isHersToDecide(each));
+  const waiting = sortBy([...chosen, ...offers, ...walkIns(currentQueue().items)], 'since');
+  for (const { finish } of waiting) await finish().catch(leaveWaiting);
   await refreshReads();
   return waiting.length > 0;
 }

@@ -116,6 +116,21 @@ const billing = z.object({
 });
 export type Billing = z.output<typeof billing>;
 
+/** A pending request that has room, and would use a credit. */
+const costlyRequest = z.object({
+  id: shape.id,
+  client_id: shape.id,
+  client_name: z.string(),
+  term_id: shape.id,
+  name: z.string(),
+  /** Null for a term place. */
+  date: shape.day.nullable(),
+  requested_at: shape.instant,
+  /** The client has said yes to an offer, so nothing but a credit is missing. */
+  needs_credit: z.boolean(),
+});
+export type CostlyRequest = z.output<typeof costlyRequest>;
+
 const termCharge = z.object({ needed: z.number(), balance: z.number(), clients: z.array(client) });
 export type TermCharge = z.output<typeof termCharge>;
 
@@ -259,6 +274,12 @@ export const creditApi = {
     path: '/billing/usage',
     summary: 'See what the last 12 months cost, and how long the balance should last',
     reply: creditUsage,
+  },
+  costlyRequests: {
+    method: 'GET',
+    path: '/billing/requests',
+    summary: 'List the requests and accepted offers that need a credit, oldest first',
+    reply: shape.listOf(costlyRequest),
   },
   packs: {
     method: 'GET',

@@ -17,6 +17,7 @@ import { studioForToken } from '../features/accounts/tokens';
 import { currentId } from '../features/clients/clients';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
+import { writeOrStateShortfall } from '../workflows/shortfall';
 import { oncePerKey } from '../features/idempotency/keys';
 import { type Guard, rateGuard } from './limits';
 
@@ -126,7 +127,7 @@ export class Api {
     }
     const id = ID_IN_PATH.exec(path)?.[0].toLowerCase();
     const input = { id, query: {}, body: parsedBody(write.endpoint, body) };
-    return (scope) => write.handler(scope, input, exchange);
+    return async (scope) => write.handler(scope, await followingMerges(scope, input), exchange);
   }
 
   /** A write with nothing to tell: it answers `{}`. */
@@ -172,7 +173,7 @@ export class Api {
     options: Options,
   ): Handler<E> {
     return ({ studio }, input, exchange) =>
-      this.services.store.write(studio.id, async (scope) => {
+      writeOrStateShortfall(this.services.store, studio.id, async (scope) => {
         const current = await followingMerges(scope, input);
         if (options.unrecorded) return handler(scope, current, exchange);
         const work = async (): Promise<unknown> =>

@@ -6,7 +6,7 @@ import type { Scope } from '../db/store';
 import { clientsWithIds } from '../features/clients/clients';
 import { findClass } from '../features/schedule/classes';
 import { listMakeUps } from '../features/seats/make-ups';
-import { listRequests } from '../features/signups/request-list';
+import { pendingOf } from '../features/signups/request-list';
 import { bounded, defineTool, paging } from './tool';
 
 export function describeMakeUp({ name, date, expires_on }: MakeUp): object {
@@ -18,13 +18,7 @@ export async function waitingList(
   scope: Scope,
   wanted: (request: SignupRequest) => boolean,
 ): Promise<Record<string, unknown>> {
-  const pending: SignupRequest[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listRequests(scope, { status: 'pending', limit: field.MAX_PAGE, cursor });
-    pending.push(...page.items);
-    cursor = page.next_cursor ?? undefined;
-  } while (cursor !== undefined);
+  const pending = await pendingOf(scope);
   return bounded(
     pending
       .filter((request) => request.waiting && wanted(request))

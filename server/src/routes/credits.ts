@@ -9,7 +9,7 @@ import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
 import { isDirect } from '../loopback';
 import { invalid } from '../refusal';
-import { creditUsage, sessionAtRisk } from '../workflows/credit-outlook';
+import { costlyRequests, creditUsage, sessionAtRisk } from '../workflows/credit-outlook';
 import { oncePerKey } from '../features/idempotency/keys';
 import {
   quoteActivation,
@@ -57,6 +57,7 @@ export const creditRoutes: Routes = (api, services) => {
     session_at_risk: await sessionAtRisk(scope),
   }));
   api.serve(creditApi.usage, creditUsage);
+  api.serve(creditApi.costlyRequests, async (scope) => ({ items: await costlyRequests(scope) }));
   api.serve(creditApi.ledger, (scope, { query }) => listLedger(scope, query));
   api.serve(creditApi.actions, (scope, { query }) => listActions(scope, query));
   api.serve(creditApi.actionClients, (scope, { query }) => listActionClients(scope, query));

@@ -1,33 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBilling } from '../../data/credits';
-import { useWaitingForCredits } from '../../data/waiting-for-credits';
+import { useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
+import { draftsDue } from '../../utils/credit-outlook';
 import type { ToDo } from '../to-do/to-do';
 
-/** People who wait for credits, or else a balance that the next newcomer may run out. */
+/** A balance that the next newcomers may run out. */
 export function useLowBalanceToDos(): ToDo[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const billing = useBilling().data;
-  const waiting = useWaitingForCredits();
-  const count = waiting.filter(({ kind }) => kind !== 'activation').length;
-  const opensBilling = { glyph: 'credits', onPress: () => navigation.navigate('Billing') } as const;
+  if (!billing?.session_at_risk) return [];
 
-  if (count > 0) {
-    const label = t('credits.low.waiting', { count });
-    return [{ ...opensBilling, id: 'credits-waiting', urgency: 'now', label }];
-  }
-  // A draft that is short has a warning of its own.
-  if (!billing?.session_at_risk || waiting.length > 0) return [];
   const balance = billing.credit_balance;
+  // A draft that is short has a warning of its own.
+  if (draftsDue(billing, today).some(({ needed }) => needed > balance)) return [];
   return [
     {
-      ...opensBilling,
       id: 'credits-low',
-      urgency: balance === 0 ? 'soon' : 'later',
+      urgency: 'soon',
+      glyph: 'credits',
       label: t('credits.low.title', { count: balance }),
       detail: t('credits.low.message'),
+      onPress: () => navigation.navigate('Billing'),
     },
   ];
 }

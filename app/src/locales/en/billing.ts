@@ -25,7 +25,7 @@ export const billing = {
     title: 'Waiting for credits',
     activation: 'Term to activate',
     walk_in: 'Walk-in',
-    request: 'Request',
+    request: 'Request to accept',
     offer: 'Accepted your offer',
     buy: 'Buy credits and finish',
     finish: 'Finish now',

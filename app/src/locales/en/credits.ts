@@ -66,8 +66,6 @@ export const credits = {
     title_one: 'Only {{count}} credit left',
     title_other: 'Only {{count}} credits left',
     message: 'Anyone new to the term needs one before you can book them or save their mark.',
-    waiting_one: '{{count}} booking is waiting for credits',
-    waiting_other: '{{count}} bookings are waiting for credits',
   },
   notice: { channel: 'Credits running out' },
   oneTerm:

@@ -6,7 +6,7 @@ import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
 import { BuyCreditsSheet } from '../../components/credits/BuyCreditsSheet';
 import { OnlineButton } from '../../components/data';
 import {
-  activateOnPurchase,
+  finishOnPurchase,
   creditsFor,
   finishWaiting,
   type Waiting,
@@ -28,7 +28,7 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
   const [finishing, setFinishing] = useState(false);
   const [termId, setTermId] = useState<string | null>(null);
   const needed = creditsFor(waiting);
-  useEffect(() => () => activateOnPurchase([]), []);
+  useEffect(() => () => finishOnPurchase([]), []);
 
   async function finish(): Promise<void> {
     setFinishing(true);
@@ -36,12 +36,12 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
   }
 
   function buy(): void {
-    activateOnPurchase(waiting);
+    finishOnPurchase(waiting);
     setBuying(true);
   }
 
   function closeShop(): void {
-    activateOnPurchase([]);
+    finishOnPurchase([]);
     setBuying(false);
   }
 

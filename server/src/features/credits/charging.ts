@@ -12,7 +12,7 @@ export interface Headcount {
   considered?: readonly string[];
 }
 
-function insufficientCredits(needed: number, balance: number): Refusal {
+export function insufficientCredits(needed: number, balance: number): Refusal {
   const credits = needed === 1 ? '1 credit' : `${needed} credits`;
   const message = `This needs ${credits} and you have ${balance}. Buy credits to continue.`;
   return new Refusal(402, { code: 'insufficient_credits', message, needed, balance });

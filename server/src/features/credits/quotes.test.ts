@@ -1,9 +1,11 @@
-import { bookingApi, creditApi, type PlannedWrite } from '@studio/core';
+import { bookingApi, creditApi, type PlannedWrite, sessionApi, signupApi } from '@studio/core';
 import { expect, test } from 'vitest';
 
 import {
+  addClass,
   addClassToday,
   addClient,
+  addClients,
   addDraftWithClients,
   balanceOf,
   useTestServer,
@@ -40,6 +42,35 @@ test('a write that the balance would stop still shows its whole cost', async () 
     balance: 20,
     balance_after: -2,
   });
+});
+
+test('a restore that runs out part-way is refused with its whole cost', async () => {
+  const { api } = await server.signUp();
+  const { template, session } = await addClassToday(api, { enrolled: 0, capacity: 30 });
+  const client_ids = (await addClients(api, 23)).map(({ id }) => id);
+  for (const client_id of client_ids.splice(0, 5)) {
+    await api(bookingApi.create, { body: { client_id, type: 'drop_in', session_id: session.id } });
+  }
+  await api(sessionApi.cancel, { id: session.id, body: {} });
+  await api(bookingApi.enrol, { id: template.id, body: { client_ids } });
+  await expect(api(sessionApi.restore, { id: session.id, body: {} })).rejects.toMatchObject({
+    status: 402,
+    needed: 5,
+    balance: 2,
+  });
+});
+
+test('Billing lists the requests that have room and would use a credit', async () => {
+  const { api } = await server.signUp();
+  const { term, session, clients } = await addClassToday(api, { enrolled: 1, capacity: 1 });
+  const { template: yoga } = await addClass(api, term, { name: 'Yoga' });
+  const client_id = (await addClient(api)).id;
+  await api(signupApi.create, { body: { client_id, session_id: session.id } });
+  await api(signupApi.create, { body: { client_id: String(clients[0]?.id), class_id: yoga.id } });
+  await api(signupApi.create, { body: { client_id, class_id: yoga.id } });
+  expect((await api(creditApi.costlyRequests)).items).toMatchObject([
+    { client_name: 'Zara', name: 'Yoga', date: null, needs_credit: false },
+  ]);
 });
 
 test.each<[PlannedWrite['method'], string, object]>([

@@ -112,8 +112,8 @@ export async function listRequests(scope: Scope, query: SignupQuery): Promise<Pa
   return { ...page, items: await described(scope, page.items) };
 }
 
-/** A client's pending requests, oldest first. */
-export async function pendingOf(scope: Scope, client_id: string): Promise<SignupRequest[]> {
+/** Pending requests, oldest first: one client's, or everyone's. */
+export async function pendingOf(scope: Scope, client_id?: string): Promise<SignupRequest[]> {
   const rows = matching(requests(scope), { client_id, status: 'pending' });
   return described(scope, await rows.orderBy('requested_at').execute());
 }

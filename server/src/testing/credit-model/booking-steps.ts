@@ -3,48 +3,22 @@ import { randomUUID } from 'node:crypto';
 import { addDays, type Removal, type Session } from '@studio/core';
 import { range, uniq } from 'lodash-es';
 
-import type { Scope } from '../db/store';
-import { markAttendance } from '../features/attendance/marks';
-import { createBooking } from '../features/bookings/book';
-import { cancelBooking } from '../features/bookings/cancel';
-import { enrol } from '../features/bookings/enrol';
-import { moveBooking } from '../features/bookings/move';
-import { createClient } from '../features/clients/clients';
-import { redeem } from '../features/credits/purchases';
-import { createClass } from '../features/schedule/classes';
-import { createTerm } from '../features/schedule/terms';
-import { deleteClass, deleteClient } from '../workflows/deletion';
-import { cancelSession } from '../workflows/sessions';
-import { activateTerm, closeTerm } from '../workflows/terms';
-import { endClass, generateSessions } from '../workflows/timetable';
-import type { CreditModel, ModelBooking } from './credit-model';
+import { markAttendance } from '../../features/attendance/marks';
+import { createBooking } from '../../features/bookings/book';
+import { cancelBooking } from '../../features/bookings/cancel';
+import { enrol } from '../../features/bookings/enrol';
+import { moveBooking } from '../../features/bookings/move';
+import { createClient } from '../../features/clients/clients';
+import { createClass } from '../../features/schedule/classes';
+import { createTerm } from '../../features/schedule/terms';
+import { deleteClass, deleteClient } from '../../workflows/deletion';
+import { cancelSession } from '../../workflows/sessions';
+import { activateTerm, closeTerm } from '../../workflows/terms';
+import { endClass, generateSessions } from '../../workflows/timetable';
+import type { CreditModel, ModelBooking } from './model';
+import { placeIn, type Plan, readSessions, type Step, type World } from './world';
 
-/** What the random steps choose from. */
-export interface World {
-  model: CreditModel;
-  now: string;
-  clients: string[];
-  sessions: Session[];
-  receipts: string[];
-  /** One of the latest few, so that steps keep meeting the same terms and clients. */
-  pick: <Item>(items: readonly Item[], among?: number) => Item | undefined;
-}
-
-/** One thing an instructor does: on the server, and then to the model. */
-export interface Step {
-  run: (scope: Scope) => Promise<unknown>;
-  expect?: (model: CreditModel) => void;
-  /** What the app would quote beforehand. */
-  quote?: { adding: string[]; to: string } | { activating: string } | { removal: Removal };
-}
-
-type Plan = (world: World) => Step | undefined;
-
-function placeIn(session: Session, client: string, id: string = randomUUID()): ModelBooking {
-  return { id, client, term: session.term_id, class: session.class_id, session: session.id };
-}
-
-/** Cancels the sessions to come. A term place goes too if its class has had none that ran. */
+/** Cancels the sessions to come. A term place goes too if it has had none that ran. */
 function callOff(
   { now, sessions }: World,
   model: CreditModel,
@@ -55,7 +29,9 @@ function callOff(
   model.cancelledSessions.push(...toCome);
   model.remove((booking) => {
     if (booking.session !== null) return toCome.includes(booking.session);
-    const own = ours.filter(({ class_id }) => class_id === booking.class);
+    const own = ours.filter(
+      ({ class_id, date }) => class_id === booking.class && date >= (booking.from ?? ''),
+    );
     return own.length > 0 && own.every(({ id }) => model.cancelledSessions.includes(id));
   });
 }
@@ -77,8 +53,9 @@ export const addTerm = (world: World): Step => {
           term_price: 30,
         });
       }
-      world.sessions.push(...(await generateSessions(scope, id)));
+      await generateSessions(scope, id);
     },
+    afterwards: (scope) => readSessions(scope, world, id),
     expect: (model) => model.terms.push({ id, status: 'draft', lastDay: end_date }),
   };
 };
@@ -142,6 +119,7 @@ const moveOne: Plan = ({ pick, sessions, model: { bookings } }) => {
   if (!from || !to) return undefined;
   const place = placeIn(to, from.client);
   return {
+    quote: 'rehearsal',
     async run(scope) {
       place.id = (await moveBooking(scope, from.id, { session_id: to.id })).id;
     },
@@ -178,7 +156,9 @@ const cancelOneSession: Plan = ({ pick, model }) => {
     run: (scope) => cancelSession(scope, id),
     expect(after) {
       after.cancelledSessions.push(id);
-      after.remove((each) => each.session === id);
+      const lost = after.bookings.filter((each) => each.session === id);
+      after.lost.push(...lost.map((each) => ({ ...each, marked: false })));
+      after.remove((each) => lost.includes(each));
     },
   };
 };
@@ -233,31 +213,17 @@ const close: Plan = (world) => {
   };
 };
 
-/** Buys when nearly out, as an instructor would, and otherwise replays an old receipt. */
-const buy: Plan = ({ pick, receipts, model: { balance } }) => {
-  const replayed = balance > 5 ? pick(receipts) : undefined;
-  if (balance > 5 && !replayed) return undefined;
-  const transaction_id = replayed ?? randomUUID();
-  receipts.push(transaction_id);
-  return {
-    run: (scope) =>
-      redeem(scope, { store: 'local', product_id: 'credits_50', quantity: 1, transaction_id }),
-    expect: (model) => (model.balance += replayed ? 0 : 50),
-  };
-};
-
 /** Each plan with how often it is chosen. */
-export const plans: [Plan, number][] = [
+export const bookingPlans: [Plan, number][] = [
   [addTerm, 3],
-  [enrolSome, 12],
+  [enrolSome, 10],
   [bookDropIn, 8],
   [walkIn, 6],
   [moveOne, 3],
-  [cancelOne, 14],
-  [cancelOneSession, 3],
+  [cancelOne, 11],
+  [cancelOneSession, 5],
   [replaceClient, 4],
   [dropClass, 1],
   [activate, 6],
   [close, 1],
-  [buy, 2],
 ];
