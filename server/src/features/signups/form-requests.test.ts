@@ -9,6 +9,7 @@ import {
   type Form,
   formApi,
   HOUR_MS,
+  seatApi,
   sessionApi,
   signupApi,
 } from '@studio/core';
@@ -114,6 +115,20 @@ describe('the form under self_booking: anyone', () => {
     expect((await api(clientPageApi.listChanges, { query: {} })).items).toMatchObject([
       { kind: 'booked', client_name: 'Zoë Marsden', session_id: session.id },
     ]);
+  });
+
+  it('answers for a client who is booked, or away, as for a stranger', async () => {
+    const { api, form } = await studio();
+    const { session, clients } = await addClassToday(api);
+    await publish(api, { self_booking: 'anyone' });
+    await api(seatApi.away, { id: session.id, body: { client_id: String(clients[1]?.id) } });
+    const pages = [];
+    for (const who of [{}, as(clients[0]), as(clients[1])]) {
+      pages.push(await textOf(await fillIn(api, form, { ...who, session_id: session.id })));
+    }
+    expect(new Set(pages).size).toBe(1);
+    expect(pages[0]).toContain('You are booked');
+    expect((await api(sessionApi.get, { id: session.id })).booked_count).toBe(4);
   });
 
   it('stops at 20 credits in 24 hours, for known clients too', async () => {

@@ -4,6 +4,8 @@ import { rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';
 import { sha256 } from '../../secrets';
+import { addressOf } from '../listing/calendar-sessions';
+import { placeLine } from '../listing/wording';
 import { termPlaces } from '../seats/availability';
 import { getRequest } from './request-list';
 
@@ -44,7 +46,9 @@ export async function readStatus(scope: Scope, token: string): Promise<Submissio
   if (!term || (page.session_id !== null && !session)) {
     return { status: 'not_booked', cancelled: true, place: null };
   }
-  const { name, location, start_time } = session ?? term.template;
+  const { name, start_time, location: venue } = session ?? term.template;
+  const address = addressOf({ location: venue }, term.template);
+  const location = placeLine({ location: venue, address });
   const { weekday, listed, ended } = term.template;
   const { price } = page;
   const place = listed

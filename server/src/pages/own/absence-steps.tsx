@@ -13,7 +13,7 @@ interface Words {
 
 function wordsFor({ studio, formats }: View, consequence: Consequence): Words {
   const late = `It starts in less than ${counted(studio.notice_hours, 'hour')}.`;
-  const freed = 'Your place goes to someone else.';
+  const freed = 'Your place is freed for someone else.';
   const { notice } = consequence;
   switch (consequence.held) {
     case 'term': {
@@ -105,7 +105,7 @@ export function returnPage(
     return step(view, session, question, words, undefined);
   }
   const text =
-    makeUp === 'unspent' ? 'The make-up that you got for it goes back.' : 'It costs nothing more.';
-  const action = { to: 'back', label: "I'm coming", leave: 'Stay away' };
+    makeUp === 'unspent' ? 'You give back the make-up that you got for it.' : 'It costs nothing more.';
+  const action = { to: 'back', label: "I'm coming", leave: "I still can't come" };
   return step(view, session, question, { headline: 'There is room for you', text }, action);
 }

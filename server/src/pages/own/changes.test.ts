@@ -234,7 +234,7 @@ it('shows a place in the queue, then the offer, which is theirs alone to answer'
     await ownPageOf(api, await addClient(api, { first_name: 'Yves' })),
   ];
   for (const page of [zara, yves]) await page.book({ session_id: at(later) });
-  expect(await yves.html()).toContain('No. 2 on the waiting list');
+  expect(await yves.html()).toContain('No. 2 in line');
   await amy.cancel(at(later));
   const [request] = (await zara.summary()).requests;
   expect(request?.offer).toBeNull();

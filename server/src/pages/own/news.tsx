@@ -1,6 +1,6 @@
 import type { JSX } from 'preact';
 
-import type { Overview } from '../../features/signups/own/overview';
+import { awaitsAnswer, type Overview } from '../../features/signups/own/overview';
 import { Icon } from '../frame/icons';
 import { named } from './rows';
 import type { View } from './shell';
@@ -27,12 +27,13 @@ export interface LastPost {
 /** Worded from how things stand now, so it is still true after a reload or a live update. */
 function outcome(view: View, { sessions, requests, wallet }: Overview, id: string): string {
   const request = requests.find(({ session_id, class_id }) => (session_id ?? class_id) === id);
+  if (request && awaitsAnswer(request)) return `There is a place for you in ${request.name}.`;
   if (request?.waiting) return `You are on the waiting list for ${request.name}.`;
   if (request) return `Thank you. ${view.studio.name} will confirm your place in ${request.name}.`;
   const term = sessions.find(({ class_id, type }) => class_id === id && type === 'term');
   if (term) return `You are booked for ${term.name} this term.`;
   const session = sessions.find((each) => each.id === id);
-  if (!session) return 'Thanks for letting us know. You are not booked for that class.';
+  if (!session) return 'You are not booked for that class.';
   if (session.state === 'booked') return `You are booked for ${named(view, session)}.`;
   if (session.state === 'cancelled') return `${named(view, session)} is cancelled.`;
   const makeUp = wallet.makeUps.find(({ session_id }) => session_id === id);

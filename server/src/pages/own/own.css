@@ -14,6 +14,10 @@ form {
   align-content: start;
 }
 
+#live p {
+  text-wrap: pretty;
+}
+
 .own {
   max-width: 36rem;
   margin-inline: auto;
@@ -118,7 +122,7 @@ form {
 #wallet dl {
   display: flex;
   flex-wrap: wrap;
-  gap: 12px 20px;
+  gap: 12px 16px;
 }
 
 #wallet dl > div {
@@ -219,7 +223,7 @@ form {
 }
 
 .what {
-  flex: 1000 1 7.5rem;
+  flex: 1000 1 6.5rem;
 }
 
 .what h3 {
@@ -233,7 +237,7 @@ form {
 
 /* Where there is no room beside the words, a button takes a whole line under them. */
 .row > :is(.button, form) {
-  flex: 1 0 6.5rem;
+  flex: 1 0 6rem;
 }
 
 .row .button {

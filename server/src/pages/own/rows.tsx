@@ -79,16 +79,16 @@ interface OpenRowProps {
 export function OpenRow({ view, session, wallet }: OpenRowProps): JSX.Element {
   const { id, name, date, start_time, drop_in_price } = session;
   const { makeUp, otherwise } = waysToPay(wallet, session);
-  const usual = otherwise === 'pack' ? 'On your pack' : otherwise && view.price(drop_in_price);
-  const pays = makeUp ? 'Use a make-up' : usual;
+  const usual = otherwise === 'pack' ? 'Pack' : otherwise && view.price(drop_in_price);
+  const pays = makeUp ? 'Make-up' : usual;
   const left = spacesLeft(session);
-  const label = left === 0 ? 'Wait for a place' : 'Book';
+  const label = left === 0 ? 'Join list' : 'Book';
   return (
     <Row
       id={`open-${id}`}
       name={name}
       when={dayColumn(view, date)}
-      detail={`${view.formats.time(start_time)} · ${pays ?? 'Term places only'}`}
+      detail={`${view.formats.time(start_time)} · ${pays ?? 'Term only'}`}
       pill={pays !== null && <SpacesPill left={left} />}
     >
       <SessionLink

@@ -46,7 +46,7 @@ export function sessionPage(
         <h1 dir="auto">{name}</h1>
         <p>
           <Icon name="calendar" />
-          {formats.longDay(date)}, {formats.time(start_time)} · {duration_min} min
+          {formats.day(date)}, {formats.time(start_time)} · {duration_min} min
         </p>
         <Where session={session} />
       </header>

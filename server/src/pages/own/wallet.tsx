@@ -30,7 +30,7 @@ function figuresOf({ formats }: View, { owed, on_account, wallet }: Overview): F
       note: useBy(makeUps),
     },
     packs.length > 0 && {
-      label: packs.length === 1 ? 'Left on your pack' : 'Left on your packs',
+      label: 'Pack classes',
       value: sumBy(packs, 'sessions_left'),
       note: packNotes.filter(Boolean).join(' · '),
     },

@@ -20,13 +20,13 @@ function wordsFor(studio: string, { status, cancelled }: SubmissionStatus): Word
       return {
         icon: 'clock',
         title: 'Request sent',
-        text: `Thank you. ${studio} will confirm your place. Keep this page: the answer will show here.`,
+        text: `Thank you. ${studio} will confirm your place. Come back to this page for the answer.`,
       };
     case 'waiting':
       return {
         icon: 'clock',
         title: 'This class is full for now',
-        text: `If you already have a place, you keep it. If not, your request is on the waiting list. Keep this page: the answer from ${studio} will show here.`,
+        text: `If you already have a place, you keep it. If not, your request is on the waiting list. Come back to this page for the answer.`,
       };
     case 'booked':
       return { icon: 'check', title: 'You are booked', text: `${studio} will see you there.` };
