@@ -1,4 +1,6 @@
 import type { Scope } from '../../db/store';
+import { retakeSeat } from '../seats/seating';
+import { seatOf } from '../seats/seats';
 import { askForPlace, requestFor } from './asking';
 import { recordChange } from './client-changes';
 import type { OpenPlace } from './open-places';
@@ -6,6 +8,15 @@ import { getRequest } from './request-list';
 import { acceptRequest } from './requests';
 import { asClient, booksAtOnce } from './self-booking';
 import { openStatusPage } from './status-pages';
+
+/** They will be told that they are booked, so it is as if they had turned up: never refused. */
+async function endAbsence(scope: Scope, clientId: string, place: OpenPlace): Promise<void> {
+  const seat =
+    place.session_id === null ? undefined : await seatOf(scope, place.session_id, clientId);
+  if (seat?.state !== 'away') return;
+  await retakeSeat(scope, seat);
+  await recordChange(scope, clientId, 'back', place);
+}
 
 /** Asks for the place, or books it, as it would for a stranger. Gives the status page's path. */
 export async function askByForm(scope: Scope, clientId: string, place: OpenPlace): Promise<string> {
@@ -15,6 +26,7 @@ export async function askByForm(scope: Scope, clientId: string, place: OpenPlace
   if (!place.advertised || !(await booksAtOnce(scope, term_id, null))) {
     return openStatusPage(scope, id, place, 'pending');
   }
+  await endAbsence(scope, clientId, place);
   await acceptRequest(asClient(scope), id, { notify: !booked });
   if (!booked) await recordChange(scope, clientId, 'booked', place);
   return openStatusPage(scope, id, place, 'booked');

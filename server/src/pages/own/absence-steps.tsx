@@ -105,7 +105,9 @@ export function returnPage(
     return step(view, session, question, words, undefined);
   }
   const text =
-    makeUp === 'unspent' ? 'You give back the make-up that you got for it.' : 'It costs nothing more.';
+    makeUp === 'unspent'
+      ? 'You give back the make-up that you got for it.'
+      : 'It costs nothing more.';
   const action = { to: 'back', label: "I'm coming", leave: "I still can't come" };
   return step(view, session, question, { headline: 'There is room for you', text }, action);
 }

@@ -57,9 +57,7 @@ export function OfferCard({ view, request }: Props): JSX.Element {
 
 function standing({ needs_credit, waiting, position }: OwnRequest): string {
   if (needs_credit) return 'Held for you';
-  return waiting && position !== null
-    ? `No. ${position} in line`
-    : 'Asked';
+  return waiting && position !== null ? `No. ${position} in line` : 'Asked';
 }
 
 export function RequestRow({ view, request }: Props): JSX.Element {
@@ -72,7 +70,13 @@ export function RequestRow({ view, request }: Props): JSX.Element {
       id={`request-${id}`}
       name={name}
       when={[session_id === null ? 'From' : day, dated]}
-      detail={[time, session_id === null && 'Term place', waiting ? 'Waiting list' : 'To be confirmed'].filter(Boolean).join(' · ')}
+      detail={[
+        time,
+        session_id === null && 'Term place',
+        waiting ? 'Waiting list' : 'To be confirmed',
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       pill={<span class="pill warning">{standing(request)}</span>}
     >
       <Post view={view} to="answer" fields={{ ...answerFields(request), accept: 'false' }}>
