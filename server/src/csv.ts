@@ -7,8 +7,11 @@ export function spreadsheetCsv(rows: unknown[][], { continued = false } = {}): s
   return stringify(rows, {
     // Without the mark, Excel misreads accented names.
     bom: !continued,
+    escape_formulas: true,
     // A refund's minus sign must reach a spreadsheet as it is.
-    cast: { string: (value) => ({ value, escape_formulas: !NEGATIVE_AMOUNT.test(value) }) },
+    cast: {
+      string: (value) => (NEGATIVE_AMOUNT.test(value) ? { value, escape_formulas: false } : value),
+    },
     // Some spreadsheets also split an unquoted cell at a semicolon.
     quoted_match: ';',
     record_delimiter: 'windows',

@@ -6,8 +6,10 @@ import {
   duplicateFinder,
   filterBySearch,
   fold,
+  type FollowUpReason,
   type LikelyMatch,
   matchFinder,
+  type MergePreview,
   type Searchable,
   type SheetPreview,
 } from '@studio/core';
@@ -16,7 +18,7 @@ import uniqBy from 'lodash/uniqBy';
 import { useCallback, useMemo } from 'react';
 
 import { call } from './api';
-import { type Read, useEntity, useReadAll } from './cache/reads';
+import { type Read, useEntity, useRead, useReadAll } from './cache/reads';
 import { writeHook } from './cache/use-write';
 import { useQueue } from './queue/account-queue';
 import { layOverClients } from './queue/overlay';
@@ -81,9 +83,26 @@ export function previewSpreadsheet(
   return call(contactApi.previewFile, { query }, { multipart });
 }
 
+export function useMergePreview(id: string, other_id: string): Read<MergePreview> {
+  return useRead(clientApi.previewMerge, { id, query: { other_id } });
+}
+
+/** Idle without a reason. */
+export function useFollowUps(reason: FollowUpReason | ''): Read<{ client_ids: string[] }> {
+  const query = { reason: reason || 'owes' };
+  return useRead(clientApi.followUps, { query }, { enabled: reason !== '' });
+}
+
+/** The zip of everything. */
+export async function fetchExport(): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array((await call(clientApi.exportAll, {}, { download: true })) as ArrayBuffer);
+}
+
 export const useCreateClient = writeHook(clientApi.create);
 export const useUpdateClient = writeHook(clientApi.update);
 export const useDeleteClient = writeHook(clientApi.remove);
+export const useDeleteClients = writeHook(clientApi.removeMany);
+export const useMergeClients = writeHook(clientApi.merge);
 export const useRecordConsent = writeHook(clientApi.recordConsent);
 export const useSettlePending = writeHook(clientApi.settlePending);
 export const useImportContacts = writeHook(contactApi.import);

@@ -28,5 +28,6 @@ export const useUpdateForm = writeHook(formApi.update);
 export const useDeleteForm = writeHook(formApi.remove);
 export const usePersonalFormLink = writeHook(formApi.personalLink);
 export const useSaveResponse = writeHook(formApi.saveResponse);
+export const useMoveResponse = writeHook(formApi.moveResponse);
 export const useDeleteResponse = writeHook(formApi.removeResponse);
 export const useAddClientWithAnswers = writeHook(formApi.addClientWithAnswers);

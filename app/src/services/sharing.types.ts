@@ -2,7 +2,7 @@ export interface SharedFile {
   /** With its extension, such as `revenue.csv`. */
   name: string;
   mimeType: string;
-  content: string;
+  content: string | Uint8Array<ArrayBuffer>;
   encoding?: 'utf8' | 'base64';
 }
 

@@ -17,7 +17,10 @@ export async function shareText(message: string): Promise<ShareOutcome> {
 export function shareFile({ name, mimeType, content, encoding }: SharedFile): Promise<void> {
   const link = document.createElement('a');
   link.download = name;
-  link.href = `data:${mimeType};${encoding === 'base64' ? 'base64' : 'charset=utf-8'},${encodeURIComponent(content)}`;
+  link.href =
+    typeof content === 'string'
+      ? `data:${mimeType};${encoding === 'base64' ? 'base64' : 'charset=utf-8'},${encodeURIComponent(content)}`
+      : URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.click();
   return Promise.resolve();
 }

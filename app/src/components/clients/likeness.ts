@@ -5,5 +5,6 @@ import { dotted } from '../../utils/format';
 
 /** Why someone is suggested, such as "Same name · Same phone". */
 export function likeness({ name, shares }: LikelyMatch<unknown>): string {
-  return dotted(...[name, ...shares].map((each) => t(`clients.likeness.${each}`)));
+  const reasons = name === 'different' ? shares : [name, ...shares];
+  return dotted(...reasons.map((reason) => t(`clients.likeness.${reason}`)));
 }

@@ -1,15 +1,32 @@
-import type { Answers, FormResponse, Question } from '@studio/core';
+import {
+  type Answers,
+  type FormResponse,
+  type Question,
+  type Client,
+  fullName,
+} from '@studio/core';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAlertsOf } from '../../data/alerts';
-import { useDeleteResponse, useFormResponses } from '../../data/forms';
+import { useDeleteResponse, useFormResponses, useMoveResponse } from '../../data/forms';
 import { useStudio } from '../../data/sign-in';
 import { space } from '../../theme';
 import { formatDate, formatDateIn } from '../../utils/format';
-import { ask, Glyph, GroupHeading, IconRow, layout, LinkRow, RowGroup, Txt } from '../common';
+import {
+  ask,
+  Glyph,
+  GroupHeading,
+  IconRow,
+  layout,
+  LinkRow,
+  RowGroup,
+  toast,
+  Txt,
+} from '../common';
+import { ClientPicker } from '../data';
 import { AlertList } from './AlertList';
 
 function inWords(t: TFunction, { key, type }: Question, answers: Answers): string {
@@ -27,6 +44,14 @@ function Response({ response, latest }: { response: FormResponse; latest: boolea
   const [open, setOpen] = useState(latest);
   const { title, fields, answers, submitted_at } = response;
   const deletion = useDeleteResponse();
+  const move = useMoveResponse();
+  const [moving, setMoving] = useState(false);
+
+  async function moveTo(client: Client): Promise<void> {
+    setMoving(false);
+    if (await move.run({ id: response.id, body: { client_id: client.id } }))
+      toast({ message: t('forms.answers.moved', { name: fullName(client) }) });
+  }
 
   async function remove(): Promise<void> {
     const agreed = await ask({
@@ -58,12 +83,23 @@ function Response({ response, latest }: { response: FormResponse; latest: boolea
         </View>
       ))}
       {open && (
-        <LinkRow
-          glyph="delete"
-          tone="danger"
-          label={t('forms.answers.remove')}
-          onPress={() => void remove()}
-        />
+        <View>
+          <LinkRow glyph="client" label={t('forms.answers.move')} onPress={() => setMoving(true)} />
+          {moving && (
+            <ClientPicker
+              title={t('forms.answers.move')}
+              adjust={(all) => all.filter(({ id }) => id !== response.client_id)}
+              onPick={(client) => void moveTo(client)}
+              onClose={() => setMoving(false)}
+            />
+          )}
+          <LinkRow
+            glyph="delete"
+            tone="danger"
+            label={t('forms.answers.remove')}
+            onPress={() => void remove()}
+          />
+        </View>
       )}
     </RowGroup>
   );

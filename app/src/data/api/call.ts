@@ -10,11 +10,15 @@ import { http } from './http';
 import { readReply } from './read-reply';
 import { noteRead } from './read-sources';
 
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
 interface CallOptions {
   /** Pass the same key again to repeat a write safely. A write without one gets a new key. */
   idempotencyKey?: string;
   /** Sent in place of a JSON body. */
   multipart?: FormData;
+  /** The reply is a file, which comes as an `ArrayBuffer` and may take long. */
+  download?: boolean;
   /** Aborting rejects with something other than an `ApiError`. */
   signal?: AbortSignal;
 }
@@ -44,7 +48,7 @@ interface RequestParts {
 export async function call<E extends Endpoint>(
   endpoint: E,
   sent: Sent<E>,
-  { idempotencyKey, multipart, signal }: CallOptions = {},
+  { idempotencyKey, multipart, download, signal }: CallOptions = {},
 ): Promise<Reply<E>> {
   const { id, slug, query, body } = sent as RequestParts;
   const { method, path } = endpoint;
@@ -55,6 +59,7 @@ export async function call<E extends Endpoint>(
       url: path.replace(/:(id|slug)/, encodeURIComponent(id ?? slug ?? '')),
       params: query,
       signal,
+      ...(download && { responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS }),
       data: method === 'GET' ? undefined : (multipart ?? body ?? {}),
       headers: {
         ...(token !== null && { Authorization: `Bearer ${token}` }),

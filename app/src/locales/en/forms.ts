@@ -7,6 +7,9 @@ export const forms = {
   questions_one: '{{count}} question',
   questions_other: '{{count}} questions',
   onSchedule: 'On your schedule',
+  closed: 'Closed',
+  open: 'Taking answers',
+  openDetail: 'Switch off to close the form. Its link stays the same.',
   start: {
     readyMade: 'Ready-made intake form',
     readyMadeDetail: 'Health questions that you can change',
@@ -55,6 +58,8 @@ export const forms = {
     dateHint: 'Such as 23 April 1990',
     notAnswered: 'Not answered',
     failed: 'Answers need a connection.',
+    move: 'Move to another client',
+    moved: 'Answers moved to {{name}}',
     remove: 'Delete these answers',
     removeTitle: 'Delete the answers to {{title}}?',
     removeMessage: 'Any health alerts that they raised go too. This cannot be undone.',

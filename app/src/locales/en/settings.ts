@@ -46,6 +46,12 @@ export const settings = {
     confirm: 'Sign them out',
     done: 'Your other phones are signed out',
   },
+  export: {
+    title: 'Export everything',
+    detail: 'Spreadsheets of all your records',
+    busy: 'Preparing your files…',
+    failed: 'The export could not be saved. Try again.',
+  },
   deletion: {
     open: 'Delete account',
     title: 'Delete your account?',

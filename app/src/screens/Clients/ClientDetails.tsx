@@ -18,6 +18,7 @@ import { useSettlePending } from '../../data/clients';
 import { useStudio } from '../../data/sign-in';
 import { dial, writeTo } from '../../services/dialling';
 import { dotted } from '../../utils/format';
+import { useFollowMerge } from './useFollowMerge';
 
 function PendingDetails({ client }: { client: Client }): ReactElement | null {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ function PendingDetails({ client }: { client: Client }): ReactElement | null {
 export function ClientDetails({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   const { country } = useStudio();
+  const follow = useFollowMerge();
   const { phone, email, notes, tags, source } = client;
   const agreed = channels.filter((channel) => client[`${channel}_opt_in`]);
   const pills = [
@@ -67,7 +69,7 @@ export function ClientDetails({ client }: { client: Client }): ReactElement {
     <>
       {pills.length > 0 && <PillRow pills={pills} />}
       <PendingDetails client={client} />
-      <SharedDetailsNotice client={client} tone="neutral" />
+      <SharedDetailsNotice client={client} tone="neutral" onMerged={follow} />
       <RowGroup>
         {phone !== null && (
           <ValueRow

@@ -21,6 +21,7 @@ import { ClientAttendance } from './ClientAttendance';
 import { ClientBookings } from './ClientBookings';
 import { ClientDetails } from './ClientDetails';
 import { ClientPacks } from './ClientPacks';
+import { MergeWith } from './MergeWith';
 
 function ClientPage({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
   const intakeForm = useSendIntakeForm(client);
   const ownPageItems = useOwnPageItems(client);
   const removal = useDeleteClient();
-  const [sheet, setSheet] = useState<'menu' | 'enrol' | 'book'>();
+  const [sheet, setSheet] = useState<'menu' | 'merge' | 'enrol' | 'book'>();
   const close = (): void => setSheet(undefined);
   const { id } = client;
   const name = fullName(client);
@@ -79,6 +80,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
       {intakeForm.chooser}
       {sheet === 'enrol' && <EnrolSheet client={client} onClose={close} />}
       {sheet === 'book' && <BookSessionSheet client={client} onClose={close} />}
+      {sheet === 'merge' && <MergeWith client={client} onClose={close} />}
       {sheet === 'menu' && (
         <MenuSheet
           title={name}
@@ -101,6 +103,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
               onPress: () => void intakeForm.send(),
             },
             ...ownPageItems,
+            { glyph: 'clients', label: t('clients.merge.open'), onPress: () => setSheet('merge') },
             {
               glyph: 'delete',
               label: t('clients.page.remove'),

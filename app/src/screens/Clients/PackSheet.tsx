@@ -32,6 +32,7 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
   const form = useZodForm(packFields, {
     name: model?.name ?? t('clients.packs.defaultName'),
     sessions_total: model?.sessions_total ?? 10,
+    sessions_left: null,
     price: model?.price ?? '',
     expires_on: pack?.expires_on ?? null,
   });
@@ -101,6 +102,14 @@ export function PackSheet({ clientId, pack, onClose }: Props): ReactElement {
         />
         <FormMoney form={form} name="price" label={t('clients.packs.price')} style={layout.half} />
       </View>
+      <FormNumber
+        optional
+        form={form}
+        name="sessions_left"
+        label={t('clients.packs.sessionsLeft')}
+        placeholder={pack && String(pack.sessions_left)}
+        hint={pack ? undefined : t('clients.packs.partUsed')}
+      />
       <FormDate form={form} name="expires_on" label={t('clients.packs.expiry')} clearable />
     </Sheet>
   );

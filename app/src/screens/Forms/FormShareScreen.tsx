@@ -2,16 +2,17 @@ import { type Form } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask, IconRow, RowGroup, Screen, Txt } from '../../components/common';
+import { ask, IconRow, RowGroup, Screen, SwitchRow, Txt } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { LinkCard } from '../../components/sharing/LinkCard';
-import { useDeleteForm, useSavedForm } from '../../data/forms';
+import { useDeleteForm, useSavedForm, useUpdateForm } from '../../data/forms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 
-function FormActions({ form: { id, title, fields } }: { form: Form }): ReactElement {
+function FormActions({ form: { id, title, fields, open } }: { form: Form }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const update = useUpdateForm();
   const remove = useDeleteForm();
 
   async function confirmDelete(): Promise<void> {
@@ -26,6 +27,14 @@ function FormActions({ form: { id, title, fields } }: { form: Form }): ReactElem
 
   return (
     <RowGroup>
+      <SwitchRow
+        glyph="form"
+        label={t('forms.open')}
+        detail={t('forms.openDetail')}
+        value={open}
+        disabled={update.busy}
+        onChange={(next) => void update.run({ id, body: { open: next } })}
+      />
       <IconRow
         glyph="edit"
         label={t('forms.editor.edit')}

@@ -1,4 +1,6 @@
 import type { Form } from '@studio/core';
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +11,7 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { useTextRoom } from '../../theme';
 import { dotted } from '../../utils/format';
 
-/** The public schedule leads to the oldest sign-up form. */
+/** The public schedule leads to the oldest sign-up form, an open one for preference. */
 function FormRow({ form, onSchedule }: { form: Form; onSchedule: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,7 +23,10 @@ function FormRow({ form, onSchedule }: { form: Form; onSchedule: boolean }): Rea
         t(`forms.kinds.${form.kind}`),
         t('forms.questions', { count: form.fields.length }),
       )}
-      pills={onSchedule ? [{ label: t('forms.onSchedule'), tone: 'accent' }] : []}
+      pills={compact([
+        onSchedule && { label: t('forms.onSchedule'), tone: 'accent' },
+        !form.open && { label: t('forms.closed'), tone: 'warning' },
+      ] as const)}
       leading={!cramped && <Glyph name="qr" tone="accent" weight="duotone" size={28} />}
       onPress={() => navigation.navigate('FormShare', { formId: form.id })}
     />
@@ -48,7 +53,9 @@ export function FormsScreen(): ReactElement {
             renderRow={(form) => (
               <FormRow
                 form={form}
-                onSchedule={all.find(({ kind }) => kind === 'signup') === form}
+                onSchedule={
+                  sortBy(all, ({ open }) => !open).find(({ kind }) => kind === 'signup') === form
+                }
               />
             )}
             onRefresh={forms.refetch}

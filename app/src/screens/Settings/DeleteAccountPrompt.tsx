@@ -6,6 +6,7 @@ import { Notice, Prompt, TextField, toast } from '../../components/common';
 import { useDeleteAccount } from '../../data/account';
 import { useOnline } from '../../data/connection';
 import { forgetAccount, useStudio } from '../../data/sign-in';
+import { ExportRow } from './ExportRow';
 
 export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function DeleteAccountPrompt({ onClose }: { onClose: () => void }): React
           message={t('settings.deletion.credits', { count: studio.credit_balance })}
         />
       )}
+      <ExportRow />
       <TextField
         label={t('settings.deletion.field', { word })}
         value={typed}

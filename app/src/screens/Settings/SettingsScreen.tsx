@@ -22,6 +22,7 @@ import { appVersion } from '../../services/app-config';
 import { appearances, space, useAppearance } from '../../theme';
 import { bareAddress } from '../../utils/links';
 import { DeleteAccountPrompt } from './DeleteAccountPrompt';
+import { ExportRow } from './ExportRow';
 import { SignOutOthersRow } from './SignOutOthersRow';
 
 function StudioRows(): ReactElement {
@@ -108,6 +109,7 @@ function AccountRows(): ReactElement {
           value={t(studio.has_password ? 'settings.password.isSet' : 'settings.password.notSet')}
           onPress={() => navigation.navigate('Password')}
         />
+        <ExportRow />
         <SignOutOthersRow />
         <IconRow
           glyph="signOut"

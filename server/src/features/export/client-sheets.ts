@@ -8,7 +8,7 @@ import { clientPurchases } from '../revenue/lists';
 import { makeUpsOf } from '../seats/make-ups';
 import { type Columns, type ExportSheet, localTime, type Lookups, sheet } from './sheet';
 
-const CLIENTS_PER_STEP = 20;
+const CLIENTS_PER_STEP = 10;
 
 type Read<Row> = (db: Db, clientIds: string[], lookups: Lookups) => Promise<readonly Row[]>;
 

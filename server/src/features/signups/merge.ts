@@ -1,30 +1,22 @@
 import { groupBy, sortBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
-import { releaseSeats } from '../seats/holds';
-import { dropNotice } from './notices';
+import { endRequest, pendingFrom } from './outcomes';
 
-/** Where both asked for one place, the request that has waited longest stands for both. */
+/** Where both asked for one place, an offer stands for both, or else the older request. */
 async function joinRequests(scope: Scope, clientIds: string[]): Promise<void> {
-  const requests = await scope.db
-    .selectFrom('signup_requests')
-    .selectAll()
-    .where('client_id', 'in', clientIds)
-    .execute();
-  const ranked = sortBy(requests, [({ status }) => status !== 'pending', 'requested_at']);
+  const ranked = sortBy(await pendingFrom(scope, clientIds), 'offered_at', 'requested_at');
   const byPlace = groupBy(ranked, ({ session_id, class_id }) => session_id ?? class_id);
   for (const [stays, goes] of Object.values(byPlace)) {
+    if (stays) scope.roomChanged.add(stays.class_id);
     if (!stays || !goes) continue;
-    await releaseSeats(scope, [goes.id]);
-    await dropNotice(scope, goes.id);
-    if (goes.status === 'pending') {
-      await scope.db
-        .updateTable('status_pages')
-        .set({ request_id: stays.id })
-        .where('request_id', '=', goes.id)
-        .execute();
-    }
-    await scope.db.deleteFrom('signup_requests').where('id', '=', goes.id).execute();
+    // First, so that its status page does not turn to "not booked".
+    await scope.db
+      .updateTable('status_pages')
+      .set({ request_id: stays.id })
+      .where('request_id', '=', goes.id)
+      .execute();
+    await endRequest(scope, goes, { status: 'declined', reason: 'instructor' });
   }
 }
 

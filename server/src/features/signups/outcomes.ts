@@ -1,5 +1,4 @@
 import type { DeclineReason } from '@studio/core';
-import { sortBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { SignupRow } from '../../db/tables/signups';
@@ -37,7 +36,7 @@ export async function endRequest(
   await answerStatusPages(scope, request.id, booked ? 'booked' : 'not_booked');
 }
 
-function pendingFrom(scope: Scope, clientIds: readonly string[]): Promise<SignupRow[]> {
+export function pendingFrom(scope: Scope, clientIds: readonly string[]): Promise<SignupRow[]> {
   return scope.db
     .selectFrom('signup_requests')
     .selectAll()
@@ -51,22 +50,4 @@ export async function endRequestsOf(scope: Scope, clientIds: readonly string[]):
   for (const request of await pendingFrom(scope, clientIds)) {
     await endRequest(scope, request, { status: 'declined', reason: 'instructor' });
   }
-}
-
-/** For a merge. Where both asked for the same place, an offer stays, or else the older request. */
-export async function moveRequests(scope: Scope, fromId: string, toId: string): Promise<void> {
-  const pending = await pendingFrom(scope, [fromId, toId]);
-  const kept = new Set<string>();
-  for (const request of sortBy(pending, 'offered_at', 'requested_at')) {
-    const place = request.session_id ?? request.class_id;
-    if (kept.has(place))
-      await endRequest(scope, request, { status: 'declined', reason: 'instructor' });
-    kept.add(place);
-    scope.roomChanged.add(request.class_id);
-  }
-  await scope.db
-    .updateTable('signup_requests')
-    .set({ client_id: toId })
-    .where('client_id', '=', fromId)
-    .execute();
 }
