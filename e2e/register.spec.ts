@@ -94,9 +94,8 @@ test('a newcomer joins a full class, pays cash, and can be removed', async ({
   const paid = await api(paymentApi.listPurchases, { query: { paid: 'true' } });
   expect(paid.items).toMatchObject([{ type: 'drop_in', amount: '8.50', method: 'cash' }]);
 
-  await button(page, 'More').click();
-  await button(page, 'Remove a drop-in').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Zoë de Wit' }).click();
+  await button(page, 'Options for Zoë de Wit').click();
+  await button(page, 'Remove from this session').click();
   await button(page, /^Remove$/).click();
   await expect(row(page, 'Zoë')).toBeHidden();
   await expect.poll(() => marksOn(api, session)).toEqual({ 'Amy Adams': null });
@@ -259,7 +258,7 @@ test('a row shows notes and what is owed, and takes a part payment with no signa
   await keptOnPhone(page, session);
   const reconnect = await loseSignal(page);
   await openRegister(page);
-  await button(page, 'Read notes on Amy Adams').click();
+  await button(page, 'Notes and options for Amy Adams').click();
   await expect(page.getByText('Sore left knee')).toBeVisible();
   await page.keyboard.press('Escape');
 

@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { attendanceApi, type Pack, packApi, type Register, type Session } from '@studio/core';
+import {
+  attendanceApi,
+  type DueBalance,
+  type Pack,
+  packApi,
+  type Register,
+  registerApi,
+  type Session,
+} from '@studio/core';
 
 import { readReply } from '../../app/src/data/api/read-reply';
 import { Queue } from '../../app/src/data/queue/engine';
 import { isUnsent, type QueueItem } from '../../app/src/data/queue/items';
 import { layOverPacks, layOverRegister, type RegisterView } from '../../app/src/data/queue/overlay';
+import { layOverBalances } from '../../app/src/data/queue/overlay-balances';
 import {
   type RegisterContext,
   planMark,
@@ -28,6 +37,7 @@ export class Phone {
   storageFull = false;
   queue: Queue;
   packs: Pack[] = [];
+  private balances: DueBalance[] = [];
   private readonly registers = new Map<string, Register>();
 
   private readonly storage: QueueStorage = {
@@ -68,6 +78,7 @@ export class Phone {
   async read(sessions: readonly Session[]): Promise<void> {
     const api = apiCaller(this.url, this.token);
     this.packs = (await api(packApi.list, { query: {} })).items;
+    this.balances = (await api(registerApi.balances)).items;
     for (const { id } of sessions)
       this.registers.set(id, await api(attendanceApi.register, { id }));
   }
@@ -81,12 +92,16 @@ export class Phone {
   view(session: Session): RegisterView {
     const register = this.registers.get(session.id);
     if (!register) throw new Error('That register has not been read.');
-    return layOverRegister(register, layOverPacks(this.packs, this.queue.items), this.queue.items);
+    return layOverRegister(register, this.lists(), this.queue.items);
   }
 
   context(session: Session): RegisterContext {
-    const packs = layOverPacks(this.packs, this.queue.items);
-    return { session: this.view(session).session, packs, currency: 'GBP', newId: randomUUID };
+    return {
+      session: this.view(session).session,
+      ...this.lists(),
+      currency: 'GBP',
+      newId: randomUUID,
+    };
   }
 
   /** Gives what was queued, which is nothing where the phone itself says no. */
@@ -103,6 +118,14 @@ export class Phone {
     if (typeof changes === 'string' || walkIn.client.id in this.view(session).lines) return [];
     this.queue.add(changes);
     return this.queue.items.slice(-changes.length);
+  }
+
+  private lists(): Pick<RegisterContext, 'packs' | 'balances'> {
+    const { items } = this.queue;
+    return {
+      packs: layOverPacks(this.packs, items),
+      balances: layOverBalances(this.balances, items),
+    };
   }
 
   private launch(): Queue {

@@ -167,7 +167,12 @@ test('cash taken on a booking cancelled elsewhere goes on the drop-in charged in
   const [mark] = offline.mark(session, dee.id, true);
   const cash = { amount: '8.50', method: 'cash' } as const;
   offline.queue.add([
-    planPayment(offline.context(session), dee, { ref_id: id, owed: '8.50' }, cash),
+    planPayment(
+      offline.context(session),
+      dee,
+      { ref_id: id, owed: '8.50', owed_on_ref: '8.50' },
+      cash,
+    ),
   ]);
   await api(bookingApi.cancel, { id });
 
@@ -193,7 +198,12 @@ test.each([
   const offline = await phone();
   const cash = { amount: '8.50', method: 'cash' } as const;
   offline.queue.add([
-    planPayment(offline.context(session), dee, { ref_id: id, owed: '8.50' }, cash),
+    planPayment(
+      offline.context(session),
+      dee,
+      { ref_id: id, owed: '8.50', owed_on_ref: '8.50' },
+      cash,
+    ),
   ]);
   if (meanwhile === 'session') await api(sessionApi.cancel, { id: session.id });
   if (meanwhile === 'booking') await api(bookingApi.cancel, { id });

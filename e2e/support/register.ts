@@ -23,11 +23,11 @@ export async function marksOn(api: Api, { id }: Session): Promise<Record<string,
   return Object.fromEntries(entries.map(({ client, present }) => [fullName(client), present]));
 }
 
-/** Resolves once the phone's storage holds this session's register, and the clients and packs. */
+/** Resolves once the phone's storage holds this session's register, and the lists that go with it. */
 export async function keptOnPhone(page: Page, session: Session): Promise<void> {
   await page.waitForFunction(
     (parts) => parts.every((part) => Object.keys(localStorage).some((key) => key.includes(part))),
-    [session.id, '"/clients"', '"/packs"', '"/sessions"'],
+    [session.id, '"/clients"', '"/packs"', '"/sessions"', '"/terms"', '"/alerts"', '/balances"'],
   );
 }
 

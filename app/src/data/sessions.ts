@@ -5,7 +5,7 @@ import { keyFor } from './cache/query-client';
 import { type Read, useCached, useEntity, useReadAll } from './cache/reads';
 import { writeHook } from './cache/use-write';
 import { useQueue } from './queue/account-queue';
-import { layOverSessions } from './queue/overlay';
+import { layOverSessions, placesTakenBy } from './queue/overlay-seats';
 import { useToday } from './sign-in/clock';
 
 const NEARBY_DAYS_BACK = 14;
@@ -22,9 +22,7 @@ export function useSessionsBetween(from: Day, to: Day): Read<Session[]> {
   const nearby = { from: addDays(today, -NEARBY_DAYS_BACK), to: addDays(today, NEARBY_DAYS_AHEAD) };
   const isNearby = from >= nearby.from && to <= nearby.to;
   const query = isNearby ? { ...nearby, to: addDays(nearby.to, SPARE_DAYS) } : { from, to };
-  const queued = useQueue(({ items }) =>
-    items.filter((item) => item.kind === 'removal' || (item.kind === 'mark' && item.walk_in)),
-  );
+  const queued = useQueue(({ items }) => items.filter((item) => placesTakenBy(item).length > 0));
   return useCached(
     keyFor(sessionApi.list, 'all', isNearby ? 'nearby' : { query }),
     () => callAll(sessionApi.list, { query }),

@@ -49,7 +49,7 @@ const registerEntry = z.object({
   present: z.boolean().nullable(),
   marked_at: shape.instant.nullable(),
   pack_id: shape.id.nullable(),
-  /** Not marked present at any earlier session. */
+  /** Not marked present before, nor a regular from before the class's registers were kept here. */
   first_visit: z.boolean(),
   alerts: z.array(alert).default([]),
   /** The client's make-up for this session, if they have one. */
@@ -63,7 +63,7 @@ export const register = z.object({
   session,
   term_status: z.enum(termStatuses),
   entries: z.array(registerEntry),
-  away: z.array(registerEntry).optional(),
+  away: z.array(registerEntry).default([]),
 });
 export type Register = z.output<typeof register>;
 

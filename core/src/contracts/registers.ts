@@ -13,6 +13,9 @@ export const UNMARKED_DAYS = 28;
 const registerQuery = field.pageQuery.extend({ from: field.day, to: field.day });
 export type RegisterQuery = z.output<typeof registerQuery>;
 
+const dueBalance = z.object({ client_id: shape.id, owed: shape.money });
+export type DueBalance = z.output<typeof dueBalance>;
+
 /** What a phone reads to be ready for a hall with no signal. */
 export const registerApi = {
   list: {
@@ -27,6 +30,12 @@ export const registerApi = {
     path: '/registers/unmarked',
     summary: `List the sessions of the last ${UNMARKED_DAYS} days that had bookings and have no marks`,
     reply: shape.listOf(session),
+  },
+  balances: {
+    method: 'GET',
+    path: '/registers/balances',
+    summary: 'List all that is due from each client who owes anything',
+    reply: shape.listOf(dueBalance),
   },
   clock: {
     method: 'GET',

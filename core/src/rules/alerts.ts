@@ -1,3 +1,4 @@
+import type { Alert } from '../contracts/alerts';
 import type { Answers, QuestionType } from '../contracts/forms';
 
 const NOTHING_TO_REPORT = /^(no|none|n ?\/? ?a) ?[.!]*$/i;
@@ -10,4 +11,13 @@ export function canBeFlagged(type: QuestionType): type is 'yes_no' | 'text' {
 export function raisesAlert(answer: Answers[string] | undefined): answer is string | true {
   if (typeof answer !== 'string') return answer === true;
   return !NOTHING_TO_REPORT.test(answer.normalize('NFKC').trim());
+}
+
+/** An answer given twice is one alert. */
+export function distinctAlerts(alerts: readonly Alert[]): Alert[] {
+  const distinct = new Map<string, Alert>();
+  for (const { label, answer } of alerts) {
+    distinct.set(JSON.stringify([label, answer]), { label, answer });
+  }
+  return [...distinct.values()];
 }

@@ -22,7 +22,7 @@ export interface QuickClient {
   phone: string | null;
 }
 
-type QuickClientForm = ZodForm<Typed, QuickClient>;
+export type QuickClientForm = ZodForm<Typed, QuickClient>;
 
 /** Checks on the phone all that the server will, as it may be hours before it sees this client. */
 export function useQuickClientForm(typed: Typed): QuickClientForm {

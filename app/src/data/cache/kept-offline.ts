@@ -1,4 +1,5 @@
 import {
+  alertApi,
   attendanceApi,
   classApi,
   clientApi,
@@ -7,6 +8,7 @@ import {
   packApi,
   registerApi,
   revenueApi,
+  seatApi,
   sessionApi,
   termApi,
 } from '@studio/core';
@@ -18,6 +20,9 @@ export const keptOffline: Endpoint[] = [
   sessionApi.list,
   attendanceApi.register,
   registerApi.unmarked,
+  registerApi.balances,
+  alertApi.list,
+  seatApi.makeUps,
   clientApi.list,
   packApi.list,
   creditApi.standings,

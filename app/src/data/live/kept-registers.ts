@@ -16,7 +16,7 @@ function sessionsOf({ session_ids, client_ids }: NonNullable<Changes['about']>):
   return held.flatMap(([, register]) =>
     register &&
     (session_ids.includes(register.session.id) ||
-      register.entries.some(({ client }) => client_ids.includes(client.id)))
+      [...register.entries, ...register.away].some(({ client }) => client_ids.includes(client.id)))
       ? register.session.id
       : [],
   );

@@ -1,10 +1,13 @@
-import { addDays } from '@studio/core';
+import { addDays, registerApi } from '@studio/core';
 import { useEffect } from 'react';
 
+import { useAlerts } from '../alerts';
+import { useRead } from '../cache';
 import { useClients } from '../clients';
 import { prefetchStandings } from '../credits';
 import { usePacks } from '../packs';
 import { KEPT_DAYS_AHEAD, KEPT_DAYS_BACK, readBack, useKeptRegisters } from '../register/reads';
+import { useMakeUps } from '../seats';
 import { useToday } from '../sign-in';
 import { useSessionsBetween } from '../sessions';
 import { useTerms } from '../terms';
@@ -24,6 +27,9 @@ export function QueueSync(): null {
   useClients();
   usePacks();
   useTerms();
+  useAlerts();
+  useMakeUps();
+  useRead(registerApi.balances, {});
 
   const { data, dataUpdatedAt } = sessions;
   useEffect(() => {

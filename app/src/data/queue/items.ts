@@ -16,6 +16,8 @@ const subject = z.object({
     date: z.string(),
     drop_in_price: z.string(),
   }),
+  /** All that is due from the client afterwards, if it changes that. */
+  client_owes: z.string().optional(),
 });
 export type Subject = z.output<typeof subject>;
 
@@ -38,8 +40,12 @@ const mark = subject.extend({
       override_capacity: z.boolean(),
       first_visit: z.boolean(),
       places_taken: z.number().optional(),
+      /** Paid for by the make-up for this missed session. */
+      make_up_for: z.string().optional(),
     })
     .optional(),
+  /** For someone who was away and has come after all. */
+  places_taken: z.number().optional(),
   /** The pack it takes a session from, or returns one to. */
   pack: z.object({ id: z.string(), sessions_left: z.number() }).optional(),
 });
@@ -60,7 +66,32 @@ const removal = subject.extend({
   places_taken: z.number(),
 });
 
-const change = z.discriminatedUnion('kind', [newClient, mark, payment, removal]);
+const away = subject.extend({
+  kind: z.literal('away'),
+  booking_id: z.string(),
+  /** Given or withheld. Left out where the phone expects none, so one earned earlier stands. */
+  make_up: z.boolean().optional(),
+  places_taken: z.number(),
+  /** A swap: the other session, and the booking made there. */
+  instead: z
+    .object({
+      session: subject.shape.session,
+      booking_id: z.string(),
+      places_taken: z.number(),
+      override_capacity: z.boolean(),
+    })
+    .optional(),
+});
+export type Away = z.output<typeof away>;
+
+const back = subject.extend({
+  kind: z.literal('back'),
+  booking_id: z.string(),
+  override_capacity: z.boolean(),
+  places_taken: z.number(),
+});
+
+const change = z.discriminatedUnion('kind', [newClient, mark, payment, removal, away, back]);
 export type Change = z.output<typeof change>;
 
 const refusal = z.object({

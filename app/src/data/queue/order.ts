@@ -2,7 +2,7 @@ import type { Attendance } from '@studio/core';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { type Change, isRefused, isUnsent, type QueueItem } from './items';
+import { type Change, isRefused, isUnsent, type QueueItem, type Subject } from './items';
 
 /** How items bear on one another. */
 
@@ -17,6 +17,11 @@ function onSameLine(one: QueueItem, other: QueueItem): boolean {
 
 function dependsOn(item: QueueItem, earlier: QueueItem): boolean {
   if (earlier.kind === 'client') return earlier.client.id === item.client.id;
+  if (earlier.kind === 'away') {
+    const undoes = item.kind === 'back' && onSameLine(item, earlier);
+    const swap = earlier.instead;
+    return undoes || (swap !== undefined && swap.booking_id === bookingNamedBy(item));
+  }
   if (earlier.kind !== 'mark' || earlier.booking_id !== bookingNamedBy(item)) return false;
   // There is no class left for the money to wait for, so it goes on account.
   if (item.kind === 'payment' && earlier.refusal?.code === 'session_cancelled') return false;
@@ -62,10 +67,14 @@ export function paymentsToCarry(
   );
 }
 
+function sessionBookedBy(item: QueueItem): Subject['session'] {
+  return (item.kind === 'away' ? item.instead?.session : undefined) ?? item.session;
+}
+
 /** The cost of everything refused for want of credits. A client is charged once in a term. */
 export function creditsNeeded(items: readonly QueueItem[]): number {
   const refused = items.filter(({ refusal }) => refusal?.code === 'insufficient_credits');
-  const charges = uniqBy(refused, ({ client, session }) => `${client.id} ${session.term_id}`);
+  const charges = uniqBy(refused, (item) => `${item.client.id} ${sessionBookedBy(item).term_id}`);
   return sumBy(charges, ({ refusal }) => refusal?.needed ?? 1);
 }
 

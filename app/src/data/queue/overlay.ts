@@ -1,14 +1,13 @@
 import {
-  type BookingType,
   type Client,
+  type ClientAlert,
   type Day,
+  distinctAlerts,
   fold,
   fullName,
-  type Instant,
   type Pack,
   packToUse,
   type Register,
-  type Session,
   usableSessions,
 } from '@studio/core';
 import groupBy from 'lodash/groupBy';
@@ -16,24 +15,19 @@ import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
-import { isRefused, type Mark, type QueueItem, type Subject } from './items';
+import { isRefused, type QueueItem, type Subject } from './items';
+import type { Balances } from './overlay-balances';
+import { layOverPlaces, type Place } from './overlay-places';
+import { earningElsewhere } from './overlay-seats';
 
 /** What the screens show is the server's data with the queue laid over it by these functions. */
 
 export interface Debt {
-  /** The booking or pack it is owed on. */
-  ref_id: string;
+  /** All that is due from the client. */
   owed: string;
-}
-
-interface Place {
-  client: Subject['client'];
-  notes: string;
-  booking: { id: string; type: BookingType; owed: string };
-  present: boolean | null;
-  marked_at: Instant | null;
-  pack_id: string | null;
-  first_visit: boolean;
+  /** The booking or pack that they are here on, which a payment goes to first. */
+  ref_id: string;
+  owed_on_ref: string;
 }
 
 export interface RegisterLine extends Place {
@@ -45,9 +39,16 @@ export interface RegisterLine extends Place {
 }
 
 export interface RegisterView extends Omit<Register, 'entries' | 'away'> {
-  /** Client ids, by name. */
+  /** Client ids, by name. Those who are away come last. */
   order: string[];
   lines: Record<string, RegisterLine>;
+}
+
+/** The studio's lists, with the queue laid over them. One that was never read is left out. */
+interface StudioLists {
+  packs: readonly Pack[];
+  balances?: Balances;
+  alerts?: readonly ClientAlert[];
 }
 
 function sortName(client: Subject['client']): string {
@@ -110,86 +111,48 @@ export function layOverClients(
   return all;
 }
 
-export function layOverSessions(sessions: Session[], items: readonly QueueItem[]): Session[] {
-  const taken = new Map<string, number>();
-  for (const item of items) {
-    if (isRefused(item) || item.kind === 'client' || item.kind === 'payment') continue;
-    const places = item.kind === 'mark' ? item.walk_in?.places_taken : item.places_taken;
-    if (places !== undefined) taken.set(item.session.id, places);
-  }
-  return sessions.map((each) => ({
-    ...each,
-    booked_count: taken.get(each.id) ?? each.booked_count,
-  }));
-}
-
-/** As on the server, a walk-in keeps the booking they turn out to have, unless it is an unused pack place. */
-function bookedFor({ client, booking_id, walk_in }: Mark, place?: Place): Place | undefined {
-  if (walk_in === undefined) return place;
-  const booking = { id: booking_id, type: walk_in.type, owed: walk_in.amount };
-  if (place === undefined) {
-    const unmarked = { present: null, marked_at: null, pack_id: null };
-    return { ...unmarked, client, booking, notes: '', first_visit: walk_in.first_visit };
-  }
-  const paysInstead = walk_in.type === 'drop_in' && place.booking.type === 'pack' && !place.pack_id;
-  return paysInstead ? { ...place, booking } : place;
-}
-
-function placeAfter(place: Place | undefined, item: QueueItem): Place | undefined {
-  if (item.kind === 'removal') {
-    return place?.booking.id === item.booking_id && !isRefused(item) ? undefined : place;
-  }
-  if (item.kind !== 'mark') return place;
-  if (item.state === 'sent' && item.at < (place?.marked_at ?? '')) return place;
-  if (item.bulk === 'fill' && place?.present !== null) return place;
-  const booked = bookedFor(item, place);
-  if (booked === undefined) return undefined;
-  const taken = isRefused(item) ? undefined : item.pack?.id;
-  const pack_id = item.present === true ? (booked.pack_id ?? taken ?? null) : null;
-  return { ...booked, present: item.present, marked_at: item.at, pack_id };
-}
-
-function debtOf({ booking, pack_id }: Place, packs: readonly Pack[], day: Day): Debt | undefined {
+function debtOf(
+  { client, booking, pack_id }: Place,
+  { packs, balances }: StudioLists,
+  day: Day,
+): Debt | undefined {
   const inUse = packs.find(({ id }) => id === pack_id) ?? packToUse(packs, day);
-  const bought = booking.type === 'pack' ? inUse : booking;
-  return bought && Number(bought.owed) > 0 ? { ref_id: bought.id, owed: bought.owed } : undefined;
+  const bought = (booking.type === 'pack' ? inUse : undefined) ?? booking;
+  const owed = balances ? (balances.get(client.id) ?? '0') : bought.owed;
+  return Number(owed) > 0 ? { ref_id: bought.id, owed_on_ref: bought.owed, owed } : undefined;
 }
 
-/** `packs` already have the queue laid over them. */
 export function layOverRegister(
-  { session, term_status, entries }: Register,
-  packs: readonly Pack[],
+  register: Register,
+  { packs, balances, alerts }: StudioLists,
   items: readonly QueueItem[],
 ): RegisterView {
-  const places = new Map<string, Place>();
-  for (const { client, booking, ...mark } of entries) {
-    const { id, first_name, last_name, notes } = client;
-    places.set(id, { ...mark, client: { id, first_name, last_name }, notes, booking });
-  }
-  const here = items.filter((item) => item.session.id === session.id);
-  for (const item of here) {
-    const place = placeAfter(places.get(item.client.id), item);
-    if (place) places.set(item.client.id, place);
-    else places.delete(item.client.id);
-  }
-
+  const { session, term_status, entries } = register;
+  const places = layOverPlaces(register, items);
   const packsOf = groupBy(packs, 'client_id');
-  const payments = items.filter(({ kind }) => kind === 'payment');
-  const refused = new Set(here.filter(isRefused).map(({ client }) => client.id));
+  const alertsOf = alerts && groupBy(alerts, 'client_id');
+  const itemsOf = groupBy(items, 'client.id');
+
   const lines = mapValues(Object.fromEntries(places), (unpaid, clientId): RegisterLine => {
-    const { id, type, owed } = unpaid.booking;
-    const place = { ...unpaid, booking: { id, type, owed: owedAfter(payments, id, owed) } };
-    const own = packsOf[clientId] ?? [];
+    const ownItems = itemsOf[clientId] ?? [];
+    const ownPacks = packsOf[clientId] ?? [];
+    const owed = owedAfter(ownItems, unpaid.booking.id, unpaid.booking.owed);
+    const place = { ...unpaid, booking: { ...unpaid.booking, owed } };
     return {
       ...place,
-      pack_left: usableSessions(own, session.date),
-      debt: debtOf(place, own, session.date),
-      refused: refused.has(clientId),
+      alerts: alertsOf ? distinctAlerts(alertsOf[clientId] ?? []) : place.alerts,
+      make_ups_earned: place.make_ups_earned + earningElsewhere(ownItems, session, clientId),
+      pack_left: usableSessions(ownPacks, session.date),
+      debt: debtOf(place, { packs: ownPacks, balances }, session.date),
+      refused: ownItems.some((item) => isRefused(item) && item.session.id === session.id),
     };
   });
 
-  const clients = [...places.values()].map(({ client }) => client);
-  const order = sortBy(clients, [sortName, 'id']).map(({ id }) => id);
-  const booked_count = session.booked_count + places.size - entries.length;
+  const listed = [...places.values()];
+  const order = sortBy(listed, ['away', ({ client }) => sortName(client), 'client.id']).map(
+    ({ client }) => client.id,
+  );
+  const coming = listed.filter(({ away }) => !away).length;
+  const booked_count = session.booked_count + coming - entries.length;
   return { session: { ...session, booked_count }, term_status, order, lines };
 }

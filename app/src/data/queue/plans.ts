@@ -12,6 +12,7 @@ import pick from 'lodash/pick';
 
 import type { Change, Mark, Subject } from './items';
 import type { Debt, RegisterLine } from './overlay';
+import type { Balances } from './overlay-balances';
 
 /** Turns what the instructor does into changes, refusing by the same rules as the server. */
 
@@ -19,6 +20,8 @@ export interface RegisterContext {
   session: Session;
   /** With the queue laid over them. */
   packs: readonly Pack[];
+  /** Likewise. Left out if the phone has never read them. */
+  balances?: Balances;
   currency: Currency;
   newId: () => string;
 }
@@ -32,16 +35,28 @@ export interface WalkIn {
   client: Subject['client'];
   /** Given for someone who is not a client yet. */
   contact?: { phone: string | null };
-  way: 'drop_in' | 'pack' | 'free';
+  way: 'drop_in' | 'pack' | 'make_up' | 'free';
+  /** For a make-up, the session that it was earned for. */
+  missedSessionId?: string;
   paidBy?: PaymentMethod;
   overrideCapacity?: boolean;
 }
 
-function subjectOf({ session }: RegisterContext, client: Subject['client']): Subject {
+export function subjectOf({ session }: RegisterContext, client: Subject['client']): Subject {
   return {
     client: pick(client, 'id', 'first_name', 'last_name'),
     session: pick(session, 'id', 'term_id', 'name', 'date', 'drop_in_price'),
   };
+}
+
+/** An amount once another has been added to it, or taken off. It never goes below nothing. */
+function adjusted({ currency }: RegisterContext, amount: string, by: string, sign: 1 | -1): string {
+  const sum = fromDecimal(amount, currency) + sign * fromDecimal(by, currency);
+  return toDecimal(Math.max(0, sum), currency);
+}
+
+function balanceOf({ balances }: RegisterContext, clientId: string): string {
+  return balances?.get(clientId) ?? '0';
 }
 
 function sessionTaken({ packs, session }: RegisterContext, clientId: string): Mark['pack'] {
@@ -65,6 +80,7 @@ export function planMark(
   const subject = subjectOf(context, line.client);
   const mark: Mark = { ...subject, kind: 'mark', present, booking_id: line.booking.id };
   if (present !== true) return { ...mark, pack: sessionReturned(context, line.pack_id) };
+  if (line.away) return { ...mark, places_taken: context.session.booked_count + 1 };
   if (line.booking.type !== 'pack' || line.pack_id !== null) return mark;
   const pack = sessionTaken(context, line.client.id);
   return pack ? { ...mark, pack } : 'pack_unavailable';
@@ -73,11 +89,9 @@ export function planMark(
 export function planPayment(
   context: RegisterContext,
   client: Subject['client'],
-  { ref_id, owed }: Debt,
+  { ref_id, owed_on_ref, owed }: Debt,
   { amount, method }: Payment,
 ): Change {
-  const { currency } = context;
-  const rest = Math.max(0, fromDecimal(owed, currency) - fromDecimal(amount, currency));
   return {
     ...subjectOf(context, client),
     kind: 'payment',
@@ -85,18 +99,19 @@ export function planPayment(
     ref_id,
     amount,
     method,
-    still_owed: toDecimal(rest, currency),
+    still_owed: adjusted(context, owed_on_ref, amount, -1),
+    client_owes: adjusted(context, owed, amount, -1),
   };
 }
 
 export function planWalkIn(
   context: RegisterContext,
-  { client, contact, way, paidBy, overrideCapacity = false }: WalkIn,
+  { client, contact, way, missedSessionId, paidBy, overrideCapacity = false }: WalkIn,
 ): Change[] | 'pack_unavailable' | 'class_full' {
   const { session } = context;
   const pack = way === 'pack' ? sessionTaken(context, client.id) : undefined;
   if (way === 'pack' && pack === undefined) return 'pack_unavailable';
-  if (spacesLeft(session) === 0 && !overrideCapacity) return 'class_full';
+  if (spacesLeft(session, 'instructor') === 0 && !overrideCapacity) return 'class_full';
 
   const subject = subjectOf(context, client);
   const booking_id = context.newId();
@@ -107,11 +122,13 @@ export function planWalkIn(
     override_capacity: overrideCapacity,
     first_visit: contact !== undefined,
     places_taken: session.booked_count + 1,
+    make_up_for: way === 'make_up' ? missedSessionId : undefined,
   };
+  const client_owes = adjusted(context, balanceOf(context, client.id), amount, 1);
   const changes: Change[] = contact ? [{ ...subject, ...contact, kind: 'client' }] : [];
-  changes.push({ ...subject, kind: 'mark', present: true, booking_id, walk_in, pack });
+  changes.push({ ...subject, kind: 'mark', present: true, booking_id, walk_in, pack, client_owes });
   if (paidBy && Number(amount) > 0) {
-    const debt = { ref_id: booking_id, owed: amount };
+    const debt = { ref_id: booking_id, owed_on_ref: amount, owed: client_owes };
     changes.push(planPayment(context, client, debt, { amount, method: paidBy }));
   }
   return changes;
@@ -120,9 +137,10 @@ export function planWalkIn(
 /** The mark is cleared first, as a booking that was attended stays owed when it is cancelled. */
 export function planRemoval(context: RegisterContext, line: RegisterLine): Change[] {
   const place = { ...subjectOf(context, line.client), booking_id: line.booking.id };
+  const client_owes = adjusted(context, balanceOf(context, line.client.id), line.booking.owed, -1);
   return [
     { ...place, kind: 'mark', present: null, pack: sessionReturned(context, line.pack_id) },
-    { ...place, kind: 'removal', places_taken: context.session.booked_count - 1 },
+    { ...place, kind: 'removal', places_taken: context.session.booked_count - 1, client_owes },
   ];
 }
 
@@ -138,15 +156,26 @@ export function asDropIn(mark: Mark, newId: () => string): Mark {
       ...mark.walk_in,
       type: 'drop_in',
       amount: mark.session.drop_in_price,
+      make_up_for: undefined,
     },
   };
 }
 
 export function planPayingInstead(context: RegisterContext, line: RegisterLine): Mark {
   const place = { ...subjectOf(context, line.client), booking_id: line.booking.id };
-  return asDropIn({ ...place, kind: 'mark', present: true }, context.newId);
+  const owed = balanceOf(context, line.client.id);
+  const client_owes = adjusted(context, owed, context.session.drop_in_price, 1);
+  return asDropIn({ ...place, kind: 'mark', present: true, client_owes }, context.newId);
 }
 
-export function overCapacity(mark: Mark): Mark {
-  return { ...mark, walk_in: mark.walk_in && { ...mark.walk_in, override_capacity: true } };
+export function overCapacity(change: Change): Change {
+  const override = { override_capacity: true };
+  if (change.kind === 'back') return { ...change, ...override };
+  if (change.kind === 'away' && change.instead) {
+    return { ...change, instead: { ...change.instead, ...override } };
+  }
+  if (change.kind === 'mark' && change.walk_in) {
+    return { ...change, walk_in: { ...change.walk_in, ...override } };
+  }
+  return change;
 }

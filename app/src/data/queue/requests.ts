@@ -6,6 +6,7 @@ import {
   type Endpoint,
   paymentApi,
   type Reply,
+  seatApi,
   type Sent,
 } from '@studio/core';
 
@@ -45,7 +46,7 @@ export async function sendItem(call: Caller, item: QueueItem): Promise<Attendanc
       const place = walk_in && {
         booking_id,
         book_as: walk_in.type,
-        amount: walk_in.amount,
+        ...(walk_in.make_up_for ? { make_up: true } : { amount: walk_in.amount }),
         override_capacity: walk_in.override_capacity,
       };
       const body = { session_id: session.id, client_id: client.id, present, marked_at: at };
@@ -61,6 +62,22 @@ export async function sendItem(call: Caller, item: QueueItem): Promise<Attendanc
     case 'payment':
       await sendPayment(call, item);
       return undefined;
+    case 'away': {
+      const { session, client, make_up, at, instead } = item;
+      const swap = instead && {
+        instead: instead.session.id,
+        booking_id: instead.booking_id,
+        override_capacity: instead.override_capacity,
+      };
+      const body = { client_id: client.id, make_up, said_at: at, ...swap };
+      await send(seatApi.away, { id: session.id, body });
+      return undefined;
+    }
+    case 'back': {
+      const body = { client_id: item.client.id, override_capacity: item.override_capacity };
+      await send(seatApi.back, { id: item.session.id, body });
+      return undefined;
+    }
     case 'removal':
       await send(bookingApi.cancel, { id: item.booking_id });
       return undefined;

@@ -1,4 +1,4 @@
-import { fullName, type Instant } from '@studio/core';
+import { type Currency, fullName } from '@studio/core';
 import i18next from 'i18next';
 
 import { ask, toast } from '../../components/common';
@@ -6,8 +6,7 @@ import { haptic } from '../../services/haptics';
 import { newId } from '../../services/ids';
 import { currentQueue } from '../queue/account-queue';
 import { askToDiscard, moneyLostWith } from '../queue/discard';
-import { MAX_UNSENT } from '../queue/engine';
-import { type Change, isRefused, type Mark } from '../queue/items';
+import { isRefused, type Mark } from '../queue/items';
 import type { RegisterLine } from '../queue/overlay';
 import {
   type RegisterContext,
@@ -19,20 +18,14 @@ import {
   planWalkIn,
   type WalkIn,
 } from '../queue/plans';
-import { packsNow, type RegisterStore } from './view';
-
-function enqueue(changes: readonly Change[], after?: Instant | null): boolean {
-  const taken = currentQueue().add(changes, after);
-  haptic(taken ? 'tick' : 'warning');
-  if (!taken) toast({ message: i18next.t('sync.full', { limit: MAX_UNSENT }) });
-  return taken;
-}
+import { askForSeat, enqueue } from './enqueue';
+import { balancesNow, packsNow, type RegisterStore } from './view';
 
 /** What can be done at one register. Each reads the register as it stands at that moment. */
 export class RegisterActions {
   constructor(
     private readonly store: RegisterStore,
-    private readonly currency: string,
+    private readonly currency: Currency,
     private readonly money: (decimal: string) => string,
   ) {}
 
@@ -47,7 +40,7 @@ export class RegisterActions {
 
   /** Marks everyone who has no mark yet, and offers to undo that. */
   markRest(present: boolean): void {
-    const unmarked = this.lines().filter((line) => line.present === null);
+    const unmarked = this.lines().filter((line) => line.present === null && !line.away);
     const marked = this.markEach(unmarked, present);
     if (marked === undefined) return;
     const count = marked.length;
@@ -80,22 +73,16 @@ export class RegisterActions {
   /** Resolves to whether they were added. */
   async addWalkIn(walkIn: WalkIn): Promise<boolean> {
     if (this.line(walkIn.client.id)) return true;
-    const context = this.context();
-    const changes = planWalkIn(context, walkIn);
+    const seat = await askForSeat(this.context().session);
+    if (!seat) return false;
+    const changes = planWalkIn(this.context(), { ...walkIn, ...seat });
     const name = fullName(walkIn.client);
     if (changes === 'pack_unavailable') {
       toast({ message: i18next.t('register.noPack.title', { name }) });
       return false;
     }
-    if (changes === 'class_full') {
-      const { session } = context;
-      const agreed = await ask({
-        title: i18next.t('shell.write.fullTitle'),
-        message: i18next.t('register.full', { ...session, taken: session.booked_count }),
-        confirmLabel: i18next.t('shell.write.override'),
-      });
-      return agreed && this.addWalkIn({ ...walkIn, overrideCapacity: true });
-    }
+    // It filled while she was being asked.
+    if (changes === 'class_full') return this.addWalkIn(walkIn);
     const added = enqueue(changes);
     if (added) toast({ message: i18next.t('register.walkIn.added', { name }) });
     return added;
@@ -144,13 +131,13 @@ export class RegisterActions {
     if (agreed) enqueue([planPayingInstead(this.context(), line)], line.marked_at);
   }
 
-  private context(): RegisterContext {
+  context(): RegisterContext {
     const { session } = this.store.getState();
     if (session === undefined) throw new Error('The register has not been read yet.');
-    return { session, packs: packsNow(), currency: this.currency, newId };
+    return { session, packs: packsNow(), balances: balancesNow(), currency: this.currency, newId };
   }
 
-  private line(clientId: string): RegisterLine | undefined {
+  line(clientId: string): RegisterLine | undefined {
     return this.store.getState().lines?.[clientId];
   }
 

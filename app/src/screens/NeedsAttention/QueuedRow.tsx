@@ -31,7 +31,11 @@ export function QueuedRow({ item }: { item: QueueItem }): ReactElement {
 
   function describe(): string {
     if (item.kind === 'payment') return t('sync.item.payment', { amount: money(item.amount) });
+    if (item.kind === 'away' && item.instead) {
+      return t('sync.item.swap', { day: formatDay(item.instead.session.date) });
+    }
     if (item.kind !== 'mark') return t(`sync.item.${item.kind}`);
+    if (item.walk_in?.make_up_for) return t('sync.item.make_up');
     if (item.walk_in) return t(`sync.item.${item.walk_in.type}`);
     if (item.present === null) return t('sync.item.cleared');
     return t(item.present ? 'sync.item.present' : 'sync.item.absent');

@@ -18,6 +18,9 @@ interface Props {
   refusal: Refusal;
 }
 
+/** Refusals that leave someone in the room with nothing to pay for their place. */
+const UNPAID_FOR = ['pack_unavailable', 'not_booked', 'no_make_up'];
+
 function EditClientSheet(props: {
   item: QueueItem & { kind: 'client' };
   onClose: () => void;
@@ -80,12 +83,11 @@ export function WayOut({ item, refusal: { code } }: Props): ReactElement {
         </>
       );
     }
-    if (item.kind !== 'mark') return null;
     if (code === 'class_full') {
       const override = (): void => queue.replace(item.id, overCapacity(item));
       return <ActionButton compact label={t('sync.way.override')} onPress={override} />;
     }
-    if (item.present === true && (code === 'pack_unavailable' || code === 'not_booked')) {
+    if (item.kind === 'mark' && item.present === true && UNPAID_FOR.includes(code)) {
       const label = t('sync.way.dropIn', { amount: money(item.session.drop_in_price) });
       return (
         <ActionButton

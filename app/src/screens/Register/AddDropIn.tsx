@@ -1,10 +1,14 @@
-import { type Client, type Session, usableSessions } from '@studio/core';
+import { type Client, makeUpToUse, type Session, usableSessions } from '@studio/core';
 import groupBy from 'lodash/groupBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientPicker } from '../../components/data';
 import { usePacks } from '../../data/packs';
+import { useQueue } from '../../data/queue/account-queue';
+import { layOverMakeUps } from '../../data/queue/overlay-seats';
+import type { RegisterLine } from '../../data/queue/overlay';
+import { useMakeUps } from '../../data/seats';
 import { newId } from '../../services/ids';
 import type { RegisterControls } from './controls';
 import { type Arrival, DropInSheet } from './DropInSheet';
@@ -30,12 +34,22 @@ export function AddDropIn({ controls, session, onClose }: Props): ReactElement {
   const packsOf = groupBy(usePacks().data, 'client_id');
   const packLeft = (clientId: string): number =>
     usableSessions(packsOf[clientId] ?? [], session.date);
-  const lineOf = (clientId: string): { present: boolean | null } | undefined =>
+  const makeUps = useMakeUps().data ?? [];
+  const queued = useQueue(({ items }) => items);
+  const makeUpOf = (clientId: string): string | undefined =>
+    makeUpToUse(layOverMakeUps(makeUps, queued, clientId), session.date)?.session_id;
+  const lineOf = (clientId: string): RegisterLine | undefined =>
     controls.store.getState().lines?.[clientId];
 
   if (arrival) {
     return (
-      <DropInSheet {...{ controls, session, arrival, onClose }} packLeft={packLeft(arrival.id)} />
+      <DropInSheet
+        key={arrival.id}
+        {...{ controls, session, arrival, onClose }}
+        packLeft={packLeft(arrival.id)}
+        missedSessionId={makeUpOf(arrival.id)}
+        onPickInstead={pick}
+      />
     );
   }
 
@@ -51,7 +65,9 @@ export function AddDropIn({ controls, session, onClose }: Props): ReactElement {
   }
 
   function detailOf({ id }: Client): string | undefined {
-    if (lineOf(id)) return t('register.walkIn.listed');
+    const line = lineOf(id);
+    if (line) return t(line.away ? 'register.walkIn.away' : 'register.walkIn.listed');
+    if (makeUpOf(id)) return t('register.walkIn.hasMakeUp');
     return packLeft(id) > 0 ? t('register.walkIn.pack', { count: packLeft(id) }) : undefined;
   }
 

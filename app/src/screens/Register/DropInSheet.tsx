@@ -1,8 +1,16 @@
-import { fullName, type Session } from '@studio/core';
+import { type Client, fullName, type Session } from '@studio/core';
+import compact from 'lodash/compact';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, FieldFrame, FilterChips, Segments, Sheet } from '../../components/common';
+import {
+  ActionButton,
+  FieldFrame,
+  FilterChips,
+  type Option,
+  Segments,
+  Sheet,
+} from '../../components/common';
 import { useCreditCost } from '../../components/credits/useCreditCost';
 import { askToDiscard } from '../../components/editing/use-leave-guard';
 import {
@@ -16,6 +24,7 @@ import { useQueue } from '../../data/queue/account-queue';
 import type { WalkIn } from '../../data/queue/plans';
 import { useMoney } from '../../data/sign-in';
 import type { RegisterControls } from './controls';
+import { Namesakes } from './Namesakes';
 
 export interface Arrival {
   id: string;
@@ -30,6 +39,10 @@ interface Props {
   session: Session;
   arrival: Arrival;
   packLeft: number;
+  /** The session whose make-up would pay for this one. */
+  missedSessionId: string | undefined;
+  /** For a newcomer who turns out to be a client already. */
+  onPickInstead: (client: Client) => void;
   onClose: () => void;
 }
 
@@ -40,12 +53,25 @@ export function DropInSheet({
   session,
   arrival,
   packLeft,
+  missedSessionId,
+  onPickInstead,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const form = useQuickClientForm(arrival);
-  const [way, setWay] = useState<WalkIn['way']>(packLeft > 0 ? 'pack' : 'drop_in');
+  const ways: (Option<WalkIn['way']> | false)[] = [
+    missedSessionId !== undefined && { value: 'make_up', label: t('register.way.make_up') },
+    packLeft > 0 && { value: 'pack', label: t('register.walkIn.pack', { count: packLeft }) },
+    {
+      value: 'drop_in',
+      label: t('register.walkIn.dropIn', { amount: money(session.drop_in_price) }),
+    },
+    { value: 'free', label: t('register.walkIn.free') },
+  ];
+  const options = compact(ways);
+  const [chosen, setWay] = useState<WalkIn['way']>();
+  const way = (options.find(({ value }) => value === chosen) ?? options[0])?.value ?? 'drop_in';
   const [paidBy, setPaidBy] = useState<(typeof PAID_BY)[number]>('later');
   const unsentIds = useQueue(({ items }) =>
     items.flatMap((item) =>
@@ -64,6 +90,7 @@ export function DropInSheet({
       client: { id: arrival.id, ...name },
       contact: arrival.isNew ? { phone } : undefined,
       way,
+      missedSessionId,
       paidBy: paidBy === 'later' ? undefined : paidBy,
     });
     if (added) onClose();
@@ -73,10 +100,6 @@ export function DropInSheet({
     if (!isDirty || (await askToDiscard())) onClose();
   }
 
-  const fromPack = {
-    value: 'pack',
-    label: t('register.walkIn.pack', { count: packLeft }),
-  } as const;
   return (
     <Sheet
       title={arrival.isNew ? t('register.walkIn.newClient') : fullName(arrival)}
@@ -91,20 +114,14 @@ export function DropInSheet({
       }
     >
       {arrival.isNew && <QuickClientFields form={form} clientId={arrival.id} />}
+      {arrival.isNew && <Namesakes form={form} onPick={onPickInstead} />}
       <FieldFrame label={t('register.walkIn.way')}>
         <FilterChips<WalkIn['way']>
           wrap
           label={t('register.walkIn.way')}
           value={way}
           onChange={setWay}
-          options={[
-            ...(packLeft > 0 ? [fromPack] : []),
-            {
-              value: 'drop_in',
-              label: t('register.walkIn.dropIn', { amount: money(session.drop_in_price) }),
-            },
-            { value: 'free', label: t('register.walkIn.free') },
-          ]}
+          options={options}
         />
       </FieldFrame>
       {way === 'drop_in' && Number(session.drop_in_price) > 0 && (

@@ -9,7 +9,7 @@ import type { RegisterControls } from './controls';
 export function RegisterFooter({ controls }: { controls: RegisterControls }): ReactElement {
   const { t } = useTranslation();
   const allMarked = useStore(controls.store, ({ lines = {} }) =>
-    Object.values(lines).every(({ present }) => present !== null),
+    Object.values(lines).every(({ present, away }) => away || present !== null),
   );
   return (
     <View style={layout.pair}>

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Loading, NothingYet, Notice, RowList } from '../../components/common';
+import { GroupHeading, Loading, NothingYet, Notice, RowList } from '../../components/common';
 import { refreshReads } from '../../data/cache';
 import { useOnline } from '../../data/connection';
 import { useNavigation } from '../../navigation/use-navigation';
+import { space } from '../../theme';
 import type { RegisterControls } from './controls';
 import { RegisterRow } from './RegisterRow';
 
@@ -36,6 +38,9 @@ export const RegisterList = memo(function RegisterList({
   const order = useStore(controls.store, (view) => view.order);
   const session = useStore(controls.store, (view) => view.session);
   const termStatus = useStore(controls.store, (view) => view.term_status);
+  const firstAway = useStore(controls.store, (view) =>
+    view.order?.find((id) => view.lines?.[id]?.away),
+  );
 
   if (order === undefined || session === undefined) return <Loading />;
   if (session.status === 'cancelled') {
@@ -56,7 +61,16 @@ export const RegisterList = memo(function RegisterList({
     <RowList
       items={order}
       keyOf={String}
-      renderRow={(clientId) => <RegisterRow controls={controls} clientId={clientId} />}
+      renderRow={(clientId) => (
+        <>
+          {clientId === firstAway && (
+            <View style={styles.heading}>
+              <GroupHeading title={t('register.away.heading')} />
+            </View>
+          )}
+          <RegisterRow controls={controls} clientId={clientId} />
+        </>
+      )}
       onRefresh={refreshReads}
       header={termStatus === 'draft' && <DraftNotice controls={controls} />}
       empty={
@@ -70,3 +84,5 @@ export const RegisterList = memo(function RegisterList({
     />
   );
 });
+
+const styles = StyleSheet.create({ heading: { paddingBottom: space.sm } });

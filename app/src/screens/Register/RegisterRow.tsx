@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ask, Glyph, GlyphButton, layout, StripeRow, Touch, Txt } from '../../components/common';
+import { Glyph, GlyphButton, layout, StripeRow, Touch, Txt } from '../../components/common';
 import type { PillProps } from '../../components/common/rows/Pill';
+import { useAmountsHidden } from '../../data/discretion';
+import type { RegisterLine } from '../../data/queue/overlay';
 import { useMoney } from '../../data/sign-in';
-import { useNavigation } from '../../navigation/use-navigation';
 import { corner, size, space, useLook } from '../../theme';
 import { shownName } from '../../utils/clients';
 import { dotted } from '../../utils/format';
@@ -17,15 +18,68 @@ interface Props {
   clientId: string;
 }
 
+const MARK_SIZE = 30;
+/** In points: the mark, Absent and the person's button; and an amount owed. */
+const CONTROLS_WIDTH = 146;
+const DEBT_WIDTH = 64;
+const PERSON_TONES = { health: 'danger', note: 'accent', more: 'muted' } as const;
+
 function MarkGlyph({ present }: { present: boolean | null }): ReactElement {
-  if (present === null) return <Glyph name="circle" tone="muted" size={30} />;
+  if (present === null) return <Glyph name="circle" tone="muted" size={MARK_SIZE} />;
   return (
     <Glyph
       name={present ? 'checkCircle' : 'cancel'}
       tone={present ? 'good' : 'danger'}
       weight="fill"
-      size={30}
+      size={MARK_SIZE}
     />
+  );
+}
+
+interface PartProps {
+  controls: RegisterControls;
+  line: RegisterLine;
+}
+
+/** Opens the person's sheet. Its icon says if there is an alert or a note to read there. */
+function PersonButton({ controls, line }: PartProps): ReactElement {
+  const { t } = useTranslation();
+  const readable = line.notes === '' ? 'more' : 'note';
+  const glyph = line.alerts.length > 0 ? 'health' : readable;
+  return (
+    <GlyphButton
+      glyph={glyph}
+      tone={PERSON_TONES[glyph]}
+      label={t(`register.person.${glyph}`, { name: shownName(line.client) })}
+      onPress={() => controls.open({ name: 'person', clientId: line.client.id })}
+    />
+  );
+}
+
+function DebtButton({ controls, line, owed }: PartProps & { owed: string }): ReactElement {
+  const { t } = useTranslation();
+  const hidden = useAmountsHidden();
+  const amount = useMoney()(owed);
+  const name = shownName(line.client);
+  return (
+    <Touch
+      label={t(hidden ? 'register.takeHidden' : 'register.takePayment', { name, amount })}
+      style={[layout.centre, layout.shrink, styles.button]}
+      onPress={() => controls.open({ name: 'payment', clientId: line.client.id })}
+    >
+      {hidden ? (
+        <Glyph name="cash" tone="warning" />
+      ) : (
+        <>
+          <Txt variant="label" tone="warning">
+            {amount}
+          </Txt>
+          <Txt variant="caption" tone="warning">
+            {t('register.owed')}
+          </Txt>
+        </>
+      )}
+    </Touch>
   );
 }
 
@@ -34,13 +88,11 @@ export const RegisterRow = memo(function RegisterRow({
   clientId,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const money = useMoney();
   const { palette, wash } = useLook();
   const line = useStore(controls.store, ({ lines }) => lines?.[clientId]);
   if (line === undefined) return null;
 
-  const { booking, present, debt, notes, pack_left } = line;
+  const { booking, present, debt, pack_left } = line;
   const name = shownName(line.client);
   const absent = present === false;
   const toggle = (value: boolean): void =>
@@ -49,17 +101,25 @@ export const RegisterRow = memo(function RegisterRow({
     ? [{ label: t('register.needsAttention'), glyph: 'warning', tone: 'warning' }]
     : [];
 
-  async function readNotes(): Promise<void> {
-    const labels = { confirmLabel: t('register.openClient'), cancelLabel: t('common.close') };
-    if (await ask({ title: name, message: notes, ...labels }))
-      navigation.navigate('Client', { clientId });
+  // A stray tick would take back their make-up, so this row asks first.
+  if (line.away) {
+    return (
+      <StripeRow
+        title={name}
+        detail={t(`register.away.row.${line.make_up}`)}
+        pills={pills}
+        leading={<Glyph name="calendarOff" tone="muted" size={MARK_SIZE} />}
+        onPress={() => controls.open({ name: 'person', clientId })}
+        trailing={<PersonButton controls={controls} line={line} />}
+      />
+    );
   }
 
   return (
     <StripeRow
       title={name}
       detail={dotted(
-        t(`register.way.${booking.type}`),
+        t(`register.way.${booking.make_up ? 'make_up' : booking.type}`),
         booking.type === 'pack' && t('register.packLeft', { count: pack_left }),
         line.first_visit && t('register.firstVisit'),
       )}
@@ -67,30 +127,10 @@ export const RegisterRow = memo(function RegisterRow({
       checked={present === true}
       leading={<MarkGlyph present={present} />}
       onPress={() => toggle(true)}
-      crowded={notes !== '' && Boolean(debt)}
+      controlsWidth={CONTROLS_WIDTH + (debt ? DEBT_WIDTH : 0)}
       trailing={
         <>
-          {notes !== '' && (
-            <GlyphButton
-              glyph="note"
-              label={t('register.notesFor', { name })}
-              onPress={() => void readNotes()}
-            />
-          )}
-          {debt && (
-            <Touch
-              label={t('register.takePayment', { name, amount: money(debt.owed) })}
-              style={[layout.centre, layout.shrink, styles.button]}
-              onPress={() => controls.open({ name: 'payment', clientId })}
-            >
-              <Txt variant="label" tone="warning">
-                {money(debt.owed)}
-              </Txt>
-              <Txt variant="caption" tone="warning">
-                {t('register.owed')}
-              </Txt>
-            </Touch>
-          )}
+          {debt && <DebtButton controls={controls} line={line} owed={debt.owed} />}
           <Touch
             role="switch"
             aria-checked={absent}
@@ -113,6 +153,7 @@ export const RegisterRow = memo(function RegisterRow({
               {t('register.absent')}
             </Txt>
           </Touch>
+          <PersonButton controls={controls} line={line} />
         </>
       }
     />

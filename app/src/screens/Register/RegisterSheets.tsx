@@ -1,6 +1,7 @@
 import { type Session } from '@studio/core';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { ask, MenuSheet } from '../../components/common';
 import { ActivateTermSheet } from '../../components/credits/ActivateTermSheet';
@@ -12,7 +13,10 @@ import type { RegisterLine } from '../../data/queue/overlay';
 import { useNavigation } from '../../navigation/use-navigation';
 import { shownName } from '../../utils/clients';
 import { AddDropIn } from './AddDropIn';
+import { AwaySheet } from './AwaySheet';
 import type { RegisterControls, OpenSheet } from './controls';
+import { PersonSheet } from './PersonSheet';
+import { SwapSheet } from './SwapSheet';
 
 interface Props {
   controls: RegisterControls;
@@ -20,24 +24,29 @@ interface Props {
   sheet: OpenSheet | null;
 }
 
-export function RegisterSheets({ controls, session, sheet }: Props): ReactElement | null {
+export function RegisterSheets({ controls, session, sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { order = [], lines = {} } = controls.store.getState();
   const running = session.status !== 'cancelled';
-  const listed = running ? order.flatMap((id) => lines[id] ?? []) : [];
+  const listed = running ? order.flatMap((id) => lines[id] ?? []).filter(({ away }) => !away) : [];
   const marks = listed.filter(({ present }) => present !== null).length;
   const sessionActions = useSessionActions(session, marks);
+  const line = useStore(controls.store, (view) =>
+    sheet && 'clientId' in sheet ? view.lines?.[sheet.clientId] : undefined,
+  );
   if (sheet === null) return null;
 
   const onClose = (): void => controls.open(null);
-  const dropIns = listed.filter(({ booking }) => booking.type !== 'term');
 
   async function remove({ client, booking }: RegisterLine): Promise<void> {
     const mayHavePaid =
-      booking.type === 'drop_in' && Number(booking.owed) < Number(session.drop_in_price);
+      booking.type === 'drop_in' &&
+      !booking.make_up &&
+      Number(booking.owed) < Number(session.drop_in_price);
+    const way = booking.type === 'pack' ? 'pack' : 'message';
     const sentences = [
-      t(`register.remove.${booking.type === 'pack' ? 'pack' : 'message'}`),
+      t(`register.remove.${booking.make_up ? 'make_up' : way}`),
       mayHavePaid && t('register.remove.paid'),
       await refundNote({ booking_id: booking.id }),
     ];
@@ -61,35 +70,28 @@ export function RegisterSheets({ controls, session, sheet }: Props): ReactElemen
           onActivated={() => currentQueue().retry('term_not_active')}
         />
       );
-    case 'payment': {
-      const { client, debt } = lines[sheet.clientId] ?? {};
-      if (!client || !debt) return null;
+    case 'person':
       return (
-        <PaymentSheet
-          title={t('register.paymentTitle', { name: shownName(client) })}
-          owed={debt.owed}
-          onClose={onClose}
-          onPay={(payment) => {
-            controls.actions.pay(client.id, payment);
-            onClose();
-          }}
-        />
+        line && <PersonSheet controls={controls} line={line} onRemove={() => void remove(line)} />
       );
-    }
-    case 'removal': {
-      const items = dropIns.map((line) => ({
-        label: shownName(line.client),
-        onPress: () => void remove(line),
-      }));
+    case 'away':
+      return line && <AwaySheet controls={controls} session={session} line={line} />;
+    case 'swap':
+      return line && <SwapSheet controls={controls} session={session} line={line} />;
+    case 'payment':
       return (
-        <MenuSheet
-          key="removal"
-          title={t('register.remove.menu')}
-          items={items}
-          onClose={onClose}
-        />
+        line?.debt && (
+          <PaymentSheet
+            title={t('register.paymentTitle', { name: shownName(line.client) })}
+            owed={line.debt.owed}
+            onClose={onClose}
+            onPay={(payment) => {
+              controls.actions.pay(line.client.id, payment);
+              onClose();
+            }}
+          />
+        )
       );
-    }
     case 'menu':
       return (
         <MenuSheet
@@ -106,11 +108,6 @@ export function RegisterSheets({ controls, session, sheet }: Props): ReactElemen
               label: t('register.message'),
               onPress: () =>
                 navigation.navigate('Compose', { audience: { type: 'session', id: session.id } }),
-            },
-            dropIns.length > 0 && {
-              glyph: 'delete',
-              label: t('register.remove.menu'),
-              onPress: () => controls.open({ name: 'removal' }),
             },
             ...sessionActions,
           ]}

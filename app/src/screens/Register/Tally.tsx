@@ -16,9 +16,10 @@ export function Tally({ controls }: { controls: RegisterControls }): ReactElemen
   const { lines = {}, session } = useStore(controls.store);
   // The rows must not move under a thumb, so these texts are left room not to wrap.
   const { cramped } = useTextRoom();
-  const marks = Object.values(lines).map((line) => line.present);
+  const marks = Object.values(lines).flatMap((line) => (line.away ? [] : [line.present]));
   const present = marks.filter((mark) => mark === true).length;
   const absent = marks.filter((mark) => mark === false).length;
+  const held = session?.held_count ?? 0;
   const count = t('register.count', { present, listed: marks.length });
 
   return (
@@ -32,6 +33,7 @@ export function Tally({ controls }: { controls: RegisterControls }): ReactElemen
             {dotted(
               absent > 0 && t('register.absentCount', { count: absent }),
               session && t('register.placesLeft', { count: spacesLeft(session) }),
+              held > 0 && t('register.heldCount', { count: held }),
             )}
           </Txt>
         </View>

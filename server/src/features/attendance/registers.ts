@@ -1,6 +1,7 @@
 import {
   addDays,
   daysBetween,
+  type DueBalance,
   MAX_REGISTER_DAYS,
   MAX_REGISTERS_A_PAGE,
   type Page,
@@ -10,8 +11,10 @@ import {
   UNMARKED_DAYS,
 } from '@studio/core';
 
+import { decimal } from '../../amounts';
 import type { Scope } from '../../db/store';
 import { invalid } from '../../refusal';
+import { balancesOf } from '../money/balances';
 import { findSession, listSessions, sessionView } from '../schedule/sessions';
 import { registerOf } from './register';
 
@@ -62,4 +65,10 @@ export async function unmarkedSessions(scope: Scope): Promise<Session[]> {
     .orderBy('sessions.starts_at', 'desc')
     .execute();
   return sessions.map((row) => sessionView(scope, row)).filter(({ status }) => status === 'done');
+}
+
+export async function dueBalances(scope: Scope): Promise<DueBalance[]> {
+  return [...(await balancesOf(scope))]
+    .filter(([, { owed }]) => owed > 0)
+    .map(([client_id, { owed }]) => ({ client_id, owed: decimal(scope, owed) }));
 }

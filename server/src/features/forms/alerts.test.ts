@@ -1,13 +1,14 @@
 import {
   type Alert,
   alertApi,
+  attendanceApi,
   clientApi,
   type Form,
   formApi,
   type FormResponse,
   READY_MADE_INTAKE,
 } from '@studio/core';
-import { isEqual, omit, uniqWith } from 'lodash-es';
+import { omit } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 
 import { addClassToday, type Api, useTestServer } from '../../testing';
@@ -19,11 +20,12 @@ const DOCTOR = { label: 'Has a doctor advised you to limit exercise?', answer: t
 let api: Api;
 let form: Form;
 let amy: string;
+let sessionId: string;
 
 beforeEach(async () => {
   ({ api } = await server.signUp());
-  const { clients } = await addClassToday(api, { enrolled: 2 });
-  amy = String(clients[0]?.id);
+  const { session, clients } = await addClassToday(api, { enrolled: 2 });
+  [amy, sessionId] = [String(clients[0]?.id), session.id];
   form = await api(formApi.create, { body: READY_MADE_INTAKE });
 });
 
@@ -32,11 +34,9 @@ function answer(answers: Record<string, unknown>): Promise<FormResponse> {
 }
 
 async function amysAlerts(): Promise<Alert[] | undefined> {
-  const { items } = await api(alertApi.list, { query: { client_id: amy } });
-  return uniqWith(
-    items.map(({ label, answer }) => ({ label, answer })),
-    isEqual,
-  );
+  const { entries } = await api(attendanceApi.register, { id: sessionId });
+  expect(entries[1]?.alerts).toEqual([]);
+  return entries[0]?.alerts;
 }
 
 function setFlag(key: string, flag: boolean): Promise<Form> {

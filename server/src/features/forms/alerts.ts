@@ -3,13 +3,14 @@ import {
   type AlertQuery,
   canBeFlagged,
   type ClientAlert,
+  distinctAlerts,
   type FormResponse,
   type Page,
   type Question,
   raisesAlert,
 } from '@studio/core';
 import type { SelectQueryBuilder } from 'kysely';
-import { difference, groupBy, isEqual, mapValues, uniqWith } from 'lodash-es';
+import { difference, groupBy, mapValues } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
@@ -87,14 +88,14 @@ function alertView({ label, words }: StandingAlert): Alert {
   return { label, answer: words ?? true };
 }
 
-/** By client, oldest first. An answer given twice is one alert. */
+/** By client, oldest first. */
 export async function alertsOf(
   scope: Scope,
   clientIds: readonly string[],
 ): Promise<Record<string, Alert[] | undefined>> {
   const query = standingAlerts(scope).where('client_id', 'in', clientIds);
   const rows = await ORDER.reduce((ordered, column) => ordered.orderBy(column), query).execute();
-  return mapValues(groupBy(rows, 'client_id'), (own) => uniqWith(own.map(alertView), isEqual));
+  return mapValues(groupBy(rows, 'client_id'), (own) => distinctAlerts(own.map(alertView)));
 }
 
 export async function listAlerts(scope: Scope, query: AlertQuery): Promise<Page<ClientAlert>> {

@@ -18,16 +18,16 @@ export function isDue(): Expression<SqlBool> {
   );
 }
 
-/** One query. A client who owes nothing and has nothing on account is left out. */
+/** One query, for these clients or all. A client who owes nothing and has nothing on account is left out. */
 export async function balancesOf(
   scope: Scope,
-  clientIds: readonly string[],
+  clientIds?: readonly string[],
 ): Promise<Map<string, Balance>> {
   const sums = await scope.db
     .selectFrom('purchases')
     .select((eb) => ['client_id', 'state', eb.fn.sum<number>('amount').as('sum')])
     .where('state', 'in', ['owed', 'on_account'])
-    .where('client_id', 'in', clientIds)
+    .$if(clientIds !== undefined, (rows) => rows.where('client_id', 'in', clientIds ?? []))
     .where((eb) => eb('state', '=', 'on_account').or(isDue()))
     .groupBy(['state', 'client_id'])
     .execute();

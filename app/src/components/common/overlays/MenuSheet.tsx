@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Action } from '../buttons/action';
@@ -13,12 +13,15 @@ export interface MenuItem extends Action {
 
 interface Props extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
   items: readonly (MenuItem | false)[];
+  /** Above the items. */
+  children?: ReactNode;
 }
 
 /** Closes itself when an item is chosen. */
-export function MenuSheet({ items, ...sheet }: Props): ReactElement {
+export function MenuSheet({ items, children, ...sheet }: Props): ReactElement {
   return (
     <Sheet {...sheet}>
+      {children}
       <View>
         {items.map(
           (item) =>

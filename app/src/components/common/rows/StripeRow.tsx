@@ -32,19 +32,31 @@ interface Props {
   trailing?: ReactNode;
   /** `trailing` holds so much that on a small phone it goes under the row. */
   crowded?: boolean;
+  /** The points that `leading` and `trailing` take. Rather than split a word, `trailing` goes under. */
+  controlsWidth?: number;
   /** Under the row and outside its target, so it may hold buttons. */
   children?: ReactNode;
 }
 
 /** Below this width, counted in text sizes, a status pill would squeeze the title. */
 const ROOMY_WIDTH = 350;
+/** Likewise in text sizes: the page's and the card's margins, a pill, and a letter of the title. */
+const MARGINS = 62;
+const PILL_WIDTH = 130;
+const LETTER_WIDTH = 10;
+
+function longestWord(text: string): number {
+  return Math.max(...text.split(/[\s-]/).map((word) => word.length + 1));
+}
 
 export function StripeRow(props: Props): ReactElement {
   const { title, detail, stripe, pill, pills = [], value, valueTone, onPress, checked } = props;
   const { palette, wash, ink } = useLook();
   const { width, cramped } = useTextRoom();
-  const pillBeside = pill !== undefined && width >= ROOMY_WIDTH;
-  const stacked = cramped || (props.crowded && width < ROOMY_WIDTH);
+  const spare = width - MARGINS - longestWord(title) * LETTER_WIDTH;
+  const pillBeside = pill !== undefined && width >= ROOMY_WIDTH && spare >= PILL_WIDTH;
+  const squeezed = props.controlsWidth !== undefined && spare < props.controlsWidth;
+  const stacked = cramped || squeezed || (props.crowded && width < ROOMY_WIDTH);
   const valueBelow = cramped || (Boolean(props.trailing) && width < ROOMY_WIDTH);
   const allPills = pill ? [pill, ...pills] : pills;
   const pillsBelow = pillBeside ? pills : allPills;
@@ -121,6 +133,6 @@ const styles = StyleSheet.create({
   stripe: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: 2 },
   pills: { marginTop: space.xs },
   end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '45%' },
-  trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: space.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '55%', paddingRight: space.sm },
   below: { gap: space.sm, paddingHorizontal: 14, paddingBottom: space.md },
 });

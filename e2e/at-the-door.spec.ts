@@ -1,0 +1,105 @@
+import {
+  attendanceApi,
+  clientApi,
+  formApi,
+  READY_MADE_INTAKE,
+  registerApi,
+  seatApi,
+} from '@studio/core';
+
+import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange';
+import { button, press, pressEach, textbox } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { keptOnPhone, loseSignal, marksOn, openRegister, row } from './support/register';
+
+test('can’t come, a swap and a make-up all work with no signal', async ({ page, api, signIn }) => {
+  const { term, session } = await addClassToday(api);
+  const yoga = await addClass(api, term, { name: 'Yoga', weekday: 4, start_time: '10:00' });
+  const tomorrow = yoga.sessions.find(({ date }) => date > session.date) ?? session;
+  await signIn();
+  await keptOnPhone(page, tomorrow);
+  const reconnect = await loseSignal(page);
+  await openRegister(page);
+
+  await pressEach(page, 'Options for Amy Adams', 'Swap to another session');
+  // Her own class is not offered: she has a seat there every week.
+  await expect(page.getByRole('radio')).toHaveText([/11 Feb.*Yoga/, /18 Feb.*Yoga/]);
+  await page.getByRole('radio').first().click();
+  await press(page, /^Swap,/);
+  await expect(page.getByText('Amy Adams swapped to Thu 11 Feb, 10:00')).toBeVisible();
+
+  await pressEach(page, 'Options for Ben Brook', 'Can’t come');
+  await page.getByRole('switch', { name: /Not earned: less than 24 hours/ }).click();
+  await press(page, 'Free their place');
+  await expect(page.getByText('Ben Brook is away, and has a make-up')).toBeVisible();
+  await pressEach(page, 'Options for Cara Clark', 'Can’t come', 'Free their place');
+  await pressEach(page, 'Cara Clark, Can’t come', /^Coming after all/);
+  await press(page, 'Mark all present');
+  await expect(page.getByText('1 of 1 present')).toBeVisible();
+  await expect(page.getByText(/^(Amy Adams|Ben Brook|Cara Clark|Away)$/)).toHaveText([
+    'Cara Clark',
+    'Away',
+    'Amy Adams',
+    'Ben Brook',
+  ]);
+
+  await press(page, 'Back');
+  await expect(button(page, /^Pilates.*1 of 12/)).toBeVisible();
+  await openRegister(page, 'Yoga', 'Tomorrow');
+  await expect(row(page, 'Amy Adams, Make-up')).toBeVisible();
+  await pressEach(page, 'Add drop-in', 'Ben Brook, Has a make-up');
+  await expect(page.getByRole('radio', { name: 'Make-up' })).toBeChecked();
+  await press(page, /^Add and mark present/);
+
+  await reconnect();
+  await expect
+    .poll(() => marksOn(api, tomorrow), { timeout: 60_000 })
+    .toEqual({ 'Amy Adams': null, 'Ben Brook': true });
+  expect(await marksOn(api, session)).toEqual({ 'Cara Clark': true });
+  expect((await api(seatApi.makeUps, { query: { usable: 'true' } })).items).toEqual([]);
+});
+
+test('a row shows alerts and the whole balance with no signal, a walk-in’s too', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session, clients } = await addClassToday(api, { enrolled: 1 });
+  const amy = String(clients[0]?.id);
+  const zoe = await addClient(api, { first_name: 'Zoë', last_name: 'Featherstonehaugh' });
+  const form = await api(formApi.create, { body: READY_MADE_INTAKE });
+  for (const client_id of [amy, zoe.id]) {
+    await sellPack(api, client_id, 5, { price: 40 });
+    const answers = { injuries: 'Left knee' };
+    await api(formApi.saveResponse, { body: { form_id: form.id, client_id, answers } });
+  }
+  await signIn();
+  await keptOnPhone(page, session);
+  const reconnect = await loseSignal(page);
+  await page.reload();
+  await openRegister(page);
+  await expect(page.getByText('Left knee')).toBeHidden();
+  await press(page, 'Health alert and options for Amy Adams');
+  await expect(page.getByText('Left knee')).toBeVisible();
+  await pressEach(page, 'Close', 'Take £124.00 from Amy Adams', /^Record/);
+  await expect(button(page, /from Amy Adams/)).toBeHidden();
+
+  await pressEach(page, 'Add drop-in', /^Add .*new/i);
+  await textbox(page, 'First name').fill('zoe');
+  await textbox(page, 'Last name').fill('featherstonehaugh');
+  await press(page, 'Use Zoë Featherstonehaugh');
+  await page.getByRole('radio', { name: /^Drop-in/ }).click();
+  await press(page, /^Add and mark present/);
+  await expect(button(page, 'Take £48.50 from Zoë')).toBeVisible();
+  await expect(button(page, 'Health alert and options for Zoë')).toBeVisible();
+
+  await reconnect();
+  await expect
+    .poll(async () => (await api(registerApi.balances)).items, { timeout: 60_000 })
+    .toEqual([{ client_id: zoe.id, owed: '48.50' }]);
+  expect((await api(clientApi.list, { query: {} })).items).toHaveLength(2);
+  await pressEach(page, 'Health alert and options for Amy Adams', /^Dismiss alert/, 'Dismiss');
+  await expect(page.getByText('Left knee')).toBeHidden();
+  const { entries } = await api(attendanceApi.register, { id: session.id });
+  expect(entries.map(({ alerts }) => alerts.length)).toEqual([0, 1]);
+});
