@@ -114,7 +114,7 @@ test('a password set in Settings signs in after signing out', async ({ page, acc
   await press(page, 'Save');
   await expect(page.getByRole('button', { name: 'Password, Set' })).toBeVisible();
 
-  await press(page, /^Sign out/);
+  await press(page, /^Sign out,/);
   await page.getByRole('textbox', { name: 'Email' }).fill(account.email);
   await press(page, /password/i);
   await page.getByLabel('Password', { exact: true }).fill('a long quiet river');
