@@ -13,6 +13,7 @@ export interface SampleRequest {
   slug?: string;
   query?: Record<string, unknown>;
   body?: unknown;
+  upload?: FormData;
 }
 
 /** One row's id for each kind of thing, keyed as fields name it: `client`, `term` and so on. */
@@ -47,6 +48,9 @@ const TEXT_BY_NAME: Record<string, string> = {
   currency: 'GBP',
   country: 'GB',
   paid: 'true',
+  wait: 'false',
+  drafts: 'true',
+  keep: '1',
   usable: 'true',
   password: 'long enough',
   product_id: 'credits_50',
@@ -90,7 +94,7 @@ function samples(schema: Schema, name: string, ids: Ids): unknown[] {
     return samples(schema.items as Schema, name.replace(/s$/, ''), ids).map((item) => [item]);
   if (schema.type?.includes('boolean')) return [true];
   if (!schema.type?.includes('string')) return [Math.max(1, schema.minimum ?? 1)];
-  if (schema.format === 'uuid') return [ids[name.replace(/_id$/, '')]];
+  if (schema.format === 'uuid') return [ids[name.replace(/^invite_|_id$/g, '')]];
   if (schema.format === 'date') return [core.addDays(TODAY, 7)];
   if (schema.format === 'date-time') return [START];
   return [TEXT_BY_NAME[name] ?? 'sample'];
