@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AbsenceSetting } from '../../components/absences/AbsenceSetting';
+import { SelfBookingRows } from '../../components/client-pages/SelfBookingRows';
 import {
   BrandMark,
   Card,
@@ -142,6 +143,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <GroupHeading title={t('settings.groups.online')} />
       <PublishingRows />
+      <SelfBookingRows />
       <GroupHeading title={t('settings.groups.appearance')} />
       <AppearanceCard />
       <GroupHeading title={t('settings.groups.account')} />
