@@ -81,7 +81,7 @@ join sessions s on s.studio_id = b.studio_id and s.id = b.session_id
 where b.lost_session and s.cancelled_by is not null;
 
 update terms set closed_by = case
-  when end_date > cast(current_date as text) or 'instructor' = (
+  when end_date > cast(current_date as varchar) or 'instructor' = (
     select cancelled_by from sessions s where s.studio_id = terms.studio_id and s.term_id = terms.id
     order by s.starts_at desc limit 1
   ) then 'instructor' else 'last_day' end
