@@ -38,7 +38,7 @@ test('a request points out a client who has the same number', async ({ page, api
   await fillIn(api, await publishForm(api), { session_id: session.id });
   await signIn();
   await openRequests(page);
-  await expect(page.getByText('Same number or email as Zo', { exact: true })).toBeVisible();
+  await expect(page.getByText('Zo · Same phone', { exact: true })).toBeVisible();
 });
 
 test('someone who asked for a session that is now cancelled can be told', async ({

@@ -4,8 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDuplicate } from '../../data/clients';
+import { useLikelyMatches } from '../../data/clients';
 import { useStudio } from '../../data/sign-in';
+import { useShortNumberWarning } from '../clients/useShortNumberWarning';
 import { layout } from '../common';
 import { FormText, useZodForm } from '../editing';
 import type { ZodForm } from '../editing/use-zod-form';
@@ -47,7 +48,8 @@ interface Props {
 export function QuickClientFields({ form, clientId }: Props): ReactElement {
   const { t } = useTranslation();
   const phone = useWatch({ control: form.control, name: 'phone' }) ?? '';
-  const sharer = useDuplicate({ phone }, clientId);
+  const sharer = useLikelyMatches({ phone }, clientId)[0]?.client;
+  const shortNumber = useShortNumberWarning(phone);
   const name = { form, style: layout.half, autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <>
@@ -60,6 +62,7 @@ export function QuickClientFields({ form, clientId }: Props): ReactElement {
         name="phone"
         label={t('register.walkIn.phone')}
         keyboardType="phone-pad"
+        warning={shortNumber}
         hint={sharer && t('register.walkIn.duplicate', { name: fullName(sharer) })}
       />
     </>

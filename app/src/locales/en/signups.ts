@@ -27,7 +27,6 @@ export const signups = {
   moved: 'Moved · asked for {{day}}, {{time}}',
   position: 'No. {{position}} in line',
   booked: 'Already booked',
-  shares: 'Same number or email as {{name}}',
   accept: 'Accept',
   acceptFull: 'Accept anyway',
   acceptDropIn: 'Accept as a drop-in',

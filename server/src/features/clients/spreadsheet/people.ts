@@ -68,12 +68,10 @@ export function personIn(
   columns: readonly Column[],
   country: string,
 ): SheetPerson | undefined {
-  const under = (use: ColumnUse): { heading: string; cell: string }[] =>
-    columns
-      .flatMap((column, index) =>
-        column.use === use ? { ...column, cell: withoutTextMark(row[index] ?? '') } : [],
-      )
-      .filter(({ cell }) => cell !== '');
+  const filled = columns
+    .map(({ heading, use }, index) => ({ heading, use, cell: withoutTextMark(row[index] ?? '') }))
+    .filter(({ use, cell }) => use !== 'skip' && cell !== '');
+  const under = (use: ColumnUse): typeof filled => filled.filter((each) => each.use === use);
   const cells = (use: ColumnUse): string[] => under(use).map(({ cell }) => cell);
   const line = (use: ColumnUse): string => tidy(cells(use).join(' '));
   const values = (use: ColumnUse): string[] =>
