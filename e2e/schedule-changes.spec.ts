@@ -179,7 +179,7 @@ test('a new weekday that loses a paid drop-in asks first, then tells her too', a
   await page.getByRole('radio', { name: 'Friday' }).click();
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText(
-    /Wed,? 17 Feb cannot move.*to refund or move.*1 credit comes back/s,
+    /Wed,? 17 Feb cannot move.*goes on account.*1 credit comes back/s,
   );
   await press(page, 'Keep it');
   expect(await api(sessionApi.get, { id: session_id })).toMatchObject({ status: 'scheduled' });

@@ -54,11 +54,10 @@ export const clientTools = [
     needs: 'read',
     input: z.object({ session_id: field.id }),
     async run(scope, { session_id }) {
-      const {
-        session,
-        entries,
-        away = [],
-      } = await registerOf(scope, await findSession(scope, session_id));
+      const { session, entries, away } = await registerOf(
+        scope,
+        await findSession(scope, session_id),
+      );
       const marked = (value: boolean | null): object =>
         bounded(entries.filter(({ present }) => present === value).map(who));
       return {

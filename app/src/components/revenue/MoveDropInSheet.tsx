@@ -1,9 +1,10 @@
-import { addDays, type ClientPurchase, covers, type Session } from '@studio/core';
+import { addDays, type ClientPurchase, type Session } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookings, useMoveBooking } from '../../data/bookings';
+import { useMoveBooking } from '../../data/bookings';
 import { allOf } from '../../data/cache';
+import { useComingSeats } from '../../data/seats';
 import { useToday } from '../../data/sign-in';
 import { useSessionsBetween } from '../../data/sessions';
 import { shownName } from '../../utils/clients';
@@ -26,7 +27,7 @@ export function MoveDropInSheet({ dropIn, onClose }: Props): ReactElement {
   const until = addDays(today, DAYS_AHEAD);
   const read = allOf({
     sessions: useSessionsBetween(today, until),
-    held: useBookings({ client_id: dropIn.client_id, status: 'booked' }),
+    held: useComingSeats(dropIn.client_id),
   });
   const [chosen, setChosen] = useState<Session>();
   const cost = useCreditCost(chosen?.term_id, [dropIn.client_id]);
@@ -54,7 +55,8 @@ export function MoveDropInSheet({ dropIn, onClose }: Props): ReactElement {
         {({ sessions, held }) => {
           const open = sessions.filter(
             (session) =>
-              session.status === 'scheduled' && !held.some((booking) => covers(booking, session)),
+              session.status === 'scheduled' &&
+              !held.some(({ session_id }) => session_id === session.id),
           );
           if (open.length === 0) {
             return (

@@ -12,15 +12,14 @@ import { quoteNote } from '../credits/quoteNote';
 import { foresee, warningsOf } from './foresee';
 import { offerMessage } from './tellBooked';
 
-/** Undoes a session's cancellation. Undefined where there is none, or it is for good. */
+/** Undoes a cancelled session's cancellation. Undefined where that is for good. */
 export function useRestore(session: Session): (() => Promise<void>) | undefined {
   const { t } = useTranslation();
   const { id, name, date, compensation } = session;
-  const isCancelled = session.status === 'cancelled';
-  const ended = useClass(isCancelled ? session.class_id : undefined).data?.ended;
-  const closedBy = useTerm(isCancelled ? session.term_id : undefined).data?.closed_by;
+  const ended = useClass(session.class_id).data?.ended;
+  const closedBy = useTerm(session.term_id).data?.closed_by;
   const restoration = useRestoreSession();
-  if (!isCancelled || ended || closedBy === 'instructor') return undefined;
+  if (ended || closedBy === 'instructor') return undefined;
 
   return async () => {
     const effects = await foresee(fetchEffects({ session_id: id, restore: true }));

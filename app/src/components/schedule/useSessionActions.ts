@@ -7,22 +7,16 @@ import { formatDay } from '../../utils/format';
 import type { MenuItem } from '../common';
 import { marksWarning } from './confirmRemoval';
 import { useCallOff } from './useCallOff';
-import { useRestore } from './useRestore';
 import { useWhenOnline } from './useWhenOnline';
 
-/** Items for a `MenuSheet`: move, and cancel or restore. `marks` is how many it holds. */
+/** Items for a `MenuSheet`: move, and cancel. `marks` is how many it holds. */
 export function useSessionActions(session: Session, marks: number): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cancellation = useCancelSession();
   const whenOnline = useWhenOnline();
   const callOff = useCallOff();
-  const restore = useRestore(session);
   const { id, name, date } = session;
-  if (restore) {
-    const label = t('schedule.restore.action');
-    return [whenOnline({ glyph: 'undo', label, onPress: () => void restore() })];
-  }
   if (session.status === 'cancelled') return [];
 
   const cancel = (): Promise<void> =>

@@ -58,11 +58,6 @@ export function useKeptRegisters(today: Day, sessions: readonly Session[] = []):
   useCached(keyFor(registerApi.clock, 'one', {}), learnServerTime, { pollMs: KEEP_FRESH_MS });
 }
 
-/** The server's register at this moment, whatever the phone holds. */
-export function readRegisterNow(sessionId: string): Promise<Register> {
-  return call(attendanceApi.register, { id: sessionId });
-}
-
 /** Reads again all that the queue is laid over. Resolves true if all of it now includes `sent`. */
 export async function readBack(sent: readonly QueueItem[]): Promise<boolean> {
   await catchUp();

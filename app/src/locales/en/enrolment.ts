@@ -38,7 +38,6 @@ export const enrolment = {
     packHint_zero: 'No pack has a session left for this day.',
     packHint_one: 'Uses their last pack session when you mark them present.',
     packHint_other: 'Uses 1 of their {{count}} pack sessions when you mark them present.',
-    makeUpHint: 'A free place, for a class they missed.',
     confirm: 'Book session',
     done: 'Booked on {{name}}, {{day}}',
   },

@@ -2,6 +2,7 @@ import { type Client, fullName } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClientAbsences } from '../../components/absences/ClientAbsences';
 import { useOwnPageItems } from '../../components/client-pages/useOwnPageItems';
 import { MenuSheet, Notice, Screen, toast } from '../../components/common';
 import { OnlineButton } from '../../components/data';
@@ -73,6 +74,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
       {!online && <Notice tone="neutral" glyph="offline" message={t('clients.page.offline')} />}
       <ClientDetails client={client} />
       <ClientBookings client={client} />
+      <ClientAbsences client={client} />
       <ClientPacks clientId={id} />
       <ClientAccount client={client} />
       <ClientAnswers clientId={id} />

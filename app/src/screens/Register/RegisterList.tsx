@@ -8,6 +8,7 @@ import { refreshReads } from '../../data/cache';
 import { useOnline } from '../../data/connection';
 import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
+import { CancelledRegister } from './CancelledRegister';
 import type { RegisterControls } from './controls';
 import { RegisterRow } from './RegisterRow';
 
@@ -43,16 +44,7 @@ export const RegisterList = memo(function RegisterList({
   );
 
   if (order === undefined || session === undefined) return <Loading />;
-  if (session.status === 'cancelled') {
-    return (
-      <NothingYet
-        glyph="calendarOff"
-        tone="danger"
-        title={t('register.cancelledTitle')}
-        message={t('register.cancelledMessage')}
-      />
-    );
-  }
+  if (session.status === 'cancelled') return <CancelledRegister session={session} />;
   const enrol = {
     label: t('register.enrol'),
     onPress: (): void => navigation.navigate('Enrol', { classId: session.class_id }),

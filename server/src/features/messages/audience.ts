@@ -38,7 +38,7 @@ async function currentClients(scope: Scope, ids: string[]): Promise<Client[]> {
 
 async function sessionMembers(scope: Scope, id: string): Promise<Members> {
   const session = await findSession(scope, id);
-  const { entries, away = [] } = await registerOf(scope, session);
+  const { entries, away } = await registerOf(scope, session);
   // Those who are away need to hear only of a cancellation, which may give them something.
   const due = session.cancelled_by ? [...entries, ...away] : entries;
   const bookings = session.cancelled_by ? await bookingsWhere(scope, { session_id: id }) : [];

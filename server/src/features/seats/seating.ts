@@ -21,6 +21,8 @@ interface Change {
 export interface SeatPlan {
   save: SeatRow[];
   remove: SeatRow[];
+  /** Of those to remove, the ones that a term place had. */
+  uncovered: SeatRow[];
 }
 
 /** Where bookings overlap, a term place stands before a single one, and a live before an ended. */
@@ -82,7 +84,7 @@ export async function planSeats(
   let bookingQuery = db.selectFrom('bookings').selectAll().where('class_id', 'in', classIds);
   if (clientIds) bookingQuery = bookingQuery.where('client_id', 'in', clientIds);
   const bookings = await bookingQuery.execute();
-  if (bookings.length === 0) return { save: [], remove: [] };
+  if (bookings.length === 0) return { save: [], remove: [], uncovered: [] };
 
   const ofClasses = db.selectFrom('sessions').where('class_id', 'in', classIds);
   const sessions = await ofClasses
@@ -125,7 +127,11 @@ export async function planSeats(
       }
     }
   }
-  return { save, remove: await withoutHistory(scope, unclaimed, sessions) };
+  const remove = await withoutHistory(scope, unclaimed, sessions);
+  const places = new Set<string | null>(
+    bookings.filter(({ type }) => type === 'term').map(({ id }) => id),
+  );
+  return { save, remove, uncovered: remove.filter(({ booking_id }) => places.has(booking_id)) };
 }
 
 /** Brings seats in line after any change to bookings or sessions. */
@@ -133,7 +139,7 @@ export async function reseat(scope: Scope, change: Change): Promise<void> {
   if (change.classIds.length === 0) return;
   const plan = await planSeats(scope, change);
   await writeSeats(scope, plan);
-  await withdrawMakeUps(scope, plan.remove);
+  await withdrawMakeUps(scope, plan.uncovered);
 }
 
 /** Ends an absence, and withdraws its make-up unless that is spent. The caller checks for room. */
