@@ -2,8 +2,19 @@ import { readFile } from 'node:fs/promises';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
-import { addDays, addMs, clientApi, creditApi, DAY_MS, termApi } from '@studio/core';
+import {
+  addDays,
+  addMs,
+  clientApi,
+  clientPageApi,
+  creditApi,
+  DAY_MS,
+  signupApi,
+  type SignupRequest,
+  termApi,
+} from '@studio/core';
 
+import { sendJson } from '../testing/api-caller';
 import { addClassToday, addClient, addDraftTerm, START, TODAY } from '../testing/arrange';
 import { addDraftWithClients, balanceOf, localReceipt } from '../testing/credits';
 import { fillIn, publishForm } from '../testing/signups';
@@ -248,6 +259,41 @@ test('so does accepting a sign-up', async ({ page, api, signIn }) => {
   await button(page, 'Buy 50 credits for').click();
   await expect(page.getByText('Zoë Marsden is booked')).toBeVisible();
   expect(await balanceOf(api)).toBe(49);
+});
+
+test('one purchase finishes all that waits for credits, oldest first', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session } = await addClassToday(api, { enrolled: 20, capacity: 30 });
+  await addDraftWithClients(api, 3, AUTUMN);
+  const ask = async (first_name: string): Promise<SignupRequest> => {
+    const client_id = (await addClient(api, { first_name })).id;
+    return api(signupApi.create, { body: { client_id, session_id: session.id } });
+  };
+  const { id, client_id } = await ask('Yan');
+  await api(signupApi.offer, { id });
+  const { url } = await api(clientPageApi.link, { id: client_id });
+  await sendJson('POST', `${url}/answer`, { body: { request_id: id, accept: true } });
+  await ask('Zara');
+
+  await signIn();
+  await openBilling(page);
+  await expect(
+    page.getByText(/^(Term to activate|Accepted your offer|Request to accept)/),
+  ).toHaveText([/^Term to activate/, /^Accepted your offer · Pilates/, /^Request to accept/]);
+  await button(page, 'Buy credits and finish, 5 credits, about £1.50').click();
+  await button(page, 'Buy 50 credits for').click();
+  await expect(page.getByText('Purchase added, and used for what was waiting.')).toBeVisible();
+  await expectBalance(page, 45);
+  await expect(page.getByText('Waiting for credits')).toBeHidden();
+  const { items } = await api(creditApi.actions, { query: { limit: 3 } });
+  expect(items).toMatchObject([
+    { client_name: 'Zara' },
+    { client_name: 'Yan' },
+    { cause: 'activation' },
+  ]);
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

@@ -30,7 +30,7 @@ export interface Waiting {
   /** The class. */
   place?: string;
   date: Day | null;
-  since: Instant | Day;
+  since: Instant;
   needed: number;
   finish: () => Promise<unknown>;
 }

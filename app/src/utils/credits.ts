@@ -30,3 +30,9 @@ export function formatCost(credits: number): string {
     price: formatListPrice(credits),
   });
 }
+
+/** "0.8%". */
+export function formatShare(percent: number): string {
+  const style = { style: 'percent', maximumSignificantDigits: 2 } as const;
+  return new Intl.NumberFormat(getLocales()[0].languageTag, style).format(percent / 100);
+}

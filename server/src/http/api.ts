@@ -104,7 +104,7 @@ export class Api {
     };
     this.serveUnlocked(endpoint, endpoint.method === 'GET' ? reading : inTransaction, options);
     if (!options.unrecorded) {
-      this.writes.set(`${endpoint.method} ${endpoint.path}`, { endpoint, handler } as never);
+      this.writes.set(`${endpoint.method} ${endpoint.path}`, { endpoint, handler });
     }
   }
 

@@ -8,6 +8,7 @@ import { useOnline } from '../../data/connection';
 import { useStudio } from '../../data/sign-in';
 import { useUpdateStudio } from '../../data/studio';
 import { useNavigation } from '../../navigation/use-navigation';
+import { formatCost } from '../../utils/credits';
 import { CheckRow, IconRow, RowGroup, Sheet, Txt } from '../common';
 import { HowToPaySheet } from './HowToPaySheet';
 
@@ -27,6 +28,7 @@ function SelfBookingSheet({ onClose }: { onClose: () => void }): ReactElement {
             label={t(`clientPages.settings.${self_booking}`)}
             detail={t(`clientPages.settings.${self_booking}Cost`, {
               count: DAILY_SELF_BOOKED_CREDITS,
+              cost: formatCost(1),
             })}
             value={self_booking === chosen}
             disabled={!online || update.busy}

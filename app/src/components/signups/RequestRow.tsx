@@ -1,4 +1,5 @@
 import { classColour, packsStretchTo, type SignupRequest } from '@studio/core';
+import lowerFirst from 'lodash/lowerFirst';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,6 +59,7 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
         <OnlineButton
           {...button('offer')}
           label={t('signups.offer')}
+          note={t('credits.cost.onYes', { note: lowerFirst(note) })}
           onPress={() => void offer()}
         />
       )}

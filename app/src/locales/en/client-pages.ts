@@ -21,7 +21,7 @@ export const clientPages = {
     coveredCost:
       'On their own page, they book make-ups and extra classes at once. This never uses a credit.',
     anyoneCost:
-      'Newcomers too, from your public schedule. Each person new to a term uses 1 credit, up to {{count}} in 24 hours. After that they ask you.',
+      'Newcomers too, from your public schedule. Each person new to a term uses {{cost}}, for up to {{count}} people in 24 hours. After that they ask you.',
     always: 'When a class is full or you have no credits, people always ask you.',
     howToPay: 'How to pay',
     howToPayField: 'Cash, bank details or a payment link',

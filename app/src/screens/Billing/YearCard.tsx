@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FigureStrip, Txt } from '../../components/common';
 import { useMoney } from '../../data/sign-in';
-import { formatCredits, formatListPrice } from '../../utils/credits';
-import { formatShare } from './wording';
+import { formatCredits, formatListPrice, formatShare } from '../../utils/credits';
 
 /** What the last 12 months cost, at the list price. */
 export function YearCard({ credits, takings, share_of_takings, pace }: CreditUsage): ReactElement {

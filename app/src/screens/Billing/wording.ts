@@ -6,7 +6,6 @@ import {
   HOUR_MS,
   type Instant,
 } from '@studio/core';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
 import type { Tone } from '../../theme';
@@ -36,12 +35,6 @@ export function refundPill(
   }
   const ms = Date.parse(refundable_until) - Date.parse(now);
   return { label: timeLeft(ms), tone: ms < DAY_MS ? 'warning' : 'accent' };
-}
-
-/** "0.8%". */
-export function formatShare(percent: number): string {
-  const style = { style: 'percent', maximumSignificantDigits: 2 } as const;
-  return new Intl.NumberFormat(getLocales()[0].languageTag, style).format(percent / 100);
 }
 
 /** How long the balance should last. Rounds down, so that it never promises too much. */
