@@ -8,9 +8,10 @@ import {
 } from '@studio/core';
 
 import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange';
-import { button, press, pressEach, textbox } from './support/controls';
+import { button, openTab, press, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { keptOnPhone, loseSignal, marksOn, openRegister, row } from './support/register';
+import { openTerm } from './support/schedule';
 
 test('can’t come, a swap and a make-up all work with no signal', async ({ page, api, signIn }) => {
   const { term, session } = await addClassToday(api);
@@ -102,4 +103,34 @@ test('a row shows alerts and the whole balance with no signal, a walk-in’s too
   await expect(page.getByText('Left knee')).toBeHidden();
   const { entries } = await api(attendanceApi.register, { id: session.id });
   expect(entries.map(({ alerts }) => alerts.length)).toEqual([0, 1]);
+});
+
+test('the grid and the class filter include unsent marks, with no signal', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session } = await addClassToday(api, { enrolled: 1 });
+  await addClient(api, { first_name: 'Zoe', last_name: 'Young' });
+  await addClient(api, { first_name: 'Never', last_name: 'Booked' });
+  await signIn();
+  await keptOnPhone(page, session);
+  const reconnect = await loseSignal(page);
+  await openRegister(page);
+  await row(page, 'Amy Adams').click();
+  await pressEach(page, 'Add drop-in', /^Zoe Young/, /^Add and mark present/, 'Back');
+
+  await openTab(page, 'Clients');
+  await press(page, 'Class');
+  await page.getByRole('radio', { name: /^Pilates/ }).click();
+  await expect(button(page, /^(Amy|Zoe|Never)/)).toHaveText([/^Amy/, /^Zoe/]);
+
+  await openTerm(page);
+  await pressEach(page, /^Pilates/, /^Attendance/);
+  const present = page.getByRole('img', { name: /Wed 10 Feb, Present/ });
+  await expect(page.getByText('Only the weeks kept on this phone')).toBeVisible();
+  await expect(present).toHaveCount(2);
+  await reconnect();
+  await expect(button(page, 'Open the register for Wed 27 Jan')).toBeVisible({ timeout: 60_000 });
+  await expect(present).toHaveCount(2);
 });

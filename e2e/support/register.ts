@@ -27,7 +27,16 @@ export async function marksOn(api: Api, { id }: Session): Promise<Record<string,
 export async function keptOnPhone(page: Page, session: Session): Promise<void> {
   await page.waitForFunction(
     (parts) => parts.every((part) => Object.keys(localStorage).some((key) => key.includes(part))),
-    [session.id, '"/clients"', '"/packs"', '"/sessions"', '"/terms"', '"/alerts"', '/balances"'],
+    [
+      session.id,
+      '"/clients"',
+      '"/packs"',
+      '"/sessions"',
+      '"/terms"',
+      '"/classes"',
+      '"/alerts"',
+      '/balances"',
+    ],
   );
 }
 

@@ -1,12 +1,7 @@
-import {
-  type Attendance,
-  type Client,
-  outcomeOf,
-  type Seat,
-  type Session,
-  wasTaught,
-} from '@studio/core';
+import { type Client, outcomeOf, wasTaught } from '@studio/core';
 import countBy from 'lodash/countBy';
+
+import type { ClassRecord } from '../data/register/class-record';
 
 export type GridCell = 'present' | 'absent' | 'away' | 'unmarked' | 'cancelled' | 'unbooked';
 
@@ -19,25 +14,23 @@ export interface GridRow {
   marked: number;
 }
 
-interface ClassRecord {
-  sessions: Session[];
-  seats: Seat[];
-  marks: Attendance[];
-  clients: Client[];
-}
-
 const CELL_OF = { attended: 'present', missed: 'absent', away: 'away' } as const;
 
 const keyOf = (sessionId: string, clientId: string): string => `${sessionId} ${clientId}`;
 
 /** A row for each client who had a seat or a mark in any session that was not cancelled. */
-export function attendanceGrid({ sessions, clients, ...record }: ClassRecord): GridRow[] {
+export function attendanceGrid(
+  { sessions, ...record }: ClassRecord,
+  clients: readonly Client[],
+): GridRow[] {
   const marks = new Map(record.marks.map((at) => [keyOf(at.session_id, at.client_id), at.present]));
   const seats = new Map(record.seats.map((at) => [keyOf(at.session_id, at.client_id), at.state]));
   const marksIn = countBy(record.marks, 'session_id');
   const taught = sessions.map((session) => wasTaught(session, marksIn[session.id] ?? 0));
+  const involved = new Set([...record.seats, ...record.marks].map(({ client_id }) => client_id));
 
   return clients.flatMap((client) => {
+    if (!involved.has(client.id)) return [];
     const cells = sessions.map((session, column): GridCell => {
       if (session.status === 'cancelled') return 'cancelled';
       const present = marks.get(keyOf(session.id, client.id)) ?? null;

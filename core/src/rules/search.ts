@@ -69,6 +69,9 @@ export function searchTerms(query: string): string[] {
     .filter((term) => term !== '');
 }
 
+/** Worked out once for each record, since a search runs again at every key. */
+const searchTexts = new WeakMap<Searchable, string>();
+
 export function filterBySearch<Person extends Searchable>(
   people: readonly Person[],
   query: string,
@@ -76,7 +79,8 @@ export function filterBySearch<Person extends Searchable>(
   const terms = searchTerms(query);
   if (terms.length === 0) return [...people];
   return people.filter((person) => {
-    const text = searchText(person);
+    const text = searchTexts.get(person) ?? searchText(person);
+    searchTexts.set(person, text);
     return terms.every((term) => text.includes(term));
   });
 }

@@ -22,6 +22,8 @@ export type { GlyphAction } from './buttons/GlyphButton';
 export type { GlyphName } from './art/glyphs';
 export { GroupHeading, TitleCard } from './layout/headings';
 export { ask, toast } from './overlays/interruptions';
+export { LateNote } from './overlays/late-text';
+export type { LateText } from './overlays/late-text';
 export { layout } from './layout/layout';
 export { LinkRow } from './rows/LinkRow';
 export { MenuSheet } from './overlays/MenuSheet';

@@ -13,7 +13,16 @@ import { useBookingCancellation, useLeaving } from '../../data/bookings';
 import { useMoney } from '../../data/sign-in';
 import { shownName } from '../../utils/clients';
 import { dotted, formatDay } from '../../utils/format';
-import { ActionButton, CheckRow, FieldFrame, Sheet, toast, Txt } from '../common';
+import {
+  ActionButton,
+  CheckRow,
+  FieldFrame,
+  LateNote,
+  type LateText,
+  Sheet,
+  toast,
+  Txt,
+} from '../common';
 import { OnlineButton, QueryView } from '../data';
 import { FormMoney, useZodForm } from '../editing';
 
@@ -76,7 +85,7 @@ function PriceChoices({ booking, leaving, chosen, onChoose }: ChoicesProps): Rea
 interface Props {
   booking: Booking;
   client: Client;
-  creditNote: string;
+  creditNote: LateText;
   onMove: () => void;
   onClose: () => void;
 }
@@ -140,9 +149,7 @@ export function LeaveSheet({ booking, client, creditNote, onMove, onClose }: Pro
           )}
         </QueryView>
       )}
-      <Txt variant="detail" tone="secondary">
-        {creditNote}
-      </Txt>
+      <LateNote text={creditNote} />
     </Sheet>
   );
 }

@@ -20,14 +20,15 @@ export function marksWarning(count: number): string | false {
 }
 
 /** Asks before anything that takes bookings away, and says whether credits come back. */
-export async function confirmRemoval(
+export function confirmRemoval(
   removal: Removal,
   { effects, ...wording }: Wording,
 ): Promise<boolean> {
   return ask({
     cancelLabel: t('schedule.cancel.keep'),
     ...wording,
-    message: `${effects.filter(Boolean).join(' ')}\n\n${await refundNote(removal)}`,
+    message: effects.filter(Boolean).join(' '),
+    note: refundNote(removal),
     danger: true,
   });
 }

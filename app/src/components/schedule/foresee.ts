@@ -7,13 +7,28 @@ import { formatDay } from '../../utils/format';
 import { ask } from '../common';
 import { listDays } from './tellBooked';
 
+/** An answer this quick needs no sign that it is on its way. */
+const UNNOTICED_MS = 200;
+
+/** Shows that a slow answer is awaited. Undefined if she stops waiting for it. */
+function unlessStopped<Answer>(asking: Promise<Answer>): Promise<Answer | undefined> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      const words = { title: t('common.checking'), message: t('common.checkingEffects') };
+      const stop = { confirmLabel: t('common.stopChecking'), cancelLabel: null };
+      void ask({ ...words, ...stop }, asking).then(() => resolve(undefined));
+    }, UNNOTICED_MS);
+    void asking.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /** Waits for the server to say what a change would do. If it cannot, or refuses, says why. */
 export async function foresee<Answer>(
   asking: Promise<Answer>,
   form?: FormTarget,
 ): Promise<Answer | undefined> {
   try {
-    return await asking;
+    return await unlessStopped(asking);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const problems = Object.values(error.fields);

@@ -9,13 +9,13 @@ import { MoveClassSheet } from './MoveClassSheet';
 interface Asking {
   booking: Booking;
   client: Client;
-  creditNote: string;
+  creditNote: Promise<string>;
   moving?: boolean;
 }
 
 interface CancelBooking {
   /** Asks what price stands, saying what becomes of the place and the credit. Offers a move too. */
-  start: (booking: Booking, client: Client) => Promise<void>;
+  start: (booking: Booking, client: Client) => void;
   sheet: ReactElement | undefined;
 }
 
@@ -35,8 +35,8 @@ export function useCancelBooking(): CancelBooking {
   }
 
   return {
-    start: async (booking, client) =>
-      setAsking({ booking, client, creditNote: await refundNote({ booking_id: booking.id }) }),
+    start: (booking, client) =>
+      setAsking({ booking, client, creditNote: refundNote({ booking_id: booking.id }) }),
     sheet: asking && sheetFor(asking),
   };
 }

@@ -35,7 +35,7 @@ export function useRestore(session: Session): (() => Promise<void>) | undefined 
         .filter(Boolean)
         .join(' '),
       confirmLabel: t('schedule.restore.action'),
-      confirmNote: await quoteNote(planned(sessionApi.restore, { id })),
+      confirmNote: quoteNote(planned(sessionApi.restore, { id })),
     });
     if (!confirmed) return;
     const crowdedOut = effects.left_out.filter(({ reason }) => reason === 'full');

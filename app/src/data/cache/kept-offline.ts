@@ -1,6 +1,7 @@
 import {
   alertApi,
   attendanceApi,
+  bookingApi,
   classApi,
   clientApi,
   creditApi,
@@ -23,6 +24,9 @@ export const keptOffline: Endpoint[] = [
   registerApi.balances,
   alertApi.list,
   seatApi.makeUps,
+  seatApi.ofClass,
+  attendanceApi.list,
+  bookingApi.list,
   clientApi.list,
   packApi.list,
   creditApi.standings,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useAlerts } from '../alerts';
 import { useRead } from '../cache';
+import { useClasses } from '../classes';
 import { useClients } from '../clients';
 import { prefetchStandings } from '../credits';
 import { usePacks } from '../packs';
@@ -27,6 +28,7 @@ export function QueueSync(): null {
   useClients();
   usePacks();
   useTerms();
+  useClasses();
   useAlerts();
   useMakeUps();
   useRead(registerApi.balances, {});

@@ -81,6 +81,7 @@ export const classes = {
     client: 'Client',
     attended: 'Came to {{attended}} of {{marked}}',
     noMarks: 'No marks yet',
+    partial: 'Only the weeks kept on this phone. Connect to see the rest.',
     openRegister: 'Open the register for {{day}}',
     emptyTitle: 'Nobody to show yet',
     emptyMessage: 'Clients appear here once they are booked on a session of this class.',

@@ -34,10 +34,10 @@ export function BulkDelete({ clients, onClose }: Props): ReactElement {
 
   async function remove(): Promise<void> {
     const request = { body: { client_ids: ticked } };
-    const credits = await quoteNote(planned(clientApi.removeMany, request));
     const agreed = await ask({
       title: t('clients.many.removeTitle', { count }),
-      message: `${t('clients.page.removeMessage')}\n\n${credits}`,
+      message: t('clients.page.removeMessage'),
+      note: quoteNote(planned(clientApi.removeMany, request)),
       confirmLabel: t('common.delete'),
       danger: true,
     });

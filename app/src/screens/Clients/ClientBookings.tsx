@@ -50,7 +50,7 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
                   glyph="cancel"
                   tone="muted"
                   label={t('clients.bookings.cancel', { name })}
-                  onPress={() => void cancel.start(booking, client)}
+                  onPress={() => cancel.start(booking, client)}
                 />
               }
             />

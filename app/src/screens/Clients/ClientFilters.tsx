@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,10 @@ interface Props {
   onChange: (filter: ClientFilter) => void;
 }
 
-export function ClientFilters({ filter, onChange }: Props): ReactElement | null {
+export const ClientFilters = memo(function ClientFilters({
+  filter,
+  onChange,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const [open, setOpen] = useState<keyof ClientFilter>();
   const terms = useTerms().data ?? [];
@@ -63,4 +66,4 @@ export function ClientFilters({ filter, onChange }: Props): ReactElement | null 
       )}
     </View>
   );
-}
+});

@@ -1,27 +1,22 @@
-import { bookingApi, type Client, fold } from '@studio/core';
+import { type Client, fold } from '@studio/core';
 
-import { allOf, type Read, useReadAll } from '../../data/cache';
+import { allOf, type Read } from '../../data/cache';
 import { useClients } from '../../data/clients';
+import { useBookedClientIds } from '../../data/register/class-record';
 
 /** An empty string means any. */
 export type ClientFilter = Record<'term' | 'class' | 'tag', string>;
 
 export const NO_FILTER: ClientFilter = { term: '', class: '', tag: '' };
 
-/** Search and tags work on the phone. Who is in a term or class comes from the server. */
 export function useFilteredClients(search: string, filter: ClientFilter): Read<Client[]> {
   const clients = useClients(search);
   const byBooking = filter.term !== '' || filter.class !== '';
   const place = filter.class === '' ? { term_id: filter.term } : { class_id: filter.class };
-  const bookings = useReadAll(
-    bookingApi.list,
-    { query: { ...place, status: 'booked' } },
-    { enabled: byBooking },
-  );
-  const booked = new Set(bookings.data?.map(({ client_id }) => client_id));
+  const booked = useBookedClientIds(byBooking ? place : undefined);
   const fits = ({ id, tags }: Client): boolean =>
-    (!byBooking || booked.has(id)) &&
+    (!byBooking || booked.data?.has(id) === true) &&
     (filter.tag === '' || tags.map(fold).includes(fold(filter.tag)));
-  const read = byBooking ? allOf({ clients, bookings }) : clients;
+  const read = byBooking ? allOf({ clients, booked }) : clients;
   return { ...read, data: read.data && clients.data?.filter(fits) };
 }

@@ -149,8 +149,7 @@ test('a mark that the phone could not save is shown as at risk', async () => {
 
   setItem.mockImplementation(withRoom);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await waitFor(() =>
-    expect(screen.queryByText('This phone could not save your changes')).toBeNull(),
-  );
+  await act(() => currentQueue().send());
+  expect(screen.queryByText('This phone could not save your changes')).not.toBeOnTheScreen();
   expect(row('Amy')).toBeChecked();
 });

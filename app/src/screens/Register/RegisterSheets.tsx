@@ -48,11 +48,11 @@ export function RegisterSheets({ controls, session, sheet }: Props): ReactNode {
     const sentences = [
       t(`register.remove.${booking.make_up ? 'make_up' : way}`),
       mayHavePaid && t('register.remove.paid'),
-      await refundNote({ booking_id: booking.id }),
     ];
     const agreed = await ask({
       title: t('register.remove.title', { name: shownName(client) }),
       message: sentences.filter(Boolean).join(' '),
+      note: refundNote({ booking_id: booking.id }),
       confirmLabel: t('common.remove'),
       danger: true,
     });

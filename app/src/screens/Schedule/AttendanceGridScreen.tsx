@@ -1,14 +1,12 @@
-import { attendanceApi } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NothingYet, Screen } from '../../components/common';
+import { NothingYet, Notice, Screen } from '../../components/common';
 import { QueryView } from '../../components/data';
-import { allOf, useReadAll } from '../../data/cache';
+import { allOf } from '../../data/cache';
 import { useClass } from '../../data/classes';
 import { useClients } from '../../data/clients';
-import { useClassSeats } from '../../data/seats';
-import { useSessionsOf } from '../../data/sessions';
+import { useClassRecord } from '../../data/register/class-record';
 import type { ScreenProps } from '../../navigation/routes';
 import { attendanceGrid } from '../../utils/attendance-grid';
 import { formatSlot } from '../../utils/classes';
@@ -18,25 +16,25 @@ import { GridTable } from './GridTable';
 
 export function AttendanceGridScreen({ route }: ScreenProps<'AttendanceGrid'>): ReactElement {
   const { t } = useTranslation();
-  const query = { class_id: route.params.classId };
-  const template = useClass(query.class_id).data;
-  const read = allOf({
-    sessions: useSessionsOf(query),
-    seats: useClassSeats(query.class_id),
-    marks: useReadAll(attendanceApi.list, { query }),
-    clients: useClients(),
-  });
+  const { classId } = route.params;
+  const template = useClass(classId).data;
+  const read = allOf({ record: useClassRecord(classId), clients: useClients() });
 
   return (
     <Screen
       title={t('classes.grid.title')}
       subtitle={template && dotted(template.name, formatSlot(template))}
       scroll={false}
+      pinned={
+        read.data?.record.partial && (
+          <Notice glyph="offline" tone="neutral" message={t('classes.grid.partial')} />
+        )
+      }
       footer={<GridKey />}
     >
       <QueryView read={read}>
-        {(record) => {
-          const rows = attendanceGrid(record);
+        {({ record, clients }) => {
+          const rows = attendanceGrid(record, clients);
           return rows.length > 0 ? (
             <GridTable sessions={record.sessions} rows={rows} />
           ) : (

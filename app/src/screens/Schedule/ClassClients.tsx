@@ -52,7 +52,7 @@ export function ClassClients({ classId }: { classId: string }): ReactElement {
                     tone="muted"
                     label={t('enrolment.cancel.action', { name })}
                     disabled={!online}
-                    onPress={() => void cancelBooking.start(place, client)}
+                    onPress={() => cancelBooking.start(place, client)}
                   />
                 }
               />

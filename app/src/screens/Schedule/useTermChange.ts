@@ -36,7 +36,7 @@ export function useTermChange({
       added.length + removed.length > 0 && t('terms.change.pricesStay'),
     ].filter((sentence) => sentence !== false);
 
-    const confirm = async (): Promise<boolean> =>
+    const confirm = (): Promise<boolean> =>
       removed.length > 0
         ? confirmRemoval(edit, {
             title: t('terms.lose.title', { count: removed.length }),
@@ -47,7 +47,7 @@ export function useTermChange({
             title: t('terms.change.title', { name }),
             message: sentences.join(' '),
             confirmLabel: t('terms.change.confirm'),
-            confirmNote: await quoteNote(planned(termApi.update, { id, body: changes })),
+            confirmNote: quoteNote(planned(termApi.update, { id, body: changes })),
           });
     if (sentences.length > 0 && !(await confirm())) return;
     if (!(await save(changes))) return;

@@ -4,15 +4,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { corner, space } from '../../../theme';
 import { ActionButton } from '../buttons/ActionButton';
+import { LateNote, type LateText, useLateText } from './late-text';
 import { Overlay } from './Overlay';
 import { Chrome, Txt } from '../layout/Txt';
 
 export interface Question {
   title: string;
   message?: string;
+  /** Under the message, such as what becomes of credits. */
+  note?: LateText;
   confirmLabel: string;
   /** The confirm button's second line. */
-  confirmNote?: string;
+  confirmNote?: LateText;
   /** `null` leaves only the confirm button, for a prompt that just informs. */
   cancelLabel?: string | null;
   danger?: boolean;
@@ -37,6 +40,7 @@ export function Prompt({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { cancelLabel = t('common.cancel'), onCancel } = answers;
+  const confirmNote = useLateText(answers.confirmNote);
   if (!visible) return null;
 
   return (
@@ -46,6 +50,7 @@ export function Prompt({
           {title}
         </Txt>
         {message ? <Txt tone="secondary">{message}</Txt> : null}
+        {answers.note && <LateNote text={answers.note} />}
         {children}
       </ScrollView>
       <View style={styles.answers}>
@@ -53,7 +58,7 @@ export function Prompt({
           <ActionButton
             kind={answers.danger ? 'danger' : 'filled'}
             label={answers.confirmLabel}
-            note={answers.confirmNote}
+            note={confirmNote}
             busy={answers.busy}
             disabled={answers.confirmDisabled}
             onPress={answers.onConfirm}

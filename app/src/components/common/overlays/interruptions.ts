@@ -16,8 +16,11 @@ interface Interruptions {
 
 export const useInterruptions = create<Interruptions>(() => ({ questions: [], toast: null }));
 
-/** Resolves to whether the user confirmed. Questions asked together are shown in turn. */
-export function ask(question: Question): Promise<boolean> {
+/**
+ * Resolves to whether the user confirmed. Questions asked together are shown in turn.
+ * One that is still unanswered when `withdrawal` settles is taken away, as a no.
+ */
+export function ask(question: Question, withdrawal?: Promise<unknown>): Promise<boolean> {
   return new Promise((resolve) => {
     const id = uniqueId();
     const answer = (confirmed: boolean): void => {
@@ -26,6 +29,8 @@ export function ask(question: Question): Promise<boolean> {
       }));
       resolve(confirmed);
     };
+    const withdraw = (): void => answer(false);
+    withdrawal?.then(withdraw, withdraw);
     useInterruptions.setState(({ questions }) => ({
       questions: [...questions, { id, question, answer }],
     }));

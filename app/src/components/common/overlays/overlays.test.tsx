@@ -16,6 +16,20 @@ test('questions asked together are answered in turn', async () => {
   expect(await Promise.all(answers)).toEqual([true, false]);
 });
 
+test('a question opens before the server has supplied its note, and can be withdrawn', async () => {
+  render(<OverlayHost />, { wrapper: LookProvider });
+  let supply: (words: string) => void = jest.fn();
+  const note = new Promise<string>((resolve) => (supply = resolve));
+  act(() => {
+    void ask({ title: 'Waiting', confirmLabel: 'Stop' }, Promise.resolve());
+    void ask({ title: 'Remove Amy?', confirmLabel: 'Remove', note });
+  });
+  expect(await screen.findByText('Checking…')).toBeOnTheScreen();
+  supply('1 credit comes back.');
+  expect(await screen.findByText('1 credit comes back.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+});
+
 test('the back button closes only the top overlay', async () => {
   const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {

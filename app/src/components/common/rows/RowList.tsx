@@ -20,6 +20,8 @@ interface Props<Item> {
   empty?: ReactElement;
   onRefresh?: Refresh;
   onEndReached?: () => void;
+  /** No row fades in, as for results that change at every key. */
+  still?: boolean;
 }
 
 export function RowList<Item>({
@@ -31,6 +33,7 @@ export function RowList<Item>({
   empty,
   onRefresh,
   onEndReached,
+  still,
 }: Props<Item>): ReactElement {
   const scrolling = useScrolling(onRefresh);
   return (
@@ -39,7 +42,7 @@ export function RowList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
-        const Row = index < FIRST_SCREENFUL ? ArrivingRow : StillRow;
+        const Row = index < FIRST_SCREENFUL && !still ? ArrivingRow : StillRow;
         return <Row>{renderRow(item, index)}</Row>;
       }}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
