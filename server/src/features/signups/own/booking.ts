@@ -15,15 +15,11 @@ import { acceptRequest } from '../requests';
 import { asClient, booksAtOnce } from '../self-booking';
 import { comeAfterAll, requireNotStarted } from './cancelling';
 import { sessionChoice, waysSoldOf } from './paying';
-import { type ClassSession, publicSessions } from './sessions';
+import { publicSession } from './sessions';
 
 type Outcome = Exclude<RequestOutcome, 'not_booked'>;
 
 const NOT_OPEN = new Refusal(404, { code: 'not_found', message: NOT_ON_OFFER });
-
-export function publicSession(scope: Scope, id: string): Promise<ClassSession | undefined> {
-  return publicSessions(scope).where('sessions.id', '=', id).executeTakeFirst();
-}
 
 export async function hasTermPlace(
   scope: Scope,

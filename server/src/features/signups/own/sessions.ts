@@ -1,5 +1,6 @@
 import type { Day } from '@studio/core';
 import type { SelectQueryBuilder } from 'kysely';
+import { sortBy } from 'lodash-es';
 
 import type { Scope } from '../../../db/store';
 import type { Tables } from '../../../db/tables';
@@ -25,17 +26,30 @@ export function classSessions(scope: Scope): ClassSessions {
     .select(['classes.location as usual_location', 'classes.address as usual_address']);
 }
 
-/** Those of public classes in active terms, and none while the schedule is off. */
-export function publicSessions(scope: Scope): ClassSessions {
-  const active = scope.db.selectFrom('terms').select('terms.id').where('status', '=', 'active');
-  return classSessions(scope)
+/**
+ * Those of public classes in active terms, and none while the schedule is off. With no join, a list
+ * of them follows the index of dates and stops early, however large the studio.
+ */
+function publicIds(scope: Scope): SelectQueryBuilder<Tables, 'sessions', { id: string }> {
+  return scope.db
+    .selectFrom('sessions')
+    .select('sessions.id')
     .where((eb) => eb.lit(scope.studio.public_enabled))
-    .where('classes.listed', '=', true)
-    .where('sessions.term_id', 'in', active);
+    .where((eb) => {
+      const term = eb.selectFrom('terms').whereRef('terms.id', '=', 'sessions.term_id');
+      const template = eb.selectFrom('classes').whereRef('classes.id', '=', 'sessions.class_id');
+      return eb(term.select('status'), '=', 'active').and(template.select('listed'), '=', true);
+    });
+}
+
+export function publicSession(scope: Scope, id: string): Promise<ClassSession | undefined> {
+  return classSessions(scope)
+    .where('sessions.id', 'in', publicIds(scope).where('sessions.id', '=', id))
+    .executeTakeFirst();
 }
 
 /** By time: what a client could book or ask for, and has not. */
-export function sessionsToBook(
+export async function sessionsToBook(
   scope: Scope,
   clientId: string,
   { offset, limit }: { offset: number; limit: number },
@@ -49,15 +63,17 @@ export function sessionsToBook(
     .select('session_id')
     .where((eb) => eb.and({ client_id: clientId, status: 'pending' }))
     .where('session_id', 'is not', null);
-  return publicSessions(scope)
+  const ids = publicIds(scope)
     .where('sessions.date', '>=', scope.today)
     .where('sessions.starts_at', '>', scope.now)
     .where('sessions.cancelled_by', 'is', null)
     .where('sessions.id', 'not in', seated)
     .where('sessions.id', 'not in', asked)
-    .orderBy('sessions.starts_at')
+    .orderBy('sessions.date')
+    .orderBy('sessions.start_time')
     .orderBy('sessions.id')
     .limit(limit)
-    .offset(offset)
-    .execute();
+    .offset(offset);
+  const sessions = await classSessions(scope).where('sessions.id', 'in', ids).execute();
+  return sortBy(sessions, 'date', 'start_time', 'id');
 }
