@@ -15,7 +15,7 @@ const ON_BOTH = [
   'services/**/*',
   'components/common/**/*',
   'components/clients/*',
-  'data/purchases/*',
+  'data/{live,purchases}/*',
   'screens/{Clients,Messages,Register}/*',
 ];
 
