@@ -50,7 +50,7 @@ test('someone who asked for a session that is now cancelled can be told', async 
   await fillIn(api, await publishForm(api), { session_id: session.id, sms_opt_in: true });
   await api(sessionApi.cancel, { id: session.id });
   await signIn();
-  await expect(page.getByRole('button', { name: /to tell|Tell Zoë/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Zoë Marsden is yet to be told/ })).toBeVisible();
 });
 
 test('a pack holder can be accepted on their pack', async ({ page, api, signIn }) => {

@@ -25,6 +25,7 @@ import { DateField, layout, SwitchRow, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton, QueryView } from '../data';
 import { FormMoney, useField, useZodForm } from '../editing';
+import { HeldSeatNotice } from '../signups/HeldSeatNotice';
 
 const termsOfJoining = bookingApi.enrol.body.pick({ starts_on: true, amount: true });
 
@@ -124,6 +125,10 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
             : t('enrolment.fullPrice', { count: left })}
         </Txt>
       )}
+      <HeldSeatNotice
+        sessions={sessions.filter(({ date }) => date >= startsOn)}
+        clientIds={clientIds}
+      />
       <OnlineButton
         kind="main"
         label={t('enrolment.confirm', { count: clientIds.length })}

@@ -18,6 +18,7 @@ import { useCreditCost } from '../credits/useCreditCost';
 import { OnlineButton } from '../data';
 import { FormMoney, useZodForm } from '../editing';
 import { MoreSessions } from './MoreSessions';
+import { HeldSeatNotice } from '../signups/HeldSeatNotice';
 
 type Kind = 'makeUp' | 'drop_in' | 'pack';
 
@@ -86,6 +87,7 @@ export function SessionBookingForm({ client, session, onBooked }: Props): ReactE
           />
         </>
       )}
+      <HeldSeatNotice sessions={[session]} clientIds={[client.id]} />
       <OnlineButton
         kind="main"
         label={count > 1 ? t('absences.bookSeveral', { count }) : t('enrolment.book.confirm')}

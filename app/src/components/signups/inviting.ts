@@ -1,9 +1,15 @@
-import type { Day } from '@studio/core';
+import { addDays, type Day, daysBetween } from '@studio/core';
 import { t } from 'i18next';
+import clamp from 'lodash/clamp';
 import uniq from 'lodash/uniq';
 
 import type { StackParams } from '../../navigation/routes';
 import { formatLongDay } from '../../utils/format';
+
+/** A week to think it over, or less if the term starts sooner. */
+export function replyDay(today: Day, termStart: Day): Day {
+  return addDays(today, clamp(daysBetween(today, termStart) - 1, 1, 7));
+}
 
 /** The one message that gives each invited client their link. It serves as the reminder too. */
 export function invitationMessage(

@@ -18,6 +18,7 @@ import {
   QuickClientFields,
   useQuickClientForm,
 } from '../../components/sync/QuickClientFields';
+import { HeldSeatNotice } from '../../components/signups/HeldSeatNotice';
 import { isOnline } from '../../data/connection';
 import { askToBuyCredits } from '../../data/credit-shortfall';
 import { useQueue } from '../../data/queue/account-queue';
@@ -113,6 +114,7 @@ export function DropInSheet({
         />
       }
     >
+      <HeldSeatNotice sessions={[session]} clientIds={[arrival.id]} />
       {arrival.isNew && <QuickClientFields form={form} clientId={arrival.id} />}
       {arrival.isNew && <Namesakes form={form} onPick={onPickInstead} />}
       <FieldFrame label={t('register.walkIn.way')}>

@@ -17,6 +17,7 @@ import { placesPill } from '../../components/schedule/placesPill';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { useClassRemoval } from '../../components/schedule/useClassRemoval';
 import { useWhenOnline } from '../../components/schedule/useWhenOnline';
+import { QueueRow } from '../../components/signups/QueueRow';
 import { type Read, refreshReads } from '../../data/cache';
 import { useClass } from '../../data/classes';
 import { useMoney } from '../../data/sign-in';
@@ -177,6 +178,7 @@ function WeeklyDetail({ template }: Pick<Props, 'template'>): ReactElement {
           detail={t('classes.grid.detail')}
           onPress={() => navigation.navigate('AttendanceGrid', { classId })}
         />
+        {!template.ended && term?.status !== 'closed' && <QueueRow classId={classId} />}
       </RowGroup>
       <Segments
         label={t('classes.show')}

@@ -15,11 +15,13 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Checklist,
+  DateField,
   FigureStrip,
   IconRow,
   Notice,
   RowGroup,
   Screen,
+  Segments,
   Sheet,
   toast,
 } from '../../components/common';
@@ -27,6 +29,7 @@ import { OnlineButton } from '../../components/data';
 import { useLeaveGuard, useZodForm } from '../../components/editing';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { TermFields } from '../../components/schedule/TermFields';
+import { invitationMessage, replyDay } from '../../components/signups/inviting';
 import { useBookings } from '../../data/bookings';
 import { allOf } from '../../data/cache';
 import { useClasses } from '../../data/classes';
@@ -37,8 +40,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/use-navigation';
 import { newId } from '../../services/ids';
 import { nameWithDay, takesTermPlaces } from '../../utils/classes';
+import { formatCost } from '../../utils/credits';
 import { dotted } from '../../utils/format';
 import { isOpen, planTerm } from '../../utils/terms';
+
+const WAYS = ['book', 'invite'] as const;
 
 export function NextTermScreen({ route }: ScreenProps<'NextTerm'>): ReactElement {
   const { t } = useTranslation();
@@ -67,7 +73,11 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { credit_balance } = useStudio();
-  const form = useZodForm(termFields, planTerm(useToday(), last));
+  const today = useToday();
+  const planned = planTerm(today, last);
+  const form = useZodForm(termFields, planned);
+  const [replyBy, setReplyBy] = useState(() => replyDay(today, planned.start_date));
+  const [way, setWay] = useState<(typeof WAYS)[number]>('book');
   const copy = useCopyTerm({ form });
   const [id] = useState(newId);
   const [leaving, setLeaving] = useState<string[]>([]);
@@ -104,11 +114,17 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
   const needed = costOfAdding([], client_ids, useNow());
   const short = needed - credit_balance;
 
+  const invites = way === 'invite';
+
   const create = form.submit(async (values) => {
-    const term = await copy.run({ id: last.id, body: { ...values, id, client_ids } });
+    const who = invites ? { invite_client_ids: client_ids, reply_by: replyBy } : { client_ids };
+    const term = await copy.run({ id: last.id, body: { ...values, ...who, id } });
     if (term === undefined) return;
     toast({ message: t('terms.next.done', { name: term.name }) });
     navigation.replace('Term', { termId: term.id });
+    if (invites && client_ids.length > 0) {
+      navigation.navigate('Compose', invitationMessage(term.name, replyBy, client_ids));
+    }
   });
 
   return (
@@ -119,7 +135,11 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
         <OnlineButton
           kind="main"
           label={t('terms.next.create')}
-          note={t('terms.next.cost', { count: needed })}
+          note={
+            invites
+              ? t('signups.invitations.cost', { cost: formatCost(needed) })
+              : t('terms.next.cost', { count: needed })
+          }
           busy={copy.busy}
           onPress={create}
         />
@@ -136,16 +156,32 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
           <IconRow
             glyph="clients"
             label={t('terms.next.who')}
-            detail={t('terms.next.whoDetail')}
+            detail={t(invites ? 'signups.invitations.whoDetail' : 'terms.next.whoDetail')}
             value={t('terms.next.whoValue', { ticked: client_ids.length, total: enrolled.length })}
             onPress={() => setChoosing(true)}
           />
         )}
       </RowGroup>
+      {enrolled.length > 0 && (
+        <Segments
+          label={t('signups.invitations.how')}
+          options={WAYS.map((value) => ({ value, label: t(`signups.invitations.${value}`) }))}
+          value={way}
+          onChange={setWay}
+        />
+      )}
+      {invites && (
+        <DateField
+          value={replyBy}
+          onChange={(day) => setReplyBy(day ?? replyBy)}
+          label={t('signups.invitations.replyBy')}
+          min={today}
+        />
+      )}
       <FigureStrip
         figures={[
           {
-            label: t('terms.next.needed'),
+            label: t(invites ? 'signups.invitations.needed' : 'terms.next.needed'),
             value: needed,
             tone: short > 0 ? 'warning' : 'text',
           },

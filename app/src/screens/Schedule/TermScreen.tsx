@@ -18,6 +18,7 @@ import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { termPill } from '../../components/schedule/termPill';
 import { Timetable } from '../../components/schedule/Timetable';
 import { useWhenOnline } from '../../components/schedule/useWhenOnline';
+import { InvitationsRow } from '../../components/signups/InvitationsRow';
 import { allOf, type Read } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useNow } from '../../data/sign-in';
@@ -134,6 +135,7 @@ function TermDetail({ term, classes, sessions, read }: Props): ReactElement {
             onPress={() => navigation.navigate('NextTerm', { termId })}
           />
         )}
+        <InvitationsRow termId={termId} />
       </RowGroup>
       <GroupHeading
         title={t('classes.timetable')}

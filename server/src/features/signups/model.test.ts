@@ -108,7 +108,7 @@ it.each([0, 1, 2])('keeps the queue fair through random steps %i', async (round)
         return request && api(signupApi[kind], { id: request.id, body: {} });
       case 'yes':
       case 'no':
-        return request && clientAnswers(server, api, request, kind === 'yes');
+        return request && clientAnswers(api, request, kind === 'yes');
       case 'wait':
         return server.travelTo((now = addMs(now, ((which % 40) + 0.37) * HOUR_MS)));
       case 'resize':

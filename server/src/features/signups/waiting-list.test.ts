@@ -70,8 +70,7 @@ function stateOf({
 const states = async () =>
   (await allRequests(api)).map((each) => `${each.client_name} ${stateOf(each)}`);
 const offer = ({ id }: SignupRequest) => api(signupApi.offer, { id });
-const answer = (request: SignupRequest, accept: boolean) =>
-  clientAnswers(server, api, request, accept);
+const answer = (request: SignupRequest, accept: boolean) => clientAnswers(api, request, accept);
 const hoursLater = (hours: number) => server.travelTo(addMs(START, hours * HOUR_MS));
 const free = (session: Session, client = full.clients[0]) =>
   api(seatApi.away, { id: session.id, body: { client_id: String(client?.id) } });
