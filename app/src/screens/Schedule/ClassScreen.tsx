@@ -114,7 +114,7 @@ function ClassDetail({ template, read }: Props): ReactElement {
         ]}
       />
       {date === null ? (
-        <WeeklyDetail template={template} />
+        <WeeklyDetail template={template} isRunning={isRunning} />
       ) : (
         <>
           <FigureStrip
@@ -123,6 +123,7 @@ function ClassDetail({ template, read }: Props): ReactElement {
               { label: t('classes.capacity'), value: template.capacity },
             ]}
           />
+{isRunning && <RowGroup><QueueRow classId={classId} /></RowGroup>}
           <ClassSessions template={template} />
         </>
       )}
@@ -156,7 +157,7 @@ function ClassDetail({ template, read }: Props): ReactElement {
   );
 }
 
-function WeeklyDetail({ template }: Pick<Props, 'template'>): ReactElement {
+function WeeklyDetail({ template, isRunning }: { template: ClassTemplate; isRunning: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
@@ -178,7 +179,7 @@ function WeeklyDetail({ template }: Pick<Props, 'template'>): ReactElement {
           detail={t('classes.grid.detail')}
           onPress={() => navigation.navigate('AttendanceGrid', { classId })}
         />
-        {!template.ended && term?.status !== 'closed' && <QueueRow classId={classId} />}
+        {isRunning && <QueueRow classId={classId} />}
       </RowGroup>
       <Segments
         label={t('classes.show')}
