@@ -1,5 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import { MAX_SCAN_BYTES, scanApi } from '@studio/core';
 
+import type { Readings } from '../gateways/form-reader/reader';
 import type { Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
 import { acceptUploads, uploadedFile } from '../http/uploads';
@@ -20,7 +23,7 @@ const PHOTO = { field: 'image', noun: 'photo', maxBytes: MAX_SCAN_BYTES };
 
 export const scanRoutes: Routes = async (api, services) => {
   const { formReader } = services.gateways;
-  const enqueue = createScanQueue();
+  const enqueue = createScanQueue<Readings>();
   await acceptUploads(api.app);
   api.app.addHook('onClose', () => formReader.close());
 
@@ -34,7 +37,8 @@ export const scanRoutes: Routes = async (api, services) => {
       const { bytes: upload } = await uploadedFile(request, PHOTO);
       await requirePhoto(upload);
 
-      const readings = await enqueue(async () =>
+      const photoKey = createHash('sha256').update(JSON.stringify([scope.studio.id, questions])).update(upload).digest('hex');
+      const readings = await enqueue(photoKey, async () =>
         formReader.read(await shrinkPhoto(upload), questions).catch((error: unknown) => {
           services.log('Reading a form failed', error);
           throw UNREAD;

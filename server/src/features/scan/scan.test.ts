@@ -199,6 +199,16 @@ describe('with any reader', () => {
     expect((await scan(faked, token, upload(blank))).status).toBe(200);
   });
 
+  it("gives a retry the reading that was under way, and never another studio's", async () => {
+    const [{ token }, other] = [await faked.signUp(), await faked.signUp()];
+    fakeAnswer.mockClear().mockResolvedValue({ first_name: { value: 'Ada', confidence: 1 } });
+    const [first, retry] = await Promise.all(times(2, () => scan(faked, token, upload(blank))));
+    expect([retry, await scan(faked, token, upload(blank))]).toEqual([first, first]);
+    expect(fakeAnswer).toHaveBeenCalledTimes(1);
+    await scan(faked, other.token, upload(blank));
+    expect(fakeAnswer).toHaveBeenCalledTimes(2);
+  });
+
   it('refuses past a full queue, and holds up no write meanwhile', async () => {
     const { api, token } = await faked.signUp();
     let finish = (): void => undefined;
@@ -210,7 +220,7 @@ describe('with any reader', () => {
       }),
     );
 
-    const scans = times(MAX_SCANS_WAITING + 1, () => scan(faked, token, upload(blank)));
+    const scans = times(MAX_SCANS_WAITING + 1, async (n) => scan(faked, token, upload(await blankImage(50 + n, 40))));
     expect(await Promise.race(scans)).toMatchObject({
       status: 429,
       body: { error: { code: 'rate_limited', limit: MAX_SCANS_WAITING } },
