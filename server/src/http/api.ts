@@ -88,6 +88,10 @@ export class Api {
   ) {
     this.signedInRate = rateGuard(app, services, SIGNED_IN_RATE);
     app.decorateRequest('scope', null);
+    app.addHook('onRequest', ({ method, headers }, reply, done) => {
+      if (method !== 'GET' || headers.authorization) reply.header('cache-control', 'no-store');
+      done();
+    });
   }
 
   /** A GET reads; anything else runs in the studio's transaction, once per Idempotency-Key. */

@@ -14,5 +14,6 @@ it.each([
   const headers = { authorization: `Bearer ${token}`, 'accept-encoding': accepted };
   const response = await fetch(`${server.url}/clients`, { headers });
   expect(response.headers.get('content-encoding')).toBe(encoding);
+  expect(response.headers.get('cache-control')).toBe('no-store');
   expect(await response.json()).toHaveProperty('items.length', 10);
 });
