@@ -12,11 +12,12 @@ import { forgetOldPreviews } from '../features/assistants/previews';
 import { forgetOldKeys } from '../features/idempotency/keys';
 import type { Services } from '../services';
 import { blankDeletedClients } from './blanking';
-import { closeFinishedTerms } from './terms';
+import { closeFinishedTerms, reopenTermsClosedTooSoon } from './terms';
 
 const CHORES: ((store: Store, now: Instant) => Promise<void>)[] = [
   passDeadlines,
   closeFinishedTerms,
+  reopenTermsClosedTooSoon,
   blankDeletedClients,
   ({ shared }, now) => forgetOldPreviews(shared, now),
   ({ shared }, now) => forgetOldKeys(shared, now),

@@ -8,7 +8,7 @@ import { requireClients } from '../features/clients/clients';
 import { settleCharges } from '../features/credits/charging';
 import { makeTermDue } from '../features/money/prices';
 import { classesOfTerm, copyClasses } from '../features/schedule/classes';
-import { finishedTerms } from '../features/schedule/term-lists';
+import { closedTooSoon, finishedTerms } from '../features/schedule/term-lists';
 import {
   createTerm,
   getTerm,
@@ -17,7 +17,8 @@ import {
   setTermStatus,
 } from '../features/schedule/terms';
 import { carryQueuesOver } from '../features/signups/invitations';
-import { conflict } from '../refusal';
+import { reopenRequests } from '../features/signups/outcomes';
+import { conflict, Refusal } from '../refusal';
 import { cancelSessionsToCome } from './sessions';
 import { refreshSessions } from './timetable';
 
@@ -72,6 +73,21 @@ export async function closeFinishedTerms(store: Store, now: Instant): Promise<vo
     await store.write(studio_id, async (scope) => {
       const { status, closed_by } = await getTerm(scope, id);
       await setTermStatus(scope, id, status, closed_by);
+    });
+  }
+}
+
+export async function reopenTermsClosedTooSoon(store: Store, now: Instant): Promise<void> {
+  for (const { id, studio_id } of await closedTooSoon(store.shared, now)) {
+    await store.write(studio_id, async (scope) => {
+      const { closed_by, end_date } = await getTerm(scope, id);
+      if (closed_by !== 'last_day' || end_date < scope.today) return;
+      await setTermStatus(scope, id, 'active');
+      // Anyone let in meanwhile is charged, if the balance allows. The term opens either way.
+      await settleCharges(scope, await headcountOf(scope, id)).catch((error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+      });
+      await reopenRequests(scope, id);
     });
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Attendance, AttendanceQuery, AttendanceRecord, NewMark, Page } from '@studio/core';
+import { addMs, type Attendance, type AttendanceQuery, type AttendanceRecord, type NewMark, type Page } from '@studio/core';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';
@@ -18,6 +18,9 @@ import { findSession, requireRunning } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
 import { markOf, notLater, saveMark } from '../seats/marks';
 import { reseat, retakeSeat } from '../seats/seating';
+
+/** How far apart the clocks of two server processes may be. */
+const CLOCK_SKEW_MS = 60_000;
 
 /** The booking a mark goes on, made here if the mark brings a walk-in. */
 async function bookingFor(
@@ -63,7 +66,9 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
   const standing = await markOf(scope, session_id, client_id);
   if (mark.if_unmarked && standing && standing.present !== null) return standing;
   const marked_at = notLater(scope, mark.marked_at);
-  if (standing && standing.marked_at > marked_at) return standing;
+  // A stamp from the future was made while the server's clock was wrong, and beats nothing.
+  const isLater = standing && standing.marked_at > marked_at;
+  if (isLater && standing.marked_at <= addMs(scope.now, CLOCK_SKEW_MS)) return standing;
 
   const made = { id: standing?.id ?? randomUUID(), session_id, client_id, present, marked_at };
   if (standing?.present === true && present === true) {

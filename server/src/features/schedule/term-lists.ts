@@ -1,4 +1,4 @@
-import { dayIn, type Instant, type Term, termStatusOn } from '@studio/core';
+import { addMs, DAY_MS, dayIn, type Instant, type Term, termStatusOn } from '@studio/core';
 import { sql } from 'kysely';
 
 import type { Scope } from '../../db/store';
@@ -53,4 +53,16 @@ export async function finishedTerms(
     .where('end_date', '<=', now.slice(0, 10))
     .execute();
   return candidates.filter((term) => termStatusOn(term, dayIn(now, term.timezone)) === 'closed');
+}
+
+/** Terms that closed by themselves on a day that has not come, as the clock was wrong. */
+export async function closedTooSoon(shared: Db, now: Instant): Promise<{ id: string; studio_id: string }[]> {
+  const candidates = await shared
+    .selectFrom('terms')
+    .innerJoin('studios', 'studios.id', 'terms.studio_id')
+    .select(['terms.id', 'studio_id', 'end_date', 'timezone'])
+    .where('closed_by', '=', 'last_day')
+    .where('end_date', '>=', addMs(now, -DAY_MS).slice(0, 10))
+    .execute();
+  return candidates.filter(({ end_date, timezone }) => end_date >= dayIn(now, timezone));
 }

@@ -1,4 +1,5 @@
 import type { DeclineReason } from '@studio/core';
+import { uniqBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { SignupRow } from '../../db/tables/signups';
@@ -43,6 +44,24 @@ export function pendingFrom(scope: Scope, clientIds: readonly string[]): Promise
     .where('client_id', 'in', clientIds)
     .where('status', '=', 'pending')
     .execute();
+}
+
+/**
+ * Puts a term's requests that ended as started back in their queues, after a clock that ran ahead.
+ * The next pass ends again those whose session really has.
+ */
+export async function reopenRequests(scope: Scope, term_id: string): Promise<void> {
+  const requests = await scope.db
+    .selectFrom('signup_requests')
+    .innerJoin('clients', 'clients.id', 'signup_requests.client_id')
+    .selectAll('signup_requests')
+    .where((eb) => eb.and({ term_id, deleted_at: null }))
+    .orderBy('requested_at', 'desc')
+    .execute();
+  const latest = uniqBy(requests, (each) => each.client_id + (each.session_id ?? each.class_id));
+  const ended = latest.filter(({ reason }) => reason === 'started');
+  await changeRequests(scope, ended, { status: 'pending', reason: null });
+  for (const { class_id } of ended) scope.roomChanged.add(class_id);
 }
 
 /** For clients who are being deleted. */

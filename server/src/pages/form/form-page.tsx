@@ -1,3 +1,4 @@
+import { PRIVACY_PATH } from '@studio/core';
 import type { JSX } from 'preact';
 
 import type { StudioRow } from '../../db/tables/accounts';
