@@ -8,6 +8,8 @@ import * as shape from './shapes';
 /** Today and the 27 days after it. */
 export const SCHEDULE_DAYS = 28;
 
+export const PRIVACY_PATH = '/privacy';
+
 export const EMBED_SCRIPT_PATH = '/assets/embed.js';
 
 const publicSession = z.object({

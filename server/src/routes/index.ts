@@ -11,6 +11,7 @@ import { formRoutes } from './forms';
 import { messageRoutes } from './messages';
 import { emailLinkRoutes } from '../pages/own/email-link';
 import { ownPageRoutes } from '../pages/own/routes';
+import { privacyRoutes } from '../pages/privacy/routes';
 import { statusRoutes } from '../pages/status/routes';
 import { unsubscribeRoutes } from '../pages/unsubscribe/routes';
 import { oauthRoutes } from './oauth';
@@ -55,6 +56,7 @@ export const pageRoutes: PageRoutes[] = [
   publicRoutes,
   emailLinkRoutes,
   ownPageRoutes,
+  privacyRoutes,
   statusRoutes,
   unsubscribeRoutes,
 ];

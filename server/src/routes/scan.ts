@@ -37,7 +37,10 @@ export const scanRoutes: Routes = async (api, services) => {
       const { bytes: upload } = await uploadedFile(request, PHOTO);
       await requirePhoto(upload);
 
-      const photoKey = createHash('sha256').update(JSON.stringify([scope.studio.id, questions])).update(upload).digest('hex');
+      const photoKey = createHash('sha256')
+        .update(JSON.stringify([scope.studio.id, questions]))
+        .update(upload)
+        .digest('hex');
       const readings = await enqueue(photoKey, async () =>
         formReader.read(await shrinkPhoto(upload), questions).catch((error: unknown) => {
           services.log('Reading a form failed', error);

@@ -9,12 +9,17 @@ const server = await useTestServer();
 
 it('puts terms, marks and queues right after a clock that was a year fast', async () => {
   const { api, studio } = await server.signUp();
-  const { term, template, session, clients } = await addClassToday(api, { enrolled: 1, capacity: 1 });
+  const { term, template, session, clients } = await addClassToday(api, {
+    enrolled: 1,
+    capacity: 1,
+  });
   const closedByHer = (await addClassToday(api, { enrolled: 0 })).term;
   await api(termApi.close, { id: closedByHer.id, body: {} });
   await queueUp(api, 'Wren', { class_id: template.id });
   const mark = (present: boolean) =>
-    api(attendanceApi.mark, { body: { session_id: session.id, client_id: String(clients[0]?.id), present } });
+    api(attendanceApi.mark, {
+      body: { session_id: session.id, client_id: String(clients[0]?.id), present },
+    });
 
   await server.travelTo(addMs(START, 365 * DAY_MS));
   await mark(false);

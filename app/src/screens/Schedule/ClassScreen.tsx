@@ -123,7 +123,11 @@ function ClassDetail({ template, read }: Props): ReactElement {
               { label: t('classes.capacity'), value: template.capacity },
             ]}
           />
-{isRunning && <RowGroup><QueueRow classId={classId} /></RowGroup>}
+          {isRunning && (
+            <RowGroup>
+              <QueueRow classId={classId} />
+            </RowGroup>
+          )}
           <ClassSessions template={template} />
         </>
       )}
@@ -157,7 +161,13 @@ function ClassDetail({ template, read }: Props): ReactElement {
   );
 }
 
-function WeeklyDetail({ template, isRunning }: { template: ClassTemplate; isRunning: boolean }): ReactElement {
+function WeeklyDetail({
+  template,
+  isRunning,
+}: {
+  template: ClassTemplate;
+  isRunning: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();

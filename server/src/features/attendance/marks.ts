@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, type Attendance, type AttendanceQuery, type AttendanceRecord, type NewMark, type Page } from '@studio/core';
+import {
+  addMs,
+  type Attendance,
+  type AttendanceQuery,
+  type AttendanceRecord,
+  type NewMark,
+  type Page,
+} from '@studio/core';
 
 import { matching, requireReferences } from '../../db/filters';
 import { pageOf } from '../../db/paging';

@@ -18,7 +18,11 @@ type Enqueue<Result> = (photoKey: string, read: () => Promise<Result>) => Promis
  * app stops waiting before a slow reader ends, so the same photo sent again joins the first reading.
  */
 export function createScanQueue<Result>(): Enqueue<Result> {
-  const readings = new LRUCache<string, Promise<Result>>({ max: MOST_KEPT, ttl: KEPT_MS, ttlAutopurge: true });
+  const readings = new LRUCache<string, Promise<Result>>({
+    max: MOST_KEPT,
+    ttl: KEPT_MS,
+    ttlAutopurge: true,
+  });
   let last: Promise<unknown> = Promise.resolve();
   let waiting = 0;
 
@@ -32,7 +36,10 @@ export function createScanQueue<Result>(): Enqueue<Result> {
     waiting++;
     const result = last.then(read).finally(() => waiting--);
     readings.set(photoKey, result);
-    last = result.then(() => undefined, () => readings.delete(photoKey));
+    last = result.then(
+      () => undefined,
+      () => readings.delete(photoKey),
+    );
     return result;
   };
 }

@@ -220,7 +220,9 @@ describe('with any reader', () => {
       }),
     );
 
-    const scans = times(MAX_SCANS_WAITING + 1, async (n) => scan(faked, token, upload(await blankImage(50 + n, 40))));
+    const scans = times(MAX_SCANS_WAITING + 1, async (n) =>
+      scan(faked, token, upload(await blankImage(50 + n, 40))),
+    );
     expect(await Promise.race(scans)).toMatchObject({
       status: 429,
       body: { error: { code: 'rate_limited', limit: MAX_SCANS_WAITING } },

@@ -56,7 +56,10 @@ export async function finishedTerms(
 }
 
 /** Terms that closed by themselves on a day that has not come, as the clock was wrong. */
-export async function closedTooSoon(shared: Db, now: Instant): Promise<{ id: string; studio_id: string }[]> {
+export async function closedTooSoon(
+  shared: Db,
+  now: Instant,
+): Promise<{ id: string; studio_id: string }[]> {
   const candidates = await shared
     .selectFrom('terms')
     .innerJoin('studios', 'studios.id', 'terms.studio_id')

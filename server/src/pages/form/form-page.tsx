@@ -178,7 +178,10 @@ function FormPage(props: FormSetting & FormState): JSX.Element {
         <p class="muted footnote">
           {choice.offers.length > 0 &&
             `${studio.self_booking === 'anyone' ? 'The next page says whether you are booked' : 'Your instructor will confirm your place'}. There is nothing to pay now. `}
-          Your details go only to {studio.name}.
+          Your details go only to {studio.name}.{' '}
+          <a href={PRIVACY_PATH} target="_blank">
+            Privacy
+          </a>
         </p>
       </form>
     </main>
