@@ -74,6 +74,11 @@ const notInHermes = [
     .map(([object, property]) => ({ object, property })),
 ].map((member) => ({ ...member, message: "The phone's engine, Hermes, lacks this." }));
 
+const noSql = {
+  selector: 'MemberExpression[property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/]',
+  message: 'Workflows call features, and hold no SQL.',
+};
+
 /**
  * @param {object[]} patterns
  * @returns {import('eslint').Linter.RulesRecord}
@@ -144,6 +149,11 @@ export default defineConfig(
   { files: ['core/**'], rules: forbidImports(noApp, noServer, noNode) },
   { files: ['server/**'], rules: forbidImports(noApp) },
   { ...serverLayers, ignores: TESTS },
+  {
+    files: ['server/src/workflows/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', noSql] },
+  },
   { files: ['app/**'], rules: forbidImports(noServer, noAlert, noBarrels) },
   {
     files: ['app/src/{screens,components}/**'],

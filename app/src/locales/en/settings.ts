@@ -37,6 +37,7 @@ export const settings = {
     hint: 'At least 8 characters. If you forget it, sign in with an emailed code.',
     saved: 'Password saved',
   },
+  privacy: 'Privacy',
   signOut: 'Sign out',
   others: {
     open: 'Sign out other phones',

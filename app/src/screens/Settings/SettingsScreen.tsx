@@ -1,3 +1,4 @@
+import { PRIVACY_PATH } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ import { PublishSwitch } from '../../components/publishing/PublishSwitch';
 import { AccentPicker } from '../../components/studio/AccentPicker';
 import { signOut, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
-import { appVersion } from '../../services/app-config';
+import { apiUrl, appVersion } from '../../services/app-config';
+import { openWebLink } from '../../services/links';
 import { appearances, space, useAppearance } from '../../theme';
 import { bareAddress } from '../../utils/links';
 import { DeleteAccountPrompt } from './DeleteAccountPrompt';
@@ -111,6 +113,11 @@ function AccountRows(): ReactElement {
           onPress={() => navigation.navigate('Password')}
         />
         <ExportRow />
+        <IconRow
+          glyph="lock"
+          label={t('settings.privacy')}
+          onPress={() => void openWebLink(apiUrl + PRIVACY_PATH)}
+        />
         <SignOutOthersRow />
         <IconRow
           glyph="signOut"
