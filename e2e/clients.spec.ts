@@ -17,7 +17,7 @@ test('filters by class, records consent for those shown, and searches offline', 
   await pressEach(page, 'Class');
   await page.getByRole('radio', { name: /Pilates/ }).click();
   await expect(page.getByRole('heading', { name: '2 clients' })).toBeVisible();
-  await pressEach(page, 'Record consent', 'Select all', 'Continue');
+  await pressEach(page, 'Actions', 'Record consent', 'Select all', 'Continue');
   await page.getByRole('checkbox', { name: 'SMS' }).click();
   await pressEach(page, /^Save/);
   await expect(page.getByText('Consent recorded for 2 clients')).toBeVisible();

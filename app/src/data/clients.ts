@@ -3,7 +3,6 @@ import {
   clientApi,
   type ColumnUse,
   contactApi,
-  duplicateFinder,
   filterBySearch,
   fold,
   type FollowUpReason,
@@ -13,6 +12,7 @@ import {
   type Searchable,
   type SheetPreview,
 } from '@studio/core';
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useCallback, useMemo } from 'react';
@@ -45,18 +45,19 @@ export function useTags(): string[] {
   return sortBy(uniqBy(tags, fold), fold);
 }
 
-/** The client, other than `ownId`, who has this phone or email, however it is typed. */
-export function useDuplicate(
-  { phone, email }: Partial<Pick<Client, 'phone' | 'email'>>,
-  ownId?: string,
-): Client | undefined {
-  const { country } = useStudio();
-  const clients = useClients().data;
-  const find = useMemo(
-    () => duplicateFinder(clients?.filter(({ id }) => id !== ownId) ?? [], country),
-    [clients, ownId, country],
-  );
-  return find({ phones: [phone ?? ''], emails: [email ?? ''] });
+type Finder = ReturnType<typeof matchFinder<Client>>;
+
+/** By the list's first client, so that it is forgotten with the list. */
+const finders = new WeakMap<object, { clients: Client[]; country: string; find: Finder }>();
+
+/** Each row of a list of requests has its own copy of the clients, and they share one index. */
+function finderFor(clients: Client[], country: string): Finder {
+  const key = clients[0] ?? clients;
+  const last = finders.get(key);
+  if (last?.country === country && isEqual(last.clients, clients)) return last.find;
+  const find = matchFinder(clients, country);
+  finders.set(key, { clients, country, find });
+  return find;
 }
 
 type Typed = { [Detail in Exclude<keyof Searchable, 'tags'>]?: string | null };
@@ -65,7 +66,7 @@ type Typed = { [Detail in Exclude<keyof Searchable, 'tags'>]?: string | null };
 export function useLikelyMatches(person: Typed, ownId?: string): LikelyMatch<Client>[] {
   const { country } = useStudio();
   const clients = useClients().data;
-  const find = useMemo(() => matchFinder(clients ?? [], country), [clients, country]);
+  const find = useMemo(() => finderFor(clients ?? [], country), [clients, country]);
   return find({
     first_name: person.first_name ?? '',
     last_name: person.last_name ?? '',

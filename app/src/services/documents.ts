@@ -25,9 +25,8 @@ export async function pickFile(): Promise<PickedFile | undefined> {
       return body;
     },
     discard() {
-      if (file) return URL.revokeObjectURL(uri);
-      const copy = new File(uri);
-      if (copy.exists) copy.delete();
+      if (file) URL.revokeObjectURL(uri);
+      else if (new File(uri).exists) new File(uri).delete();
     },
   };
 }

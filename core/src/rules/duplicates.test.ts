@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { duplicateFinder, matchFinder, type Sought } from './duplicates';
+import { matchFinder, type Sought } from './duplicates';
 
 const amy = { first_name: 'Amy', last_name: '', phone: '+447700900123', email: 'amy@example.com' };
 const unreachable = { first_name: 'Ben', last_name: '', phone: null, email: null };
-const find = duplicateFinder([unreachable, amy], 'GB');
+const find = (person: Sought): object | undefined =>
+  matchFinder([unreachable, amy], 'GB')(person)[0]?.client;
 
-describe('duplicateFinder', () => {
+describe('matching by details', () => {
   it.each(['07700 900123', '+44 (0)7700 900123', '\u202a+44 (0)7700 900123\u202c'])(
     'matches the number written as %j',
     (phone) => {
@@ -24,7 +25,7 @@ describe('duplicateFinder', () => {
   });
 });
 
-describe('matchFinder', () => {
+describe('matching by name', () => {
   const son = { first_name: 'Tom', last_name: 'O’Brien', phone: '+447700900123', email: 'ob@x.uk' };
   const mother = { first_name: 'Katherine', last_name: 'O’Brien', phone: null, email: null };
   const walkIn = { first_name: 'Katherine', last_name: '', phone: null, email: null };

@@ -124,12 +124,3 @@ export function matchFinder<Known extends Searchable>(
   for (const client of clients) index.add(client);
   return (person) => index.rank(storedForm(person, country));
 }
-
-/** The likeliest client who shares one of a person's details. */
-export function duplicateFinder<Known extends Searchable>(
-  clients: readonly Known[],
-  country: string,
-): (person: Sought) => Known | undefined {
-  const find = matchFinder(clients, country);
-  return (person) => find(person).find(({ shares }) => shares.length > 0)?.client;
-}

@@ -42,7 +42,7 @@ export function ColumnsSheet({ preview, onChoose, onClose }: Props): ReactElemen
             <ChoiceField
               key={index}
               label={heading || t('intake.sheet.column', { number: index + 1 })}
-              hint={example}
+              hint={t('intake.sheet.example', { example })}
               options={options}
               value={uses[index] ?? null}
               onChange={(use) => setUses(uses.map((old, at) => (at === index ? use : old)))}

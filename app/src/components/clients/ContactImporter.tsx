@@ -34,8 +34,13 @@ export function ContactImporter({ onDone }: { onDone?: () => void }): ReactEleme
   if (result) {
     const finish = (): void => {
       setResult(undefined);
-      // A workbook may hold a sheet for each class, so it stays open for the next.
-      if ((spreadsheet.open?.preview.sheets.length ?? 0) > 1) return spreadsheet.readAgain({});
+      // A workbook may hold a sheet for each class, so the next one is offered.
+      const { sheet = '', sheets = [] } = spreadsheet.open?.preview ?? {};
+      const next = sheets[sheets.indexOf(sheet) + 1];
+      if (next !== undefined) {
+        spreadsheet.readAgain({ sheet: next });
+        return;
+      }
       spreadsheet.close();
       onDone?.();
     };

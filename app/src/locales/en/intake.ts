@@ -50,6 +50,7 @@ export const intake = {
     columnsUsed_other: '{{used}} of {{count}} columns',
     columnsHelp: 'Say what each column holds. Several can go into the notes.',
     column: 'Column {{number}}',
+    example: 'Such as “{{example}}”',
     useColumns: 'Use these columns',
     needsName: 'Choose the column of names',
     use: {

@@ -1,3 +1,4 @@
+import { followUpReasons } from '@studio/core';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { formatSlot } from '../../utils/classes';
 import { dotted } from '../../utils/format';
 import type { ClientFilter } from './useFilteredClients';
 
-const KINDS = ['term', 'class', 'tag'] as const;
+const KINDS = ['need', 'term', 'class', 'tag'] as const;
 
 interface Props {
   filter: ClientFilter;
@@ -20,12 +21,17 @@ interface Props {
 export const ClientFilters = memo(function ClientFilters({
   filter,
   onChange,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<keyof ClientFilter>();
   const terms = useTerms().data ?? [];
   const classes = useClasses(filter.term || undefined).data ?? [];
   const options: Record<keyof ClientFilter, Option[]> = {
+    need: followUpReasons.map((value) => ({
+      value,
+      label: t(`clients.need.${value}`),
+      detail: t(`clients.needDetail.${value}`),
+    })),
     term: terms.map(({ id, name }) => ({ value: id, label: name })),
     class: classes.map((each) => ({
       value: each.id,
@@ -36,7 +42,6 @@ export const ClientFilters = memo(function ClientFilters({
   };
   // A filter in use stays, so that it can be cleared.
   const offered = KINDS.filter((kind) => options[kind].length > 0 || filter[kind] !== '');
-  if (offered.length === 0) return null;
 
   return (
     <View style={layout.wrap}>

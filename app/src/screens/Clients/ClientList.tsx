@@ -1,21 +1,15 @@
 import { type Client, formatPhone, fullName, usableSessions } from '@studio/core';
 import groupBy from 'lodash/groupBy';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type GlyphAction,
-  GroupHeading,
-  NothingYet,
-  RowList,
-  StripeRow,
-} from '../../components/common';
+import { type GlyphAction, NothingYet, RowList, StripeRow } from '../../components/common';
 import { QueryView } from '../../components/data';
 import { usePacks } from '../../data/packs';
 import { useStudio, useToday } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
 import { dotted } from '../../utils/format';
-import { BulkConsent } from './BulkConsent';
+import { ListActions } from './ListActions';
 import { type ClientFilter, useFilteredClients } from './useFilteredClients';
 
 function ClientRow({ client, inPack }: { client: Client; inPack: number }): ReactElement {
@@ -61,7 +55,6 @@ export const ClientList = memo(function ClientList({
   const { t } = useTranslation();
   const today = useToday();
   const importing = useImportAction();
-  const [recording, setRecording] = useState(false);
   const clients = useFilteredClients(search, filter);
   const packs = groupBy(usePacks().data, 'client_id');
   const narrowed = [search, ...Object.values(filter)].some(Boolean);
@@ -83,34 +76,22 @@ export const ClientList = memo(function ClientList({
   );
 
   return (
-    <>
-      <QueryView read={clients}>
-        {(shown) => (
-          <RowList
-            // New results start at the top, and draw only one screenful at first.
-            key={search}
-            still={narrowed}
-            items={shown}
-            keyOf={({ id }) => id}
-            renderRow={(client) => (
-              <ClientRow client={client} inPack={usableSessions(packs[client.id] ?? [], today)} />
-            )}
-            header={
-              shown.length > 0 && (
-                <GroupHeading
-                  title={t('clients.count', { count: shown.length })}
-                  action={{ label: t('clients.consent.record'), onPress: () => setRecording(true) }}
-                />
-              )
-            }
-            empty={empty}
-            onRefresh={clients.refetch}
-          />
-        )}
-      </QueryView>
-      {recording && (
-        <BulkConsent clients={clients.data ?? []} onClose={() => setRecording(false)} />
+    <QueryView read={clients}>
+      {(shown) => (
+        <RowList
+          // New results start at the top, and draw only one screenful at first.
+          key={search}
+          still={narrowed}
+          items={shown}
+          keyOf={({ id }) => id}
+          renderRow={(client) => (
+            <ClientRow client={client} inPack={usableSessions(packs[client.id] ?? [], today)} />
+          )}
+          header={shown.length > 0 && <ListActions clients={shown} />}
+          empty={empty}
+          onRefresh={clients.refetch}
+        />
       )}
-    </>
+    </QueryView>
   );
 });

@@ -21,12 +21,10 @@ export function ListActions({ clients }: { clients: Client[] }): ReactElement {
 
   return (
     <>
-      {count > 0 && (
-        <GroupHeading
-          title={t('clients.count', { count })}
-          action={{ label: t('clients.many.actions'), onPress: () => setSheet('menu') }}
-        />
-      )}
+      <GroupHeading
+        title={t('clients.count', { count })}
+        action={{ label: t('clients.many.actions'), onPress: () => setSheet('menu') }}
+      />
       <MenuSheet
         visible={sheet === 'menu'}
         title={t('clients.count', { count })}

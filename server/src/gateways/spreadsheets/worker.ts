@@ -26,9 +26,9 @@ async function readCsv(job: Job): Promise<Outcome> {
   return { sheets: [{ name: '', rows: filled(data, job) }] };
 }
 
-function cellText(cell: unknown): string {
+function cellText(cell: string | number | boolean | Date | null): string {
   if (cell instanceof Date) return cell.toJSON().replace('T00:00:00.000Z', '');
-  return cell === null ? '' : String(cell as string | number | boolean);
+  return String(cell ?? '');
 }
 
 async function readXlsx(job: Job): Promise<Outcome> {
