@@ -113,6 +113,6 @@ export const register = {
     message: 'Their booking, mark and anything unpaid are removed.',
     pack: 'Their booking and mark are removed, and a pack session used is returned.',
     make_up: 'Their booking and mark are removed, and their make-up is returned.',
-    paid: 'Any payment stays on their record until you undo it there.',
+    paid: 'Any payment stays on their account, where you can refund or undo it.',
   },
 } as const;

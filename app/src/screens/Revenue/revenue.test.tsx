@@ -1,4 +1,4 @@
-import { type ClientPurchase, type Revenue, revenueApi } from '@studio/core';
+import { type ClientPurchase, paymentApi, type Revenue, revenueApi } from '@studio/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { printHtml } from '../../services/printing';
@@ -94,4 +94,23 @@ test('unpaid rows are in order of name, and can be searched', () => {
   expect(screen.getByText(/^Client/)).toHaveTextContent('Client 499');
   fireEvent.changeText(screen.getByRole('searchbox'), 'Zara');
   expect(screen.getByText(/^Nothing matches/)).toBeOnTheScreen();
+});
+
+test('unpaid prints, and ticked rows are recorded together by the method last used', async () => {
+  const recorded = jest.fn(() => ({ items: [] }));
+  server.on(paymentApi.recordMany, recorded);
+  fireEvent.press(screen.getByRole('radio', { name: 'Unpaid' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Print unpaid list' }));
+  expect(jest.mocked(printHtml).mock.lastCall?.[0]).toContain('Client 499 · Ten classes');
+
+  for (const method of ['Transfer', undefined]) {
+    fireEvent.press(screen.getByRole('checkbox', { name: /^Tick Client 1,/ }));
+    fireEvent.press(screen.getByRole('button', { name: 'Record 1 as paid · £10.00' }));
+    if (method) fireEvent.press(await screen.findByRole('radio', { name: method }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
+    await waitFor(() => expect(screen.queryByText(/as paid/)).toBeNull());
+    const body = { ref_ids: ['pack 1'], method: 'transfer' };
+    expect(recorded).toHaveBeenLastCalledWith(expect.objectContaining({ body }));
+  }
+  expect(recorded).toHaveBeenCalledTimes(2);
 });

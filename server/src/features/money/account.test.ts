@@ -282,6 +282,20 @@ it('records a batch whole or not at all, skipping what is paid', async () => {
   expect((await batch(ref_ids)).items).toEqual([]);
 });
 
+it('refuses an id that means something else on an account', async () => {
+  const [first, second] = [await dropIn(3), await dropIn(4)];
+  const { id } = await pay(1, { ref_id: first.id });
+  const [debt] = (await api(paymentApi.listPurchases, { query: { paid: 'false' } })).items;
+  for (const attempt of [
+    () => pay(1, { id, ref_id: second.id }),
+    () => pay(1, { id: debt?.id, ref_id: second.id }),
+    () => sellPack(api, client_id, 5, { id: first.id }),
+  ]) {
+    await expect(attempt()).rejects.toMatchObject({ status: 409, code: 'id_in_use' });
+  }
+  expect(await balance()).toBe(16);
+});
+
 it('lets one of several racing payments, and one of several refunds, through', async () => {
   const succeeded = async (attempt: () => Promise<unknown>): Promise<number> =>
     (await Promise.allSettled(range(4).map(attempt))).filter(({ status }) => status === 'fulfilled')

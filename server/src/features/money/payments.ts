@@ -6,6 +6,7 @@ import { sumBy, uniq } from 'lodash-es';
 import { decimal, minorUnits } from '../../amounts';
 import { isRepeat, requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
+import type { Row } from '../../db/tables';
 import type { Entry, Transfer } from '../../db/tables/money';
 import { conflict, invalid, notFound } from '../../refusal';
 import { entriesOf, itemOf, itemsById, type NewEntry, record } from './account';
@@ -27,6 +28,17 @@ async function getTransfer(scope: Scope, id: string): Promise<Purchase> {
   const [transfer] = await getTransfers(scope, [id]);
   if (!transfer) throw conflict('id_in_use', 'That was recorded before, and has been undone.');
   return transfer;
+}
+
+/** A payment or refund that brings its own id may have been stored already. */
+async function isStored(
+  scope: Scope,
+  id: string | undefined,
+  details: Partial<Row<'account_entries'>>,
+): Promise<boolean> {
+  if (await isRepeat(scope, 'account_entries', id, details)) return true;
+  if (id === undefined || !(await rowById(scope, 'purchases', id))) return false;
+  throw conflict('id_in_use', "That is a purchase's id. Give a new one.");
 }
 
 interface Target {
@@ -54,7 +66,9 @@ export async function recordPayment(scope: Scope, payment: NewPayment): Promise<
   const { client_id, ref_id, owed } = await targetOf(scope, payment);
   const amount = positiveAmount(scope, payment);
   const entry = { kind: 'payment', id, client_id, amount, method } as const;
-  if (await isRepeat(scope, 'account_entries', payment.id, entry)) return getTransfer(scope, id);
+  // Kept money is the same money wherever it ended up.
+  const identity = keep_excess ? entry : { ...entry, ref_id };
+  if (await isStored(scope, payment.id, identity)) return getTransfer(scope, id);
 
   if (amount > owed && !keep_excess) {
     const tooMuch = `That is more than the ${decimal(scope, owed)} owed.`;
@@ -92,7 +106,7 @@ export async function recordRefund(scope: Scope, refund: NewRefund): Promise<Pur
   if (ref_id !== null && !item) throw notFound('booking or pack');
   const amount = positiveAmount(scope, refund);
   const entry = { kind: 'refund', id, client_id, ref_id, amount, method } as const;
-  if (await isRepeat(scope, 'account_entries', refund.id, entry)) return getTransfer(scope, id);
+  if (await isStored(scope, refund.id, entry)) return getTransfer(scope, id);
 
   const entries: NewEntry[] = [{ ...entry, paid_at: dated(scope, refund.paid_at) }];
   let available = totalOf(account.onAccount);

@@ -1,7 +1,9 @@
 import { uniq } from 'lodash-es';
 
+import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { PriceChange, Sale } from '../../db/tables/money';
+import { conflict } from '../../refusal';
 import { itemsById, type NewEntry, record } from './account';
 import { type AccountItem, changePrice, priceOfShares } from './work-out';
 
@@ -36,6 +38,11 @@ async function draftsAmong(scope: Scope, sales: readonly NewSale[]): Promise<Set
 }
 
 export async function recordSales(scope: Scope, sales: readonly NewSale[]): Promise<void> {
+  const refIds = sales.map(({ ref_id }) => ref_id);
+  // An account remembers even a booking or pack that was deleted.
+  if (await hasRows(scope.db.selectFrom('item_totals').where('ref_id', 'in', refIds))) {
+    throw conflict('id_in_use', 'Another booking or pack has had this id. Give a new one.');
+  }
   const drafts = await draftsAmong(scope, sales);
   const entries = sales.flatMap(({ price, shares = 1, movedFrom, ...sale }): NewEntry[] => {
     const sold: NewEntry = {
