@@ -108,7 +108,7 @@ test('unpaid prints, and ticked rows are recorded together by the method last us
     fireEvent.press(screen.getByRole('button', { name: 'Record 1 as paid · £10.00' }));
     if (method) fireEvent.press(await screen.findByRole('radio', { name: method }));
     fireEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
-    await waitFor(() => expect(screen.queryByText(/as paid/)).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText(/as paid/).length).toBe(0));
     const body = { ref_ids: ['pack 1'], method: 'transfer' };
     expect(recorded).toHaveBeenLastCalledWith(expect.objectContaining({ body }));
   }

@@ -35,7 +35,7 @@ function debtOf(item: AccountItem): Unnamed {
   return { ...subjectOf(item.sale), ...unpaid, amount: owedOn(item) };
 }
 
-const keyOf = ({ state, entry_id, ref_id }: Unnamed): string => `${state} ${entry_id} ${ref_id}`;
+const keyOf = ({ state, entry_id, ref_id }: Unnamed): string => [state, entry_id, ref_id].join();
 
 /** Everything that a row says, for comparing it with another. */
 export function contentOf(row: DerivedPurchase): string {
