@@ -51,12 +51,12 @@ export function EnrolmentForm(props: Props): ReactElement {
 function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactElement {
   const { template, clientIds, term, sessions, onEnrolled } = props;
   const { t } = useTranslation();
-  const { currency } = useStudio();
+  const studio = useStudio();
   const money = useMoney();
   const days = meetingDays(term, template.weekday, sessions);
-  const termPrice = fromDecimal(template.term_price, currency);
+  const termPrice = fromDecimal(template.term_price, studio);
   const priceFrom = (day: Day | null): string =>
-    toDecimal(proRataPrice(termPrice, days, day), currency);
+    toDecimal(proRataPrice(termPrice, days, day), studio);
 
   const usual = joiningTerms(
     { term, weekday: template.weekday, termPrice, sessions },
@@ -64,7 +64,7 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
   );
   const form = useZodForm(termsOfJoining, {
     starts_on: usual.starts_on,
-    amount: toDecimal(usual.price, currency),
+    amount: toDecimal(usual.price, studio),
   });
   const startField = useField({ form, name: 'starts_on' });
   const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;

@@ -42,7 +42,7 @@ export interface Pricing {
 }
 
 const placeKey = ({ client_id, class_id, session_id }: Place): string =>
-  `${client_id} ${class_id} ${session_id}`;
+  [client_id, class_id, session_id].join();
 
 /** The most that each place can cost, where part of a cancelled booking's price still stands. */
 async function restOfEarlierPrices(
