@@ -11,6 +11,7 @@ import {
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
 
 import { draftsDue, dueFrom } from '../utils/credit-outlook';
 import { ApiError, call } from './api';
@@ -104,6 +105,7 @@ export function useWaitingForCredits(): Waiting[] {
   return sortBy(isShort ? all : all.filter((each) => !isHersToDecide(each)), 'since');
 }
 
+/** Outlives Billing's list, which a new balance can empty before its purchase has been finished. */
 let asked: readonly Waiting[] = [];
 
 /** Says which of the things that are hers to decide the next purchase is for. */
@@ -111,18 +113,23 @@ export function finishOnPurchase(waiting: readonly Waiting[]): void {
   asked = waiting.filter(isHersToDecide);
 }
 
-/** Whatever cannot be done stays in the list. */
-function leaveWaiting(error: unknown): undefined {
-  if (!(error instanceof ApiError)) throw error;
+function apiErrorOf(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  throw error;
 }
 
-/** Says whether anything was waiting. */
+/** Says whether anything was finished. Whatever cannot be stays in Billing's list. */
 export async function finishWaiting(): Promise<boolean> {
-  const chosen = asked;
-  const costly = await call(creditApi.costlyRequests, {}).catch(leaveWaiting);
-  const offers = requests(costly?.items ?? []).filter((each) => !isHersToDecide(each));
-  const waiting = sortBy([...chosen, ...offers, ...walkIns(currentQueue().items)], 'since');
-  for (const { finish } of waiting) await finish().catch(leaveWaiting);
+  const costly = await call(creditApi.costlyRequests, {}).catch(apiErrorOf);
+  const offers = 'items' in costly ? costly.items.filter((each) => each.needs_credit) : [];
+  const waiting = [...asked, ...requests(offers), ...walkIns(currentQueue().items)];
+  let finished = false;
+  for (const each of sortBy(waiting, 'since')) {
+    const failure = await each.finish().then(() => null, apiErrorOf);
+    finished ||= failure === null;
+    // The next pack of the same basket may cover it.
+    if (failure?.code !== SHORT) asked = without(asked, each);
+  }
   await refreshReads();
-  return waiting.length > 0;
+  return finished;
 }

@@ -1,5 +1,4 @@
 import { classColour, packsStretchTo, type SignupRequest } from '@studio/core';
-import lowerFirst from 'lodash/lowerFirst';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +58,6 @@ export function RequestRow({ request }: { request: SignupRequest }): ReactElemen
         <OnlineButton
           {...button('offer')}
           label={t('signups.offer')}
-          note={t('credits.cost.onYes', { note: lowerFirst(note) })}
           onPress={() => void offer()}
         />
       )}

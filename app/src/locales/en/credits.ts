@@ -12,7 +12,6 @@ export const credits = {
     perClient: 'Each client new to this term uses {{credits}}',
     draft: 'No credits until you activate the term',
     closed: 'No credits: the term has closed',
-    onYes: 'With their yes: {{note}}',
     free: 'Uses no credits',
     returns: 'Gives back {{credits}}',
     swaps_one: 'Uses {{credits}}, and {{count}} comes back',

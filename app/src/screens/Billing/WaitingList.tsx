@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupHeading, StripeRow } from '../../components/common';
@@ -28,7 +28,6 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
   const [finishing, setFinishing] = useState(false);
   const [termId, setTermId] = useState<string | null>(null);
   const needed = creditsFor(waiting);
-  useEffect(() => () => finishOnPurchase([]), []);
 
   async function finish(): Promise<void> {
     setFinishing(true);
@@ -40,9 +39,10 @@ export function WaitingList({ waiting, balance }: Props): ReactElement {
     setBuying(true);
   }
 
-  function closeShop(): void {
-    finishOnPurchase([]);
+  function closeShop(covered: boolean): void {
     setBuying(false);
+    if (covered) void finish();
+    else finishOnPurchase([]);
   }
 
   return (

@@ -56,7 +56,7 @@ async function storeMismatches(scope: Scope): Promise<string[]> {
     .executeTakeFirstOrThrow();
   const owed = await creditsOwed(scope);
   return compact([
-    // The sample studio's ledger has a purchase that no store sold.
+    // 0.1.0's sample studio has a purchase that no store sold.
     sold > bought && `The stores sold ${sold} credits but the ledger shows ${bought}.`,
     owed < 0 && `${-owed} more credits were taken back than the stores refunded.`,
   ]);
