@@ -33,7 +33,7 @@ test('a roll-over by invitation owes and costs for exactly those who said yes', 
   await expect(button(page, 'Reply by, 17 Feb 2027')).toBeVisible();
   await pressEach(
     page,
-    /^Create next term.*10 credits, about £3.00 at most/,
+    /^Create next term.*up to 10 credits, about £3.00/,
     'Preview',
     'Send to 10 clients',
   );
@@ -52,7 +52,7 @@ test('a roll-over by invitation owes and costs for exactly those who said yes', 
   await pressEach(page, 'Back', /^Invitations, 5 yes · 1 no · 4 no answer/);
   await button(page, /^Yes$/).first().click();
   await expect(
-    page.getByText('Confirmed: 6 credits, about £1.80 · At most 9 credits'),
+    page.getByText(/Confirmed: 6 credits, about £1.80\sAt most 9 credits/),
   ).toBeVisible();
   await pressEach(page, 'Message 3 yet to answer', 'Preview');
   await expect(button(page, 'Send to 3 clients')).toBeVisible();
@@ -64,7 +64,7 @@ test('a roll-over by invitation owes and costs for exactly those who said yes', 
   await pressEach(page, 'Activate term', /^Activate, Uses 6 credits/);
   await expect(button(page, 'Activate term')).toBeHidden();
   await page.reload();
-  await pressEach(page, /sign-up request.*Wren/s, 'Offer the place');
+  await pressEach(page, /sign-up request.*Wren/s, /^Offer the place/);
   await expect(button(page, /^Wren.*Held until/s)).toBeVisible();
   await visitor.goto((await ownPageOf(api, waiter)).url);
   await press(visitor, 'Yes, book it');

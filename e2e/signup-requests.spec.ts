@@ -90,10 +90,10 @@ test('a freed place is held for the first in line, and can go out of turn after 
 
   await page.getByRole('button', { name: 'Decline' }).first().click();
   await expect(button(page, /^Owen Marsden.*Place held/s)).toBeVisible();
-  await press(page, 'Offer the place');
+  await press(page, /^Offer the place/);
   await expect(button(page, /^Owen Marsden.*Held until Fri 12 Feb/s)).toBeVisible();
 
-  await pressEach(page, /^Accept anyway/, 'Book out of turn');
+  await pressEach(page, 'Book or decline Ruth', /^Accept anyway/, 'Book out of turn');
   await expect(button(page, /^Owen Marsden.*No. 1 in line/s)).toBeVisible();
   expect(await pendingRequests(api)).toMatchObject([{ client_name: 'Owen Marsden', offer: null }]);
 });

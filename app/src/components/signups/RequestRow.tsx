@@ -1,99 +1,43 @@
-import { classColour, packsStretchTo, type SignupRequest } from '@studio/core';
+import { classColour, type SignupRequest } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useClient } from '../../data/clients';
-import { useOnline } from '../../data/connection';
-import { usePacks } from '../../data/packs';
 import { useMoney, useStudio } from '../../data/sign-in';
 import { useNavigation } from '../../navigation/use-navigation';
-import { space, TEXT_SCALE } from '../../theme';
-import { SharedDetailsNotice } from '../clients/SharedDetailsNotice';
-import { ActionButton, CheckRow, StripeRow } from '../common';
-import { useCreditCost } from '../credits/useCreditCost';
-import { OnlineButton } from '../data';
-import { standingOf } from './groups';
+import { GlyphButton, StripeRow } from '../common';
+import { awaitsHer } from './groups';
+import { RequestAnswers } from './RequestAnswers';
 import { standingPills } from './standingPills';
-import { useAnswerRequest } from './useAnswerRequest';
 import { askedFor } from './wording';
 
-/** One request with its answers. The row itself opens the client, whose form answers are there. */
+/** The row opens the client. Its answers are folded away while the next move is not hers. */
 export function RequestRow({ request }: { request: SignupRequest }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
-  const online = useOnline();
   const { timezone } = useStudio();
-  const { client_id, session_id, date, booked, waiting, needs_credit } = request;
-  const client = useClient(client_id).data;
-  const { note } = useCreditCost(request.term_id, [client_id]);
-  const packs = usePacks(client_id).data ?? [];
-  const [notify, setNotify] = useState(true);
-  const { accept, decline, offer, busy } = useAnswerRequest(request, notify);
-
-  const hasPack = session_id !== null && date !== null && !booked && packsStretchTo(packs, [date]);
-  const standing = standingOf(request);
-  const isOffered = standing === 'offered';
-  const mayOffer = standing === 'freed' && !needs_credit;
-  const plainLabel = waiting ? 'signups.acceptFull' : mayOffer ? 'signups.book' : 'signups.accept';
-  const button = (action: typeof busy): { compact: true; busy: boolean; disabled: boolean } => ({
-    compact: true,
-    busy: busy === action,
-    disabled: !online || (busy !== null && busy !== action),
-  });
-
+  const [unfolded, setUnfolded] = useState(false);
+  const { client_id, client_name: name, booked } = request;
+  const showsAnswers = unfolded || awaitsHer(request);
   return (
     <StripeRow
-      title={request.client_name}
+      title={name}
       detail={askedFor(request)}
       stripe={classColour(request.name)}
-      value={booked ? undefined : money(request.price)}
+      value={showsAnswers && !booked ? money(request.price) : undefined}
       pills={standingPills(request, timezone)}
       onPress={() => navigation.navigate('Client', { clientId: client_id })}
+      trailing={
+        !showsAnswers && (
+          <GlyphButton
+            glyph="chevronDown"
+            label={t('signups.showAnswers', { name })}
+            onPress={() => setUnfolded(true)}
+          />
+        )
+      }
     >
-      {client && <SharedDetailsNotice client={client} tone="warning" />}
-      {!isOffered && <CheckRow label={t('signups.notify')} value={notify} onChange={setNotify} />}
-      {mayOffer && (
-        <OnlineButton
-          {...button('offer')}
-          label={t('signups.offer')}
-          onPress={() => void offer()}
-        />
-      )}
-      {hasPack && (
-        <OnlineButton
-          {...button('accept')}
-          kind={standing === 'open' ? 'filled' : 'outlined'}
-          label={t('signups.usePack')}
-          note={note}
-          onPress={() => void accept('pack')}
-        />
-      )}
-      <View style={styles.answers}>
-        <ActionButton
-          {...button('decline')}
-          kind="quiet"
-          label={t(isOffered ? 'signups.saidNo' : 'signups.decline')}
-          style={styles.decline}
-          onPress={() => void decline()}
-        />
-        <OnlineButton
-          {...button('accept')}
-          kind={(standing === 'open' && !hasPack) || needs_credit ? 'filled' : 'outlined'}
-          label={t(hasPack ? 'signups.acceptDropIn' : isOffered ? 'signups.saidYes' : plainLabel)}
-          note={note}
-          style={styles.accept}
-          onPress={() => void accept(hasPack ? 'drop_in' : undefined)}
-        />
-      </View>
+      {showsAnswers && <RequestAnswers request={request} />}
     </StripeRow>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  // Side by side, Accept takes the spare room. Stacked, each takes its whole line.
-  decline: { flexGrow: 1 },
-  accept: { flexGrow: 100, flexBasis: 160 * TEXT_SCALE },
-});

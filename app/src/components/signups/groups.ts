@@ -11,6 +11,10 @@ export function standingOf(request: SignupRequest): Standing {
   return waiting ? 'waiting' : 'open';
 }
 
+export function awaitsHer(request: SignupRequest): boolean {
+  return ['freed', 'open'].includes(standingOf(request));
+}
+
 /** An invitation that is out. These are followed on their term, not among the requests. */
 export function isOpenInvitation(request: SignupRequest): boolean {
   return request.reply_by !== null && standingOf(request) === 'offered';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePendingRequests } from '../../data/signups';
 import { useNavigation } from '../../navigation/use-navigation';
 import type { ToDo } from '../to-do/to-do';
-import { byStanding, isOpenInvitation, standingOf } from './groups';
+import { awaitsHer, byStanding, isOpenInvitation } from './groups';
 
 /** One line for all requests. A waiting list needs no answer, so by itself it can wait. */
 export function useRequestToDos(): ToDo[] {
@@ -12,7 +12,7 @@ export function useRequestToDos(): ToDo[] {
   const pending = (usePendingRequests().data ?? []).filter((each) => !isOpenInvitation(each));
   const requests = byStanding(pending).flatMap(({ members }) => members);
   if (requests.length === 0) return [];
-  const hers = requests.filter((each) => ['freed', 'open'].includes(standingOf(each)));
+  const hers = requests.filter(awaitsHer);
   const [next] = hers;
 
   const item = { id: 'requests', onPress: (): void => navigation.navigate('SignupRequests') };

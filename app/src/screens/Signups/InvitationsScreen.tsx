@@ -1,4 +1,5 @@
 import { classColour, type SignupRequest, type Term, weekdayOf } from '@studio/core';
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,11 +80,11 @@ function Forecast({ term, invited }: { term: Term; invited: string[] }): ReactEl
   return (
     <Txt variant="detail" tone="secondary">
       {upcoming
-        ? dotted(
+        ? compact([
             t('signups.invitations.confirmed', { cost: formatCost(upcoming.needed) }),
             upcoming.at_most > upcoming.needed &&
               t('signups.invitations.atMost', { cost: formatCost(upcoming.at_most) }),
-          )
+          ]).join('\n')
         : t('signups.invitations.ifAll', { note })}
     </Txt>
   );

@@ -54,6 +54,7 @@ function AddToQueue({ template, sessions }: AddProps): ReactElement {
   return (
     <>
       <OnlineButton
+        kind="outlined"
         glyph="addClient"
         label={t('signups.queue.add')}
         busy={add.busy}
