@@ -138,7 +138,7 @@ function NextTermForm({ last, classes, clients, bookings }: Props): ReactElement
           note={
             invites
               ? t('signups.invitations.cost', { cost: formatCost(needed) })
-              : t('terms.next.cost', { count: needed })
+              : t('terms.next.cost', { count: needed, cost: formatCost(needed) })
           }
           busy={copy.busy}
           onPress={create}
