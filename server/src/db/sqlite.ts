@@ -122,6 +122,8 @@ export function sqliteEngine(file: string): Engine {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Each write runs under a savepoint, whose copies of the pages it changes would go to a file.
+  connection.pragma('temp_store = MEMORY');
   // Otherwise a deleted client's details would stay readable in the file.
   connection.pragma('secure_delete = ON');
   const statements = new LRUCache<string, SqliteStatement>({
