@@ -1,14 +1,16 @@
 import { type BookingType, dayIn, fullName, type Period } from '@studio/core';
-import type { NotNull } from 'kysely';
-import { capitalize, compact, groupBy, sumBy, uniq } from 'lodash-es';
+import { type Expression, expressionBuilder, type NotNull, type SqlBool } from 'kysely';
+import { capitalize, chunk, compact, groupBy, sumBy, uniq } from 'lodash-es';
 
 import { spreadsheetCsv } from '../../csv';
 import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
 import { decimal } from '../../amounts';
 import { dayReader, paidWithin } from './days';
 import { clientPurchases, listUnpaid } from './lists';
 import { NO_TERM, placeInTerms } from './report';
 
+const ROWS_PER_STEP = 100;
 const DELETED_CLIENT = 'Deleted client';
 
 function headingsWith(own: string): string[] {
@@ -26,10 +28,9 @@ function eachOnce<Part>(parts: Part[], read: (part: Part) => string | null | und
   return uniq(compact(parts.map(read))).join(' + ');
 }
 
-/** One line for each real payment or refund. */
-export async function paymentsCsv(scope: Scope, period: Period): Promise<string> {
+async function paymentRows(scope: Scope, within: Expression<SqlBool>): Promise<string[][]> {
   const purchases = await clientPurchases(scope)
-    .where(paidWithin(scope, period))
+    .where(within)
     .orderBy('purchases.paid_at')
     .orderBy('purchases.entry_id')
     .orderBy('purchases.created_at')
@@ -37,7 +38,7 @@ export async function paymentsCsv(scope: Scope, period: Period): Promise<string>
     .execute();
   const { termOf } = await placeInTerms(scope, purchases);
   const dayOf = dayReader(scope.studio.timezone);
-  const rows = Object.values(groupBy(purchases, 'entry_id')).map((parts) => [
+  return Object.values(groupBy(purchases, 'entry_id')).map((parts) => [
     eachOnce(parts, ({ paid_at }) => dayOf(paid_at)),
     eachOnce(parts, (part) => fullName(part) || DELETED_CLIENT),
     eachOnce(parts, ({ name, type }) => (name === '' ? 'On account' : TYPE_NAMES[type])),
@@ -48,7 +49,32 @@ export async function paymentsCsv(scope: Scope, period: Period): Promise<string>
     decimal(scope, sumBy(parts, 'amount')),
     scope.studio.currency,
   ]);
-  return spreadsheetCsv([headingsWith('Method'), ...rows]);
+}
+
+/**
+ * One line for each real payment or refund. It is read in steps, so that other studios get a turn,
+ * and each step ends on a moment, so that no payment is split between two.
+ */
+export async function paymentsCsv(scope: Scope, period: Period): Promise<string> {
+  const moments = await scope.db
+    .selectFrom('purchases')
+    .select('paid_at')
+    .where(paidWithin(scope, period))
+    .orderBy('paid_at')
+    .$narrowType<{ paid_at: NotNull }>()
+    .execute();
+  const stepEnds = uniq(chunk(moments, ROWS_PER_STEP).map((step) => step.at(-1)?.paid_at));
+  const eb = expressionBuilder<Tables, 'purchases'>();
+  let csv = spreadsheetCsv([headingsWith('Method')]);
+  for (const [index, end = ''] of stepEnds.entries()) {
+    const after = stepEnds[index - 1];
+    const since = after
+      ? eb('purchases.paid_at', '>', after)
+      : eb('purchases.paid_at', '>=', moments[0]?.paid_at ?? '');
+    const rows = await paymentRows(scope, eb.and([since, eb('purchases.paid_at', '<=', end)]));
+    csv += spreadsheetCsv(rows, { continued: true });
+  }
+  return csv;
 }
 
 export async function unpaidCsv(scope: Scope): Promise<string> {

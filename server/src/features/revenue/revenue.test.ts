@@ -263,3 +263,25 @@ it('exports a period’s payments for a spreadsheet, with names as text', async 
     '',
   ]);
 });
+
+it('exports each of many payments once, across the steps that it is read in', async () => {
+  const pay = (n: number) =>
+    api(paymentApi.record, {
+      body: {
+        client_id: zara.id,
+        amount: n + 1,
+        method: 'cash',
+        keep_excess: true,
+        paid_at: `2027-01-0${1 + (n % 7)}T12:00:00Z`,
+      },
+    });
+  for (let n = 0; n < 130; n++) await pay(n);
+  const headers = { authorization: `Bearer ${token}` };
+  const csv = await (await fetch(`${server.url}/revenue/payments.csv`, { headers })).text();
+  const amounts = csv
+    .trim()
+    .split('\r\n')
+    .slice(1)
+    .map((line) => Number(line.split(',').at(-2)));
+  expect(amounts.sort((a, b) => a - b)).toEqual(Array.from({ length: 130 }, (_, n) => n + 1));
+});
