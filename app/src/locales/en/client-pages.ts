@@ -37,7 +37,7 @@ export const clientPages = {
     label_one: '{{name}} is yet to be told',
     label_other: '{{count}} people are yet to be told',
     by: 'Tap to send by {{channel}}',
-    inPerson: 'No consent to messages. Call or tell them in person',
+    inPerson: 'Tell them in person',
     told: 'Mark {{name}} as told',
     done: 'Everyone has been told.',
   },

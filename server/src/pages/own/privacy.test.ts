@@ -221,7 +221,7 @@ describe('"Email me my link"', () => {
       .filter(({ to }) => to === email)
       .map(({ body }) => /http\S+/.exec(body)?.[0]);
     const names = await Promise.all(
-      links.map(async (link) => (await fetch(`${String(link)}/summary.json`)).json()),
+      links.map((link) => sendJson('GET', `${String(link)}/summary.json`)),
     );
     expect(names.map((summary) => (summary as { first_name: string }).first_name).sort()).toEqual([
       'Amy',

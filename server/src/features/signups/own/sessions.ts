@@ -54,10 +54,6 @@ export async function sessionsToBook(
   clientId: string,
   { offset, limit }: { offset: number; limit: number },
 ): Promise<ClassSession[]> {
-  const seated = scope.db
-    .selectFrom('seats')
-    .select('session_id')
-    .where('client_id', '=', clientId);
   const asked = scope.db
     .selectFrom('signup_requests')
     .select('session_id')
@@ -67,7 +63,17 @@ export async function sessionsToBook(
     .where('sessions.date', '>=', scope.today)
     .where('sessions.starts_at', '>', scope.now)
     .where('sessions.cancelled_by', 'is', null)
-    .where('sessions.id', 'not in', seated)
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('seats')
+            .select('state')
+            .whereRef('session_id', '=', 'sessions.id')
+            .where('client_id', '=', clientId),
+        ),
+      ),
+    )
     .where('sessions.id', 'not in', asked)
     .orderBy('sessions.date')
     .orderBy('sessions.start_time')
