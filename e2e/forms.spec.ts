@@ -82,6 +82,9 @@ test('answers sent by a personal link show on the client, and outlive the form',
   await amy.getByLabel('First name').fill('Amelia');
   await amy.getByLabel('Date of birth').fill('1990-04-23');
   await amy.getByRole('button', { name: 'Send' }).click();
+  const samePerson = amy.getByRole('radiogroup', { name: /the person the link was sent to/ });
+  await samePerson.getByRole('radio', { name: 'Yes' }).check();
+  await amy.getByRole('button', { name: 'Send' }).click();
   await expect(amy.getByRole('heading', { name: 'Thank you' })).toBeVisible();
   await api(formApi.remove, { id: form.id });
 

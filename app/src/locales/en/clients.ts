@@ -28,7 +28,7 @@ export const clients = {
     missed: 'Booked for the term, and did not come or say so',
     pack_low: 'Two sessions left, or fewer',
     not_rebooked: 'In this term, but not in the next',
-    never_booked: 'Filled in a form and went no further',
+    never_booked: 'Filled in a form, but has had no booking',
   },
   many: {
     actions: 'Actions',
