@@ -13,6 +13,7 @@ import { queryClient } from './src/data/cache';
 import { watchConnection } from './src/data/connection';
 import { CreditNotice } from './src/data/CreditNotice';
 import { LiveUpdates } from './src/data/live/LiveUpdates';
+import { ConfirmationSender } from './src/data/phone-sending/ConfirmationSender';
 import { ReceiptResender } from './src/data/purchases/ReceiptResender';
 import { QueueSync } from './src/data/queue/QueueSync';
 import { ReviewPrompt } from './src/data/ReviewPrompt';
@@ -36,6 +37,7 @@ const signedInHosts: Record<string, ComponentType> = {
   QueueSync,
   ShortfallHost,
   ReceiptResender,
+  ConfirmationSender,
   CreditNotice,
   ReviewPrompt,
 };

@@ -23,12 +23,15 @@ test('acceptance check 7: an SMS preview shows 8 recipients and 2 excluded, then
   await page.getByRole('button', { name: 'Preview' }).click();
 
   await expect(page.getByText('8 recipients')).toBeVisible();
+  await expect(page.getByText(/^By SMS.*Pilates.*Wednesdays, 18:00/)).toBeVisible();
   await expect(page.getByText('No phone number')).toHaveCount(2);
   await expect(page.getByText('Hi Amy, see you at 18:00')).toBeVisible();
   await page.getByRole('button', { name: 'Send to 8 clients' }).click();
   await expect(page.getByText('Sent', { exact: true })).toHaveCount(8);
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: /^Pilates, SMS.*8 sent/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Pilates, SMS.*Hi \w+, see you at 18:00.*8 sent/s }),
+  ).toBeVisible();
 });
 
 test('those whom a cancellation did not reach are listed, and can be told by email', async ({
@@ -52,6 +55,8 @@ test('those whom a cancellation did not reach are listed, and can be told by ema
   await press(page, 'Send to 2 clients');
 
   await expect(page.getByText('Not reached')).toBeVisible();
+  await press(page, 'Back');
+  await page.getByRole('button', { name: /^Pilates.*2 sent/s }).click();
   await expect(button(page, 'Cara Clark, No consent for this channel')).toBeVisible();
   await press(page, 'Tell them another way');
   await expect(page.getByRole('radio', { name: 'Email' })).toBeChecked();
@@ -59,4 +64,7 @@ test('those whom a cancellation did not reach are listed, and can be told by ema
   await expect(page.getByText('Cara, no Pilates at 18:00')).toBeVisible();
   await press(page, 'Send to 1 client');
   await expect(page.getByText('client2@example.com')).toBeVisible();
+  await press(page, 'Back');
+  await expect(page.getByText('As written to Amy Adams')).toBeVisible();
+  await expect(page.getByText('Not reached')).toBeHidden();
 });

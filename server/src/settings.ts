@@ -12,6 +12,15 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 
+const lowerCaseList = z.string().transform((list) =>
+  list
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean),
+);
+
+const emailOrDomain = z.union([z.email(), z.string().regex(z.regexes.domain)]);
+
 const environment = z.object({
   PORT: whole(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -33,16 +42,16 @@ const environment = z.object({
     .optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
+  SIGNUP_ALLOWLIST: lowerCaseList
+    .transform((entries) => entries.map((entry) => entry.replace(/^\*?@/, '')))
+    .refine(
+      (entries) => entries.every((entry) => emailOrDomain.safeParse(entry).success),
+      'must list email addresses or domains, such as jo@example.com,example.org',
+    )
+    .optional(),
   LOCAL_BILLING: z.stringbool({ error: 'must be on or off' }).optional(),
   APP_STORE_BUNDLE_ID: z.string().optional(),
-  SANDBOX_BUYERS: z
-    .string()
-    .transform((list) =>
-      list
-        .toLowerCase()
-        .split(/[\s,;]+/)
-        .filter(Boolean),
-    )
+  SANDBOX_BUYERS: lowerCaseList
     .refine(
       (emails) => emails.every((email) => z.email().safeParse(email).success),
       'must list email addresses, such as review@example.com,me@example.com',
@@ -80,6 +89,7 @@ export const SETTING_HELP: Record<keyof Settings, string> = {
   TRUST_PROXY: 'addresses of the reverse proxies in front',
   SMTP_URL: 'mail server; without it, sign-in codes are printed here',
   MAIL_FROM: 'sender of email',
+  SIGNUP_ALLOWLIST: 'emails and domains that may open a studio (anyone)',
   LOCAL_BILLING: 'on or off: accept free local credit purchases',
   APP_STORE_BUNDLE_ID: 'accept App Store purchases for this app',
   SANDBOX_BUYERS: 'accounts whose free App Store Sandbox purchases are credited',

@@ -1,14 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Audience, Channel, MessagePreview } from '@studio/core';
+import type { Audience, Channel } from '@studio/core';
 
 export type TabParams = Record<'Today' | 'Schedule' | 'Clients' | 'Messages', undefined>;
 
 /** The screen at the bottom of the stack. */
 export type Home = 'SignIn' | 'Onboarding' | 'Tabs';
-
-/** Who a message left out. Only its preview knows, so it is shown straight after sending. */
-export type Unreached = Pick<MessagePreview, 'excluded' | 'reusable_body'>;
 
 interface Routes {
   SignIn: undefined;
@@ -40,8 +37,9 @@ interface Routes {
   Invitations: { termId: string };
   PublicSchedule: undefined;
 
-  Compose: { audience?: Audience; channel?: Channel; body?: string } | undefined;
-  Batch: { batchId: string; unreached?: Unreached };
+  Compose:
+    { audience?: Audience; channel?: Channel; body?: string; resend_of?: string } | undefined;
+  Batch: { batchId: string };
 
   Revenue: undefined;
   Billing: undefined;

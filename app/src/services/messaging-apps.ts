@@ -16,7 +16,8 @@ function linkFor(channel: Channel, { to, subject, body }: Draft): string {
       return `whatsapp://send?phone=${to.replace('+', '')}&text=${text}`;
     case 'email': {
       const address = encodeURIComponent(to).replace('%40', '@');
-      return `mailto:${address}?subject=${encodeURIComponent(subject)}&body=${text}`;
+      const lines = text.replace(/%0A/g, '%0D%0A');
+      return `mailto:${address}?subject=${encodeURIComponent(subject)}&body=${lines}`;
     }
   }
 }

@@ -42,6 +42,8 @@ const newBatch = messageFields.extend({
   id: field.id.optional(),
   /** The count that the sender saw. If it no longer holds, nothing is sent. */
   recipient_count: field.wholeNumber(0, MAX_RECIPIENTS).optional(),
+  /** An earlier message, which stops listing as not reached whoever this one reaches. */
+  resend_of: field.id.optional(),
 });
 export type NewBatch = z.output<typeof newBatch>;
 
@@ -53,17 +55,28 @@ export type ExclusionReason = z.output<typeof exclusionReason>;
 
 const person = z.object({ client_id: shape.id, name: z.string() });
 
+/** The body with its class, date and time filled in, so that it can go to any audience. */
+const reusableBody = z.string();
+
 const messagePreview = z.object({
   route,
   /** Empty for a manual selection. */
   audience_name: z.string(),
+  /** A class's day and time, which tell it from another of its name. Otherwise empty. */
+  audience_when: z.string(),
   recipient_count: z.number(),
+  /** Fewer than the recipients where some share a number or address, and the same text. */
+  copy_count: z.number(),
   recipients: z.array(person.extend({ to: z.string(), body: z.string() })),
   excluded: z.array(person.extend({ reason: exclusionReason })),
   /** The message links to the public schedule, which is switched off. */
   link_is_off: z.boolean(),
-  /** The body with its class, date and time filled in, so that it can go to any audience. */
-  reusable_body: z.string(),
+  /** The day of a cancelled session that comes before the one `{date}` names. */
+  cancelled_before_date: z.string().nullable(),
+  unpaired_brace: z.boolean(),
+  /** The finished text, if nothing in it is personal, so that it can go to a group chat. */
+  group_body: z.string().nullable(),
+  reusable_body: reusableBody,
 });
 export type MessagePreview = z.output<typeof messagePreview>;
 
@@ -86,6 +99,8 @@ const batchSummary = z.object({
   id: shape.id,
   channel: z.enum(channels),
   body: z.string(),
+  /** As one of its recipients has it. */
+  sample_body: z.string(),
   audience,
   audience_name: z.string(),
   route,
@@ -95,7 +110,18 @@ const batchSummary = z.object({
 });
 export type BatchSummary = z.output<typeof batchSummary>;
 
-const messageBatch = batchSummary.extend({ deliveries: z.array(messageDelivery) });
+const unreached = person.extend({
+  /** Left out from the start, or `failed`, which includes skipped. */
+  reason: z.enum(['failed', ...exclusionReason.options]),
+  error: z.string().nullable(),
+});
+export type Unreached = z.output<typeof unreached>;
+
+const messageBatch = batchSummary.extend({
+  deliveries: z.array(messageDelivery),
+  not_reached: z.array(unreached),
+  reusable_body: reusableBody,
+});
 export type MessageBatch = z.output<typeof messageBatch>;
 
 const handOff = z.object({ items: z.array(z.object({ id: shape.id, body: z.string() })) });

@@ -14,6 +14,9 @@ export type PlaceholderValues = Partial<Record<Placeholder, string>>;
 
 const OF_A_CLASS: readonly Placeholder[] = ['class', 'date', 'time'];
 
+/** These differ from one client to the next. */
+export const PERSONAL_PLACEHOLDERS: readonly Placeholder[] = ['first_name', 'my_link', 'amount'];
+
 /** Stands for `{my_link}` wherever a message is shown or kept, until the moment it goes out. */
 export const MY_LINK_DUMMY = '[link to their own page]';
 
@@ -39,6 +42,11 @@ export function placeholderProblem(body: string): string | null {
   if (!unknown) return null;
   const known = placeholders.map((name) => `{${name}}`).join(', ');
   return `${unknown[0]} is not a placeholder. Use ${known}.`;
+}
+
+/** Such a brace is sent as it is, and is most often a placeholder gone wrong. */
+export function hasUnpairedBrace(body: string): boolean {
+  return /[{}]/.test(body.replace(MARK, ''));
 }
 
 /** The placeholders that an audience of this type can fill. */

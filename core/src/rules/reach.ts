@@ -1,5 +1,6 @@
 import { type Channel, channels, type Client } from '../contracts/clients';
 import type { ExclusionReason } from '../contracts/messages';
+import { MY_LINK_DUMMY } from './placeholders';
 
 type Contactable = Pick<Client, 'deleted_at' | 'phone' | 'email' | `${Channel}_opt_in`>;
 
@@ -28,4 +29,15 @@ export function widestChannel(clients: readonly Client[]): Channel {
   const reached = (channel: Channel): number =>
     clients.filter((client) => 'to' in reach(client, channel)).length;
   return channels.reduce((best, channel) => (reached(channel) > reached(best) ? channel : best));
+}
+
+interface Copy {
+  to: string | null;
+  body: string;
+}
+
+/** Whether one copy does for both. Texts that hold a client's own link only look alike. */
+export function isSameCopy(one: Copy, other: Copy): boolean {
+  const alike = one.to === other.to && one.body === other.body;
+  return alike && one.to !== null && !one.body.includes(MY_LINK_DUMMY);
 }

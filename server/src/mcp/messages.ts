@@ -14,6 +14,8 @@ const ROUTE_NOTES = {
 
 const LINK_NOTE = 'The public schedule is switched off, so the link in this message will not open.';
 
+const BRACE_NOTE = 'A brace in the body has no partner, so it will be sent as it is.';
+
 export const messageTools = [
   defineTool({
     name: 'preview_message',
@@ -22,7 +24,7 @@ export const messageTools = [
     input: messageFields,
     async run(scope, message, services) {
       const preview = await previewMessage(scope, services, message);
-      const { recipient_count, recipients, excluded, route } = preview;
+      const { recipient_count, recipients, excluded, route, cancelled_before_date } = preview;
       return {
         preview_id: await keepPreview(scope, { ...message, recipient_count }),
         recipient_count,
@@ -30,7 +32,13 @@ export const messageTools = [
         sample: recipients[0]?.body ?? null,
         recipients: bounded(recipients.map(({ name }) => name)),
         excluded: bounded(excluded.map((client) => pick(client, 'client_id', 'name', 'reason'))),
-        notes: compact([ROUTE_NOTES[route], preview.link_is_off && LINK_NOTE]),
+        notes: compact([
+          ROUTE_NOTES[route],
+          preview.link_is_off && LINK_NOTE,
+          preview.unpaired_brace && BRACE_NOTE,
+          cancelled_before_date &&
+            `{date} passes over the cancelled session on ${cancelled_before_date}. To write about that one, make it the audience.`,
+        ]),
       };
     },
   }),

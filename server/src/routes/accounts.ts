@@ -3,6 +3,7 @@ import { accountApi } from '@studio/core';
 import { bearerToken, type Routes } from '../http/api';
 import { rateGuard } from '../http/limits';
 import { openStudio, updateStudio } from '../workflows/studio';
+import { requireAdmitted } from '../features/accounts/admission';
 import { sendCode, spendCode } from '../features/accounts/codes';
 import { deleteAccount } from '../features/accounts/deletion';
 import { checkPassword, setPassword } from '../features/accounts/passwords';
@@ -23,6 +24,7 @@ export const accountRoutes: Routes = (api, services) => {
     await (code === undefined
       ? checkPassword(services, email, password)
       : spendCode(services, email, code));
+    await requireAdmitted(services, email);
     const { id } = await openStudio(services, email);
     return services.store.write(id, async (scope) => ({
       token: await issueToken(scope),

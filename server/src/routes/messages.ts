@@ -1,4 +1,4 @@
-import { messageApi } from '@studio/core';
+import { channels, messageApi } from '@studio/core';
 
 import type { Routes } from '../http/api';
 import { confirmDelivery, sendBatch } from '../features/messages/batches';
@@ -7,6 +7,9 @@ import { startCourier } from '../features/messages/courier';
 import { getBatch, listBatches } from '../features/messages/history';
 import { handOff } from '../features/messages/my-link';
 import { previewMessage } from '../features/messages/preview';
+
+/** A mail server may take minutes over a message, which is longer than a shutdown has. */
+const FINISH_SENDING_MS = 6000;
 
 export const messageRoutes: Routes = async (api, services) => {
   api.serveUnlocked(messageApi.preview, (scope, { body }) => previewMessage(scope, services, body));
@@ -27,7 +30,16 @@ export const messageRoutes: Routes = async (api, services) => {
     stopCourier = startCourier(services);
     done();
   });
+  const hangUp = (): void => {
+    for (const channel of channels) services.gateways.messaging[channel]?.close?.();
+  };
   api.app.addHook('preClose', async () => {
+    const patience = setTimeout(hangUp, FINISH_SENDING_MS);
     await stopCourier?.();
+    clearTimeout(patience);
+  });
+  api.app.addHook('onClose', (_app, done) => {
+    hangUp();
+    done();
   });
 };

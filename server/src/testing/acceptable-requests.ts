@@ -129,7 +129,7 @@ const NEEDS: Record<string, (studio: Furnished) => Fix | Promise<Fix>> = {
     await api(clientApi.recordConsent, {
       body: { client_ids: [String(ids.enrolled)], sms_opt_in: true },
     });
-    return changed({ body: { recipient_count: null } });
+    return changed({ body: { recipient_count: null, resend_of: null } });
   },
   'POST /messages/batches/:id/hand-off': async (studio) =>
     changed({ id: (await fromThePhone(studio)).id }),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -8,6 +9,7 @@ import {
   type Channel,
   type Client,
   clientApi,
+  creditApi,
   messageApi,
   type MessageBatch,
 } from '@studio/core';
@@ -42,9 +44,29 @@ export async function addWillingClients(api: Api, count: number): Promise<Client
   return clients;
 }
 
-export function sendTo(api: Api, clients: Client[], channel: Channel): Promise<MessageBatch> {
-  const body = { channel, audience: chosen(clients), body: 'Hi {first_name}' };
-  return api(messageApi.send, { body });
+/** Four willing clients, of whom the first three share a number. */
+export async function addFamily(api: Api): Promise<Client[]> {
+  const clients = await addClients(api, 4);
+  for (const { id } of clients.slice(1, 3)) {
+    await api(clientApi.update, { id, body: { phone: clients[0]?.phone } });
+  }
+  await consentToAll(api, clients);
+  return clients;
+}
+
+/** Lifts a new studio's daily limit. */
+export async function buyCredits(api: Api): Promise<void> {
+  const body = { store: 'local', product_id: 'credits_50', transaction_id: randomUUID() } as const;
+  await api(creditApi.redeem, { body });
+}
+
+export function sendTo(
+  api: Api,
+  clients: Client[],
+  channel: Channel,
+  body = 'Hi {first_name}',
+): Promise<MessageBatch> {
+  return api(messageApi.send, { body: { channel, audience: chosen(clients), body } });
 }
 
 /** The batch, once none of its deliveries is queued. */
@@ -95,23 +117,37 @@ interface MailServer {
   inbox: { to: string[]; raw: string }[];
   /** The code with which to refuse an address. Both are emptied at the start of each test. */
   refusals: Map<string, number>;
+  /** Runs once a message is in the inbox. It is accepted when this resolves. */
+  accept: (to: string[]) => unknown;
+  /** How many have been opened in all. */
+  connections: number;
 }
 
 export async function useSmtpServer(): Promise<MailServer> {
   const inbox: MailServer['inbox'] = [];
   const refusals = new Map<string, number>();
+  const accept = (): void => undefined;
+  const mail: MailServer = { url: '', inbox, refusals, accept, connections: 0 };
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect(_session, done) {
+      mail.connections += 1;
+      done();
+    },
     onRcptTo({ address }, _session, done) {
       const responseCode = refusals.get(address);
       done(responseCode ? Object.assign(new Error(`No ${address} here`), { responseCode }) : null);
     },
     onData(stream, { envelope }, done) {
-      void text(stream).then((raw) => {
-        inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
-        done();
-      });
+      const to = envelope.rcptTo.map(({ address }) => address);
+      text(stream)
+        .then((raw) => {
+          inbox.push({ to, raw });
+          return mail.accept(to);
+        })
+        .then(() => done(), done);
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
@@ -119,7 +155,9 @@ export async function useSmtpServer(): Promise<MailServer> {
   beforeEach(() => {
     inbox.length = 0;
     refusals.clear();
+    mail.accept = accept;
   });
   const { port } = smtp.server.address() as AddressInfo;
-  return { url: `smtp://127.0.0.1:${port}`, inbox, refusals };
+  mail.url = `smtp://127.0.0.1:${port}`;
+  return mail;
 }

@@ -31,7 +31,7 @@ export const MOVES: [tables: (keyof Tables)[], move: Move][] = [
   [['signup_requests', 'notices', 'client_changes', 'recent_submissions'], moveRequests],
   [['seats', 'attendance', 'make_ups'], moveAttendance],
   [['form_responses', 'personal_links'], moveAnswers],
-  [['message_deliveries'], moveMessages],
+  [['message_deliveries', 'message_exclusions'], moveMessages],
   [['client_links'], endLinks],
 ];
 

@@ -7,7 +7,7 @@ import { navigationRef } from '../../navigation/use-navigation';
 import { formatDay } from '../../utils/format';
 import { ask, toast } from '../common';
 
-interface Offer extends Required<Omit<NonNullable<StackParams['Compose']>, 'channel'>> {
+interface Offer extends Required<Pick<NonNullable<StackParams['Compose']>, 'audience' | 'body'>> {
   /** What has just happened. */
   title: string;
   count: number;

@@ -16,7 +16,7 @@ export function invitationMessage(
   termName: string,
   replyBy: Day,
   clientIds: readonly string[],
-): Required<Omit<NonNullable<StackParams['Compose']>, 'channel'>> {
+): Required<Pick<NonNullable<StackParams['Compose']>, 'audience' | 'body'>> {
   return {
     audience: { type: 'manual', client_ids: uniq(clientIds) },
     body: t('signups.invitations.body', { term: termName, day: formatLongDay(replyBy) }),

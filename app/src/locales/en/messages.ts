@@ -30,6 +30,14 @@ export const messages = {
   preview: 'Preview',
   recipients_one: '{{count}} recipient',
   recipients_other: '{{count}} recipients',
+  by: 'By {{channel}}',
+  shared_one: 'They share a number or address, so one copy will go.',
+  shared_other: 'Some share a number or address, so {{count}} copies will go.',
+  passesCancelled:
+    '{{day}} is cancelled, so the date here is of the session after it. To write about that day, send to its session.',
+  unpairedBrace: 'A { or } has no partner, so it will be sent as it is. Check your placeholders.',
+  shareToGroup: 'Share to a group chat',
+  copiedForGroup: 'Copied. Paste it into your group chat.',
   sample: 'What {{name}} will get',
   nobody: 'Nobody in this group can be sent this. Try another channel, or open a client below.',
   linkOff: 'Your public schedule is switched off, so the link will not open.',
@@ -38,7 +46,9 @@ export const messages = {
   moreExcluded: 'And {{count}} more.',
   notReached: 'Not reached',
   tellAnotherWay: 'Tell them another way',
+  sendAgain: 'Send to them again',
   reasons: {
+    failed: 'Not sent',
     no_phone: 'No phone number',
     no_email: 'No email address',
     no_consent: 'No consent for this channel',
@@ -59,6 +69,8 @@ export const messages = {
   step: {
     waiting: 'To send',
     next: 'Next: {{name}}',
+    alsoFor: 'The same copy is for {{names}}',
+    noLink: 'The link to their own page did not load',
     open: 'Open {{channel}}',
     openAgain: 'Open again',
     sent: 'I sent it',

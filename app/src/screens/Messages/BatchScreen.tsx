@@ -1,4 +1,5 @@
 import { formatPhone, type MessageBatch } from '@studio/core';
+import differenceBy from 'lodash/differenceBy';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,6 @@ import {
   Txt,
 } from '../../components/common';
 import { QueryView } from '../../components/data';
-import { useOutgoingText } from '../../data/client-pages';
 import { useClients } from '../../data/clients';
 import { useBatch, useBatches } from '../../data/messages';
 import { useStudio } from '../../data/sign-in';
@@ -42,12 +42,13 @@ function OneCopy({ deliveries }: Pick<MessageBatch, 'deliveries'>): ReactElement
 export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): ReactElement {
   const { t } = useTranslation();
   const { country, timezone } = useStudio();
-  const { batchId, unreached } = route.params;
+  const { batchId } = route.params;
   const read = useBatch(batchId);
   const clients = useClients().data;
-  const textFor = useOutgoingText();
   const byPhone = read.data?.route === 'phone' ? read.data : undefined;
   const next = byPhone?.deliveries.find(({ status }) => status === 'queued');
+  // Those who are yet to be reached have a list of their own.
+  const listed = differenceBy(read.data?.deliveries, read.data?.not_reached ?? [], 'client_id');
 
   // The server sends in its own time, and the history behind this screen should keep up.
   const { refetch: refreshHistory } = useBatches();
@@ -60,17 +61,12 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
     <Screen
       title={t('messages.body')}
       scroll={false}
-      footer={
-        byPhone &&
-        next && (
-          <PhoneStep key={next.id} channel={byPhone.channel} delivery={next} textFor={textFor} />
-        )
-      }
+      footer={byPhone && next && <PhoneStep key={next.id} batch={byPhone} delivery={next} />}
     >
       <QueryView read={read}>
         {(batch) => (
           <RowList
-            items={batch.deliveries}
+            items={listed}
             keyOf={(delivery) => delivery.id}
             onRefresh={read.refetch}
             header={
@@ -85,8 +81,10 @@ export function BatchScreen({ route }: Pick<ScreenProps<'Batch'>, 'route'>): Rea
                 >
                   <OneCopy deliveries={batch.deliveries} />
                 </TitleCard>
-                {unreached && <NotReached {...unreached} />}
-                <GroupHeading title={t('messages.deliveries')} count={batch.recipient_count} />
+                <NotReached batch={batch} />
+                {listed.length > 0 && (
+                  <GroupHeading title={t('messages.deliveries')} count={listed.length} />
+                )}
               </View>
             }
             renderRow={({ name, to, error, status }) => (

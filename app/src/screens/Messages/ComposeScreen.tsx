@@ -50,11 +50,11 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): Re
     setCursor(cursor === undefined ? undefined : at + mark.length);
   }
 
-  const sendTo = ({ recipient_count, excluded, reusable_body }: MessagePreview): void =>
+  const sendTo = ({ recipient_count }: MessagePreview): void =>
     form.submit(async (message) => {
-      const batch = await send.run({ body: { ...message, recipient_count } });
-      const unreached = { excluded, reusable_body };
-      if (batch) navigation.replace('Batch', { batchId: batch.id, unreached });
+      const resend_of = route.params?.resend_of;
+      const batch = await send.run({ body: { ...message, recipient_count, resend_of } });
+      if (batch) navigation.replace('Batch', { batchId: batch.id });
     })();
 
   return (

@@ -1,4 +1,4 @@
-import type { MessagePreview } from '@studio/core';
+import type { Unreached } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +8,9 @@ import { shownName } from '../../utils/clients';
 
 const MOST_SHOWN = 100;
 
-interface Props extends Pick<MessagePreview, 'excluded'> {
+interface Props {
   title: string;
+  excluded: (Omit<Unreached, 'error'> & Partial<Unreached>)[];
 }
 
 /** Who does not get a message, and why. Each row opens the client, to put it right or call. */
@@ -20,11 +21,11 @@ export function ExcludedList({ title, excluded }: Props): ReactElement {
     <>
       <GroupHeading title={title} count={excluded.length} />
       <RowGroup>
-        {excluded.slice(0, MOST_SHOWN).map(({ client_id, name, reason }) => (
+        {excluded.slice(0, MOST_SHOWN).map(({ client_id, name, reason, error }) => (
           <IconRow
             key={client_id}
             label={shownName(name)}
-            detail={t(`messages.reasons.${reason}`)}
+            detail={error ?? t(`messages.reasons.${reason}`)}
             disabled={reason === 'deleted'}
             onPress={() => navigation.navigate('Client', { clientId: client_id })}
           />

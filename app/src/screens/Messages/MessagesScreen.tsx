@@ -20,13 +20,13 @@ function BatchRow({ batch, title }: { batch: BatchSummary; title: string }): Rea
   const navigation = useNavigation();
   const { timezone } = useStudio();
   const { cramped } = useTextRoom();
-  const { id, channel, created_at, body } = batch;
+  const { id, channel, created_at, sample_body } = batch;
   const sent = dotted(t(`messages.channels.${channel}`), formatInstant(created_at, timezone));
   return (
     <StripeRow
       leading={!cramped && <Glyph name={channel} tone="accent" />}
       title={title}
-      detail={`${sent}\n${truncate(body.replace(/\s+/g, ' '), EXCERPT)}`}
+      detail={`${sent}\n${truncate(sample_body.replace(/\s+/g, ' '), EXCERPT)}`}
       pills={talliesOf(batch)}
       onPress={() => navigation.navigate('Batch', { batchId: id })}
     />

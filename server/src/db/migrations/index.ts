@@ -21,6 +21,7 @@ import { oneRecord } from './019-clients';
 import { assistantSignIn } from './020-assistant-sign-in';
 import { erasing } from './021-erasing';
 import { waitingList } from './022-waiting-list';
+import { notReached } from './024-not-reached';
 
 /** Run in order of name, on both engines. A released step never changes. */
 export const migrations: Record<string, Migration> = {
@@ -46,4 +47,5 @@ export const migrations: Record<string, Migration> = {
   '020-assistant-sign-in': assistantSignIn,
   '021-erasing': erasing,
   '022-waiting-list': waitingList,
+  '024-not-reached': notReached,
 };

@@ -1,10 +1,17 @@
-import type { BatchSummary, Channel, DeliveryStatus, Instant } from '@studio/core';
+import type { BatchSummary, Channel, DeliveryStatus, ExclusionReason, Instant } from '@studio/core';
 import type { Selectable } from 'kysely';
 
 import type { Entity, OfStudio } from './columns';
 
 export interface MessageTables {
-  message_batches: OfStudio & Omit<BatchSummary, 'counts'>;
+  message_batches: OfStudio &
+    Omit<BatchSummary, 'counts' | 'sample_body'> & {
+      reusable_body: string;
+      /** The first message of the chain, however many times it has been sent again. */
+      resend_of: string | null;
+    };
+  /** Those in a message's audience who could not be sent it. */
+  message_exclusions: OfStudio & { batch_id: string; client_id: string; reason: ExclusionReason };
   /** Its id is unique across studios, because a gateway's callback names nothing else. */
   message_deliveries: Entity & {
     batch_id: string;

@@ -34,12 +34,13 @@ const LIMITS: Record<
 /**
  * Counts an attempt against an email, whether or not it has an account. The count is in the
  * database, so it holds across processes; writing first makes it hold for a burst too.
+ * Gives the attempt's id.
  */
-export async function countAttempt(services: Services, email: string, kind: Kind): Promise<void> {
-  if (!services.rateLimits) return;
+export async function countAttempt(services: Services, email: string, kind: Kind): Promise<string> {
+  const id = randomUUID();
+  if (!services.rateLimits) return id;
   const db = services.store.shared;
   const now = services.clock();
-  const id = randomUUID();
   await db.insertInto('sign_in_attempts').values({ id, email, kind, made_at: now }).execute();
   const attempts = await db
     .selectFrom('sign_in_attempts')
@@ -51,7 +52,7 @@ export async function countAttempt(services: Services, email: string, kind: Kind
     const since = addMs(now, -ms);
     const recent = attempts.filter(({ made_at }) => made_at > since);
     if (recent.length <= max) continue;
-    await db.deleteFrom('sign_in_attempts').where('id', '=', id).execute();
+    await uncountAttempt(db, id);
     const wait = Date.parse(recent[0]?.made_at ?? now) - Date.parse(since);
     throw rateLimited(
       `The limit is ${max} ${LIMITS[kind].noun} ${period}. Try again later.`,
@@ -59,6 +60,11 @@ export async function countAttempt(services: Services, email: string, kind: Kind
       wait,
     );
   }
+  return id;
+}
+
+export async function uncountAttempt(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('sign_in_attempts').where('id', '=', id).execute();
 }
 
 /** The owner has proved who they are, so their earlier attempts no longer count. */

@@ -1,14 +1,19 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { hash, verify } from '@node-rs/argon2';
 import { addMs, CODE_LENGTH, MINUTE_MS } from '@studio/core';
 
+import { SendFailure } from '../../gateways/messaging/gateway';
 import { Refusal, unauthorized } from '../../refusal';
 import type { Services } from '../../services';
-import { clearAttempts, countAttempt } from './attempts';
+import { clearAttempts, countAttempt, uncountAttempt } from './attempts';
+import { requireAdmitted } from './admission';
 
 const LIFETIME_MINUTES = 10;
 const MAX_TRIES = 5;
+/** The app gives up at 15 seconds. A slower mail server goes on with the code after the reply. */
+const WAIT_FOR_MAIL_MS = 10_000;
 
 async function deliver({ gateways, log }: Services, email: string, code: string): Promise<void> {
   const mail = gateways.messaging.email;
@@ -27,27 +32,53 @@ async function deliver({ gateways, log }: Services, email: string, code: string)
     });
   } catch (error) {
     log('sending a sign-in code failed', error);
+    const refused = error instanceof SendFailure && error.kind === 'permanent';
+    const advice = refused
+      ? 'Check the address and try again.'
+      : 'Try again later, or use your password.';
     throw new Refusal(503, {
       code: 'mail_unavailable',
-      message: 'The code could not be emailed. Check the address and try again.',
+      message: `The code could not be emailed. ${advice}`,
     });
   }
 }
 
+/**
+ * A code that was never sent does not count towards the limit. It is not kept either, or each
+ * failure would give five free guesses.
+ */
 export async function sendCode(services: Services, email: string): Promise<void> {
-  await countAttempt(services, email, 'code');
+  const db = services.store.shared;
+  await requireAdmitted(services, email);
+  const attemptId = await countAttempt(services, email, 'code');
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const fresh = {
-    code_hash: await hash(code),
-    tries: 0,
-    expires_at: addMs(services.clock(), LIFETIME_MINUTES * MINUTE_MS),
-  };
-  await services.store.shared
+  const code_hash = await hash(code);
+  const sending = deliver(services, email, code);
+  try {
+    await Promise.race([sending, sleep(WAIT_FOR_MAIL_MS, null, { ref: false })]);
+  } catch (error) {
+    await uncountAttempt(db, attemptId);
+    throw error;
+  }
+
+  const expires_at = addMs(services.clock(), LIFETIME_MINUTES * MINUTE_MS);
+  const fresh = { code_hash, tries: 0, expires_at };
+  await db
     .insertInto('sign_in_codes')
     .values({ email, ...fresh })
     .onConflict((clash) => clash.column('email').doUpdateSet(fresh))
     .execute();
-  await deliver(services, email, code);
+  sending
+    .catch(async () => {
+      // It failed after the reply, and counts only if somebody has been guessing at it.
+      const untried = await db
+        .deleteFrom('sign_in_codes')
+        .where((eb) => eb.and({ email, code_hash, tries: 0 }))
+        .returning('email')
+        .executeTakeFirst();
+      if (untried) await uncountAttempt(db, attemptId);
+    })
+    .catch((error: unknown) => services.log('withdrawing a sign-in code failed', error));
 }
 
 export async function spendCode(

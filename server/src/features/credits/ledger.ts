@@ -85,3 +85,13 @@ export async function appendToLedger(
   if (termId !== null) await addToTermTotals(scope, termId, delta);
   await storeStudio(scope, { credit_balance: balance });
 }
+
+/** Bought or granted, beyond the free ones. A purchase that its store took back does not count. */
+export async function hasAddedCredits(scope: Scope): Promise<boolean> {
+  const { added } = await scope.db
+    .selectFrom('credit_actions')
+    .select((eb) => eb.fn.sum<number | null>('delta').as('added'))
+    .where('cause', 'in', ['purchase', 'grant', 'store_refund', 'refund_reversed'])
+    .executeTakeFirstOrThrow();
+  return (added ?? 0) > 0;
+}

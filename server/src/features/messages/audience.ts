@@ -16,6 +16,10 @@ interface Members {
   /** By name. */
   clients: Client[];
   values?: PlaceholderValues;
+  /** A class's day and time. */
+  when?: string;
+  /** The day of a cancelled session that comes before the one in `values`. */
+  cancelledFirst?: string;
 }
 
 function whenIs(scope: Scope, session: SessionRow): { date: string; time: string } {
@@ -59,19 +63,25 @@ async function sessionMembers(scope: Scope, id: string): Promise<Members> {
  * are still to be told. A class's date and time are those of its next session.
  */
 async function classMembers(scope: Scope, class_id: string): Promise<Members> {
-  const { name, start_time, ended } = await findClass(scope, class_id);
+  const { name, weekday, date, start_time, ended } = await findClass(scope, class_id);
   const sessions = await sessionsWhere(scope, { class_id });
-  const fromToday = new Set(sessions.filter(({ date }) => date >= scope.today).map(({ id }) => id));
+  const fromToday = new Set(
+    sessions.filter((each) => each.date >= scope.today).map(({ id }) => id),
+  );
   const clientIds = (await bookingsWhere(scope, { class_id }))
     .filter(({ status, lost_session }) => status === 'booked' || (ended && lost_session))
     .filter(({ session_id }) => session_id === null || fromToday.has(session_id))
     .map(({ client_id }) => client_id);
   const next = sessions.find((session) => isYetToStart(session, scope.now));
-  const when = next ? whenIs(scope, next) : { time: formatsFor(scope.studio).time(start_time) };
+  const first = sessions.find(({ starts_at }) => starts_at > scope.now);
+  const write = formatsFor(scope.studio);
+  const time = write.time(start_time);
   return {
     name,
     clients: await currentClients(scope, clientIds),
-    values: { class: name, ...when },
+    values: { class: name, time, ...(next && whenIs(scope, next)) },
+    when: `${date ? write.longDay(date) : `${write.weekday(weekday)}s`}, ${time}`,
+    cancelledFirst: first && first !== next ? write.longDay(first.date) : undefined,
   };
 }
 
@@ -97,7 +107,7 @@ export async function membersOf(scope: Scope, audience: Audience): Promise<Membe
 
 export const WHY_NOT_SENT: Record<ExclusionReason, string> = {
   deleted: 'The client has been deleted.',
-  no_phone: 'The client has no phone number.',
-  no_email: 'The client has no email address.',
-  no_consent: 'The client has withdrawn consent.',
+  no_phone: 'The client has no phone number. Add one, or tell them another way.',
+  no_email: 'The client has no email address. Add one, or tell them another way.',
+  no_consent: 'The client has withdrawn consent. Tell them another way.',
 };

@@ -1,7 +1,8 @@
 import { type Channel, type Client, reach } from '@studio/core';
 
 import type { Scope } from '../../db/store';
-import { allowanceLeft, queueBatch } from './batches';
+import { allowanceLeft } from './allowance';
+import { queueBatch } from './batches';
 
 /** Email first: it costs the operator least, and has room for a link. */
 const PREFERRED: readonly Channel[] = ['email', 'sms', 'whatsapp'];
@@ -28,7 +29,17 @@ export async function sendByGateway(
   const channel = await gatewayTo(scope, client, among);
   if (!channel) return null;
   const audience = { type: 'manual' as const, client_ids: [client.id] };
-  return queueBatch(scope, { channel, audience, body, route: 'server', audience_name: '' }, [
-    { client_id: client.id, body },
-  ]);
+  return queueBatch(
+    scope,
+    {
+      channel,
+      audience,
+      body,
+      reusable_body: body,
+      route: 'server',
+      audience_name: '',
+      resend_of: null,
+    },
+    [{ client_id: client.id, body }],
+  );
 }

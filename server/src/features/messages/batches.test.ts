@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, clientApi, DAY_MS, messageApi } from '@studio/core';
+import { addMs, clientApi, DAY_MS, messageApi, type MessageBatch } from '@studio/core';
 import { describe, expect, test } from 'vitest';
 
 import { addClients, START, useTestServer } from '../../testing';
-import { addWillingClients, chosen, sendTo, settled } from '../../testing/messaging';
+import { addFamily, addWillingClients, chosen, sendTo, settled } from '../../testing/messaging';
 
 const server = await useTestServer({
   env: { DAILY_MESSAGE_LIMIT: '5' },
@@ -30,7 +30,12 @@ test('each recipient gets their own text, and the history shows it', async () =>
     batch.deliveries.map(({ id }) => server.outbox.messages.find((sent) => sent.id === id)),
   ).toMatchObject(expected);
   expect((await api(messageApi.list, { query: {} })).items).toMatchObject([
-    { id: batch.id, recipient_count: 2, counts: { queued: 0, sent: 2, delivered: 0, failed: 0 } },
+    {
+      id: batch.id,
+      recipient_count: 2,
+      counts: { queued: 0, sent: 2, delivered: 0, failed: 0 },
+      sample_body: expect.stringMatching(/^Hi (Amy|Ben)$/) as string,
+    },
   ]);
   const stranger = await server.signUp();
   await expect(stranger.api(messageApi.get, { id: batch.id })).rejects.toMatchObject({
@@ -98,7 +103,11 @@ test("a deleted client's messages are erased after 30 days, and the counts stay"
     counts: { sent: 2 },
     deliveries: [{ name: '', to: null, body: '' }, { body: 'Hi Ben' }],
   });
-  expect((await api(messageApi.get, { id: personal.id })).body).toBe('');
+  expect(await api(messageApi.get, { id: personal.id })).toMatchObject({
+    body: '',
+    reusable_body: '',
+    sample_body: '',
+  });
 });
 
 describe('a channel with no gateway', () => {
@@ -133,9 +142,58 @@ describe('a channel with no gateway', () => {
 
     expect((await api(messageApi.get, { id })).deliveries).toMatchObject([
       { status: 'sent', to: '+447700900000' },
-      { status: 'failed', error: 'Skipped.' },
-      { status: 'queued', to: null, error: 'The client has withdrawn consent.' },
+      { status: 'failed', error: 'You skipped them. Send it again when you are ready.' },
+      {
+        status: 'queued',
+        to: null,
+        error: 'The client has withdrawn consent. Tell them another way.',
+      },
     ]);
+  });
+
+  test('takes one word for everyone who shares the copy', async () => {
+    const { api } = await server.signUp();
+    const { id, deliveries } = await sendTo(api, await addFamily(api), 'whatsapp', 'No class');
+
+    await api(messageApi.confirm, { id: deliveries[1]?.id ?? '', body: { sent: true } });
+
+    const statuses = (await api(messageApi.get, { id })).deliveries.map(({ status }) => status);
+    expect(statuses).toEqual(['sent', 'sent', 'sent', 'queued']);
+  });
+
+  test('lists the skipped and the left out, until sending again reaches them', async () => {
+    const { api } = await server.signUp();
+    const clients = await addWillingClients(api, 4);
+    const [, ben = '', cara = '', dev = ''] = clients.map(({ id }) => id);
+    for (const id of [cara, dev]) await api(clientApi.update, { id, body: { phone: null } });
+    const skipLast = ({ deliveries }: MessageBatch): Promise<unknown> =>
+      api(messageApi.confirm, { id: deliveries.at(-1)?.id ?? '', body: { sent: false } });
+    const notReached = async ({ id }: MessageBatch): Promise<string[][]> =>
+      (await api(messageApi.get, { id })).not_reached.map((each) => [each.client_id, each.reason]);
+    const sendAgain = (earlier: MessageBatch, client_ids: string[]): Promise<MessageBatch> =>
+      api(messageApi.send, {
+        body: {
+          channel: 'email',
+          audience: { type: 'manual', client_ids },
+          body: earlier.reusable_body,
+          resend_of: earlier.id,
+        },
+      });
+    const first = await sendTo(api, clients, 'whatsapp');
+    await skipLast(first);
+    await api(clientApi.remove, { id: dev });
+    expect(await notReached(first)).toEqual([
+      [ben, 'failed'],
+      [cara, 'no_phone'],
+    ]);
+
+    const second = await sendAgain(first, [ben, cara]);
+    await skipLast(second);
+    expect(await notReached(first)).toEqual([[cara, 'no_phone']]);
+    expect(await notReached(second)).toEqual([[cara, 'failed']]);
+
+    expect((await sendAgain(second, [cara])).deliveries).toMatchObject([{ body: 'Hi Cara' }]);
+    expect([await notReached(first), await notReached(second)]).toEqual([[], []]);
   });
 
   test('is the only kind that can be confirmed by hand', async () => {

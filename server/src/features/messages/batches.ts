@@ -1,48 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, DAY_MS, type MessageBatch, type NewBatch, reach } from '@studio/core';
-import { sumBy } from 'lodash-es';
+import { type MessageBatch, type NewBatch } from '@studio/core';
 
 import { insertRows, isRepeat, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { BatchRow } from '../../db/tables/messages';
-import { conflict, invalid, rateLimited } from '../../refusal';
+import { conflict, invalid } from '../../refusal';
 import { newToken } from '../../secrets';
 import type { Services } from '../../services';
-import { WHY_NOT_SENT } from './audience';
+import { requireAllowance } from './allowance';
+import { waitingWith } from './copies';
 import { getBatch } from './history';
 import { previewMessage } from './preview';
 
-type NewBatchRow = Pick<BatchRow, 'channel' | 'audience' | 'body' | 'route' | 'audience_name'>;
+type NewBatchRow = Omit<BatchRow, 'studio_id' | 'id' | 'recipient_count' | 'created_at'>;
 
-function sentInLastDay(scope: Scope): Promise<Pick<BatchRow, 'recipient_count' | 'created_at'>[]> {
-  return scope.db
-    .selectFrom('message_batches')
-    .select(['recipient_count', 'created_at'])
-    .where('route', '=', 'server')
-    .where('created_at', '>', addMs(scope.now, -DAY_MS))
-    .orderBy('created_at')
-    .execute();
-}
-
-export async function allowanceLeft(scope: Scope): Promise<number> {
-  return scope.sending.dailyLimit - sumBy(await sentInLastDay(scope), 'recipient_count');
-}
-
-async function requireAllowance(scope: Scope, adding: number): Promise<void> {
-  const limit = scope.sending.dailyLimit;
-  const recent = await sentInLastDay(scope);
-  const left = limit - sumBy(recent, 'recipient_count');
-  if (adding <= left) return;
-
-  let room = left;
-  const freeing = recent.find(({ recipient_count }) => (room += recipient_count) >= adding);
-  throw rateLimited(
-    `A studio can send ${limit} messages in 24 hours, and ${Math.max(0, left)} are left. Choose a smaller group, or send it later.`,
-    limit,
-    Date.parse(freeing?.created_at ?? scope.now) + DAY_MS - Date.parse(scope.now),
-  );
-}
+const SKIPPED = 'You skipped them. Send it again when you are ready.';
 
 /** Queues one delivery for each recipient. The courier sends them after the commit. */
 export async function queueBatch(
@@ -74,6 +47,10 @@ export async function queueBatch(
   return id;
 }
 
+async function firstOfChain(scope: Scope, id: string): Promise<string> {
+  return (await requireRow(scope, 'message_batches', id, 'message')).resend_of ?? id;
+}
+
 export async function sendBatch(
   scope: Scope,
   services: Services,
@@ -84,7 +61,7 @@ export async function sendBatch(
     return getBatch(scope, id);
   }
   const preview = await previewMessage(scope, services, input);
-  const { route, audience_name, recipient_count, recipients } = preview;
+  const { route, audience_name, recipient_count, recipients, excluded, reusable_body } = preview;
   if (confirmed !== undefined && confirmed !== recipient_count) {
     throw conflict(
       'count_changed',
@@ -95,28 +72,36 @@ export async function sendBatch(
     throw invalid({ audience: 'Nobody in this group has both the contact detail and consent.' });
   }
   if (route === 'server') await requireAllowance(scope, recipient_count);
-  await queueBatch(scope, { channel, audience, body, route, audience_name }, recipients, id);
+  const resend_of = input.resend_of ? await firstOfChain(scope, input.resend_of) : null;
+  const batch = { channel, audience, body, reusable_body, route, audience_name, resend_of };
+  await queueBatch(scope, batch, recipients, id);
+  await insertRows(
+    scope,
+    'message_exclusions',
+    excluded.map(({ client_id, reason }) => ({ batch_id: id, client_id, reason })),
+  );
   return getBatch(scope, id);
 }
 
-/** The instructor's word on a delivery that goes from the phone. The first word stands. */
+/**
+ * The instructor's word on a delivery that goes from the phone, and so on those that share its
+ * copy. The first word stands.
+ */
 export async function confirmDelivery(scope: Scope, id: string, sent: boolean): Promise<void> {
   const delivery = await requireRow(scope, 'message_deliveries', id, 'delivery');
   const { route } = await requireRow(scope, 'message_batches', delivery.batch_id, 'message');
   if (route === 'server') throw conflict('sent_by_server', 'The server sends this message itself.');
-  if (delivery.status !== 'queued') return;
 
-  const client = await requireRow(scope, 'clients', delivery.client_id, 'client');
-  const contact = reach(client, delivery.channel);
-  const whyNot = 'reason' in contact ? WHY_NOT_SENT[contact.reason] : 'Skipped.';
+  const { own, sharers } = await waitingWith(scope.db, delivery);
+  if (!own) return;
   await scope.db
     .updateTable('message_deliveries')
     .set(
       sent
-        ? { status: 'sent', address: 'to' in contact ? contact.to : null }
-        : { status: 'failed', error: whyNot },
+        ? { status: 'sent', address: own.to }
+        : { status: 'failed', error: own.error ?? SKIPPED },
     )
-    .where('id', '=', id)
+    .where('id', 'in', [id, ...sharers.map((sharer) => sharer.id)])
     .execute();
 }
 
@@ -130,7 +115,7 @@ export async function blankMessagesTo(scope: Scope, clientId: string): Promise<v
     .execute();
   await scope.db
     .updateTable('message_batches')
-    .set({ body: '' })
+    .set({ body: '', reusable_body: '' })
     .where('id', 'in', theirs.select('batch_id'))
     .where((eb) =>
       eb.not(

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { clientApi } from '@studio/core';
 import { countBy } from 'lodash-es';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -11,6 +12,7 @@ import { type ServerProcess, startServerProcess } from '../../../../testing/serv
 import { apiCaller, newDatabaseUrl, onPostgres } from '../../testing';
 import {
   addWillingClients,
+  buyCredits,
   sendTo,
   settled,
   useWebhookReceiver,
@@ -24,7 +26,13 @@ async function serverStarter(): Promise<() => Promise<ServerProcess>> {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'courier-'));
   onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
   const DATABASE_URL = await newDatabaseUrl();
-  const env = { DATA_DIR, DATABASE_URL, WEBHOOK_SECRET, SMS_WEBHOOK_URL: relay.url };
+  const env = {
+    DATA_DIR,
+    DATABASE_URL,
+    LOCAL_BILLING: 'on',
+    WEBHOOK_SECRET,
+    SMS_WEBHOOK_URL: relay.url,
+  };
   return async () => {
     const server = await startServerProcess(inProject('dist/cli.js'), { env });
     onTestFinished(() => server.stop());
@@ -36,6 +44,7 @@ test('killing the server in the middle of a 500-recipient batch leaves nobody ou
   const start = await serverStarter();
   const first = await start();
   const { api, token } = await signUp(first, 'owner@example.com');
+  await buyCredits(api);
   const clients = await addWillingClients(api, 500);
   const taken: string[] = [];
   const take: typeof relay.answer = ({ message }) => {
@@ -60,6 +69,7 @@ test.runIf(onPostgres)('two processes share a batch, and send each message once'
   const start = await serverStarter();
   const [first] = await Promise.all([start(), start()]);
   const { api } = await signUp(first, 'owner@example.com');
+  await buyCredits(api);
 
   await settled(api, await sendTo(api, await addWillingClients(api, 500), 'sms'));
 
@@ -67,4 +77,10 @@ test.runIf(onPostgres)('two processes share a batch, and send each message once'
   expect(new Set(relay.posted.map(({ message }) => message.to)).size).toBe(500);
   const senders = countBy(relay.posted, ({ message }) => message.callback_url);
   expect(Object.keys(senders)).toHaveLength(2);
+
+  const family = await addWillingClients(api, 20);
+  for (const { id } of family)
+    await api(clientApi.update, { id, body: { phone: '07700 900999', sms_opt_in: true } });
+  expect((await settled(api, await sendTo(api, family, 'sms', 'Hello'))).counts.sent).toBe(20);
+  expect(relay.posted).toHaveLength(501);
 });

@@ -95,8 +95,11 @@ test('a permanent refusal fails, a passing one is tried again, and neither logs 
   await expect
     .poll(async () => (await api(messageApi.get, { id })).deliveries)
     .toMatchObject([
-      { status: 'failed', error: 'The mail server refused it (550).' },
-      { status: 'queued', error: 'The mail server refused it (451).' },
+      {
+        status: 'failed',
+        error: 'The mail server refused it (550). Check their address, or tell them another way.',
+      },
+      { status: 'queued', error: 'The mail server refused it (451). It will be tried again.' },
     ]);
 
   refusals.clear();

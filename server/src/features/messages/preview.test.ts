@@ -20,7 +20,7 @@ import {
   sellPack,
   useTestServer,
 } from '../../testing';
-import { addWillingClients, chosen, consentToAll } from '../../testing/messaging';
+import { addFamily, addWillingClients, chosen, consentToAll } from '../../testing/messaging';
 
 const server = await useTestServer();
 
@@ -123,6 +123,38 @@ test("placeholders are filled for each client, and a client's own text is left a
       '{ First_Name }: Pilates, Wednesday 10 February, 19:15. {studio} {link}',
     );
   }
+});
+
+test("a class's day is named, and so is a cancelled session that {date} passes over", async () => {
+  const { api } = await server.signUp();
+  const { template, session } = await addClassToday(api);
+  const audience = { type: 'class', id: template.id } as const;
+  const dated = { body: 'No {class} on {date}' };
+  expect(await preview(api, audience, dated)).toMatchObject({
+    audience_when: 'Wednesdays, 18:00',
+    cancelled_before_date: null,
+  });
+
+  await api(sessionApi.cancel, { id: session.id });
+
+  expect(await preview(api, audience, dated)).toMatchObject({
+    cancelled_before_date: 'Wednesday 10 February',
+    group_body: 'No Pilates on Wednesday 17 February',
+  });
+  expect((await preview(api, audience)).cancelled_before_date).toBeNull();
+});
+
+test.each([
+  ['From {studio}', { copy_count: 2, group_body: 'From My studio', unpaired_brace: false }],
+  ['Hi {first_name', { copy_count: 2, unpaired_brace: true }],
+  ['Hi first_name} from {{studio}}', { unpaired_brace: true }],
+  ['Hi {first_name}', { copy_count: 4, group_body: null, unpaired_brace: false }],
+  ['{amount}', { copy_count: 2, group_body: null }],
+  ['{my_link}', { copy_count: 4, group_body: null }],
+])('"%s" to four clients on two numbers', async (body, findings) => {
+  const { api } = await server.signUp();
+  const found = await preview(api, chosen(await addFamily(api)), { body });
+  expect(found).toMatchObject({ recipient_count: 4, ...findings });
 });
 
 test('a link to a schedule that is switched off is flagged', async () => {

@@ -1,15 +1,18 @@
 import {
   fillPlaceholders,
   fullName,
+  hasUnpairedBrace,
+  isSameCopy,
   MAX_RECIPIENTS,
   type Message,
   type MessagePreview,
   MY_LINK_DUMMY,
-  type Placeholder,
+  PERSONAL_PLACEHOLDERS,
   placeholdersIn,
   type PlaceholderValues,
   reach,
 } from '@studio/core';
+import { uniqWith } from 'lodash-es';
 
 import { decimal } from '../../amounts';
 import type { Scope } from '../../db/store';
@@ -20,10 +23,10 @@ import { scheduleUrl } from '../accounts/studio';
 import { balancesOf } from '../money/balances';
 import { membersOf } from './audience';
 
-const PERSONAL: readonly Placeholder[] = ['first_name', 'amount'];
-
 function requireFillable({ body, audience }: Message, values: PlaceholderValues): void {
-  const unfilled = placeholdersIn(body).find((name) => !PERSONAL.includes(name) && !values[name]);
+  const unfilled = placeholdersIn(body).find(
+    (name) => !PERSONAL_PLACEHOLDERS.includes(name) && !values[name],
+  );
   if (!unfilled) return;
   if (unfilled === 'how_to_pay') {
     throw invalid({
@@ -68,23 +71,31 @@ export async function previewMessage(
       audience: `That is ${reached.length} recipients, and the limit is ${MAX_RECIPIENTS}. Choose a smaller group.`,
     });
   }
-  const named = placeholdersIn(body).includes('amount') ? reached : [];
+  const used = placeholdersIn(body);
+  const named = used.includes('amount') ? reached : [];
   const balances = await balancesOf(
     scope,
     named.map(({ client_id }) => client_id),
   );
   const { amount } = formatsFor(studio);
   const owedBy = (id: string): string => amount(decimal(scope, balances.get(id)?.owed ?? 0));
+  const recipients = reached.map(({ first_name, ...recipient }) => ({
+    ...recipient,
+    body: fillPlaceholders(body, { ...values, first_name, amount: owedBy(recipient.client_id) }),
+  }));
+  const isPersonal = used.some((name) => PERSONAL_PLACEHOLDERS.includes(name));
   return {
     route: services.gateways.messaging[channel] ? 'server' : 'phone',
     audience_name: members.name,
-    recipient_count: reached.length,
-    recipients: reached.map(({ first_name, ...recipient }) => ({
-      ...recipient,
-      body: fillPlaceholders(body, { ...values, first_name, amount: owedBy(recipient.client_id) }),
-    })),
+    audience_when: members.when ?? '',
+    recipient_count: recipients.length,
+    copy_count: uniqWith(recipients, isSameCopy).length,
+    recipients,
     excluded: outcomes.filter((outcome) => 'reason' in outcome),
-    link_is_off: !studio.public_enabled && placeholdersIn(body).includes('link'),
+    link_is_off: !studio.public_enabled && used.includes('link'),
+    cancelled_before_date: used.includes('date') ? (members.cancelledFirst ?? null) : null,
+    unpaired_brace: hasUnpairedBrace(body),
+    group_body: isPersonal ? null : fillPlaceholders(body, values),
     reusable_body: fillPlaceholders(body, members.values ?? {}),
   };
 }

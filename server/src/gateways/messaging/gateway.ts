@@ -1,7 +1,5 @@
 import type { Channel } from '@studio/core';
 
-export const GATEWAY_TIMEOUT_MS = 10_000;
-
 export interface OutgoingMessage {
   /** The same on every retry, so that the receiver can drop repeats. */
   id: string;
@@ -20,8 +18,8 @@ export interface OutgoingMessage {
 export class SendFailure extends Error {
   constructor(
     message: string,
-    /** Trying again would not help. */
-    readonly permanent = false,
+    /** `permanent`: trying again would not help. `quota`: the provider takes no more for now. */
+    readonly kind: 'passing' | 'permanent' | 'quota' = 'passing',
   ) {
     super(message);
   }
@@ -30,4 +28,6 @@ export class SendFailure extends Error {
 export interface MessageGateway {
   /** Resolves once the provider has taken the message, or rejects with a `SendFailure`. */
   send(message: OutgoingMessage): Promise<{ providerId: string | null }>;
+  /** Hangs up, which fails any send that is under way. */
+  close?(): void;
 }

@@ -1,21 +1,44 @@
+import { MINUTE_MS } from '@studio/core';
 import { createTransport } from 'nodemailer';
 
-import { GATEWAY_TIMEOUT_MS, type MessageGateway, SendFailure } from './gateway';
+import { type MessageGateway, SendFailure } from './gateway';
 
-function failureOf(error: unknown): SendFailure {
-  const { code = 'no answer', responseCode } = error as { code?: string; responseCode?: number };
+export const SMTP_CONNECTIONS = 3;
+
+/** RFC 5321, 4.5.3.2. A sender that hangs up early on a slow server sends the message twice. */
+const GREETING_MS = 5 * MINUTE_MS;
+const REPLY_MS = 10 * MINUTE_MS;
+
+/** The enhanced status code with which Gmail and others say that the day's quota is spent. */
+const OVER_QUOTA = /^\d{3}[ -]5\.4\.5\b/;
+
+interface SmtpError {
+  code?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+function failureOf({ code = 'no answer', response = '', responseCode }: SmtpError): SendFailure {
   if (responseCode === undefined) return new SendFailure(`The mail server failed (${code}).`);
+  if (OVER_QUOTA.test(response)) {
+    return new SendFailure('The mail server has reached its daily limit.', 'quota');
+  }
+  const refused = `The mail server refused it (${responseCode}).`;
   // A refused password is the operator's to mend, and the message can wait for that.
-  const permanent = responseCode >= 500 && code !== 'EAUTH';
-  return new SendFailure(`The mail server refused it (${responseCode}).`, permanent);
+  return responseCode >= 500 && code !== 'EAUTH'
+    ? new SendFailure(`${refused} Check their address, or tell them another way.`, 'permanent')
+    : new SendFailure(refused);
 }
 
 export function smtpGateway(url: string, fromAddress: string): MessageGateway {
   const transport = createTransport({
     url,
-    connectionTimeout: GATEWAY_TIMEOUT_MS,
-    greetingTimeout: GATEWAY_TIMEOUT_MS,
-    socketTimeout: GATEWAY_TIMEOUT_MS,
+    pool: true,
+    maxConnections: SMTP_CONNECTIONS,
+    // It includes the greeting.
+    connectionTimeout: GREETING_MS,
+    greetingTimeout: GREETING_MS,
+    socketTimeout: REPLY_MS,
   });
   return {
     async send({ id, to, sender, subject, body, replyTo, unsubscribeUrl }) {
@@ -36,9 +59,10 @@ export function smtpGateway(url: string, fromAddress: string): MessageGateway {
         }),
       };
       await transport.sendMail(mail).catch((error: unknown) => {
-        throw failureOf(error);
+        throw failureOf(error as SmtpError);
       });
       return { providerId: messageId };
     },
+    close: () => transport.close({ force: true }),
   };
 }

@@ -2,7 +2,9 @@ import { field } from '@studio/core';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 
-import { GATEWAY_TIMEOUT_MS, type MessageGateway, SendFailure } from './gateway';
+import { type MessageGateway, SendFailure } from './gateway';
+
+const TIMEOUT_MS = 10_000;
 
 /** The receiver's ways of saying that this message will never do. Any other status may pass. */
 const REJECTIONS = [400, 410, 413, 422];
@@ -26,14 +28,17 @@ export function webhookGateway(url: string, secret: string): MessageGateway {
           'webhook-signature': signer.sign(id, now, payload),
         },
         redirect: 'manual',
-        signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       }).catch(() => {
         throw new SendFailure('The gateway did not answer.');
       });
       const answer: unknown = await response.json().catch(() => null);
       const { ok, status } = response;
       if (ok) return { providerId: acceptance.safeParse(answer).data?.provider_id ?? null };
-      throw new SendFailure(`The gateway refused it (${status}).`, REJECTIONS.includes(status));
+      const refused = `The gateway refused it (${status}).`;
+      throw REJECTIONS.includes(status)
+        ? new SendFailure(`${refused} Check their number, or tell them another way.`, 'permanent')
+        : new SendFailure(refused);
     },
   };
 }
