@@ -3,3 +3,4 @@
 import '../theme/appearance';
 import './discretion';
 import './nudges';
+import './payments';

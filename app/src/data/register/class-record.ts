@@ -6,6 +6,7 @@ import {
   type Seat,
   type Session,
 } from '@studio/core';
+import filter from 'lodash/filter';
 
 import { allOf, queryClient, type Read, useReadAll } from '../cache';
 import { useOnline } from '../connection';
@@ -19,6 +20,7 @@ import { placesNow } from './view';
 
 /** Who is in a class or term, from the server's lists, the kept registers and the queue. */
 
+type Within = { class_id: string } | { term_id: string };
 type InSession = Pick<Seat, 'session_id' | 'client_id'>;
 
 export interface ClassRecord {
@@ -31,14 +33,14 @@ function keptAt({ id }: Session): number {
   return queryClient.getQueryState(registerKey(id))?.dataUpdatedAt ?? 0;
 }
 
-/** The sessions whose registers are on the phone. */
-function useKeptSessions(): Session[] {
+/** The sessions of a class or term whose registers are on the phone. */
+function useKeptSessions(within: Within | undefined): Session[] {
   const today = useToday();
   const nearby = useSessionsBetween(
     addDays(today, -KEPT_DAYS_BACK),
     addDays(today, KEPT_DAYS_AHEAD),
   );
-  return nearby.data?.filter((session) => keptAt(session) > 0) ?? [];
+  return within ? filter(nearby.data, within).filter((session) => keptAt(session) > 0) : [];
 }
 
 function touches(item: QueueItem, { id }: Session): boolean {
@@ -75,7 +77,7 @@ export function useClassRecord(classId: string): Read<ClassRecord & { partial: b
     seats: useClassSeats(classId),
     marks: useReadAll(attendanceApi.list, { query }),
   });
-  const kept = useKeptSessions().filter(({ class_id }) => class_id === classId);
+  const kept = useKeptSessions(query);
   const items = useQueue((queue) => queue.items);
   const partial = useCannotLoad(read) && kept.length > 0;
 
@@ -88,8 +90,6 @@ export function useClassRecord(classId: string): Read<ClassRecord & { partial: b
   return { ...read, data: { ...withRegistersOf(fresher, record), partial } };
 }
 
-type Within = { class_id: string } | { term_id: string };
-
 /** The clients booked in a class or term. With no signal, at least those on its kept registers. */
 export function useBookedClientIds(within: Within | undefined): Read<Set<string>> {
   const read = useReadAll(
@@ -97,9 +97,7 @@ export function useBookedClientIds(within: Within | undefined): Read<Set<string>
     { query: { ...within, status: 'booked' } },
     { enabled: within !== undefined },
   );
-  const kept = useKeptSessions().filter(({ class_id, term_id }) =>
-    within && 'class_id' in within ? class_id === within.class_id : term_id === within?.term_id,
-  );
+  const kept = useKeptSessions(within);
   const items = useQueue((queue) => queue.items).filter((item) => !isRefused(item));
   const partial = useCannotLoad(read) && kept.length > 0;
   if (read.data === undefined && !partial) return { ...read, data: undefined };

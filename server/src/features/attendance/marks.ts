@@ -23,6 +23,7 @@ import type { Place } from '../bookings/places';
 import { reviewStanding } from '../bookings/standing';
 import { findSession, requireRunning } from '../schedule/sessions';
 import { getTerm } from '../schedule/terms';
+import { sessionIdsOf } from '../seats/lists';
 import { markOf, notLater, saveMark } from '../seats/marks';
 import { reseat, retakeSeat } from '../seats/seating';
 
@@ -112,12 +113,13 @@ export async function listAttendance(
 ): Promise<Page<AttendanceRecord>> {
   await requireReferences(scope, query);
   const { session_id, client_id, class_id } = query;
-  const marks = scope.db
+  let marks = scope.db
     .selectFrom('attendance')
     .innerJoin('sessions', 'sessions.id', 'attendance.session_id')
     .selectAll('attendance')
     .select(['sessions.name', 'sessions.date', 'sessions.starts_at'])
     .where('present', 'is not', null);
+  if (class_id) marks = marks.where('session_id', 'in', sessionIdsOf(scope, class_id));
   const order = { by: ['sessions.starts_at', 'attendance.id'], descending: true };
-  return pageOf(matching(marks, { session_id, client_id, class_id }), query, order, (mark) => mark);
+  return pageOf(matching(marks, { session_id, client_id }), query, order, (mark) => mark);
 }

@@ -1,17 +1,26 @@
 import type { ComingSeat, Seat } from '@studio/core';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { requireReferences } from '../../db/filters';
 import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
 import { sessionView } from '../schedule/sessions';
 import { SEAT_COLUMNS } from './seats';
+
+/** To filter by. Given a join, SQLite may start from every seat or mark that the studio has. */
+export function sessionIdsOf(
+  scope: Scope,
+  classId: string,
+): SelectQueryBuilder<Tables, 'sessions', { id: string }> {
+  return scope.db.selectFrom('sessions').select('id').where('class_id', '=', classId);
+}
 
 export async function seatsOfClass(scope: Scope, class_id: string): Promise<Seat[]> {
   await requireReferences(scope, { class_id });
   return scope.db
-    .selectFrom('sessions')
-    .innerJoin('seats', 'seats.session_id', 'sessions.id')
+    .selectFrom('seats')
     .select(SEAT_COLUMNS)
-    .where('class_id', '=', class_id)
+    .where('session_id', 'in', sessionIdsOf(scope, class_id))
     .execute();
 }
 
