@@ -3,7 +3,6 @@ import './src/data/preferences';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, OverlayHost, TapShield } from './src/components/common';
@@ -22,6 +21,7 @@ import { StudioRefresh } from './src/data/studio';
 import { NavigationRoot, RootRoutes } from './src/navigation/RootRoutes';
 import { sentryDsn } from './src/services/app-config';
 import { reportCrash, reportFailedCall, startCrashReports } from './src/services/crash-reports';
+import { GestureHandlerRootView } from './src/services/gestures';
 import { KeyboardProvider } from './src/services/keyboard';
 import { holdSplash, releaseSplash } from './src/services/splash';
 import { LookProvider, useBundledFonts } from './src/theme';

@@ -11,7 +11,6 @@ import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange
 import { button, openTab, press, pressEach, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { keptOnPhone, loseSignal, marksOn, openRegister, row } from './support/register';
-import { openTerm } from './support/schedule';
 
 test('can’t come, a swap and a make-up all work with no signal', async ({ page, api, signIn }) => {
   const { term, session } = await addClassToday(api);
@@ -125,8 +124,9 @@ test('the grid and the class filter include unsent marks, with no signal', async
   await page.getByRole('radio', { name: /^Pilates/ }).click();
   await expect(button(page, /^(Amy|Zoe|Never)/)).toHaveText([/^Amy/, /^Zoe/]);
 
-  await openTerm(page);
-  await pressEach(page, /^Pilates/, /^Attendance/);
+  await openTab(page, 'Today');
+  await openRegister(page);
+  await pressEach(page, 'More', /^Attendance/);
   const present = page.getByRole('img', { name: /Wed 10 Feb, Present/ });
   await expect(page.getByText('Only the weeks kept on this phone')).toBeVisible();
   await expect(present).toHaveCount(2);

@@ -6,7 +6,10 @@ const WORKER_URL = '/app/service-worker.js';
 
 function restartWith(worker: ServiceWorker): void {
   // Another tab has let it take over already, or a still newer one has replaced it.
-  if (worker.state !== 'installed') return location.reload();
+  if (worker.state !== 'installed') {
+    location.reload();
+    return;
+  }
   worker.addEventListener('statechange', () => location.reload(), { once: true });
   worker.postMessage({ type: 'SKIP_WAITING' });
 }

@@ -1,9 +1,9 @@
 import type { Alert } from '../contracts/alerts';
-import type { Answers, QuestionType } from '../contracts/forms';
+import type { Answers } from '../contracts/forms';
 
 const NOTHING_TO_REPORT = /^(no|none|n ?\/? ?a) ?[.!]*$/i;
 
-export function canBeFlagged(type: QuestionType): type is 'yes_no' | 'text' {
+export function canBeFlagged(type: string): type is 'yes_no' | 'text' {
   return type === 'yes_no' || type === 'text';
 }
 

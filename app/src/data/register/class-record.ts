@@ -6,7 +6,7 @@ import {
   type Seat,
   type Session,
 } from '@studio/core';
-import filter from 'lodash/filter';
+import isMatch from 'lodash/isMatch';
 
 import { allOf, queryClient, type Read, useReadAll } from '../cache';
 import { useOnline } from '../connection';
@@ -40,7 +40,8 @@ function useKeptSessions(within: Within | undefined): Session[] {
     addDays(today, -KEPT_DAYS_BACK),
     addDays(today, KEPT_DAYS_AHEAD),
   );
-  return within ? filter(nearby.data, within).filter((session) => keptAt(session) > 0) : [];
+  if (within === undefined) return [];
+  return nearby.data?.filter((session) => isMatch(session, within) && keptAt(session) > 0) ?? [];
 }
 
 function touches(item: QueueItem, { id }: Session): boolean {

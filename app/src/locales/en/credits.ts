@@ -49,12 +49,6 @@ export const credits = {
       'This term’s last day has passed, so it will close at once and its credits cannot be refunded.',
     nobody: 'Nobody is booked yet, so this is free. Each client you add later uses 1 credit.',
   },
-  nudge: {
-    title: '{{term}} is still a draft',
-    soon: 'It starts on {{day}}. Until you activate it, its classes are not on your public schedule.',
-    started:
-      'It has started, but its classes are not on your public schedule and its registers cannot be marked.',
-  },
   warning: {
     title_one: '{{terms}} needs {{credits}}',
     title_other: '{{terms}} need {{credits}}',

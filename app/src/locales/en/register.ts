@@ -32,6 +32,7 @@ export const register = {
   restAbsent: 'Mark the rest absent',
   markedAbsent: '{{count}} marked absent',
   message: 'Message everyone booked',
+  grid: 'Attendance, week by week',
   cancelledTitle: 'This class was cancelled',
   cancelledMessage: 'It takes no marks, and pack sessions used on it were returned.',
   draftTitle: 'This term is still a draft',

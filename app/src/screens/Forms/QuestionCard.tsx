@@ -1,4 +1,4 @@
-import { canBeFlagged, type formFields, type QuestionType, questionTypes } from '@studio/core';
+import { canBeFlagged, type formFields, questionTypes } from '@studio/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ interface Props {
 
 export function QuestionCard({ form, index, last, onMove, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
-  const type = useWatch({ control: form.control, name: `fields.${index}.type` }) as QuestionType;
+  const type = useWatch({ control: form.control, name: `fields.${index}.type` });
   const number = index + 1;
   return (
     <Card style={styles.card}>

@@ -109,6 +109,11 @@ export function RegisterSheets({ controls, session, sheet }: Props): ReactNode {
               onPress: () =>
                 navigation.navigate('Compose', { audience: { type: 'session', id: session.id } }),
             },
+            {
+              glyph: 'grid',
+              label: t('register.grid'),
+              onPress: () => navigation.navigate('AttendanceGrid', { classId: session.class_id }),
+            },
             ...sessionActions,
           ]}
         />

@@ -5,7 +5,7 @@ import { LookProvider } from '../../../theme';
 import { ActionButton, CheckRow, GlyphButton, Sheet, TapShield } from '..';
 import { DOUBLE_TAP_MS, useShieldedTap } from './double-taps';
 
-const done = jest.fn<void, [string]>();
+const done = jest.fn<undefined, [string]>();
 
 function Hall(): ReactElement {
   const [open, setOpen] = useState(false);

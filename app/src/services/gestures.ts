@@ -1,0 +1,3 @@
+import 'react-native-gesture-handler';
+
+export { GestureHandlerRootView } from 'react-native-gesture-handler';
