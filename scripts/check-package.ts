@@ -2,19 +2,21 @@
 // Installs the packed project, or the one at a git URL, outside the checkout and uses its command.
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { gunzipSync } from 'node:zlib';
 
-import { scanDraft } from '@studio/core';
+import { accountApi, clientApi, scanDraft } from '@studio/core';
 
+import { SAMPLE_OWNER } from '../server/src/stand-in/sample-studio';
 import { photoOfForm } from '../server/src/testing/paper-form';
-import type { Api } from '../testing/api-caller';
+import { type Api, apiCaller } from '../testing/api-caller';
 import { signUp } from '../testing/console-sign-in';
 import { startServerProcess } from '../testing/server-process';
 import { publish } from '../testing/signups';
-import { run } from './setup/shell.mjs';
+import { inProject, run } from './setup/shell.mjs';
 
 const CHECKOUT_ONLY = /(^|\/)node_modules\/(expo|react-native|typescript|esbuild)$/;
 
@@ -80,6 +82,21 @@ async function checkServer(command: string, DATA_DIR: string): Promise<void> {
   }
 }
 
+async function checkUpgrade(command: string, DATA_DIR: string): Promise<void> {
+  const released = readFileSync(inProject('server/src/db/released/0.1.0.db.gz'));
+  mkdirSync(DATA_DIR);
+  writeFileSync(join(DATA_DIR, 'studio.db'), gunzipSync(released));
+  const server = await startServerProcess(command, { env: { DATA_DIR } });
+  try {
+    await server.printed(/A copy from before is kept/);
+    const { token } = await apiCaller(server.url)(accountApi.verify, { body: SAMPLE_OWNER });
+    const clients = await apiCaller(server.url, token)(clientApi.list, { query: {} });
+    assert.equal(clients.items.length, 40);
+  } finally {
+    await server.stop();
+  }
+}
+
 const { values, positionals } = parseArgs({
   options: { global: { type: 'boolean', default: false } },
   allowPositionals: true,
@@ -90,7 +107,8 @@ try {
   checkDependencies(folder);
   checkCommandLine(command);
   await checkServer(command, join(folder, 'data'));
-  console.log('The installed command serves the web app, a sign-in, a schedule and a scan.');
+  await checkUpgrade(command, join(folder, 'old-data'));
+  console.log('The installed command serves the app, a schedule and a scan, and upgrades 0.1.0.');
 } finally {
   rmSync(folder, { recursive: true, force: true });
 }

@@ -38,6 +38,8 @@ test('a new studio has 20 credits and one ledger row, for signup', async () => {
   const { api } = await server.signUp();
   expect(await api(creditApi.billing)).toEqual({
     credit_balance: 20,
+    credits_owed: 0,
+    session_at_risk: null,
     upcoming: [],
     stores: ['local'],
   });
