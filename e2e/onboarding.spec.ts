@@ -21,6 +21,8 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
 
   await textbox(page, 'Class name').fill('Pilates');
   await press(page, 'Back');
+  await press(page, /^Start date/);
+  await page.getByRole('radio', { name: 'Wednesday 3 February' }).click();
   await press(page, 'Continue');
   await expect(textbox(page, 'Class name')).toHaveValue('Pilates');
   await textbox(page, 'Drop-in price').fill('8,50');
@@ -48,13 +50,13 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   const { api, studio } = await standIn.account(email);
   expect(studio).toMatchObject({ name: 'Riverside', onboarded: true, credit_balance: 20 });
   expect((await api(termApi.list, { query: {} })).items).toMatchObject([
-    { name: 'Spring', status: 'active' },
+    { name: 'Spring', status: 'active', start_date: '2027-02-03', end_date: '2027-05-04' },
   ]);
   expect((await api(classApi.list, { query: {} })).items).toMatchObject([
     { name: 'Pilates', drop_in_price: '8.50', term_price: '84.00' },
     { name: 'Barre', drop_in_price: '8.50', term_price: '84.00' },
   ]);
-  expect((await api(sessionApi.list, { query: {} })).items).toHaveLength(22);
+  expect((await api(sessionApi.list, { query: {} })).items).toHaveLength(24);
 });
 
 test.describe('on a phone in Berlin', () => {

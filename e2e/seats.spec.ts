@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
-import { accountApi, bookingApi, classApi, seatApi, sessionApi, termApi } from '@studio/core';
+import {
+  accountApi,
+  bookingApi,
+  classApi,
+  seatApi,
+  sessionApi,
+  termApi,
+} from '@studio/core';
 
 import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange';
 import { button, openTab, press, pressEach, textbox } from './support/controls';
@@ -16,7 +23,7 @@ function tick(page: Page, day: string): Promise<void> {
   return page.getByRole('checkbox', { name: new RegExp(`^\\w+,? ${day}`) }).click();
 }
 
-test('a holiday earns make-ups, which are offered first, and she can come back', async ({
+test("a holiday earns make-ups, which are offered first, and she can come back", async ({
   page,
   api,
   signIn,
@@ -39,11 +46,7 @@ test('a holiday earns make-ups, which are offered first, and she can come back',
   await expect(page.getByRole('status')).toContainText('1 make-up earned');
 
   await press(page, /^Make-up, For Pilates, 17 Feb/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Barre/ })
-    .first()
-    .click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Barre/ }).first().click();
   await expect(page.getByRole('radio', { name: 'Make-up' })).toBeChecked();
   await press(page, /^Book session/);
   await expect(button(page, /^Make-up, For/)).toBeHidden();
@@ -112,11 +115,7 @@ test('a one-off for one starts as private, and a pack holds several weeks', asyn
 
   await openClient(page, 'Zara');
   await pressEach(page, 'More', /^Book/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Pilates/ })
-    .first()
-    .click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Pilates/ }).first().click();
   await tick(page, '17 Feb');
   await tick(page, '3 Mar');
   await expect(page.getByRole('checkbox', { name: /24 Feb/ })).toBeDisabled();
@@ -162,7 +161,9 @@ test('a term that ran out reopens, and its next term is started once', async ({
   await openTab(page, 'Schedule');
   await press(page, /^Show 1 past term/);
   await openTerm(page);
-  await pressEach(page, 'Reopen', /^End date/, /26 February/, 'Save');
+  await pressEach(page, 'Reopen', /^End date/);
+  await page.getByRole('radio', { name: 'Friday 26 February' }).click();
+  await press(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText(
     /opens again. It adds 3 booked sessions.*Nobody’s term price changes/,
   );

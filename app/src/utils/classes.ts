@@ -18,8 +18,12 @@ export type ClassPlan = Slot &
     | 'listed'
   >;
 
-/** First values for a new class. What her classes usually share comes from the one before. */
-export function planClass(today: Day, before?: ClassPlan): ClassPlan {
+/**
+ * First values for a new class. What her classes usually share comes from the last public
+ * weekly one: a private lesson's address must not find its way onto the public page.
+ */
+export function planClass(today: Day, earlier: readonly ClassPlan[]): ClassPlan {
+  const before = earlier.filter(({ listed, date }) => listed && date === null).at(-1);
   return {
     name: '',
     date: null,

@@ -46,6 +46,7 @@ export function ClientAbsences({ client }: { client: Client }): ReactElement | n
             day: formatShortDate(date),
             until: formatShortDate(expires_on),
           })}
+          stripe={classColour(name)}
           pill={{ label: t('absences.book'), tone: 'accent', glyph: 'calendarAdd' }}
           onPress={() => setSheet('book')}
         />

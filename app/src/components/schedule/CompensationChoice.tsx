@@ -32,9 +32,9 @@ export function CompensationChoice({ sums, first, onChange }: Props): ReactEleme
   const question = t('schedule.compensate.question', { count: sums.term_clients });
 
   return (
-    <View role="radiogroup" aria-label={question}>
+    <View role="radiogroup" aria-label={question} style={styles.group}>
       <Txt variant="strong">{question}</Txt>
-      <View style={styles.choices}>
+      <View>
         {CHOICES.map((choice) => (
           <CheckRow
             key={choice}
@@ -53,4 +53,4 @@ export function CompensationChoice({ sums, first, onChange }: Props): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ choices: { marginHorizontal: -space.md } });
+const styles = StyleSheet.create({ group: { gap: space.xs, marginTop: space.sm } });

@@ -35,6 +35,7 @@ export function useRestore(session: Session): (() => Promise<void>) | undefined 
         .filter(Boolean)
         .join(' '),
       confirmLabel: t('schedule.restore.action'),
+      cancelLabel: t('schedule.restore.keep'),
       confirmNote: quoteNote(planned(sessionApi.restore, { id })),
     });
     if (!confirmed) return;

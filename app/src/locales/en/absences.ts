@@ -37,7 +37,7 @@ export const absences = {
   settings: {
     group: 'When clients can’t come',
     notice: 'Notice for a make-up',
-    noticeDetail: 'And to cancel a drop-in for free',
+    noticeDetail: 'Or a free cancellation',
     hours_zero: 'Any time',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',

@@ -28,9 +28,9 @@ export const schedule = {
     title: 'Cancel {{name}} on {{day}}?',
     message: 'You can restore it later.',
     singles_one:
-      '{{count}} single booking is cancelled. A payment goes on account, and a pack session or make-up goes back.',
+      '{{count}} drop-in or pack place is cancelled. A payment goes on account, and a pack session or make-up goes back.',
     singles_other:
-      '{{count}} single bookings are cancelled. Payments go on account, and pack sessions and make-ups go back.',
+      '{{count}} drop-ins and pack places are cancelled. Payments go on account, and pack sessions and make-ups go back.',
     placesEnded_one:
       '{{count}} term place has had no session, so it is cancelled and its price of {{total}} is dropped.',
     placesEnded_other:
@@ -71,6 +71,7 @@ export const schedule = {
     make_up: 'Make-ups given for it are withdrawn, unless already used.',
     money: 'The money taken off term prices is added back.',
     full: 'Put {{names}} back over capacity?',
+    keep: 'Leave it cancelled',
     leaveOut: 'Leave them out',
     done: 'Session restored',
     body: 'Hi {first_name}, good news: {class} on {date} at {time} is back on, and your place is kept.{{undone}} {studio}',

@@ -37,7 +37,7 @@ export function NewClassForm({ terms, classes, termId }: Props): ReactElement {
   const [choice, setChoice] = useState(termId ?? termAround(openTerms, today)?.id ?? NEW_TERM);
   const chosen = terms.find(({ id }) => id === choice);
   const siblings = classes.filter(({ term_id }) => term_id === choice);
-  const editing = useClassForm(planClass(today, siblings.at(-1) ?? classes.at(-1)));
+  const editing = useClassForm(planClass(today, [...classes, ...siblings]));
   const newTerm = useTermForm(undefined);
   const generate = useGenerateSessions();
   const makeReady = useMakeReady();
