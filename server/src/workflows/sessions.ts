@@ -46,7 +46,8 @@ export async function cancelSessions(
   if (running.length === 0) return [];
   await loseBookings(scope, idsOf(running));
   // A seat that had outlived its booking goes with its mark.
-  await reseat(scope, { classIds: uniq(running.map(({ class_id }) => class_id)) });
+  const classIds = uniq(running.map(({ class_id }) => class_id));
+  await reseat(scope, { classIds, sessionIds: idsOf(running) });
   return idsOf(running);
 }
 
@@ -140,7 +141,7 @@ export async function editSession(
 ): Promise<Session> {
   const session = await findSession(scope, id);
   await moveSession(scope, session, changes);
-  await reseat(scope, { classIds: [session.class_id] });
+  await reseat(scope, { classIds: [session.class_id], sessionIds: [id] });
   const moved = await getSession(scope, id);
   if ((await findClass(scope, moved.class_id)).date !== null) {
     await storeClass(scope, moved.class_id, { date: moved.date, start_time: moved.start_time });

@@ -70,7 +70,7 @@ export async function refreshSessions(
   before?: Term,
 ): Promise<LeftOut[]> {
   const layout = await layOutSessions(scope, term, classes, before);
-  await reseat(scope, { classIds: idsOf(classes), added: layout.added });
+  await reseat(scope, { classIds: idsOf(classes), sessionIds: layout.added, areNew: true });
   await forgetLostBookings(scope, layout.displaced);
   await removeStrays(scope, term, classes, layout.strays);
   return reviveBookings(scope, difference(idsOf(layout.revived), layout.displaced));

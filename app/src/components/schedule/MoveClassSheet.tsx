@@ -7,7 +7,7 @@ import { useBookings, useLeaving, useMoveBooking } from '../../data/bookings';
 import { allOf } from '../../data/cache';
 import { useClasses } from '../../data/classes';
 import { useMoney } from '../../data/sign-in';
-import { nameWithDay } from '../../utils/classes';
+import { nameWithDay, takesTermPlaces } from '../../utils/classes';
 import { shownName } from '../../utils/clients';
 import { dotted, formatWallTime } from '../../utils/format';
 import { CheckRow, Sheet, toast, Txt } from '../common';
@@ -58,7 +58,7 @@ export function MoveClassSheet({ booking, client, onClose }: Props): ReactElemen
         {({ classes, held, leaving }) => {
           const taken = held.filter(({ type }) => type === 'term').map((place) => place.class_id);
           const open = classes.filter(
-            ({ id, ended, date }) => !ended && !date && !taken.includes(id),
+            (each) => takesTermPlaces(each) && !taken.includes(each.id),
           );
           if (open.length === 0) return <Txt tone="secondary">{t('enrolment.move.none')}</Txt>;
           return (

@@ -4,7 +4,6 @@ import {
   type Day,
   MINUTE_MS,
   packApi,
-  type Register,
   registerApi,
   type Session,
 } from '@studio/core';

@@ -1,10 +1,14 @@
 import type { Compensation } from '@studio/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
 import type { BookingRow } from '../../db/tables/bookings';
 import { repayShares, takeBackShares } from '../money/prices';
+import { sessionsOfClasses } from '../schedule/sessions';
 import { exchangeMakeUps, giveMakeUps, makeUpsFor, undoMakeUps } from '../seats/make-ups';
-import { seatKey } from '../seats/seats';
+import { seatKey, seatsIn } from '../seats/seats';
 
 export interface TermSeat {
   session_id: string;
@@ -13,16 +17,23 @@ export interface TermSeat {
   ref_id: string;
 }
 
-/** The seats, booked or away, that live term places have in these sessions. */
-export function termSeatsIn(scope: Scope, sessionIds: readonly string[]): Promise<TermSeat[]> {
-  if (sessionIds.length === 0) return Promise.resolve([]);
+function livePlaces(scope: Scope): SelectQueryBuilder<Tables, 'bookings', BookingRow> {
   return scope.db
-    .selectFrom('seats')
-    .innerJoin('bookings', 'bookings.id', 'seats.booking_id')
-    .select(['seats.session_id', 'seats.client_id', 'bookings.id as ref_id'])
-    .where('seats.session_id', 'in', sessionIds)
-    .where((eb) => eb.and({ type: 'term', status: 'booked' }))
-    .execute();
+    .selectFrom('bookings')
+    .selectAll()
+    .where((eb) => eb.and({ type: 'term', status: 'booked' }));
+}
+
+/** The seats, booked or away, that live term places have in these sessions. */
+export async function termSeatsIn(scope: Scope, sessionIds: readonly string[]): Promise<TermSeat[]> {
+  const seats = await seatsIn(scope, sessionIds);
+  const bookingIds = uniq(seats.flatMap(({ booking_id }) => booking_id ?? []));
+  if (bookingIds.length === 0) return [];
+  const places = await livePlaces(scope).where('id', 'in', bookingIds).execute();
+  const isPlace = new Set(places.map(({ id }) => id));
+  return seats.flatMap(({ session_id, client_id, booking_id: ref_id }) =>
+    ref_id !== null && isPlace.has(ref_id) ? { session_id, client_id, ref_id } : [],
+  );
 }
 
 /** Nobody is compensated twice: money comes in place of an unspent make-up, or not at all. */
@@ -51,20 +62,14 @@ export async function undoCompensation(scope: Scope, sessionIds: readonly string
 }
 
 /** The live term places in these classes that have had no session which ran. */
-export function placesNeverTaught(scope: Scope, classIds: string[]): Promise<BookingRow[]> {
-  if (classIds.length === 0) return Promise.resolve([]);
-  const taught = scope.db
-    .selectFrom('sessions')
-    .innerJoin('seats', 'seats.session_id', 'sessions.id')
-    .select('seats.booking_id')
-    .where('sessions.class_id', 'in', classIds)
-    .where('cancelled_by', 'is', null)
-    .where('seats.booking_id', 'is not', null);
-  return scope.db
-    .selectFrom('bookings')
-    .selectAll()
-    .where('class_id', 'in', classIds)
-    .where((eb) => eb.and({ type: 'term', status: 'booked' }))
-    .where('id', 'not in', taught.$narrowType<{ booking_id: string }>())
-    .execute();
+export async function placesNeverTaught(scope: Scope, classIds: string[]): Promise<BookingRow[]> {
+  if (classIds.length === 0) return [];
+  const ran = (await sessionsOfClasses(scope, classIds)).filter(({ cancelled_by }) => !cancelled_by);
+  const seats = await seatsIn(
+    scope,
+    ran.map(({ id }) => id),
+  );
+  const taught = new Set(seats.map(({ booking_id }) => booking_id));
+  const places = await livePlaces(scope).where('class_id', 'in', classIds).execute();
+  return places.filter(({ id }) => !taught.has(id));
 }

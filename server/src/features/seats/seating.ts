@@ -6,16 +6,17 @@ import type { BookingRow } from '../../db/tables/bookings';
 import type { SessionRow } from '../../db/tables/schedule';
 import type { SeatRow } from '../../db/tables/seats';
 import { withdrawMakeUps } from './make-ups';
-import { SEAT_COLUMNS, seatKey, writeSeats } from './seats';
+import { seatKey, seatsIn, writeSeats } from './seats';
 
 type Timed = Pick<SessionRow, 'id' | 'class_id' | 'date' | 'starts_at' | 'cancelled_by'>;
 
 interface Change {
   classIds: readonly string[];
-  /** The clients whose bookings changed. Without it, the sessions did. */
+  /** When bookings changed: whose they are. */
   clientIds?: readonly string[];
-  /** Sessions that are new, and so have no seats yet. */
-  added?: readonly string[];
+  /** When sessions changed: which, and whether they are new and so have no seats yet. */
+  sessionIds?: readonly string[];
+  areNew?: boolean;
 }
 
 export interface SeatPlan {
@@ -78,7 +79,7 @@ async function withoutHistory(
 /** What must change for the seats to agree with the bookings and sessions. */
 export async function planSeats(
   scope: Scope,
-  { classIds, clientIds, added }: Change,
+  { classIds, clientIds, sessionIds, areNew = false }: Change,
 ): Promise<SeatPlan> {
   const { db } = scope;
   let bookingQuery = db.selectFrom('bookings').selectAll().where('class_id', 'in', classIds);
@@ -86,20 +87,21 @@ export async function planSeats(
   const bookings = await bookingQuery.execute();
   if (bookings.length === 0) return { save: [], remove: [], uncovered: [] };
 
-  const ofClasses = db.selectFrom('sessions').where('class_id', 'in', classIds);
-  const sessions = await ofClasses
+  let sessionQuery = db
+    .selectFrom('sessions')
     .select(['id', 'class_id', 'date', 'starts_at', 'cancelled_by'])
-    .execute();
-  let seatQuery = db
-    .selectFrom('seats')
-    .select(SEAT_COLUMNS)
-    .where('session_id', 'in', ofClasses.select('id'));
-  if (clientIds) seatQuery = seatQuery.where('client_id', 'in', clientIds);
-  const seats = await seatQuery.execute();
+    .where('class_id', 'in', classIds);
+  if (sessionIds) sessionQuery = sessionQuery.where('id', 'in', sessionIds);
+  const sessions = await sessionQuery.execute();
+  // By a list of ids: with a join, PostgreSQL loops over a studio that it has no statistics for.
+  const seats = await seatsIn(
+    scope,
+    sessions.map(({ id }) => id),
+    clientIds,
+  );
 
   const seatAt = new Map(seats.map((seat) => [seatKey(seat), seat]));
   const seated = new Set(seats.map(({ booking_id }) => booking_id));
-  const newSessions = new Set(added);
   const isNewPlace = ({ id, status }: BookingRow): boolean =>
     clientIds !== undefined && status === 'booked' && !seated.has(id);
   const sessionsOf = groupBy(sessions, 'class_id');
@@ -113,7 +115,7 @@ export async function planSeats(
       const seat = seatAt.get(seatKey(key));
       const seatedBy = seat && own.find(({ id }) => id === seat.booking_id);
       const claims = own.filter((booking) =>
-        hasClaim(booking, session, seatedBy, newSessions.has(session.id) || isNewPlace(booking)),
+        hasClaim(booking, session, seatedBy, areNew || isNewPlace(booking)),
       );
       const claim = maxBy(
         claims,
@@ -136,7 +138,7 @@ export async function planSeats(
 
 /** Brings seats in line after any change to bookings or sessions. */
 export async function reseat(scope: Scope, change: Change): Promise<void> {
-  if (change.classIds.length === 0) return;
+  if (change.classIds.length === 0 || change.sessionIds?.length === 0) return;
   const plan = await planSeats(scope, change);
   await writeSeats(scope, plan);
   await withdrawMakeUps(scope, plan.uncovered);

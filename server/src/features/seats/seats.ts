@@ -1,4 +1,4 @@
-import { chunk, groupBy, uniq } from 'lodash-es';
+import { chunk, groupBy, uniq, uniqBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { SeatRow } from '../../db/tables/seats';
@@ -59,17 +59,17 @@ async function removeSeats(scope: Scope, seats: readonly SeatKey[]): Promise<voi
 
 async function recount(scope: Scope, sessionIds: string[]): Promise<void> {
   const counts = await scope.db
-    .selectFrom('sessions')
-    .leftJoin('seats', 'seats.session_id', 'sessions.id')
+    .selectFrom('seats')
     .select(({ fn }) => [
-      'sessions.id',
+      'session_id as id',
       fn.countAll<number>().filterWhere('state', '=', 'booked').as('booked_count'),
       fn.countAll<number>().filterWhere('state', '=', 'held').as('held_count'),
     ])
-    .where('sessions.id', 'in', sessionIds)
-    .groupBy('sessions.id')
+    .where('session_id', 'in', sessionIds)
+    .groupBy('session_id')
     .execute();
-  await storeSeatCounts(scope, counts);
+  const empty = sessionIds.map((id) => ({ id, booked_count: 0, held_count: 0 }));
+  await storeSeatCounts(scope, uniqBy([...counts, ...empty], 'id'));
 }
 
 /** The only code that writes seats, and so the only cause of a change to a session's counts. */
