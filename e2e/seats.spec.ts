@@ -1,12 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-  accountApi,
-  bookingApi,
-  classApi,
-  seatApi,
-  sessionApi,
-  termApi,
-} from '@studio/core';
+import { accountApi, bookingApi, classApi, seatApi, sessionApi, termApi } from '@studio/core';
 
 import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange';
 import { button, openTab, press, pressEach, textbox } from './support/controls';
@@ -23,7 +16,7 @@ function tick(page: Page, day: string): Promise<void> {
   return page.getByRole('checkbox', { name: new RegExp(`^\\w+,? ${day}`) }).click();
 }
 
-test("a holiday earns make-ups, which are offered first, and she can come back", async ({
+test('a holiday earns make-ups, which are offered first, and she can come back', async ({
   page,
   api,
   signIn,
@@ -46,7 +39,11 @@ test("a holiday earns make-ups, which are offered first, and she can come back",
   await expect(page.getByRole('status')).toContainText('1 make-up earned');
 
   await press(page, /^Make-up, For Pilates, 17 Feb/);
-  await page.getByRole('dialog').getByRole('button', { name: /^Barre/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Barre/ })
+    .first()
+    .click();
   await expect(page.getByRole('radio', { name: 'Make-up' })).toBeChecked();
   await press(page, /^Book session/);
   await expect(button(page, /^Make-up, For/)).toBeHidden();
@@ -115,7 +112,11 @@ test('a one-off for one starts as private, and a pack holds several weeks', asyn
 
   await openClient(page, 'Zara');
   await pressEach(page, 'More', /^Book/);
-  await page.getByRole('dialog').getByRole('button', { name: /^Pilates/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Pilates/ })
+    .first()
+    .click();
   await tick(page, '17 Feb');
   await tick(page, '3 Mar');
   await expect(page.getByRole('checkbox', { name: /24 Feb/ })).toBeDisabled();

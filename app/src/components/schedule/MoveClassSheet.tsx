@@ -57,9 +57,7 @@ export function MoveClassSheet({ booking, client, onClose }: Props): ReactElemen
       <QueryView read={read} quiet>
         {({ classes, held, leaving }) => {
           const taken = held.filter(({ type }) => type === 'term').map((place) => place.class_id);
-          const open = classes.filter(
-            (each) => takesTermPlaces(each) && !taken.includes(each.id),
-          );
+          const open = classes.filter((each) => takesTermPlaces(each) && !taken.includes(each.id));
           if (open.length === 0) return <Txt tone="secondary">{t('enrolment.move.none')}</Txt>;
           return (
             <>

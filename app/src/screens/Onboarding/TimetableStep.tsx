@@ -61,7 +61,9 @@ function ClassEntry({ term, lastAdded, onAdded, onNext, ...frame }: EntryProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const classes = useClasses(term.id).data ?? [];
-  const editing = useClassForm(planClass(useToday(), lastAdded ? [...classes, lastAdded] : classes));
+  const editing = useClassForm(
+    planClass(useToday(), lastAdded ? [...classes, lastAdded] : classes),
+  );
   const { form } = editing;
   const { isDirty } = useFormState({ control: form.control });
   const { remove } = useClassRemoval();

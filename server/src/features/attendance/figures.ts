@@ -35,21 +35,29 @@ interface Turnout {
 async function taughtSessions(scope: Scope, filter: SessionFilter): Promise<SessionRow[]> {
   await requireReferences(scope, filter);
   const { term_id, class_id, client_id, from, to } = filter;
-  let sessions = matching(scope.db.selectFrom('sessions').selectAll(), { term_id, class_id })
-    .select((eb) =>
-      eb
-        .selectFrom('attendance')
-        .select((marks) => marks.fn.count<number>('present').as('count'))
-        .whereRef('attendance.session_id', '=', 'sessions.id')
-        .$asScalar()
-        .$notNull()
-        .as('marked'),
-    )
-    .where('date', '<=', to !== undefined && to < scope.today ? to : scope.today);
+  let sessions = matching(scope.db.selectFrom('sessions').selectAll(), {
+    term_id,
+    class_id,
+  }).select((eb) =>
+    eb
+      .selectFrom('attendance')
+      .select((marks) => marks.fn.count<number>('present').as('count'))
+      .whereRef('attendance.session_id', '=', 'sessions.id')
+      .$asScalar()
+      .$notNull()
+      .as('marked'),
+  );
   if (from) sessions = sessions.where('date', '>=', from);
   if (client_id) {
     const classes = scope.db.selectFrom('bookings').where('client_id', '=', client_id);
     sessions = sessions.where('class_id', 'in', classes.select('class_id'));
+  } else {
+    // Only here: for one client, SQLite would go by this and read every past session.
+    sessions = sessions.where(
+      'date',
+      '<=',
+      to !== undefined && to < scope.today ? to : scope.today,
+    );
   }
   if (!(term_id ?? class_id ?? client_id ?? from ?? to)) {
     const active = scope.db.selectFrom('terms').select('id').where('status', '=', 'active');

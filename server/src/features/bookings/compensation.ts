@@ -25,7 +25,10 @@ function livePlaces(scope: Scope): SelectQueryBuilder<Tables, 'bookings', Bookin
 }
 
 /** The seats, booked or away, that live term places have in these sessions. */
-export async function termSeatsIn(scope: Scope, sessionIds: readonly string[]): Promise<TermSeat[]> {
+export async function termSeatsIn(
+  scope: Scope,
+  sessionIds: readonly string[],
+): Promise<TermSeat[]> {
   const seats = await seatsIn(scope, sessionIds);
   const bookingIds = uniq(seats.flatMap(({ booking_id }) => booking_id ?? []));
   if (bookingIds.length === 0) return [];
@@ -64,7 +67,9 @@ export async function undoCompensation(scope: Scope, sessionIds: readonly string
 /** The live term places in these classes that have had no session which ran. */
 export async function placesNeverTaught(scope: Scope, classIds: string[]): Promise<BookingRow[]> {
   if (classIds.length === 0) return [];
-  const ran = (await sessionsOfClasses(scope, classIds)).filter(({ cancelled_by }) => !cancelled_by);
+  const ran = (await sessionsOfClasses(scope, classIds)).filter(
+    ({ cancelled_by }) => !cancelled_by,
+  );
   const seats = await seatsIn(
     scope,
     ran.map(({ id }) => id),
