@@ -4,6 +4,7 @@ import { accountApi, addMs, DAY_MS, HOUR_MS, messageApi, type MessageBatch } fro
 import { noop, range } from 'lodash-es';
 import { expect, test } from 'vitest';
 
+import { smtpGateway } from '../../gateways/messaging/smtp';
 import { type Api, apiCaller, START, useTestServer } from '../../testing';
 import {
   addWillingClients,
@@ -169,4 +170,17 @@ test('a studio sends 100 a day until it has bought or been granted credits', asy
   const granted = (await server.signUp(1)).api;
   const batch = await sendTo(granted, await addWillingClients(granted, 101), 'email');
   expect((await settled(granted, batch)).counts.sent).toBe(101);
+});
+
+test('hanging up, as a shutdown does, fails a send that the server is sitting on', async () => {
+  const release = holdReplies();
+  const gateway = smtpGateway(mail.url, 'classes@example.com');
+  const message = { id: randomUUID(), to: newEmail(), sender: 'Flow', subject: 'Hi', body: 'Hi' };
+  const sending = gateway.send({ ...message, channel: 'email' });
+  await expect.poll(() => mail.inbox, { timeout: 30_000 }).toHaveLength(1);
+
+  gateway.close?.();
+
+  await expect(sending).rejects.toMatchObject({ kind: 'passing' });
+  release();
 });
