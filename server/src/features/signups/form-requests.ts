@@ -22,11 +22,12 @@ async function endAbsence(scope: Scope, clientId: string, place: OpenPlace): Pro
 export async function askByForm(scope: Scope, clientId: string, place: OpenPlace): Promise<string> {
   const id = await askForPlace(scope, clientId, place);
   if (place.spaces_left === 0) return openStatusPage(scope, id, place, 'waiting');
-  const { term_id, booked } = await getRequest(scope, id);
+  const { term_id } = await getRequest(scope, id);
   if (!place.advertised || !(await booksAtOnce(scope, term_id, null))) {
     return openStatusPage(scope, id, place, 'pending');
   }
   await endAbsence(scope, clientId, place);
+  const { booked } = await getRequest(scope, id);
   await acceptRequest(asClient(scope), id, { notify: !booked });
   if (!booked) await recordChange(scope, clientId, 'booked', place);
   return openStatusPage(scope, id, place, 'booked');

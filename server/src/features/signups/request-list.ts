@@ -77,15 +77,16 @@ function requestView(scope: Scope, row: NamedRow, queue: Queue | undefined): Sig
   const forTerm = row.session_id === null ? queue?.place : undefined;
   const places_left = session ? spacesLeft(session) : (forTerm?.room ?? 0);
   const hasMoved = session && (session.date !== date || session.start_time !== start_time);
+  const isAway = session && queue?.seatIn(session.id, row)?.state === 'away';
   return {
     ...asItStands(row, queue),
     ...(queue ? standingOf(row, queue) : OUT_OF_THE_QUEUE),
     client_name: fullName(row),
-    price: decimal(scope, session?.drop_in_price ?? forTerm?.price ?? 0),
+    price: decimal(scope, isAway ? 0 : (session?.drop_in_price ?? forTerm?.price ?? 0)),
     places_left,
     full: places_left === 0 && !holdsSeats(row),
     cancelled: row.reason === 'cancelled' || Boolean(session?.cancelled_by),
-    booked: queue?.hasPlace(row) ?? false,
+    booked: !isAway && (queue?.hasPlace(row) ?? false),
     first_asked: hasMoved && date !== null ? { date, start_time } : null,
     offer: holdsSeats(row) ? { told_at, expires_at } : null,
     needs_credit: stage === 'needs_credit',

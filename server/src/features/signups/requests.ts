@@ -4,9 +4,11 @@ import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { SignupRow } from '../../db/tables/signups';
 import { conflict, invalid, type Refusal } from '../../refusal';
+import { comeBack } from '../attendance/absences';
 import { createBooking } from '../bookings/book';
 import { getTerm, requireOpen } from '../schedule/terms';
 import { termPlaces } from '../seats/availability';
+import { seatOf } from '../seats/seats';
 import { sendNotice } from './notices';
 import { endRequest } from './outcomes';
 import { ownWayToPay } from './own/paying';
@@ -31,6 +33,10 @@ async function bookSingle(
 ): Promise<void> {
   const { client_id, pays_with, stage } = request;
   const { book_as, amount, override_capacity } = acceptance;
+  if ((await seatOf(scope, session_id, client_id))?.state === 'away') {
+    await comeBack(scope, session_id, { client_id, override_capacity });
+    return;
+  }
   const clientChose = scope.byClient
     ? stage !== null
     : pays_with !== null || stage === 'needs_credit';

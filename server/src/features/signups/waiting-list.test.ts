@@ -345,3 +345,15 @@ describe('next term by invitation', () => {
     },
   );
 });
+
+it('brings back, at no price, someone who asks for a session that they are away from', async () => {
+  const client_id = String(full.clients[0]?.id);
+  await api(seatApi.away, { id: first.id, body: { client_id } });
+  const request = await api(signupApi.create, { body: { client_id, session_id: first.id } });
+  expect(request).toMatchObject({ booked: false, price: '0.00' });
+
+  const accepted = await api(signupApi.accept, { id: request.id, body: {} });
+  expect(accepted).toMatchObject({ status: 'accepted', booked: true });
+  expect(await api(sessionApi.get, { id: first.id })).toMatchObject({ booked_count: 2 });
+  expect((await api(seatApi.makeUps, { query: { client_id } })).items).toEqual([]);
+});
