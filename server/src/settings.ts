@@ -33,6 +33,7 @@ const environment = z.object({
     .refine((url) => /^\w+:\/\/[^/?#]+\/?$/.test(url), 'must have no path')
     .overwrite((url) => url.replace(/\/$/, ''))
     .optional(),
+  PRIVACY_URL: webAddress.optional(),
   TRUST_PROXY: z
     .string()
     .refine(
@@ -86,6 +87,7 @@ export const SETTING_HELP: Record<keyof Settings, string> = {
   DATA_DIR: 'folder of the SQLite database (./data)',
   DATABASE_URL: 'use this PostgreSQL database instead',
   PUBLIC_URL: 'origin that public links point to',
+  PRIVACY_URL: 'your own privacy policy, in place of the built-in page',
   TRUST_PROXY: 'addresses of the reverse proxies in front',
   SMTP_URL: 'mail server; without it, sign-in codes are printed here',
   MAIL_FROM: 'sender of email',

@@ -24,8 +24,9 @@ const SECTIONS: Record<string, string[]> = {
   ],
 };
 
-export const privacyRoutes: PageRoutes = (app) => {
+export const privacyRoutes: PageRoutes = (app, { settings }) => {
   app.get(PRIVACY_PATH, { schema: { hide: true } }, (_request, reply) => {
+    if (settings.PRIVACY_URL) return reply.redirect(settings.PRIVACY_URL);
     const policy = (
       <main>
         <h1>Privacy</h1>
