@@ -1,8 +1,10 @@
 import {
+  addMs,
   type Alert,
   alertApi,
   attendanceApi,
   clientApi,
+  DAY_MS,
   type Form,
   formApi,
   type FormResponse,
@@ -12,6 +14,8 @@ import { omit } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 
 import { addClassToday, type Api, useTestServer } from '../../testing';
+import { connectAssistant } from '../../testing/assistant';
+import { blankDeletedClients } from '../../workflows/blanking';
 
 const server = await useTestServer();
 const KNEE = { label: 'Injuries or conditions', answer: 'Left knee' };
@@ -93,7 +97,7 @@ test('only a yes/no or text question can be flagged', async () => {
   });
 });
 
-test('alerts go with their response, and leave the list with their client', async () => {
+test('alerts go with their response, and are erased with their client', async () => {
   const { id } = await answer({ injuries: 'Left knee' });
   await answer({ doctor: true });
   await api(formApi.removeResponse, { id });
@@ -101,4 +105,17 @@ test('alerts go with their response, and leave the list with their client', asyn
   expect((await api(alertApi.list, { query: {} })).items).toEqual([{ ...DOCTOR, client_id: amy }]);
   await api(clientApi.remove, { id: amy });
   expect((await api(alertApi.list, { query: {} })).items).toEqual([]);
+
+  const { store, clock } = server.services;
+  await blankDeletedClients(store, addMs(clock(), 31 * DAY_MS));
+  const left = store.shared.selectFrom('alerts').selectAll().where('studio_id', '=', form.studio_id);
+  expect(await left.execute()).toEqual([]);
+});
+
+test('an assistant that reads the register sees no alert', async () => {
+  await answer({ injuries: 'Left knee' });
+  const assistant = await connectAssistant(api);
+  const read = JSON.stringify(await assistant.use('session_attendance', { session_id: sessionId }));
+  expect(read).toContain('Amy');
+  expect(read).not.toMatch(/knee|alert/);
 });
