@@ -170,7 +170,7 @@ test('a studio of 8 classes and 120 clients runs a whole term and starts the nex
     await setClock('2027-05-05T09:00:00.000Z');
     await page.goto('/app/');
     await expect(page.getByText('Spring has ended.')).toBeVisible();
-    await press(page, 'Start next term');
+    await press(page, /^Start next term/);
     await press(page, /^Who is coming back/);
     await page.getByRole('searchbox').fill('Maya');
     await row(page, 'Maya').click();

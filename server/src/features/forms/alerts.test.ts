@@ -108,7 +108,10 @@ test('alerts go with their response, and are erased with their client', async ()
 
   const { store, clock } = server.services;
   await blankDeletedClients(store, addMs(clock(), 31 * DAY_MS));
-  const left = store.shared.selectFrom('alerts').selectAll().where('studio_id', '=', form.studio_id);
+  const left = store.shared
+    .selectFrom('alerts')
+    .selectAll()
+    .where('studio_id', '=', form.studio_id);
   expect(await left.execute()).toEqual([]);
 });
 
