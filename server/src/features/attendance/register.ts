@@ -49,7 +49,7 @@ export async function registerOf(scope: Scope, session: SessionRow): Promise<Reg
     .execute();
 
   const alerts = await alertsOf(scope, clientIds);
-  const wasBroughtIn = await broughtInTo(scope, session.class_id);
+  const wasBroughtIn = await broughtInTo(scope, session);
   const markOf = keyBy(marks, 'client_id');
   const listed = clients.flatMap((client): RegisterEntry | [] => {
     const booking = bookingOf[client.id];

@@ -55,10 +55,15 @@ test('registers come a bounded page at a time, for a bounded run of days', async
 
 test('a studio that moves in mid-term has no past registers to take, and only newcomers are new', async () => {
   const { api } = await server.signUp();
-  const { session, template } = await addClassToday(api, { enrolled: 2 });
+  const { session, template, clients } = await addClassToday(api, {
+    enrolled: 2,
+    start_time: '08:30',
+  });
   const { id } = await addClient(api, { first_name: 'Zoe', source: 'self' });
   await api(bookingApi.enrol, { id: template.id, body: { client_ids: [id] } });
   expect((await api(registerApi.unmarked)).items).toEqual([]);
+  const body = { session_id: session.id, client_id: String(clients[0]?.id), present: true };
+  await api(attendanceApi.mark, { body });
   const { entries } = await api(attendanceApi.register, { id: session.id });
   expect(entries.map(({ first_visit }) => first_visit)).toEqual([false, false, true]);
 });
