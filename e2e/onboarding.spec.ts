@@ -1,6 +1,6 @@
 import { accountApi, classApi, sessionApi, termApi } from '@studio/core';
 
-import { press, textbox } from './support/controls';
+import { button, press, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('the wizard leaves a term ready to teach, through Back and a restart', async ({
@@ -40,6 +40,13 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   await page.getByRole('radio', { name: 'Friday' }).click();
   await press(page, 'Continue');
   await expect(page.getByText('Step 4 of 4')).toBeVisible();
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Import a spreadsheet');
+  const buffer = Buffer.from('Name\nBen Brook');
+  await (await chooser).setFiles({ name: 'clients.csv', mimeType: 'text/csv', buffer });
+  await expect(button(page, 'Import 1 client')).toBeVisible();
+  await expect(button(page, 'Finish')).toBeHidden();
+  await press(page, 'Close this file');
   await press(page, 'Add by hand');
   await textbox(page, 'First name').fill('Amy');
   await press(page, 'Save');

@@ -1,5 +1,5 @@
 import type { ImportResult } from '@studio/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,14 +15,22 @@ import { SpreadsheetRows } from './SpreadsheetRows';
 import { useAddressBook } from './useAddressBook';
 import { useSpreadsheet } from './useSpreadsheet';
 
+interface Props {
+  onDone?: () => void;
+  /** True from when a file is picked, or contacts are imported, until the import is left. */
+  onUnderWay?: (isUnderWay: boolean) => void;
+}
+
 /** The whole import, as the body of a `<Screen scroll={false}>`. */
-export function ContactImporter({ onDone }: { onDone?: () => void }): ReactElement {
+export function ContactImporter({ onDone, onUnderWay }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clients = useClients();
   const { book, retry } = useAddressBook();
   const spreadsheet = useSpreadsheet();
   const [result, setResult] = useState<ImportResult>();
+  const isUnderWay = Boolean(result ?? spreadsheet.open) || spreadsheet.busy;
+  useEffect(() => onUnderWay?.(isUnderWay), [onUnderWay, isUnderWay]);
   const settings = { label: t('intake.openSettings'), onPress: () => void openSystemSettings() };
   const byHand = { label: t('intake.byHand'), onPress: () => navigation.navigate('ClientEditor') };
   const fromFile = {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -13,8 +13,9 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
   const { t } = useTranslation();
   const count = useClients().data?.length ?? 0;
   const hasClients = count > 0;
-  // Under a phone's contacts, Finish would be mistaken for Import. A browser lists none.
-  const offersFinish = hasClients || Platform.OS === 'web';
+  const [isImporting, setImporting] = useState(false);
+  // Under a list of ticked names, Finish would be mistaken for Import. A browser lists no contacts.
+  const offersFinish = !isImporting && (hasClients || Platform.OS === 'web');
   const update = useUpdateStudio();
   const finish = (): void => void update.run({ body: { onboarded: true } });
 
@@ -24,10 +25,10 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
       title={t('onboarding.clients.title')}
       scroll={false}
       busy={update.busy}
-      onSkip={hasClients ? undefined : finish}
+      onSkip={hasClients || isImporting ? undefined : finish}
       onContinue={offersFinish ? finish : undefined}
     >
-      {hasClients && (
+      {hasClients && !isImporting && (
         <View style={[layout.column, styles.added]}>
           <Notice
             tone="good"
@@ -36,7 +37,7 @@ export function ClientsStep(frame: Omit<StepProps, 'onNext'>): ReactElement {
           />
         </View>
       )}
-      <ContactImporter onDone={finish} />
+      <ContactImporter onDone={finish} onUnderWay={setImporting} />
     </StepScreen>
   );
 }

@@ -41,26 +41,28 @@ export function StepScreen({ step, onSkip, onContinue, busy, ...screen }: Props)
         </View>
       }
       footer={
-        <View style={layout.row}>
-          {onSkip && (
-            <ActionButton
-              kind="outlined"
-              label={t('common.skip')}
-              disabled={busy}
-              onPress={onSkip}
-              style={!onContinue && layout.fill}
-            />
-          )}
-          {onContinue && (
-            <ActionButton
-              kind="main"
-              label={t(step === STEP_COUNT ? 'onboarding.finish' : 'common.continue')}
-              busy={busy}
-              onPress={onContinue}
-              style={layout.fill}
-            />
-          )}
-        </View>
+        (onSkip ?? onContinue) && (
+          <View style={layout.row}>
+            {onSkip && (
+              <ActionButton
+                kind="outlined"
+                label={t('common.skip')}
+                disabled={busy}
+                onPress={onSkip}
+                style={!onContinue && layout.fill}
+              />
+            )}
+            {onContinue && (
+              <ActionButton
+                kind="main"
+                label={t(step === STEP_COUNT ? 'onboarding.finish' : 'common.continue')}
+                busy={busy}
+                onPress={onContinue}
+                style={layout.fill}
+              />
+            )}
+          </View>
+        )
       }
     />
   );
