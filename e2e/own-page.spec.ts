@@ -37,7 +37,7 @@ test("one client can't come, another takes the place, and the open register foll
   await tap(amyPhone, 'button', "I can't come");
   await expect(amyPhone.getByRole('status')).toContainText("you can't come to Pilates");
 
-  await expect(tonight).toContainText('1 left');
+  await expect(tonight).toContainText('1 place left');
   await tap(zaraPhone, 'link', /^Book: Pilates on Wed 10 Feb/);
   await tap(zaraPhone, 'button', 'Book this class');
   await expect(zaraPhone.getByRole('status')).toContainText('You are booked for Pilates');

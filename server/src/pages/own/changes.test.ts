@@ -247,6 +247,7 @@ it('shows a place in the queue, then the offer, which is theirs alone to answer'
     status: 'not_booked',
   });
   expect([await stateOf(zara, at(later)), await pendingRequests(api)]).toEqual(['booked', []]);
+  expect(await yves.html(`?about=${at(later)}`)).toContain('That place is not booked for you.');
 });
 
 it('offers nothing new while the schedule is off, or from a private class', async () => {

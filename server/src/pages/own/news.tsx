@@ -31,9 +31,12 @@ function outcome(view: View, { sessions, requests, wallet }: Overview, id: strin
   if (request?.waiting) return `You are on the waiting list for ${request.name}.`;
   if (request) return `Thank you. ${view.studio.name} will confirm your place in ${request.name}.`;
   const term = sessions.find(({ class_id, type }) => class_id === id && type === 'term');
-  if (term) return `You are booked for ${term.name} this term.`;
+  if (term) return `You have a term place in ${term.name}, from ${view.formats.date(term.date)}.`;
   const session = sessions.find((each) => each.id === id);
-  if (!session) return 'You are not booked for that class.';
+  if (!session) {
+    const others = sessions.length > 0 ? ' Your other classes stay as they are.' : '';
+    return `That place is not booked for you.${others}`;
+  }
   if (session.state === 'booked') return `You are booked for ${named(view, session)}.`;
   if (session.state === 'cancelled') return `${named(view, session)} is cancelled.`;
   const makeUp = wallet.makeUps.find(({ session_id }) => session_id === id);

@@ -4,7 +4,7 @@ import type { JSX } from 'preact';
 import type { OwnSession } from '../../features/signups/own/overview';
 import { type Wallet, waysToPay } from '../../features/signups/own/paying';
 import type { ClassSession } from '../../features/signups/own/sessions';
-import { Row, type View } from './shell';
+import { counted, Row, type View } from './shell';
 
 const FEW_SPACES = 3;
 
@@ -37,7 +37,12 @@ function SessionLink({ view, session, label, filled }: LinkProps): JSX.Element {
 
 export function SpacesPill({ left }: { left: number }): JSX.Element {
   if (left === 0) return <span class="pill">Full</span>;
-  return <span class={left > FEW_SPACES ? 'pill good' : 'pill warning'}>{left} left</span>;
+  // Beside a make-up or a pack, a bare "3 left" would count those.
+  return (
+    <span class={left > FEW_SPACES ? 'pill good' : 'pill warning'}>
+      {counted(left, 'place', 'places')} left
+    </span>
+  );
 }
 
 function StatePill({ session }: { session: OwnSession }): JSX.Element | null {
