@@ -47,6 +47,7 @@ test('a holiday earns make-ups, which are offered first, and she can come back',
   await expect(page.getByRole('radio', { name: 'Make-up' })).toBeChecked();
   await press(page, /^Book session/);
   await expect(button(page, /^Make-up, For/)).toBeHidden();
+  await expect(button(page, /^Barre, Make-up · /)).toBeVisible();
 
   await press(page, /^Coming to Pilates on .*24 Feb/);
   await expect(page.getByRole('status')).toContainText('Back on Pilates');
@@ -80,6 +81,7 @@ test('cancelling shows the sums and says them, and restoring undoes it', async (
   expect(await owed()).toEqual(['77.00', '77.00', '77.00', '0.00']);
 
   await press(page, 'Back');
+  await pressEach(page, 'Restore this session', 'Leave it cancelled');
   await press(page, 'Restore this session');
   await press(page, /^Restore this session, Uses 1 credit/);
   await press(page, 'Not now');

@@ -21,8 +21,11 @@ export function CompensationChoice({ sums, first, onChange }: Props): ReactEleme
   const money = useMoney();
   const [chosen, setChosen] = useState(first);
   const total = money(sums.money);
+  const someHaveOne = sums.make_ups > 0 && sums.make_ups < sums.term_clients;
   const details = {
-    make_up: t('schedule.compensate.makeUps', { count: sums.make_ups }),
+    make_up: t(`schedule.compensate.${someHaveOne ? 'makeUpsForRest' : 'makeUps'}`, {
+      count: sums.make_ups,
+    }),
     money:
       sums.money_each !== null && sums.term_clients > 1
         ? t('schedule.compensate.moneyEach', { each: money(sums.money_each), total })

@@ -78,6 +78,7 @@ test('keeps its key through Retry and through pressing again, until it succeeds'
 test('a full class asks to override, and a repeat after a time-out sends the same body', async () => {
   const { writes, keys } = await open(full, failure.timeout());
   await press('Enrol');
+  await screen.findByText('Not enough room');
   await press('Book anyway');
   await screen.findByText('Retry');
   await press('Cancel');

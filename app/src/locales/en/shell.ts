@@ -10,7 +10,7 @@ export const shell = {
     retryTitle: 'That did not finish',
     retry: 'Retry',
     refusedTitle: 'That did not go through',
-    fullTitle: 'The class is full',
+    fullTitle: 'Not enough room',
     override: 'Book anyway',
   },
   read: {

@@ -76,7 +76,7 @@ export const signups = {
     how: 'How they come back',
     book: 'Book them',
     invite: 'Invite them',
-    whoDetail: 'Held until they answer',
+    whoDetail: 'Held until the date to reply by',
     replyBy: 'Reply by',
     by: 'reply by {{day}}',
     cost: 'Free now, then up to {{cost}}',

@@ -41,7 +41,7 @@ export function ClientBookings({ client }: { client: Client }): ReactElement {
               title={template && !session_date ? nameWithDay(template) : name}
               stripe={classColour(name)}
               detail={dotted(
-                t(`clients.types.${booking.type}`),
+                t(booking.make_up ? 'absences.makeUp' : `clients.types.${booking.type}`),
                 session_date ? formatDay(session_date) : booking.term_name,
               )}
               onPress={() => navigation.navigate('Class', { classId: booking.class_id })}

@@ -1,0 +1,29 @@
+import type { CancellationSums } from '@studio/core';
+import { screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../testing/render';
+import { CompensationChoice } from './CompensationChoice';
+
+const SUMS: CancellationSums = {
+  sessions: 1,
+  marks: 0,
+  term_clients: 4,
+  make_ups: 4,
+  money: '32.00',
+  money_each: '8.00',
+  single_bookings: 0,
+  places_ended: 0,
+  price_dropped: '0.00',
+  client_ids: [],
+};
+
+it.each([
+  [4, '4 make-ups in all'],
+  [3, '3 in all, as some have had one for it'],
+  [0, 'They have one already'],
+])('explains %i make-ups for four term clients', async (make_ups, detail) => {
+  await renderScreen(
+    <CompensationChoice sums={{ ...SUMS, make_ups }} first="make_up" onChange={jest.fn()} />,
+  );
+  expect(await screen.findByText(detail)).toBeTruthy();
+});
