@@ -51,23 +51,26 @@ async function contents(db: AnyDb, tables: TableMetadata[]): Promise<Record<stri
   return found;
 }
 
-async function installReleased() {
+async function installReleased(version: string) {
   const DATABASE_URL = await newDatabaseUrl();
   const { folder, run, start } = install({ DATABASE_URL });
   if (DATABASE_URL === undefined) {
-    writeFileSync(join(folder, 'released.db'), released('0.1.0.db'));
+    writeFileSync(join(folder, 'released.db'), released(`${version}.db`));
     await run(['restore', 'released.db']);
   } else {
-    await runOnPostgres(DATABASE_URL, released('0.1.0.sql').toString());
+    await runOnPostgres(DATABASE_URL, released(`${version}.sql`).toString());
   }
   return { settings: { DATABASE_URL, DATA_DIR: folder }, run, start };
 }
 
-it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
-  const { settings, run, start } = await installReleased();
+it.each([
+  { version: '0.1.0', people: 40, marks: 145, total: '3867.00' },
+  { version: '0.2.0', people: 39, marks: 167, total: '3887.00' },
+])('opens the sample studio as $version wrote it, whole', async ({ version, ...sample }) => {
+  const { settings, run, start } = await installReleased(version);
   const tables = await inspect(settings, (db) => db.introspection.getTables());
   const before = await inspect(settings, (db) => contents(db, tables));
-  expect(before.clients).toHaveLength(40);
+  expect(before.clients).toHaveLength(sample.people);
   // It migrates the database, and does none of a server's housekeeping.
   expect(await run(['audit'])).toContain('Studios audited: 1. Mismatches: 0.');
   expect(await inspect(settings, (db) => contents(db, tables))).toEqual(before);
@@ -77,16 +80,16 @@ it('opens the sample studio as release 0.1.0 wrote it, whole', async () => {
   const api = apiCaller(url, token);
   expect(studio).toMatchObject({ name: 'Willow Pilates', credit_balance: 85 });
   const clients = (await api(clientApi.list, { query: {} })).items;
-  expect(clients).toHaveLength(40);
+  expect(clients).toHaveLength(sample.people);
   const stored = await inspect(settings, (db) =>
     db.selectFrom('clients').select('search_text').orderBy('sort_name').orderBy('id').execute(),
   );
   expect(stored).toEqual(clients.map((client) => ({ search_text: searchText(client) })));
-  expect((await api(attendanceApi.list, { query: { limit: 500 } })).items).toHaveLength(145);
+  expect((await api(attendanceApi.list, { query: { limit: 500 } })).items).toHaveLength(sample.marks);
   expect((await api(alertApi.list, { query: {} })).items).toHaveLength(9);
   const questions = (await api(formApi.list, { query: {} })).items.flatMap(({ fields }) => fields);
   expect(questions.filter(({ flag }) => flag)).toHaveLength(3);
-  expect(await api(revenueApi.report, { query: {} })).toMatchObject({ total: '3867.00' });
+  expect(await api(revenueApi.report, { query: {} })).toMatchObject({ total: sample.total });
 });
 
 /** What the sample lacks: paid drop-ins that lost their session, beside debts and a waived pack. */
@@ -103,7 +106,7 @@ const CHANGED_PLANS = [
 ];
 
 it('keeps each month, and each debt net of what was to be refunded, as accounts', async () => {
-  const { settings, run } = await installReleased();
+  const { settings, run } = await installReleased('0.1.0');
   const rowsOf = async (query: string): Promise<unknown[]> =>
     (await inspect(settings, (db) => sql.raw(query).execute(db))).rows;
   const figures = async (held: string): Promise<unknown[][]> => [
