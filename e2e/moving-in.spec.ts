@@ -24,7 +24,7 @@ test('imports a spreadsheet into a class as already paid, and exports it all', a
   await signIn();
   await openTab(page, 'Clients');
   const chooser = page.waitForEvent('filechooser');
-  await pressEach(page, 'Import contacts', 'Import a spreadsheet');
+  await pressEach(page, 'Import contacts', 'Import Excel or CSV');
   const buffer = Buffer.from(SPREADSHEET);
   await (await chooser).setFiles({ name: 'clients.csv', mimeType: 'text/csv', buffer });
   await expect(page.getByRole('checkbox', { name: /Matches Amy Adams/ })).not.toBeChecked();

@@ -41,7 +41,7 @@ test('the wizard leaves a term ready to teach, through Back and a restart', asyn
   await press(page, 'Continue');
   await expect(page.getByText('Step 4 of 4')).toBeVisible();
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Import a spreadsheet');
+  await press(page, 'Import Excel or CSV');
   const buffer = Buffer.from('Name\nBen Brook');
   await (await chooser).setFiles({ name: 'clients.csv', mimeType: 'text/csv', buffer });
   await expect(button(page, 'Import 1 client')).toBeVisible();

@@ -91,7 +91,7 @@ const writers = new LRUCache<string, Omit<Formats, 'instant' | 'zone'>, Region>(
 
 export function formatsFor(region: Region): Formats {
   const { country, currency, currency_digits, timezone } = region;
-  const write = writers.memo(`${country} ${currency} ${currency_digits}`, { context: region });
+  const write = writers.memo([country, currency, currency_digits].join(), { context: region });
   return {
     ...write,
     instant(instant) {

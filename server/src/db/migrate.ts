@@ -2,7 +2,7 @@ import { Migrator, sql } from 'kysely';
 import { intersection, mapValues } from 'lodash-es';
 
 import type { Engine } from './engine';
-import type { Migration, MigrationTools, UntypedDb } from './migration';
+import type { MigrationTools, UntypedDb } from './migration';
 import { migrations } from './migrations';
 
 async function columnsOf(db: UntypedDb, table: string): Promise<string[]> {
@@ -34,11 +34,7 @@ function toolsFor(db: UntypedDb, { upgrades }: Engine): MigrationTools {
 }
 
 /** Runs the steps that the database has not had, all or none. */
-export async function migrate(
-  db: UntypedDb,
-  engine: Engine,
-  steps: Record<string, Migration> = migrations,
-): Promise<void> {
+export async function migrate(db: UntypedDb, engine: Engine, steps = migrations): Promise<void> {
   const runnable = mapValues(steps, (step) => ({
     async up(transaction: UntypedDb): Promise<void> {
       const tools = toolsFor(transaction, engine);

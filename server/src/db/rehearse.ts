@@ -8,7 +8,7 @@ class Finished<Result> extends Error {
 
 /** Runs `work` under the studio's lock, then rolls it back: nothing is kept or announced. */
 export function rehearse<Result>(
-  store: Store,
+  store: Pick<Store, 'write'>,
   studioId: string,
   work: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {

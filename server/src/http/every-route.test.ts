@@ -156,7 +156,7 @@ async function storedOnceSent(account: TestAccount & { ids: Ids }): Promise<stri
 function rollBackEveryWrite(): { finished: number } {
   const { store } = server.services;
   const writes = { finished: 0 };
-  const real = { write: store.write.bind(store) } as typeof store;
+  const real = { write: store.write.bind(store) };
   const spy = vi.spyOn(store, 'write').mockImplementation((studioId, work) =>
     rehearse(real, studioId, async (scope) => {
       const result = await work(scope);

@@ -100,9 +100,12 @@ const NEEDS: Record<string, (studio: Furnished) => Fix | Promise<Fix>> = {
   'POST /billing/quote': ({ ids }) =>
     changed({ body: { path: `/bookings/${String(ids.booking)}/cancel` } }),
   'POST /billing/receipts': async ({ studio }) => {
-    const signed = { app_store: await apple.receipt(studio.id), play: play.receipt(studio.id) };
+    const signed: Record<string, unknown> = {
+      app_store: await apple.receipt(studio.id),
+      play: play.receipt(studio.id),
+    };
     return (request) => ({
-      body: (signed[bodyOf(request).store as 'play'] as unknown) ?? request.body,
+      body: signed[String(bodyOf(request).store)] ?? request.body,
     });
   },
   'POST /billing/app-store-notifications': async ({ studio }) =>

@@ -11,7 +11,7 @@ import {
 } from '@studio/core';
 import { describe, expect, it } from 'vitest';
 
-import { addClass, addClassToday, addClient, addDraftTerm, START, useTestServer } from '../testing';
+import { addClass, addClassToday, addClient, addDraftTerm, useTestServer } from '../testing';
 
 const server = await useTestServer();
 

@@ -39,7 +39,7 @@ async function pick(file: object | null, answer: () => SheetPreview): Promise<un
     server.on(contactApi.import, () => ({ items: [aClient()], flagged: [] })),
   ];
   await renderScreen(<ContactImporter />);
-  fireEvent.press(await screen.findByRole('button', { name: 'Import a spreadsheet' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Import Excel or CSV' }));
   return sent;
 }
 
@@ -80,6 +80,6 @@ it('sends nothing that is over the limit', async () => {
 
 it('does nothing when she backs out of the picker', async () => {
   const [previews] = await pick(null, () => PREVIEW);
-  expect(await screen.findByRole('button', { name: 'Import a spreadsheet' })).toBeTruthy();
+  expect(await screen.findByRole('button', { name: 'Import Excel or CSV' })).toBeTruthy();
   expect(previews).toEqual([]);
 });

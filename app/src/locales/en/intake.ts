@@ -30,7 +30,7 @@ export const intake = {
     enrol: 'Enrol them in a class',
   },
   sheet: {
-    pick: 'Import a spreadsheet',
+    pick: 'Import Excel or CSV',
     close: 'Close this file',
     failed: 'That file was not read',
     unopened: 'The file could not be opened. If it is kept online, download it first.',

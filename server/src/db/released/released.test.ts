@@ -85,7 +85,9 @@ it.each([
     db.selectFrom('clients').select('search_text').orderBy('sort_name').orderBy('id').execute(),
   );
   expect(stored).toEqual(clients.map((client) => ({ search_text: searchText(client) })));
-  expect((await api(attendanceApi.list, { query: { limit: 500 } })).items).toHaveLength(sample.marks);
+  expect((await api(attendanceApi.list, { query: { limit: 500 } })).items).toHaveLength(
+    sample.marks,
+  );
   expect((await api(alertApi.list, { query: {} })).items).toHaveLength(9);
   const questions = (await api(formApi.list, { query: {} })).items.flatMap(({ fields }) => fields);
   expect(questions.filter(({ flag }) => flag)).toHaveLength(3);
