@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/common';
 import { quoteNote } from '../../components/credits/quoteNote';
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
-import { foresee, warningsOf } from '../../components/schedule/foresee';
+import { editedIn, foresee, warningsOf } from '../../components/schedule/foresee';
 import { listDays, offerMessage } from '../../components/schedule/tellBooked';
 import type { TermEditing, TermValues } from '../../components/schedule/useTermForm';
 import { planned } from '../../data/credits';
@@ -22,7 +22,7 @@ export function useTermChange({
   const today = useToday();
 
   return async ({ id, name, status }, changes) => {
-    const edit = { term_id: id, changes };
+    const edit = { term_id: id, changes: editedIn(form, changes) };
     const effects = await foresee(fetchEffects(edit), form);
     if (effects === undefined) return;
     const { added, removed, bookings_lost, term_status, client_ids } = effects;
@@ -47,7 +47,7 @@ export function useTermChange({
             title: t('terms.change.title', { name }),
             message: sentences.join(' '),
             confirmLabel: t('terms.change.confirm'),
-            confirmNote: quoteNote(planned(termApi.update, { id, body: changes })),
+            confirmNote: quoteNote(planned(termApi.update, { id, body: edit.changes })),
           });
     if (sentences.length > 0 && !(await confirm())) return;
     if (!(await save(changes))) return;
