@@ -5,6 +5,7 @@ import {
   READY_MADE_INTAKE,
   registerApi,
   seatApi,
+  signupApi,
 } from '@studio/core';
 
 import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange';
@@ -102,6 +103,26 @@ test('a row shows alerts and the whole balance with no signal, a walk-in’s too
   await expect(page.getByText('Left knee')).toBeHidden();
   const { entries } = await api(attendanceApi.register, { id: session.id });
   expect(entries.map(({ alerts }) => alerts.length)).toEqual([0, 1]);
+});
+
+test('a walk-in takes a held seat only after a warning, and its holder keeps her turn', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session, clients } = await addClassToday(api, { enrolled: 1, capacity: 1 });
+  const { id: client_id } = await addClient(api, { first_name: 'Wendy' });
+  await addClient(api, { first_name: 'Zoe', last_name: 'Young' });
+  await api(signupApi.create, { body: { client_id, session_id: session.id } });
+  await api(seatApi.away, { id: session.id, body: { client_id: String(clients[0]?.id) } });
+  await signIn();
+  await openRegister(page);
+  await pressEach(page, 'Add drop-in', /^Zoe Young/, /^Add and mark present/);
+  await expect(page.getByText('The last place is held')).toBeVisible();
+  await press(page, 'Book anyway');
+  await expect
+    .poll(async () => (await api(signupApi.list, { query: {} })).items)
+    .toMatchObject([{ status: 'pending', offer: null, position: 1 }]);
 });
 
 test('the grid and the class filter include unsent marks, with no signal', async ({

@@ -20,6 +20,7 @@ test('a form is built with its questions in the chosen order', async ({ page, ap
   await page.getByRole('textbox', { name: 'Title' }).fill('Workshop');
   await page.getByRole('button', { name: 'Add a question' }).click();
   await page.getByRole('textbox', { name: 'Question 1' }).fill('Any injuries?');
+  await page.getByRole('switch', { name: 'Health alert' }).click();
   await page.getByRole('button', { name: 'Add a question' }).click();
   await page.getByRole('button', { name: 'Answer, Text' }).last().click();
   await page.getByRole('radio', { name: 'Yes or no' }).click();
@@ -33,7 +34,7 @@ test('a form is built with its questions in the chosen order', async ({ page, ap
   await expect(page.getByRole('img', { name: 'QR code for Workshop' })).toBeVisible();
   expect((await api(formApi.list, { query: {} })).items[1]?.fields).toMatchObject([
     { label: 'Bringing a mat?', type: 'yes_no', required: true },
-    { label: 'Any injuries?', type: 'text', required: false },
+    { label: 'Any injuries?', type: 'text', required: false, flag: true },
   ]);
 
   await page.getByRole('button', { name: /Edit form/ }).click();
@@ -95,6 +96,8 @@ test('answers sent by a personal link show on the client, and outlive the form',
     page.getByRole('button', { name: 'Health questionnaire, 10 Feb 2027' }),
   ).toBeVisible();
   await expect(page.getByText('23 Apr 1990')).toBeVisible();
+  await pressEach(page, 'Delete these answers', 'Delete');
+  await expect(page.getByText('23 Apr 1990')).toBeHidden();
 });
 
 test("a studio's first intake form goes to the client it was made for", async ({
