@@ -47,7 +47,11 @@ class Driver extends SqliteDriver {
 
   /** Queries here never wait, so a long run of them would keep every other request unread. */
   override async acquireConnection(): Promise<DatabaseConnection> {
-    if (performance.now() - (this.turnBegan ?? Infinity) > LONGEST_TURN_MS) await nextTurn();
+    if (performance.now() - (this.turnBegan ?? Infinity) > LONGEST_TURN_MS) {
+      // The first wait may end this turn of the loop without any socket having been read.
+      await nextTurn();
+      await nextTurn();
+    }
     if (this.turnBegan === null) {
       this.turnBegan = performance.now();
       setImmediate(() => (this.turnBegan = null));
