@@ -22,10 +22,9 @@ export const buyerFor: (accountId: string) => Buyer = memoize(
           : Promise.reject(new Error('The account that made this purchase is not signed in.')),
       async onAdded({ credit_balance }) {
         const credits = formatCredits(credit_balance);
-        const message = (await finishWaiting())
-          ? i18next.t('credits.store.addedForWaiting')
-          : i18next.t('credits.store.added', { credits });
-        toast({ message });
+        // At once, so that it never replaces the news of an action that the new balance let go on.
+        toast({ message: i18next.t('credits.store.added', { credits }) });
+        if (await finishWaiting()) toast({ message: i18next.t('credits.store.addedForWaiting') });
       },
     }),
 );
