@@ -1,6 +1,12 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
+import maxBy from 'lodash-es/maxBy';
+
 import { type Job, MAX_COLUMNS, MAX_UNPACKED_BYTES, type Outcome, type Sheet } from './protocol';
+
+/** A tie goes to the first, and commas are the likeliest to be part of a cell. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLED_ROWS = 100;
 
 /** Excel counts a formatted cell as used, so rows and columns can run on long after the data. */
 function filled(rows: string[][], { maxRows }: Job): Sheet['rows'] {
@@ -18,7 +24,14 @@ async function readCsv(job: Job): Promise<Outcome> {
   ]);
   const text = iconv.decode(Buffer.from(job.bytes), chardet.detect(job.bytes) ?? 'utf-8');
   if (text.includes('\0')) return { fault: 'unreadable' };
-  const { data, errors } = papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+  const lines = text.replace(/\r\n?/g, '\n');
+  // The library's own guess goes by cells per row, which a title above the table spoils.
+  const rowsSplitBy = (delimiter: string): number =>
+    papa
+      .parse<string[]>(lines, { delimiter, preview: SAMPLED_ROWS })
+      .data.filter((row) => row.length > 1).length;
+  const { data, errors } = papa.parse<string[]>(lines, {
+    delimiter: maxBy(DELIMITERS, rowsSplitBy),
     skipEmptyLines: true,
   });
   const broken = errors.find(({ type }) => type === 'Quotes');

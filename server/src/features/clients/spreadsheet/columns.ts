@@ -1,5 +1,5 @@
 import { type ColumnUse, fold, normaliseEmail, normalisePhone } from '@studio/core';
-import { max, maxBy, times } from 'lodash-es';
+import { compact, max, maxBy, times } from 'lodash-es';
 
 /** How far down a title and its notes may push the headings. */
 export const HEADINGS_WITHIN = 20;
@@ -55,6 +55,25 @@ function useOfValues(values: string[], country: string): ColumnUse | undefined {
   if (mostly((value) => /^'?[+0(][\d ()-]{9,}$/.test(value) && normalisePhone(value, country)))
     return 'phone';
   return undefined;
+}
+
+const FREE_TEXT: (ColumnUse | undefined)[] = ['name', 'tags', 'notes'];
+
+/** A typed file has "Smith, Jane" with no quotes. What spills past the last heading is put back. */
+export function withoutSpills({ headings, rows }: Table, country: string): Table {
+  const last = headings.length - 1;
+  const spilt = compact(rows.flatMap((row) => row.slice(last + 1)).map((cell) => cell.trim()));
+  const isText = FREE_TEXT.includes(useOfHeading(headings[last] ?? ''));
+  const isDetail = (cell: string): boolean => useOfValues([cell], country) !== undefined;
+  if (!isText || spilt.slice(0, SAMPLED_ROWS).some(isDetail)) return { headings, rows };
+  const rejoined = (row: string[]): string =>
+    compact(row.slice(last).map((cell) => cell.trim())).join(', ');
+  return {
+    headings,
+    rows: rows.map((row) =>
+      row.length > headings.length ? [...row.slice(0, last), rejoined(row)] : row,
+    ),
+  };
 }
 
 export interface Column {

@@ -94,6 +94,20 @@ describe('a file as people save it gives the rows of a clean one', () => {
   });
 });
 
+it.each([
+  ['Name\nAmy Adams\nBrook, Ben', {}],
+  ['Name\nAdams, Amy\nBrook, Ben', {}],
+  ['Name,Notes\nAmy Adams,\nBen Brook,Knee, left side', { notes: 'Knee, left side' }],
+  ['Name\nAmy Adams\nBen Brook,07700 900124', { phone: '+447700900124' }],
+  ['My clients\nName;Phone\nAmy Adams;\nBen Brook;07700 900124', { phone: '+447700900124' }],
+  ['Spring, 2027\nName;Paid\nAdams, Amy;8,50\nBrook, Ben;8,50', {}],
+])('reads all of a narrow file that was typed: %j', async (file, more) => {
+  expect((await previewFile(caller, file)).rows).toMatchObject([
+    { first_name: 'Amy', last_name: 'Adams' },
+    { first_name: 'Ben', last_name: 'Brook', ...more },
+  ]);
+});
+
 it('names what is wrong with a row, and keeps what it cannot use', async () => {
   const { rows } = await previewFile(
     caller,

@@ -14,7 +14,7 @@ import { readSheets } from '../../../gateways/spreadsheets/read';
 import { invalid, tooLarge } from '../../../refusal';
 import { mapInSteps } from '../../../steps';
 import { knownPeople } from '../search';
-import { columnsOf, HEADINGS_WITHIN, tableIn } from './columns';
+import { columnsOf, HEADINGS_WITHIN, tableIn, withoutSpills } from './columns';
 import { personIn } from './people';
 
 const MAX_ROWS = field.MAX_CLIENTS_AT_ONCE;
@@ -62,7 +62,7 @@ export async function previewSpreadsheet(
   const sheet = chooseSheet(sheets, query.sheet);
   if (sheet.rows.length > MAX_SHEET_ROWS) throw TOO_MANY;
 
-  const table = tableIn(sheet.rows);
+  const table = withoutSpills(tableIn(sheet.rows), country);
   const columns = columnsOf(table, country, query.columns);
   const named = columns.some(({ use }) => use.endsWith('name'));
   if (!named && !query.unnamed) {
