@@ -10,6 +10,7 @@ import { watch } from './pages/schedule/testing/visitor';
 import { drainOnClose } from './shutdown';
 import { startStandIn } from './stand-in/stand-in';
 import { install, publish, sendJson, signUp } from './testing';
+import { openStudio } from './workflows/studio';
 
 const BODY = '{"first_name":"Zara"}';
 
@@ -87,4 +88,13 @@ it('the stand-in refuses the requests that it is delaying, and logs nothing', as
   await app.close();
   expect(await text(delayed)).toContain('503');
   expect(log).not.toHaveBeenCalled();
+});
+
+it('takes erasing that it cuts short for no fault', async () => {
+  const { app, services } = await startStandIn();
+  const { id } = await openStudio(services, 'jo@example.com');
+  const erasing = services.store.erase(id);
+  await services.store.close();
+  await expect(erasing).resolves.toBeUndefined();
+  await app.close();
 });

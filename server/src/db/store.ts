@@ -51,6 +51,7 @@ export class Store {
   /** The last step of every write, inside its transaction. The server serves the waiting lists here. */
   finishWrite: (scope: Scope) => Promise<void> = () => Promise.resolve();
   private readonly transact: Transact;
+  private closed = false;
 
   constructor(
     /**
@@ -61,7 +62,7 @@ export class Store {
     readonly changes: ChangeFeed,
     private readonly engine: Engine,
     private readonly clock: Clock,
-    readonly close: () => Promise<void>,
+    private readonly release: () => Promise<void>,
   ) {
     this.transact = engine.transactions(shared);
   }
@@ -99,10 +100,20 @@ export class Store {
     return result;
   }
 
+  /** Closing the store cuts this short, which is no fault: housekeeping takes it up again. */
   async erase(studioId: string): Promise<void> {
-    await eraseStudio(this.shared, this.engine.rowId, studioId);
-    this.changes.emit('changed', studioId);
+    try {
+      await eraseStudio(this.shared, this.engine.rowId, studioId);
+      this.changes.emit('changed', studioId);
+    } catch (error) {
+      if (!this.closed) throw error;
+    }
   }
+
+  readonly close = (): Promise<void> => {
+    this.closed = true;
+    return this.release();
+  };
 }
 
 /** Makes the folder, for its owner alone, if it is not there. */
