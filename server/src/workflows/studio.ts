@@ -1,11 +1,13 @@
 import { currencyDigits, SIGNUP_CREDITS, type StudioChanges } from '@studio/core';
+import { isEqual } from 'lodash-es';
 
 import type { Scope } from '../db/store';
 import type { StudioRow } from '../db/tables/accounts';
 import { claimSlug, insertStudio, storeStudio, studioOwnedBy } from '../features/accounts/studio';
 import { appendToLedger } from '../features/credits/ledger';
 import { createForm } from '../features/forms/forms';
-import { moveToZone } from '../features/schedule/sessions';
+import { studioAdvice } from '../features/listing/wording';
+import { moveToZone, reissueEvents } from '../features/schedule/sessions';
 import { unauthorized } from '../refusal';
 import type { Services } from '../services';
 import { changeCurrency } from './currency';
@@ -29,6 +31,10 @@ export function openStudio(
   });
 }
 
+function wordsInEvents(studio: StudioRow): string[] {
+  return [studio.name, studio.public_slug, ...studioAdvice(studio)];
+}
+
 export async function updateStudio(scope: Scope, changes: StudioChanges): Promise<StudioRow> {
   const { studio } = scope;
   const { timezone, currency, public_slug } = { ...studio, ...changes };
@@ -37,5 +43,8 @@ export async function updateStudio(scope: Scope, changes: StudioChanges): Promis
   if (!keepsCurrency) await changeCurrency(scope, currency);
   if (public_slug !== studio.public_slug) await claimSlug(scope, public_slug);
   const currency_digits = currencyDigits(keepsCurrency ? studio : currency);
-  return storeStudio(scope, { ...changes, currency_digits });
+  const words = wordsInEvents(studio);
+  const saved = await storeStudio(scope, { ...changes, currency_digits });
+  if (!isEqual(wordsInEvents(saved), words)) await reissueEvents(scope);
+  return saved;
 }

@@ -29,6 +29,7 @@ import {
 import {
   deleteSessions,
   moveSession,
+  reissueEvents,
   sessionsWhere,
   sessionView,
 } from '../features/schedule/sessions';
@@ -121,6 +122,9 @@ export async function editClass(
   }
   const term = await getTerm(scope, template.term_id);
   if (template.generated) await refreshSessions(scope, term, [template]);
+  if (template.address !== before.address || template.description !== before.description) {
+    await reissueEvents(scope, id);
+  }
   if (reprice_draft_places && term.status === 'draft') {
     await repricePlaces(scope, template, before.term_price);
   }

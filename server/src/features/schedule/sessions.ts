@@ -134,6 +134,15 @@ export async function reviseSession(
   scope.roomChanged.add(session.class_id);
 }
 
+/** For when words that events borrow have changed: one class's, or else the whole studio's. */
+export async function reissueEvents(scope: Scope, class_id?: string): Promise<void> {
+  const sessions = scope.db
+    .updateTable('sessions')
+    .set((eb) => ({ sequence: eb('sequence', '+', 1), updated_at: scope.now }))
+    .where('date', '>=', scope.today);
+  await (class_id ? sessions.where('class_id', '=', class_id) : sessions).execute();
+}
+
 /** The instructor's cancellation replaces one by the term's dates, and nothing replaces hers. */
 export async function storeCancellation(
   scope: Scope,

@@ -1,4 +1,4 @@
-import { addDays, classApi, sessionApi, termApi } from '@studio/core';
+import { addDays, accountApi, classApi, sessionApi, termApi } from '@studio/core';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 
@@ -43,6 +43,12 @@ test('a session keeps its UID and raises its SEQUENCE, even beyond the four week
   await api(sessionApi.cancel, { id });
   expect(await event()).toMatchObject({ sequence: 2, summary: 'Cancelled: Pilates' });
   expect((await event())?.component.getFirstPropertyValue('status')).toBe('CANCELLED');
+
+  await api(classApi.update, { id: template.id, body: { address: '1 Mill Lane' } });
+  await api(classApi.update, { id: template.id, body: { description: 'Gentle' } });
+  await api(accountApi.updateStudio, { body: { good_to_know: 'Bring a mat' } });
+  await api(accountApi.updateStudio, { body: { how_to_pay: 'Cash' } });
+  expect(await event()).toMatchObject({ sequence: 5 });
 });
 
 test('closing a term early marks its sessions cancelled, until its last day has passed', async () => {
