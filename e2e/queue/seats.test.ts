@@ -6,7 +6,13 @@ import { expect, test } from 'vitest';
 import type { Change } from '../../app/src/data/queue/items';
 import { layOverMakeUps } from '../../app/src/data/queue/overlay-seats';
 import { overCapacity, planPayment, planRemoval, planWalkIn } from '../../app/src/data/queue/plans';
-import { planAway, planBack, planSwap, planUnswap } from '../../app/src/data/queue/plans-seats';
+import {
+  planAway,
+  planBack,
+  planSwap,
+  planUnspend,
+  planUnswap,
+} from '../../app/src/data/queue/plans-seats';
 import { addClass, addClassToday, addClient, useTestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 
@@ -54,6 +60,15 @@ test('what a phone shows with no signal is what the server makes of it', async (
         if (move === 'away') add(!line.away && [planAway(atOwn, line, makeUp)]);
         if (move === 'swap') add(unspent && !visit && [planSwap(atOwn, line, atOther.session)]);
         if (move === 'back') add(unspent && line.away && [planBack(atOwn, line, false)]);
+        if (
+          move === 'back' &&
+          line.away &&
+          visit &&
+          visit.booking.id === line.spent_on &&
+          !visit.present
+        ) {
+          add([...planUnspend(atOwn, line, atOther.session), planBack(atOwn, line, false)]);
+        }
         if (move === 'present' && unspent) phone.mark(here, client.id, true);
         if (move === 'drop in') add(!visit && planWalkIn(atOther, { client, way: 'drop_in' }));
         if (move === 'make-up' && usable(client.id).length === 1) {
@@ -115,4 +130,26 @@ test('a swap into a session that has filled changes nothing, and its undo waits 
     { away: false, make_up: 'none' },
     undefined,
   ]);
+});
+
+test('a swap is undone from another phone, though a reply is lost', async () => {
+  const { api, phone, clients, own, others } = await studio();
+  const [here, there] = [own[0], others[0]] as [Session, Session];
+  const client_id = String(clients[0]?.id);
+  await api(seatApi.away, { id: here.id, body: { client_id, instead: there.id } });
+  await phone.read([here, there]);
+  const lines = () => [here, there].map((session) => phone.view(session).lines[client_id]);
+  const [line] = lines();
+  if (!line) throw new Error('Amy is on the term.');
+
+  const context = phone.context(here);
+  phone.queue.add([...planUnspend(context, line, there), planBack(context, line, false)]);
+  const undone = [{ away: false, make_up: 'none' }, undefined];
+  expect(lines()).toMatchObject(undone);
+  phone.faults = ['lose_reply'];
+  await phone.queue.send();
+  expect(await phone.queue.send()).toMatchObject({ sent: 2, refused: 0 });
+  await phone.catchUp([here, there]);
+  expect(lines()).toMatchObject(undone);
+  expect((await api(seatApi.makeUps, { query: {} })).items).toEqual([]);
 });

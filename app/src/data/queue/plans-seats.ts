@@ -64,3 +64,21 @@ export function planUnswap({ client, instead }: Away): Change[] {
   const { session, booking_id, places_taken } = instead;
   return [{ kind: 'removal', client, session, booking_id, places_taken: places_taken - 1 }];
 }
+
+/** Cancels the booking in `there` that a line's make-up was spent on, and so returns it. */
+export function planUnspend(
+  context: RegisterContext,
+  line: RegisterLine,
+  there: Session,
+): Change[] {
+  if (!line.spent_on) return [];
+  const subject = subjectOf({ ...context, session: there }, line.client);
+  return [
+    {
+      ...subject,
+      kind: 'removal',
+      booking_id: line.spent_on,
+      places_taken: there.booked_count - 1,
+    },
+  ];
+}

@@ -6,7 +6,7 @@ import { formatDay, formatWallTime } from '../../utils/format';
 import type { Away } from '../queue/items';
 import type { RegisterLine } from '../queue/overlay';
 import type { RegisterContext } from '../queue/plans';
-import { planAway, planBack, planSwap, planUnswap } from '../queue/plans-seats';
+import { planAway, planBack, planSwap, planUnspend, planUnswap } from '../queue/plans-seats';
 import { askForSeat, enqueue } from './enqueue';
 
 interface OpenRegister {
@@ -38,11 +38,14 @@ export class Absences {
     this.leave(line, planSwap(this.register.context(), line, target), message);
   }
 
-  async comeBack(clientId: string): Promise<void> {
+  /** `swappedTo` is the session booked with their make-up, which they give up. */
+  async comeBack(clientId: string, swappedTo?: Session): Promise<void> {
     const seat = await askForSeat(this.register.context().session);
     const line = this.register.line(clientId);
     if (!seat || !line?.away) return;
-    if (!enqueue([planBack(this.register.context(), line, seat.overrideCapacity)])) return;
+    const context = this.register.context();
+    const givenUp = swappedTo ? planUnspend(context, line, swappedTo) : [];
+    if (!enqueue([...givenUp, planBack(context, line, seat.overrideCapacity)])) return;
     toast({ message: i18next.t('register.away.isBack', { name: fullName(line.client) }) });
   }
 

@@ -1,6 +1,7 @@
 import { addDays, makeUpExpiry, type Session, spacesLeft, type Term } from '@studio/core';
 
 import type { Read } from '../cache';
+import type { RegisterLine } from '../queue/overlay';
 import { useSessionsBetween } from '../sessions';
 import { useNow, useToday } from '../sign-in';
 import { useTerms } from '../terms';
@@ -28,4 +29,15 @@ export function useSwapChoices(missed: Session, clientId: string): Read<Session[
     session.id !== missed.id &&
     !placesNow(session.id)?.has(clientId);
   return { ...sessions, data: sessions.data?.filter(fits) };
+}
+
+/** The session that a line's make-up is booked in, if the phone keeps it and it is yet to be taken. */
+export function useSwappedTo({ client, spent_on }: RegisterLine): Session | undefined {
+  const today = useToday();
+  const sessions = useSessionsBetween(today, addDays(today, KEPT_DAYS_AHEAD)).data;
+  if (!spent_on) return undefined;
+  return sessions?.find(({ id }) => {
+    const place = placesNow(id)?.get(client.id);
+    return place?.booking.id === spent_on && place.present !== true;
+  });
 }

@@ -85,6 +85,7 @@ export const register = {
     confirm: 'Swap',
     none: 'No other session in the next two weeks has room. Choose “Can’t come” with a make-up, and book it later.',
     done: '{{name}} swapped to {{day}}, {{time}}',
+    undo: 'Gives them their place, and cancels their make-up in {{name}} on {{day}}.',
   },
   walkIn: {
     add: 'Add drop-in',

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { type MenuItem, MenuSheet, Notice } from '../../components/common';
 import { AlertList } from '../../components/forms/AlertList';
 import type { RegisterLine } from '../../data/queue/overlay';
+import { useSwappedTo } from '../../data/register/swaps';
 import { useNavigation } from '../../navigation/use-navigation';
 import { shownName } from '../../utils/clients';
+import { formatDay } from '../../utils/format';
 import type { RegisterControls } from './controls';
 
 interface Props {
@@ -23,6 +25,7 @@ export function PersonSheet({ controls, line, onRemove }: Props): ReactElement {
   const hasTermPlace = booking.type === 'term';
   const canMiss = hasTermPlace && line.present !== true;
   const spent = make_up === 'spent';
+  const swappedTo = useSwappedTo(line);
 
   const whileAway: MenuItem[] = [
     {
@@ -34,9 +37,11 @@ export function PersonSheet({ controls, line, onRemove }: Props): ReactElement {
     {
       glyph: 'undo',
       label: t('register.away.back'),
-      detail: t(`register.away.backDetail.${make_up}`),
-      disabled: spent,
-      onPress: () => void controls.absences.comeBack(clientId),
+      detail: swappedTo
+        ? t('register.swap.undo', { name: swappedTo.name, day: formatDay(swappedTo.date) })
+        : t(`register.away.backDetail.${make_up}`),
+      disabled: spent && !swappedTo,
+      onPress: () => void controls.absences.comeBack(clientId, swappedTo),
     },
   ];
   return (
