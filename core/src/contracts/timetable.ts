@@ -27,6 +27,8 @@ const cancellationSums = z.object({
   term_clients: z.number(),
   /** How many `make_up` would give. */
   make_ups: z.number(),
+  /** How many were given before, for being away. Nobody gets a second. */
+  earlier_make_ups: z.number().default(0),
   /** What `money` would take off their prices: in all, and for each if that is the same. */
   money: shape.money,
   money_each: shape.money.nullable(),

@@ -94,6 +94,7 @@ describe('compensation', () => {
     expect(await api(timetableApi.sums, { body: { session_id: id } })).toMatchObject({
       term_clients: 3,
       make_ups: 1,
+      earlier_make_ups: 2,
       money: '14.00',
       money_each: null,
       single_bookings: 1,

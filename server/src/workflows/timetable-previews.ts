@@ -75,11 +75,13 @@ export async function cancellationSums(
   const falls = Object.values(groupBy(owedSomething, 'client_id')).map((own) =>
     sumBy(uniq(own.map(({ ref_id }) => ref_id)), fallOf),
   );
+  const earlier_make_ups = owedSomething.filter((seat) => hasMakeUp.has(seatKey(seat))).length;
   return {
     sessions: sessionIds.length,
     marks,
     term_clients: falls.length,
-    make_ups: owedSomething.filter((seat) => !hasMakeUp.has(seatKey(seat))).length,
+    make_ups: owedSomething.length - earlier_make_ups,
+    earlier_make_ups,
     money: decimal(scope, sum(falls)),
     money_each: uniq(falls).length === 1 ? decimal(scope, max(falls) ?? 0) : null,
     single_bookings: everyone.length - seats.length,

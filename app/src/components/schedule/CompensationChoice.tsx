@@ -21,7 +21,7 @@ export function CompensationChoice({ sums, first, onChange }: Props): ReactEleme
   const money = useMoney();
   const [chosen, setChosen] = useState(first);
   const total = money(sums.money);
-  const someHaveOne = sums.make_ups > 0 && sums.make_ups < sums.term_clients;
+  const someHaveOne = sums.make_ups > 0 && sums.earlier_make_ups > 0;
   const details = {
     make_up: t(`schedule.compensate.${someHaveOne ? 'makeUpsForRest' : 'makeUps'}`, {
       count: sums.make_ups,

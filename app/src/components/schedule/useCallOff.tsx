@@ -7,6 +7,7 @@ import { CompensationChoice } from './CompensationChoice';
 import { confirmRemoval } from './confirmRemoval';
 import { foresee } from './foresee';
 import { offerMessage } from './tellBooked';
+import { whatClientsGet } from './whatClientsGet';
 
 interface CallOff {
   target: CancellationTarget;
@@ -35,27 +36,6 @@ export function useCallOff(): (callOff: CallOff) => Promise<void> {
   const suggestionFor = (target: CancellationTarget): Compensation => {
     if ('class_id' in target || 'term_id' in target) return 'money';
     return make_ups_per_term > 0 ? 'make_up' : 'none';
-  };
-
-  const gets = (sums: CancellationSums, compensation: Compensation): string => {
-    const { money_each, term_clients, client_ids } = sums;
-    const offers = {
-      make_up: t('schedule.compensate.told.makeUp', { count: sums.sessions }),
-      money: money_each
-        ? t('schedule.compensate.told.amount', { amount: money(money_each) })
-        : t('schedule.compensate.told.share'),
-      none: '',
-    };
-    const to = term_clients < client_ids.length ? 'some' : 'all';
-    const isEmpty = compensation === 'none' || (compensation === 'money' && !Number(sums.money));
-    return [
-      term_clients > 0 &&
-        !isEmpty &&
-        t(`schedule.compensate.told.${to}`, { offer: offers[compensation] }),
-      sums.places_ended > 0 && t('schedule.compensate.told.ended'),
-    ]
-      .filter(Boolean)
-      .join('');
   };
 
   return async ({ target, title, effects, confirmLabel, run, done, body }) => {
@@ -90,7 +70,7 @@ export function useCallOff(): (callOff: CallOff) => Promise<void> {
         'session_id' in target
           ? { type: 'session', id: target.session_id }
           : { type: 'manual', client_ids },
-      body: body(gets(sums, compensate)),
+      body: body(whatClientsGet(sums, compensate, money)),
     });
   };
 }

@@ -62,6 +62,10 @@ export const schedule = {
       makeUp_other: 'a make-up class for each one you miss',
       amount: '{{amount}} off your term price',
       share: 'money off for each class you miss, unless you have booked a make-up for it',
+      away: {
+        make_up: ' If you already had one for being away, that one stands and there is no second.',
+        money: ' That takes the place of an unused make-up for being away.',
+      },
       ended: ' If you have not had a class yet, there is nothing to pay.',
     },
   },
