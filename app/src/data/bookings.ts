@@ -1,7 +1,15 @@
-import { type Booking, bookingApi, type Leaving, type Sent } from '@studio/core';
+import {
+  type Booking,
+  bookingApi,
+  fromDecimal,
+  type Leaving,
+  type PriceLimit,
+  type Sent,
+} from '@studio/core';
 
 import { type Read, useRead, useReadAll } from './cache/reads';
 import { writeHook } from './cache/use-write';
+import { useStudio } from './sign-in';
 
 /** The bookings that match, oldest first. */
 export function useBookings(query: Sent<typeof bookingApi.list>['query']): Read<Booking[]> {
@@ -11,6 +19,17 @@ export function useBookings(query: Sent<typeof bookingApi.list>['query']): Read<
 /** What price could stand if the booking ended now. */
 export function useLeaving(id: string): Read<Leaving> {
   return useRead(bookingApi.leaving, { id });
+}
+
+/** The most that a class's places cost those who have had them before. */
+export function usePriceLimits(classId: string): Read<PriceLimit[]> {
+  const studio = useStudio();
+  const read = useRead(bookingApi.priceLimits, { id: classId });
+  const data = read.data?.items.map((each) => ({
+    ...each,
+    at_most: fromDecimal(each.at_most, studio),
+  }));
+  return { ...read, data };
 }
 
 export const useCreateBooking = writeHook(bookingApi.create);

@@ -102,6 +102,10 @@ const bookingQuery = field.pageQuery.extend({
 });
 export type BookingQuery = z.output<typeof bookingQuery>;
 
+const priceLimit = booking
+  .pick({ client_id: true, class_id: true, session_id: true })
+  .extend({ at_most: shape.money });
+
 export const bookingApi = {
   list: {
     method: 'GET',
@@ -145,6 +149,12 @@ export const bookingApi = {
     summary: 'Move a drop-in to another session, or a term place to another class, with its money',
     body: bookingMove,
     reply: booking,
+  },
+  priceLimits: {
+    method: 'GET',
+    path: '/classes/:id/price-limits',
+    summary: 'List the most that booking again costs, where some of an earlier price stands',
+    reply: shape.listOf(priceLimit),
   },
   enrol: {
     method: 'POST',

@@ -111,6 +111,8 @@ const statementEntry = z.object({
   was: shape.money.nullable(),
   method: z.enum(paymentMethods).nullable(),
   undone_at: shape.instant.nullable(),
+  /** For a refund that set a price: the one that undoing it brings back. */
+  undo_price: shape.money.nullable().default(null),
 });
 export type StatementEntry = z.output<typeof statementEntry>;
 

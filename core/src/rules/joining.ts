@@ -29,3 +29,28 @@ export function joiningTerms(
   const days = meetingDays(term, weekday, sessions);
   return { starts_on, price: proRataPrice(termPrice, days, starts_on) };
 }
+
+interface ClientPlace {
+  client_id: string;
+  class_id: string;
+  /** Null for a term place. */
+  session_id: string | null;
+}
+
+/** The rest of a cancelled booking's price, while some of that stands. In minor units. */
+export type PriceLimit = ClientPlace & { at_most: number };
+
+/** Cancelling and booking the same place again never bills twice. */
+export function priceWithin(
+  limits: readonly PriceLimit[],
+  { client_id, class_id, session_id }: ClientPlace,
+  usual: number,
+): number {
+  const own = limits.filter(
+    (limit) =>
+      limit.client_id === client_id &&
+      limit.class_id === class_id &&
+      limit.session_id === session_id,
+  );
+  return Math.min(usual, ...own.map(({ at_most }) => at_most));
+}

@@ -1,5 +1,6 @@
 import { bookingApi, packApi } from '@studio/core';
 
+import { decimal } from '../amounts';
 import type { Routes } from '../http/api';
 import { createBooking } from '../features/bookings/book';
 import { getBooking, listBookings } from '../features/bookings/bookings';
@@ -8,7 +9,9 @@ import { enrol } from '../features/bookings/enrol';
 import { quoteLeaving } from '../features/bookings/leaving';
 import { moveBooking } from '../features/bookings/move';
 import { deletePack, getPack, listPacks, sellPack, updatePack } from '../features/bookings/packs';
+import { priceLimits } from '../features/bookings/places';
 import { priceBooking } from '../features/bookings/reprice';
+import { findClass } from '../features/schedule/classes';
 
 export const bookingRoutes: Routes = (api) => {
   api.serve(bookingApi.list, (scope, { query }) => listBookings(scope, query));
@@ -18,6 +21,10 @@ export const bookingRoutes: Routes = (api) => {
   api.serve(bookingApi.leaving, (scope, { id }) => quoteLeaving(scope, id));
   api.serve(bookingApi.cancel, (scope, { id, body }) => cancelBooking(scope, id, body));
   api.serve(bookingApi.move, (scope, { id, body }) => moveBooking(scope, id, body));
+  api.serve(bookingApi.priceLimits, async (scope, { id }) => {
+    const limits = await priceLimits(scope, [{ class_id: (await findClass(scope, id)).id }]);
+    return { items: limits.map((each) => ({ ...each, at_most: decimal(scope, each.at_most) })) };
+  });
   api.serve(bookingApi.enrol, async (scope, { id, body }) => ({
     items: await enrol(scope, id, body),
   }));

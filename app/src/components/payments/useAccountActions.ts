@@ -1,3 +1,4 @@
+import type { StatementEntry } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { useUndoPayment, useWaivePayment } from '../../data/payments';
@@ -6,12 +7,14 @@ import { ask, toast } from '../common';
 
 export type Undoable = 'payment' | 'refund' | 'waived';
 
+type Undone = Pick<StatementEntry, 'id' | 'amount'> & Partial<Pick<StatementEntry, 'undo_price'>>;
+
 interface AccountActions {
   /** Says that payments or a refund were recorded, and offers to undo them. */
   announce: (message: string, recorded: readonly { id: string }[]) => void;
   /** These two ask first, and resolve to whether it was done. */
   waive: (refId: string, owed: string) => Promise<boolean>;
-  undo: (kind: Undoable, entry: { id: string; amount: string }) => Promise<boolean>;
+  undo: (kind: Undoable, entry: Undone) => Promise<boolean>;
 }
 
 export function useAccountActions(): AccountActions {
@@ -40,10 +43,13 @@ export function useAccountActions(): AccountActions {
       });
       return agreed && (await waiving.run({ body: { ref_id } })) !== undefined;
     },
-    async undo(kind, { id, amount }) {
+    async undo(kind, { id, amount, undo_price }) {
+      const given = { amount: money(amount.replace('-', '')) };
       const agreed = await ask({
         title: t(`payments.undo.${kind}.title`),
-        message: t(`payments.undo.${kind}.message`, { amount: money(amount.replace('-', '')) }),
+        message: undo_price
+          ? t('payments.undo.refund.withPrice', { ...given, price: money(undo_price) })
+          : t(`payments.undo.${kind}.message`, given),
         confirmLabel: t(`payments.undo.${kind}.confirm`),
         danger: true,
       });

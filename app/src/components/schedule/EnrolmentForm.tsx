@@ -5,18 +5,21 @@ import {
   fromDecimal,
   joiningTerms,
   meetingDays,
+  type PriceLimit,
+  priceWithin,
   proRataPrice,
   type Session,
   sessionsFrom,
   type Term,
   toDecimal,
 } from '@studio/core';
+import uniq from 'lodash/uniq';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useEnrol } from '../../data/bookings';
+import { useEnrol, usePriceLimits } from '../../data/bookings';
 import { allOf } from '../../data/cache';
 import { useMoney, useNow, useStudio, useToday } from '../../data/sign-in';
 import { useSessionsOf } from '../../data/sessions';
@@ -40,7 +43,11 @@ interface Props {
 /** The last step of enrolling, for a sheet: from when, at what price, and for how many credits. */
 export function EnrolmentForm(props: Props): ReactElement {
   const { id, term_id } = props.template;
-  const read = allOf({ term: useTerm(term_id), sessions: useSessionsOf({ class_id: id }) });
+  const read = allOf({
+    term: useTerm(term_id),
+    sessions: useSessionsOf({ class_id: id }),
+    limits: usePriceLimits(id),
+  });
   return (
     <QueryView read={read} quiet>
       {(loaded) => <PricedForm {...props} {...loaded} />}
@@ -48,15 +55,32 @@ export function EnrolmentForm(props: Props): ReactElement {
   );
 }
 
-function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactElement {
-  const { template, clientIds, term, sessions, onEnrolled } = props;
+interface Loaded {
+  term: Term;
+  sessions: Session[];
+  limits: PriceLimit[];
+}
+
+function PricedForm(props: Props & Loaded): ReactElement {
+  const { template, clientIds, term, sessions, limits, onEnrolled } = props;
   const { t } = useTranslation();
   const studio = useStudio();
   const money = useMoney();
   const days = meetingDays(term, template.weekday, sessions);
   const termPrice = fromDecimal(template.term_price, studio);
-  const priceFrom = (day: Day | null): string =>
-    toDecimal(proRataPrice(termPrice, days, day), studio);
+  const pricesFrom = (day: Day | null): number[] =>
+    clientIds.map((client_id) =>
+      priceWithin(
+        limits,
+        { client_id, class_id: template.id, session_id: null },
+        proRataPrice(termPrice, days, day),
+      ),
+    );
+  // Where prices differ, the server is sent the usual one, which it lowers for those who rejoin.
+  const priceFrom = (day: Day | null): string => {
+    const [first = 0, ...others] = uniq(pricesFrom(day));
+    return toDecimal(others.length > 0 ? proRataPrice(termPrice, days, day) : first, studio);
+  };
 
   const usual = joiningTerms(
     { term, weekday: template.weekday, termPrice, sessions },
@@ -64,11 +88,13 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
   );
   const form = useZodForm(termsOfJoining, {
     starts_on: usual.starts_on,
-    amount: toDecimal(usual.price, studio),
+    amount: priceFrom(usual.starts_on),
   });
   const startField = useField({ form, name: 'starts_on' });
   const startsOn = useWatch({ control: form.control, name: 'starts_on' }) ?? term.start_date;
   const left = sessionsFrom(days, startsOn);
+  const usualPrice = proRataPrice(termPrice, days, startsOn);
+  const rejoining = pricesFrom(startsOn).filter((price) => price < usualPrice).length;
   const [paid, setPaid] = useState(false);
   const enrol = useEnrol({ form });
   const cost = useCreditCost(term.id, clientIds);
@@ -114,7 +140,14 @@ function PricedForm(props: Props & { term: Term; sessions: Session[] }): ReactEl
           />
         )}
       </View>
-      {!paid && (
+      {!paid && rejoining > 0 && (
+        <Txt variant="detail" tone="secondary">
+          {t(clientIds.length > 1 ? 'enrolment.someRejoin' : 'enrolment.again', {
+            count: rejoining,
+          })}
+        </Txt>
+      )}
+      {!paid && rejoining < clientIds.length && (
         <Txt variant="detail" tone="secondary">
           {startsOn > term.start_date && left < days.length
             ? t('enrolment.proRata', {

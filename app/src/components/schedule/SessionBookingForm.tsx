@@ -1,21 +1,26 @@
 import {
   type Client,
+  fromDecimal,
   makeUpToUse,
   packsStretchTo,
   placeOptions,
+  type PriceLimit,
+  priceWithin,
   type Session,
+  toDecimal,
   usableSessions,
 } from '@studio/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateBooking } from '../../data/bookings';
+import { useCreateBooking, usePriceLimits } from '../../data/bookings';
 import { usePacks } from '../../data/packs';
 import { useMakeUps, usePackPlaces } from '../../data/seats';
+import { useStudio } from '../../data/sign-in';
 import { formatDay } from '../../utils/format';
 import { Segments, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
-import { OnlineButton } from '../data';
+import { OnlineButton, QueryView } from '../data';
 import { FormMoney, useZodForm } from '../editing';
 import { MoreSessions } from './MoreSessions';
 import { HeldSeatNotice } from '../signups/HeldSeatNotice';
@@ -29,8 +34,25 @@ interface Props {
 }
 
 /** Offers a make-up first, then a pack, then the drop-in price. */
-export function SessionBookingForm({ client, session, onBooked }: Props): ReactElement {
+export function SessionBookingForm(props: Props): ReactElement {
+  return (
+    <QueryView read={usePriceLimits(props.session.class_id)} quiet>
+      {(limits) => <PricedForm {...props} limits={limits} />}
+    </QueryView>
+  );
+}
+
+function PricedForm({
+  client,
+  session,
+  limits,
+  onBooked,
+}: Props & { limits: PriceLimit[] }): ReactElement {
   const { t } = useTranslation();
+  const studio = useStudio();
+  const place = { client_id: client.id, class_id: session.class_id, session_id: session.id };
+  const usualPrice = fromDecimal(session.drop_in_price, studio);
+  const ownPrice = priceWithin(limits, place, usualPrice);
   const packs = usePacks(client.id).data ?? [];
   const inPacks = usableSessions(packs, session.date);
   const makeUp = makeUpToUse(useMakeUps(client.id).data ?? [], session.date);
@@ -40,7 +62,7 @@ export function SessionBookingForm({ client, session, onBooked }: Props): ReactE
   const kind = kinds.find((each) => each === (picked ?? 'makeUp')) ?? usual;
   const [more, setMore] = useState<string[]>([]);
   const count = kind === 'pack' ? 1 + more.length : 1;
-  const form = useZodForm(placeOptions, { amount: session.drop_in_price });
+  const form = useZodForm(placeOptions, { amount: toDecimal(ownPrice, studio) });
   const dropIn = useCreateBooking({ form });
   const packPlaces = usePackPlaces();
   const cost = useCreditCost(session.term_id, [client.id]);
@@ -70,6 +92,11 @@ export function SessionBookingForm({ client, session, onBooked }: Props): ReactE
         onChange={setPicked}
       />
       {kind === 'drop_in' && <FormMoney form={form} name="amount" label={t('enrolment.price')} />}
+      {kind === 'drop_in' && ownPrice < usualPrice && (
+        <Txt variant="detail" tone="secondary">
+          {t('enrolment.again')}
+        </Txt>
+      )}
       {kind === 'makeUp' && makeUp && (
         <Txt tone="secondary">
           {t('absences.spend', { name: makeUp.name, day: formatDay(makeUp.date) })}

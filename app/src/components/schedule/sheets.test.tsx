@@ -62,6 +62,7 @@ function aServer(): ReturnType<typeof fakeServer> {
   server.on(classApi.list, () => onePage([template]));
   server.on(sessionApi.list, () => onePage([session]));
   server.on(bookingApi.list, () => onePage([]));
+  server.on(bookingApi.priceLimits, () => ({ items: [] }));
   server.on(packApi.list, () => onePage([]));
   server.on(seatApi.coming, () => ({ items: [] }));
   server.on(seatApi.makeUps, () => onePage([makeUp]));
@@ -83,6 +84,25 @@ test('a client is enrolled from the start of a term to come, at the price typed'
   expect(sent).toMatchObject([
     { body: { client_ids: [client.id], starts_on: null, amount: '79.50' } },
   ]);
+});
+
+test('someone who had the place before is shown the rest of its price', async () => {
+  const place = { client_id: client.id, class_id: template.id };
+  aServer().on(bookingApi.priceLimits, () => ({
+    items: [
+      { ...place, session_id: null, at_most: '64.00' },
+      { ...place, session_id: session.id, at_most: '2.50' },
+    ],
+  }));
+  await renderScreen(<EnrolSheet client={client} onClose={jest.fn()} />);
+  await press('button', /^Mat Pilates/);
+  expect(await screen.findByDisplayValue('64.00')).toBeOnTheScreen();
+  expect(screen.getByText(/only the rest of its price/)).toBeOnTheScreen();
+
+  await renderScreen(<BookSessionSheet client={client} onClose={jest.fn()} />);
+  await press('button', /^Mat Pilates/);
+  await press('radio', 'Drop-in');
+  expect(screen.getByDisplayValue('2.50')).toBeOnTheScreen();
 });
 
 test('a make-up is offered first, and a pack place needs a pack', async () => {

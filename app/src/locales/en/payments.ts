@@ -25,6 +25,8 @@ export const payments = {
     refund: {
       title: 'Undo this refund?',
       message: 'The {{amount}} goes back on their account, and back into your revenue.',
+      withPrice:
+        'The {{amount}} goes back into your revenue, and the price goes back to {{price}}.',
       confirm: 'Undo refund',
     },
     waived: {

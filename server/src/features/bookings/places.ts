@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { TypedMoney } from '@studio/core';
+import { type PriceLimit, priceWithin, type TypedMoney } from '@studio/core';
 import { uniq } from 'lodash-es';
 
 import { insertRows } from '../../db/rows';
@@ -41,43 +41,35 @@ export interface Pricing {
   movedFrom?: NewPrice;
 }
 
-const placeKey = ({ client_id, class_id, session_id }: Place): string =>
-  [client_id, class_id, session_id].join();
+type Wanted = Partial<Record<'client_id' | 'class_id', string>>;
 
-/** The most that each place can cost, where part of a cancelled booking's price still stands. */
-async function restOfEarlierPrices(
-  scope: Scope,
-  places: readonly Place[],
-): Promise<Map<string, number>> {
-  if (places.length === 0) return new Map();
-  const earlier = await scope.db
+/** The limits on booking again for the clients among these, in the classes among them. */
+export async function priceLimits(scope: Scope, wanted: readonly Wanted[]): Promise<PriceLimit[]> {
+  if (wanted.length === 0) return [];
+  let cancelled = scope.db
     .selectFrom('bookings')
     .innerJoin('item_totals', 'item_totals.ref_id', 'bookings.id')
-    .selectAll('bookings')
-    .where('client_id', 'in', uniq(places.map(({ client_id }) => client_id)))
-    .where('term_id', 'in', uniq(places.map(({ term_id }) => term_id)))
+    .select(['bookings.id', 'client_id', 'class_id', 'session_id'])
     .where('status', '=', 'cancelled')
-    .where('item_totals.price', '>', 0)
-    .execute();
+    .where('item_totals.price', '>', 0);
+  for (const column of ['client_id', 'class_id'] as const) {
+    const ids = uniq(wanted.flatMap((each) => each[column] ?? []));
+    if (ids.length > 0) cancelled = cancelled.where(column, 'in', ids);
+  }
+  const earlier = await cancelled.execute();
   const items = await itemsById(
     scope,
     earlier.map(({ id }) => id),
   );
-  const rests = new Map<string, number>();
-  for (const booking of earlier) {
-    const item = items.get(booking.id);
-    if (!item) continue;
-    const rest = Math.max(0, fullPriceOf(item) - item.price);
-    rests.set(placeKey(booking), Math.min(rest, rests.get(placeKey(booking)) ?? rest));
-  }
-  return rests;
+  return earlier.flatMap(({ id, ...place }) => {
+    const item = items.get(id);
+    return item ? { ...place, at_most: Math.max(0, fullPriceOf(item) - item.price) } : [];
+  });
 }
 
 /** What `savePlaces` would charge for a place at its usual price. */
 export async function quotePlace(scope: Scope, claim: Claim, usual: number): Promise<number> {
-  const place = newPlace(scope, claim);
-  const rests = await restOfEarlierPrices(scope, [place]);
-  return Math.min(usual, rests.get(placeKey(place)) ?? usual);
+  return priceWithin(await priceLimits(scope, [claim]), newPlace(scope, claim), usual);
 }
 
 /** Saves and prices the bookings, all alike or each by itself. The caller settles them. */
@@ -93,7 +85,7 @@ export async function savePlaces(
   });
   // Phones send the price that they showed, so the usual one typed out is no special agreement.
   const atUsual = priced.filter(({ price, usual, movedFrom }) => price === usual && !movedFrom);
-  const rests = await restOfEarlierPrices(
+  const limits = await priceLimits(
     scope,
     atUsual.map(({ place }) => place),
   );
@@ -102,7 +94,7 @@ export async function savePlaces(
     client_id: place.client_id,
     type: place.type,
     term_id: place.term_id,
-    price: Math.min(price, rests.get(placeKey(place)) ?? price),
+    price: priceWithin(limits, place, price),
     shares,
     movedFrom,
   }));

@@ -17,12 +17,15 @@ import {
 import { range } from 'lodash-es';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
+import { ownPageOf } from '../../../../testing/own-page';
 import {
   addActiveTerm,
   addClass,
   addClient,
   addDraftTerm,
   type Api,
+  pendingRequests,
+  publish,
   sellPack,
   useTestServer,
 } from '../../testing';
@@ -98,6 +101,22 @@ describe('leaving and coming back', () => {
     expect(await balance()).toBe(-64);
     expect(await enrol(pilates, { amount: 80 })).toMatchObject({ price: '64.00', paid: true });
     expect(await balance()).toBe(0);
+  });
+
+  it('is quoted the rest of the price, in the app and on her own page', async () => {
+    await cancel(await paidPlace());
+    await cancel(await dropIn(3), { keep: 6 });
+    expect((await api(bookingApi.priceLimits, { id: pilates })).items).toEqual(
+      expect.arrayContaining([
+        { client_id, class_id: pilates, session_id: null, at_most: '64.00' },
+        { client_id, class_id: pilates, session_id: week(3), at_most: '2.50' },
+      ]),
+    );
+    await publish(api, { self_booking: 'ask' });
+    const own = await ownPageOf(api, { id: client_id });
+    expect(await own.html()).toContain('18:00 · £2.50');
+    await own.book({ session_id: week(3) });
+    expect(await pendingRequests(api)).toMatchObject([{ price: '2.50' }]);
   });
 
   it('owes at most the price after attending once, leaving and rejoining', async () => {
@@ -222,6 +241,26 @@ describe('refunding', () => {
     await refund(20, { ref_id: id, price: 60 });
     expect(await api(bookingApi.get, { id })).toMatchObject({ price: '60.00', paid: true });
     expect(await balance()).toBe(30);
+  });
+
+  it('is undone with the price that it lowered, and pays for its own booking again', async () => {
+    await sellPack(api, client_id, 5, { price: 30 });
+    const { id } = await paidPlace();
+    const given = await refund(20, { ref_id: id, price: 60 });
+    const { entries } = await api(paymentApi.account, { id: client_id });
+    expect(entries.find(({ kind }) => kind === 'refund')).toMatchObject({ undo_price: '80.00' });
+    await undo(given);
+    await undo(given);
+    expect(await api(bookingApi.get, { id })).toMatchObject({ price: '80.00', paid: true });
+    expect(await balance()).toBe(30);
+  });
+
+  it('leaves a price that has changed again since', async () => {
+    const { id } = await paidPlace();
+    const given = await refund(20, { ref_id: id, price: 60 });
+    await api(bookingApi.update, { id, body: { price: 50 } });
+    await undo(given);
+    expect(await balance()).toBe(-30);
   });
 
   it('must be undone before the payment that it gave back', async () => {

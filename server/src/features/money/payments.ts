@@ -12,6 +12,7 @@ import { conflict, invalid, notFound } from '../../refusal';
 import { entriesOf, itemOf, itemsById, type NewEntry, record } from './account';
 import { balancesOf } from './balances';
 import { getTransfers } from './purchases';
+import { priceBefore } from './refund-price';
 import { owedOn, paidOn, totalOf, workOut } from './work-out';
 
 function dated(scope: Scope, paidAt: Instant = scope.now): Instant {
@@ -145,7 +146,11 @@ export async function undoEntry(scope: Scope, id: string): Promise<void> {
   if (kind === 'payment' && left < standingTotal(entries, 'refund')) {
     throw conflict('refunded', 'Some of that money has been refunded. Undo the refund first.');
   }
-  await record(scope, [{ kind: 'undo', client_id, ref_id, undoes: undone.id }]);
+  const entry = entries.find((each) => each.id === undone.id);
+  const amount = entry && priceBefore(entries, entry);
+  const step: NewEntry[] = [{ kind: 'undo', client_id, ref_id, undoes: undone.id }];
+  if (ref_id && amount !== undefined) step.unshift({ kind: 'priced', client_id, ref_id, amount });
+  await record(scope, step);
 }
 
 export async function waiveDebt(scope: Scope, refId: string): Promise<void> {

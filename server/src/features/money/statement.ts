@@ -6,6 +6,7 @@ import { requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Entry } from '../../db/tables/money';
 import { entriesOf } from './account';
+import { priceBefore } from './refund-price';
 import { type Account, dueOn, owedOn, paidOn, totalOf, waivedOn, workOut } from './work-out';
 
 type Label = Pick<StatementItem, 'name' | 'weekday' | 'term_name' | 'session_date'>;
@@ -42,9 +43,21 @@ function linesOf(scope: Scope, entries: readonly Entry[]): StatementEntry[] {
     const { id, kind, ref_id, made_at: at } = entry;
     const amount = decimal(scope, entry.amount);
     const undone_at = undoneAt.get(id) ?? null;
-    const line = { id, kind, ref_id, at, amount, undone_at, was: null, method: null };
+    const line = {
+      id,
+      kind,
+      ref_id,
+      at,
+      amount,
+      undone_at,
+      was: null,
+      method: null,
+      undo_price: null,
+    };
     if (entry.kind === 'payment' || entry.kind === 'refund') {
-      return { ...line, at: entry.paid_at, method: entry.method };
+      const earlier = priceBefore(entries, entry);
+      const undo_price = earlier === undefined ? null : decimal(scope, earlier);
+      return { ...line, at: entry.paid_at, method: entry.method, undo_price };
     }
     if (kind === 'waived') return line;
     const was = prices.get(ref_id ?? '') ?? 0;

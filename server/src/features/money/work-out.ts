@@ -159,7 +159,10 @@ function undo(account: Account, undone: Entry | undefined): void {
   if (undone?.kind === 'waived') takeBackWaiver(account, undone.ref_id, undone.amount);
   if (undone?.kind === 'refund') {
     const index = account.refunds.findIndex(({ entry }) => entry === undone);
-    account.onAccount.push(...account.refunds.splice(index, 1).flatMap(({ parts }) => parts));
+    const returned = account.refunds.splice(index, 1).flatMap(({ parts }) => parts);
+    account.onAccount.push(...returned);
+    const item = account.items.get(undone.ref_id ?? '');
+    if (item) payFromAccount(account, item, returned);
   }
   if (undone?.kind === 'payment') {
     const stands = ({ payment }: Part): boolean => payment !== undone;

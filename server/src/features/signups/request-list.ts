@@ -1,6 +1,8 @@
 import {
   fullName,
   type Page,
+  type PriceLimit,
+  priceWithin,
   type SignupQuery,
   type SignupRequest,
   spacesLeft,
@@ -15,6 +17,7 @@ import type { Scope } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import type { SignupRow } from '../../db/tables/signups';
 import { notFound } from '../../refusal';
+import { priceLimits } from '../bookings/places';
 import { holdsSeats, pendingIn, type Queue, queuesOf } from './queue';
 import { asItStands } from './telling';
 
@@ -71,18 +74,24 @@ function standingOf(row: SignupRow, queue: Queue): Standing {
   };
 }
 
-function requestView(scope: Scope, row: NamedRow, queue: Queue | undefined): SignupRequest {
+function requestView(
+  scope: Scope,
+  row: NamedRow,
+  queue: Queue | undefined,
+  limits: PriceLimit[],
+): SignupRequest {
   const { told_at, expires_at, stage, date, start_time } = row;
   const session = queue?.sessionOf(row);
   const forTerm = row.session_id === null ? queue?.place : undefined;
   const places_left = session ? spacesLeft(session) : (forTerm?.room ?? 0);
   const hasMoved = session && (session.date !== date || session.start_time !== start_time);
   const isAway = session && queue?.seatIn(session.id, row)?.state === 'away';
+  const usual = session?.drop_in_price ?? forTerm?.price ?? 0;
   return {
     ...asItStands(row, queue),
     ...(queue ? standingOf(row, queue) : OUT_OF_THE_QUEUE),
     client_name: fullName(row),
-    price: decimal(scope, isAway ? 0 : (session?.drop_in_price ?? forTerm?.price ?? 0)),
+    price: decimal(scope, isAway ? 0 : priceWithin(limits, row, usual)),
     places_left,
     full: places_left === 0 && !holdsSeats(row),
     cancelled: row.reason === 'cancelled' || Boolean(session?.cancelled_by),
@@ -97,7 +106,11 @@ async function described(scope: Scope, rows: NamedRow[]): Promise<SignupRequest[
   if (rows.length === 0) return [];
   const classIds = uniq(rows.map(({ class_id }) => class_id));
   const queues = await queuesOf(scope, classIds, await pendingIn(scope, classIds));
-  return rows.map((row) => requestView(scope, row, queues.get(row.class_id)));
+  const limits = await priceLimits(
+    scope,
+    rows.filter(({ status }) => status === 'pending'),
+  );
+  return rows.map((row) => requestView(scope, row, queues.get(row.class_id), limits));
 }
 
 export async function listRequests(scope: Scope, query: SignupQuery): Promise<Page<SignupRequest>> {

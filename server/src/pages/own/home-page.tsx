@@ -2,12 +2,11 @@ import type { JSX } from 'preact';
 
 import { cancellationPolicy } from '../../features/listing/wording';
 import { awaitsAnswer, type Overview } from '../../features/signups/own/overview';
-import type { ClassSession } from '../../features/signups/own/sessions';
 import type { RenderedPage } from '../frame/document';
 import { Icon } from '../frame/icons';
 import { type LastPost, News } from './news';
 import { OfferCard, RequestRow } from './requests';
-import { named, OpenRow, OwnRow } from './rows';
+import { named, OpenRow, type OpenSession, OwnRow } from './rows';
 import { livePage, type View } from './shell';
 import { WalletCard } from './wallet';
 
@@ -25,7 +24,7 @@ interface Home extends LastPost {
   overview: Overview;
   parts: Parts;
   /** The part shown, and one more if there is more. */
-  toBook: ClassSession[];
+  toBook: OpenSession[];
 }
 
 function Paging({

@@ -75,16 +75,19 @@ export function OwnRow({ view, session }: { view: View; session: OwnSession }): 
   );
 }
 
+/** With what it costs this client as a drop-in, in minor units. */
+export type OpenSession = ClassSession & { price: number };
+
 interface OpenRowProps {
   view: View;
-  session: ClassSession;
+  session: OpenSession;
   wallet: Wallet;
 }
 
 export function OpenRow({ view, session, wallet }: OpenRowProps): JSX.Element {
-  const { id, name, date, start_time, drop_in_price } = session;
-  const { makeUp, otherwise } = waysToPay(wallet, session);
-  const usual = otherwise === 'pack' ? 'Pack' : otherwise && view.price(drop_in_price);
+  const { id, name, date, start_time, price } = session;
+  const { makeUp, otherwise } = waysToPay(wallet, session, price);
+  const usual = otherwise === 'pack' ? 'Pack' : otherwise && view.price(price);
   const pays = makeUp ? 'Make-up' : usual;
   const left = spacesLeft(session);
   const label = left === 0 ? 'Join list' : 'Book';

@@ -1,10 +1,10 @@
-import { addMs, DAY_MS, field } from '@studio/core';
+import { addMs, DAY_MS, field, priceWithin } from '@studio/core';
 
 import { decimal } from '../../amounts';
 import type { Scope } from '../../db/store';
 import type { ClientRow } from '../../db/tables/clients';
 import { scheduleUrl } from '../../features/accounts/studio';
-import { quotePlace } from '../../features/bookings/places';
+import { priceLimits, quotePlace } from '../../features/bookings/places';
 import { ownPath } from '../../features/clients/links';
 import { studioAdvice } from '../../features/listing/wording';
 import { isYetToStart } from '../../features/schedule/sessions';
@@ -58,10 +58,15 @@ export async function home(visit: Visit, query: Posted): Promise<RenderedPage> {
   const { scope, client } = visit;
   const parts = { mine: partIn(query.mine), open: partIn(query.open) };
   const range = { offset: parts.open * ROWS_SHOWN, limit: ROWS_SHOWN + 1 };
+  const limits = await priceLimits(scope, [{ client_id: client.id }]);
+  const toBook = (await sessionsToBook(scope, client.id, range)).map((session) => {
+    const place = { client_id: client.id, class_id: session.class_id, session_id: session.id };
+    return { ...session, price: priceWithin(limits, place, session.drop_in_price) };
+  });
   return homePage({
     view: viewOf(visit),
     overview: await overviewOf(scope, client),
-    toBook: await sessionsToBook(scope, client.id, range),
+    toBook,
     parts,
     about: query.about,
     problem: query.problem,
