@@ -39,7 +39,9 @@ export function mondayOf(day: Day): Day {
 
 /** A time the clocks skip moves forward; a repeated time takes the first. */
 export function instantAt(day: Day, time: WallTime, zone: string): Instant {
-  return moment.tz(`${day}T${time}`, 'YYYY-MM-DDTHH:mm', zone).toISOString();
+  const asIfUtc = `${day}T${time}Z`;
+  const minutesBehind = moment.tz.zone(zone)?.parse(Date.parse(asIfUtc)) ?? 0;
+  return addMs(asIfUtc, minutesBehind * MINUTE_MS);
 }
 
 export function dayIn(instant: Instant, zone: string): Day {

@@ -77,10 +77,10 @@ export function meetingDays(
     return occurrences(term, weekday).map((date) => ({ date, cancelled: false }));
   }
   return sessions.flatMap(({ date, status, moved }) => {
-    const cancelled = status === 'cancelled';
+    if (status !== 'cancelled') return { date, cancelled: false };
     // A session that a new weekday would put on a day off is cancelled on its old date.
     const planned = isTeachingDay(term, moved ? date : sameWeek(date, weekday));
-    return cancelled && !planned ? [] : { date, cancelled };
+    return planned ? { date, cancelled: true } : [];
   });
 }
 

@@ -10,7 +10,7 @@ async function columnsOf(db: UntypedDb, table: string): Promise<string[]> {
   return found?.columns.map(({ name }) => name) ?? [];
 }
 
-function toolsFor(db: UntypedDb, { upgrades }: Engine): MigrationTools {
+function toolsFor(db: UntypedDb, { name: engine, upgrades }: Engine): MigrationTools {
   async function run(script: string): Promise<void> {
     for (const statement of script.split(';').filter((text) => text.trim() !== '')) {
       await sql.raw(upgrades.inDialect(statement)).execute(db);
@@ -30,7 +30,7 @@ function toolsFor(db: UntypedDb, { upgrades }: Engine): MigrationTools {
     for (const statement of attachments) await sql.raw(statement).execute(db);
   }
 
-  return { db, run, rebuild };
+  return { db, engine, run, rebuild };
 }
 
 /** Runs the steps that the database has not had, all or none. */

@@ -5,6 +5,7 @@ export type UntypedDb = Kysely<Record<string, UnknownRow>>;
 
 export interface MigrationTools {
   db: UntypedDb;
+  engine: 'sqlite' | 'postgres';
   /** Runs statements that both engines take, separated by semicolons. */
   run: (script: string) => Promise<void>;
   /**

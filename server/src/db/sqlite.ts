@@ -106,8 +106,10 @@ function prepare(connection: Database.Database, text: string): SqliteStatement {
         .columns()
         .map(({ name }) => name)
     : [];
+  // A wide row that grew a key at a time would be a hash table, slow to read and to copy.
+  const blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
   const toRow = (values: unknown[]): UnknownRow => {
-    const row: UnknownRow = {};
+    const row: UnknownRow = { ...blank };
     names.forEach((name, index) => (row[name] = values[index]));
     return row;
   };

@@ -15,7 +15,8 @@ import {
   ParensNode,
   PrimitiveValueListNode,
   ReferenceNode,
-  type SelectQueryNode,
+  SelectionNode,
+  SelectQueryNode,
   TableNode,
   type UpdateQueryNode,
   ValueListNode,
@@ -50,24 +51,34 @@ class StudioTransformer extends OperationNodeTransformer {
 
   protected override transformInsertQuery(node: InsertQueryNode): InsertQueryNode {
     const { columns = [], values, ...insert } = super.transformInsertQuery(node);
-    if (!values || !ValuesNode.is(values) || columns.some((c) => c.column.name === 'studio_id')) {
-      throw new Error("Insert plain values with no studio_id through a studio's handle.");
+    const rows = values && this.stamped(values);
+    if (!rows || columns.some(({ column }) => column.name === 'studio_id')) {
+      throw new Error("Insert values or a select, with no studio_id, through a studio's handle.");
     }
-    const rows = values.values.map((row) =>
-      PrimitiveValueListNode.is(row)
-        ? PrimitiveValueListNode.create([...row.values, this.studioId])
-        : ValueListNode.create([...row.values, ValueNode.create(this.studioId)]),
-    );
-    return {
-      ...insert,
-      columns: [...columns, ColumnNode.create('studio_id')],
-      values: ValuesNode.create(rows),
-    };
+    return { ...insert, columns: [...columns, ColumnNode.create('studio_id')], values: rows };
   }
 
   /** A reference holds no query, and copying each one would double the cost of this pass. */
   protected override transformReference(node: ReferenceNode): ReferenceNode {
     return node;
+  }
+
+  /** The rows to insert, each ending in the studio's id. */
+  private stamped(rows: OperationNode): OperationNode | undefined {
+    const id = ValueNode.create(this.studioId);
+    if (SelectQueryNode.is(rows)) {
+      return SelectQueryNode.cloneWithSelections(rows, [
+        SelectionNode.create(AliasNode.create(id, IdentifierNode.create('studio_id'))),
+      ]);
+    }
+    if (!ValuesNode.is(rows)) return undefined;
+    return ValuesNode.create(
+      rows.values.map((row) =>
+        PrimitiveValueListNode.is(row)
+          ? PrimitiveValueListNode.create([...row.values, this.studioId])
+          : ValueListNode.create([...row.values, id]),
+      ),
+    );
   }
 
   private filtered<Query extends { where?: WhereNode }>(

@@ -3,9 +3,11 @@ import type { FastifyInstance } from 'fastify';
 
 /** For replies that are made for one request. */
 export async function compressReplies(app: FastifyInstance): Promise<void> {
-  // Below about a packet's worth, compressing saves no time.
   await app.register(compress, {
+    // Below about a packet's worth, compressing saves no time.
     threshold: 1400,
+    // Up to here it takes under a millisecond, less than handing it to another thread does.
+    syncThreshold: 65_536,
     encodings: ['br', 'gzip'],
     globalDecompression: false,
   });

@@ -22,6 +22,7 @@ import { assistantSignIn } from './020-assistant-sign-in';
 import { erasing } from './021-erasing';
 import { waitingList } from './022-waiting-list';
 import { notReached } from './024-not-reached';
+import { leanerIndexes } from './025-leaner-indexes';
 
 /** Run in order of name, on both engines. A released step never changes. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +49,5 @@ export const migrations: Record<string, Migration> = {
   '021-erasing': erasing,
   '022-waiting-list': waitingList,
   '024-not-reached': notReached,
+  '025-leaner-indexes': leanerIndexes,
 };

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Absence,
   type Comeback,
@@ -9,6 +7,7 @@ import {
 } from '@studio/core';
 import { sortBy } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import { rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
@@ -103,7 +102,7 @@ export async function goAway(
   if (seat.state !== 'away') {
     const mark = await markOf(scope, session.id, client_id);
     if (mark?.present && mark.marked_at > said_at) return described(scope, seat);
-    await vacate(scope, seat, said_at, mark?.id ?? randomUUID());
+    await vacate(scope, seat, said_at, mark?.id ?? newId());
     const earned = earnedIn(await makeUpsOf(scope, [client_id]), session.term_id);
     gives ??= earnsMakeUp({ starts_at: session.starts_at, said_at, earned }, scope.studio);
   }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   addMs,
   type Attendance,
@@ -10,6 +8,7 @@ import {
 } from '@studio/core';
 
 import { matching, requireReferences } from '../../db/filters';
+import { newId } from '../../db/ids';
 import { pageOf } from '../../db/paging';
 import { requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -78,7 +77,7 @@ export async function markAttendance(scope: Scope, mark: NewMark): Promise<Atten
   const isLater = standing && standing.marked_at > marked_at;
   if (isLater && standing.marked_at <= addMs(scope.now, CLOCK_SKEW_MS)) return standing;
 
-  const made = { id: standing?.id ?? randomUUID(), session_id, client_id, present, marked_at };
+  const made = { id: standing?.id ?? newId(), session_id, client_id, present, marked_at };
   if (standing?.present === true && present === true) {
     const again = { ...made, booking_id: standing.booking_id, pack_id: standing.pack_id };
     await saveMark(scope, again);

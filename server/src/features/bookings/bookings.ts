@@ -46,7 +46,7 @@ export function describedBookings(
 }
 
 export function bookingView(scope: Scope, booking: DescribedBooking): Booking {
-  return { ...booking, ...totalsView(scope, booking), make_up: booking.make_up_id !== null };
+  return { make_up: booking.make_up_id !== null, ...booking, ...totalsView(scope, booking) };
 }
 
 export function findBooking(scope: Scope, id: string): Promise<BookingRow> {

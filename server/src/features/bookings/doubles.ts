@@ -3,6 +3,7 @@ import { groupBy, sortBy } from 'lodash-es';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
 import { carryMarks } from '../seats/merge';
+import { bookedBy } from '../seats/seats';
 import { withdraw } from './cancel';
 import { returnPackSession } from './packs';
 
@@ -49,7 +50,7 @@ export async function findDoubles(scope: Scope, clientIds: string[]): Promise<Do
         .onRef('attendance.client_id', '=', 'seats.client_id'),
     )
     .select(['seats.session_id', 'seats.client_id', 'seats.booking_id', 'present'])
-    .where('seats.client_id', 'in', clientIds)
+    .where(bookedBy(clientIds))
     .execute();
   const claims = sortBy(
     live.flatMap((booking) =>

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Day,
   type NewPack,
@@ -12,6 +10,7 @@ import {
 import type { SelectQueryBuilder } from 'kysely';
 
 import { matching, requireReferences } from '../../db/filters';
+import { newId } from '../../db/ids';
 import { pageOf } from '../../db/paging';
 import { isRepeat, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -74,7 +73,7 @@ export async function sellPack(
   scope: Scope,
   { price: typed, sessions_left: left, ...input }: NewPack,
 ): Promise<Pack> {
-  const { id = randomUUID(), client_id } = input;
+  const { id = newId(), client_id } = input;
   await findClient(scope, client_id);
   const price = minorUnits(scope, 'price', typed);
   const sessions_left = left ?? input.sessions_total;

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { type PriceLimit, priceWithin, type TypedMoney } from '@studio/core';
 import { uniq } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
@@ -19,8 +18,8 @@ type Claim = Pick<Place, 'client_id' | 'term_id' | 'class_id' | 'type'> &
 export function newPlace(scope: Scope, claim: Claim): Place {
   const { id, session_id = null, starts_on = null, make_up_id = null, ...booked } = claim;
   return {
+    id: id ?? newId(),
     ...booked,
-    id: id ?? randomUUID(),
     session_id,
     starts_on,
     make_up_id,
@@ -81,7 +80,7 @@ export async function savePlaces(
   const priced = places.map((place) => {
     const { agreed, ...terms } = typeof pricing === 'function' ? pricing(place) : pricing;
     const price = agreed == null ? terms.usual : minorUnits(scope, 'amount', agreed);
-    return { ...terms, place, price };
+    return { place, price, ...terms };
   });
   // Phones send the price that they showed, so the usual one typed out is no special agreement.
   const atUsual = priced.filter(({ price, usual, movedFrom }) => price === usual && !movedFrom);

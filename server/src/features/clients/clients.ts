@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Client,
   type ClientChanges,
@@ -14,6 +12,7 @@ import {
 } from '@studio/core';
 import { chunk, isEmpty, pick, uniqBy } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import { insertRows, isRepeat, requireRoom, requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { ClientRow } from '../../db/tables/clients';
@@ -80,7 +79,7 @@ export type NewClientRow = Omit<Client, 'studio_id'> & LookupColumns & { created
 /** From details that are already clean. */
 export function newClientRow(scope: Scope, input: NewClient): NewClientRow {
   const client = {
-    id: input.id ?? randomUUID(),
+    id: input.id ?? newId(),
     first_name: input.first_name,
     last_name: input.last_name ?? '',
     phone: input.phone ?? null,
@@ -119,7 +118,7 @@ export function addClients(scope: Scope, inputs: readonly NewClient[]): Promise<
 }
 
 export async function createClient(scope: Scope, input: NewClient): Promise<Client> {
-  const id = input.id ?? randomUUID();
+  const id = input.id ?? newId();
   if (
     !(await isRepeat(scope, 'clients', input.id, pick(input, 'first_name', 'last_name', 'email')))
   ) {

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { newId } from '../../db/ids';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { CreditCause, LedgerReason } from '../../db/tables/credits';
@@ -60,8 +59,8 @@ export async function appendToLedger(
     balance += delta;
     const reason = REASONS[cause];
     return {
+      id: newId(),
       ...common,
-      id: randomUUID(),
       seq: firstSeq + index,
       delta,
       reason,

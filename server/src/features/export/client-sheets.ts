@@ -6,6 +6,7 @@ import { clientsWithIds } from '../clients/clients';
 import { joinTags } from '../clients/spreadsheet/cells';
 import { clientPurchases } from '../revenue/lists';
 import { makeUpsOf } from '../seats/make-ups';
+import { bookedBy } from '../seats/seats';
 import { type Columns, type ExportSheet, localTime, type Lookups, sheet } from './sheet';
 
 const CLIENTS_PER_STEP = 10;
@@ -136,7 +137,7 @@ const attendance = ofClients(
       .selectFrom('seats')
       .innerJoin('sessions', 'sessions.id', 'seats.session_id')
       .select([...session, 'client_id', 'session_id'])
-      .where('client_id', 'in', ids)
+      .where(bookedBy(ids))
       .where('state', '=', 'away')
       .execute();
     return sortBy(

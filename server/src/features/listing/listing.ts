@@ -116,9 +116,9 @@ function listedClass(scope: Scope, place: Timetabled): ListedClass {
   const oneOff = template.date === null ? undefined : ahead[0];
   const held = oneOff ?? template;
   return {
+    address: addressOf(held, template),
     ...pick(template, 'id', 'name', 'description', 'weekday'),
     ...pick(held, 'date', 'start_time', 'duration_min', 'location'),
-    address: addressOf(held, template),
     drop_in_price: decimal(scope, template.drop_in_price),
     term_price: decimal(scope, template.term_price),
     term: pick(term, 'name', 'start_date', 'end_date'),

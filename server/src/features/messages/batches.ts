@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { type MessageBatch, type NewBatch } from '@studio/core';
 
+import { newId } from '../../db/ids';
 import { insertRows, isRepeat, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { BatchRow } from '../../db/tables/messages';
@@ -22,7 +21,7 @@ export async function queueBatch(
   scope: Scope,
   batch: NewBatchRow,
   recipients: readonly { client_id: string; body: string }[],
-  id: string = randomUUID(),
+  id: string = newId(),
 ): Promise<string> {
   const { channel, route } = batch;
   const byServer = route === 'server';
@@ -33,7 +32,7 @@ export async function queueBatch(
     scope,
     'message_deliveries',
     recipients.map(({ client_id, body }) => ({
-      id: randomUUID(),
+      id: newId(),
       batch_id: id,
       client_id,
       channel,
@@ -56,7 +55,7 @@ export async function sendBatch(
   services: Services,
   input: NewBatch,
 ): Promise<MessageBatch> {
-  const { id = randomUUID(), channel, audience, body, recipient_count: confirmed } = input;
+  const { id = newId(), channel, audience, body, recipient_count: confirmed } = input;
   if (await isRepeat(scope, 'message_batches', input.id, { channel, audience, body })) {
     return getBatch(scope, id);
   }

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Expression } from 'kysely';
 import { differenceBy, groupBy, uniq } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Entry, EntryDetails, PurchaseRow } from '../../db/tables/money';
@@ -121,11 +120,11 @@ export async function record(scope: Scope, added: readonly NewEntry[]): Promise<
     .executeTakeFirst();
   const step = (latest?.step ?? 0) + 1;
   const entries = added.map((entry, position) => ({
-    ...entry,
-    id: entry.id ?? randomUUID(),
     step,
     position,
     made_at: scope.now,
+    ...entry,
+    id: entry.id ?? newId(),
   }));
   const clientIds = await whosePastMatters(scope, entries);
   const past = clientIds.length > 0 ? await entriesOf(scope, clientIds) : [];

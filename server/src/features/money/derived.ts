@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { groupBy, keyBy, sumBy } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import type { Row } from '../../db/tables';
 import type { Entry, PurchaseRow, PurchaseState, Sale, Transfer } from '../../db/tables/money';
 import { type Account, type AccountItem, owedOn, type Part, waivedOn } from './work-out';
@@ -27,12 +26,12 @@ function subjectOfPart({ sale, payment: { id, client_id, made_at } }: Part): Sub
 function rowOf(state: PurchaseState, part: Part, entry: Entry<Transfer> = part.payment): Unnamed {
   const amount = state === 'refund' ? -part.amount : part.amount;
   const { id: entry_id, method, paid_at } = entry;
-  return { ...subjectOfPart(part), state, entry_id, amount, method, paid_at };
+  return { state, entry_id, amount, method, paid_at, ...subjectOfPart(part) };
 }
 
 function debtOf(item: AccountItem): Unnamed {
   const unpaid = { state: 'owed', entry_id: null, method: null, paid_at: null } as const;
-  return { ...subjectOf(item.sale), ...unpaid, amount: owedOn(item) };
+  return { amount: owedOn(item), ...subjectOf(item.sale), ...unpaid };
 }
 
 const keyOf = ({ state, entry_id, ref_id }: Unnamed): string => [state, entry_id, ref_id].join();
@@ -50,10 +49,10 @@ function named(rows: Unnamed[], stored: readonly DerivedPurchase[]): DerivedPurc
   const headed = new Set(rows.map(storedId));
   return rows.map((row) => {
     if (row.entry_id === null || headed.has(row.entry_id)) {
-      return { ...row, id: storedId(row) ?? randomUUID() };
+      return { id: storedId(row) ?? newId(), ...row };
     }
     headed.add(row.entry_id);
-    return { ...row, id: row.entry_id };
+    return { id: row.entry_id, ...row };
   });
 }
 

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Instant, NewPayment, NewRefund, PaymentBatch, Purchase } from '@studio/core';
 import { sumBy, uniq } from 'lodash-es';
 
 import { decimal, minorUnits } from '../../amounts';
+import { newId } from '../../db/ids';
 import { isRepeat, requireRow, rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';
@@ -63,7 +62,7 @@ async function targetOf(scope: Scope, { ref_id, client_id }: NewPayment): Promis
 }
 
 export async function recordPayment(scope: Scope, payment: NewPayment): Promise<Purchase> {
-  const { id = randomUUID(), method, keep_excess } = payment;
+  const { id = newId(), method, keep_excess } = payment;
   const { client_id, ref_id, owed } = await targetOf(scope, payment);
   const amount = positiveAmount(scope, payment);
   const entry = { kind: 'payment', id, client_id, amount, method } as const;
@@ -87,7 +86,7 @@ export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise
     if (!item) throw notFound('booking or pack');
     const { client_id } = item.sale;
     const amount = owedOn(item);
-    const id = randomUUID();
+    const id = newId();
     return amount > 0
       ? ({ kind: 'payment', id, client_id, ref_id, amount, ...taken } as const)
       : [];
@@ -100,7 +99,7 @@ export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise
 }
 
 export async function recordRefund(scope: Scope, refund: NewRefund): Promise<Purchase> {
-  const { id = randomUUID(), client_id, ref_id = null, method } = refund;
+  const { id = newId(), client_id, ref_id = null, method } = refund;
   await requireRow(scope, 'clients', client_id, 'client');
   const account = workOut(await entriesOf(scope, [client_id]));
   const item = account.items.get(ref_id ?? '');

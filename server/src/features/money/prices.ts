@@ -46,8 +46,8 @@ export async function recordSales(scope: Scope, sales: readonly NewSale[]): Prom
   const drafts = await draftsAmong(scope, sales);
   const entries = sales.flatMap(({ price, shares = 1, movedFrom, ...sale }): NewEntry[] => {
     const sold: NewEntry = {
-      ...sale,
       kind: 'sold',
+      ...sale,
       amount: price,
       shares,
       in_draft: drafts.has(sale.term_id),

@@ -39,11 +39,11 @@ export function namedPurchases(
 
 export function purchaseView(scope: Scope, row: NamedPurchase): Purchase {
   return {
-    ...row,
-    amount: decimal(scope, row.amount),
     in_draft: row.term_status === 'draft',
     on_account: row.state === 'on_account',
     movable: row.type === 'drop_in' && row.lost_session === true,
+    ...row,
+    amount: decimal(scope, row.amount),
   };
 }
 

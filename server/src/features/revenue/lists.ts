@@ -27,9 +27,9 @@ export function clientPurchases(
 
 function view(scope: Scope, row: ClientPurchaseRow): ClientPurchase {
   return {
-    ...purchaseView(scope, row),
     client_name: fullName(row),
     client_deleted: row.deleted_at !== null,
+    ...purchaseView(scope, row),
   };
 }
 

@@ -8,7 +8,7 @@ import {
   type Revenue,
   type RevenueGlance,
 } from '@studio/core';
-import type { ExpressionOrFactory, NotNull, SqlBool } from 'kysely';
+import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import { groupBy, keyBy, partition, sumBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
@@ -84,14 +84,27 @@ function totalsByMonth(scope: Scope, oldestFirst: Payment[]): Revenue['by_month'
   return Object.entries(inMonth).map(([month, paid]) => ({ month, total: totalOf(scope, paid) }));
 }
 
-export async function reportRevenue(scope: Scope, period: Period): Promise<Revenue> {
-  const payments = await scope.db
+/** Oldest first, and added together wherever the report could not tell them apart. */
+function paymentsWithin(scope: Scope, period: Period): Promise<Payment[]> {
+  // From the 2nd to the 27th, a day in UTC is in the same month in every zone.
+  const paidAround = sql<Instant>`case when substr(paid_at, 9, 2) between '02' and '27'
+    then substr(paid_at, 1, 8) || '15T00:00:00.000Z' else paid_at end`;
+  const packSoldAt = sql<Instant>`case when type = 'pack' then created_at else '' end`;
+  const payments = scope.db
     .selectFrom('purchases')
-    .select(['type', 'term_id', 'amount', 'created_at', 'paid_at'])
-    .where(paidWithin(scope, period))
+    .select(['type', 'term_id', 'amount', paidAround.as('paid_at'), packSoldAt.as('created_at')])
+    .where(paidWithin(scope, period));
+  const alike = ['paid_at', 'type', 'term_id', 'created_at'] as const;
+  return scope.db
+    .selectFrom(payments.as('payments'))
+    .select((eb) => [...alike, eb.fn.sum<number>('amount').as('amount')])
+    .groupBy(alike)
     .orderBy('paid_at')
-    .$narrowType<{ paid_at: NotNull }>()
     .execute();
+}
+
+export async function reportRevenue(scope: Scope, period: Period): Promise<Revenue> {
+  const payments = await paymentsWithin(scope, period);
   const ofType: Partial<Record<BookingType, Payment[]>> = groupBy(payments, 'type');
   const debts = await listUnpaid(scope);
   const held = await listOnAccount(scope);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type ClassChanges,
   type ClassQuery,
@@ -13,6 +11,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { groupBy, omit } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
+import { newId } from '../../db/ids';
 import { pageOf } from '../../db/paging';
 import { insertRows, isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -97,7 +96,7 @@ export async function createClass(scope: Scope, input: NewClass): Promise<ClassR
   const term = await getTerm(scope, input.term_id);
   const details = {
     ...input,
-    id: input.id ?? randomUUID(),
+    id: input.id ?? newId(),
     location: input.location ?? '',
     date: input.date ?? null,
     weekday: input.date == null ? (input.weekday ?? 0) : weekdayOf(input.date),
@@ -170,7 +169,7 @@ export async function copyClasses(
   const copies = new Map(
     (await classesOfTerm(scope, fromTermId))
       .filter(({ ended, date }) => !ended && date === null)
-      .map((source) => [source.id, { ...source, id: randomUUID(), term_id, generated: false }]),
+      .map((source) => [source.id, { ...source, id: newId(), term_id, generated: false }]),
   );
   const rows = [...copies.values()].map((copy) => omit(copy, 'studio_id'));
   await insertRows(scope, 'classes', rows);

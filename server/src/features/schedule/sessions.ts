@@ -44,9 +44,9 @@ export function isYetToStart(session: SessionRow, now: Instant): boolean {
 
 export function sessionView(scope: Scope, session: SessionRow): Session {
   return {
-    ...session,
     status: statusOf(session, scope.now),
     moved: session.moved_from !== null,
+    ...session,
     drop_in_price: decimal(scope, session.drop_in_price),
   };
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Day,
   isTeachingDay,
@@ -14,6 +12,7 @@ import {
 } from '@studio/core';
 import { isEqual, pick } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import { pageOf } from '../../db/paging';
 import { isRepeat, requireRoom, requireRow } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -75,7 +74,7 @@ export async function createTerm(
   input: NewTerm,
   copied_from: string | null = null,
 ): Promise<Term> {
-  const { id = randomUUID(), name, start_date, end_date, exclusion_dates = [] } = input;
+  const { id = newId(), name, start_date, end_date, exclusion_dates = [] } = input;
   const details = { name, start_date, end_date, exclusion_dates };
   if (!(await isRepeat(scope, 'terms', input.id, details))) {
     checkDates(details);

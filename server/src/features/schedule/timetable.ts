@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type Day,
   instantAt,
@@ -14,6 +12,7 @@ import {
 } from '@studio/core';
 import { groupBy, memoize, pick } from 'lodash-es';
 
+import { newId } from '../../db/ids';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { ClassRow, SessionRow } from '../../db/tables/schedule';
@@ -71,9 +70,9 @@ async function addMissing(
       .map((date) => timingAt(date, template.start_time))
       .filter((timing) => isDue(template, timing))
       .map((timing) => ({
+        id: newId(),
         ...timing,
         ...pick(template, ...INHERITED, 'location', 'term_id'),
-        id: randomUUID(),
         class_id: template.id,
         week: mondayOf(timing.date),
         booked_count: 0,

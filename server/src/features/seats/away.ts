@@ -1,6 +1,7 @@
 import type { Day } from '@studio/core';
 
 import type { Scope } from '../../db/store';
+import { bookedBy } from './seats';
 
 /** The sessions that a client said they would miss, latest first. */
 export function sessionsAwayFrom(
@@ -11,7 +12,7 @@ export function sessionsAwayFrom(
     .selectFrom('seats')
     .innerJoin('sessions', 'sessions.id', 'seats.session_id')
     .select(['sessions.name as class', 'sessions.date'])
-    .where('seats.client_id', '=', clientId)
+    .where(bookedBy([clientId]))
     .where('seats.state', '=', 'away')
     .where('sessions.cancelled_by', 'is', null)
     .orderBy('sessions.starts_at', 'desc')

@@ -33,7 +33,7 @@ export async function comingSeats(scope: Scope, client_id: string): Promise<Comi
     .innerJoin('bookings', 'bookings.id', 'seats.booking_id')
     .selectAll('sessions')
     .select(['seats.state', 'seats.booking_id', 'bookings.type'])
-    .where('seats.client_id', '=', client_id)
+    .where('bookings.client_id', '=', client_id)
     .where('sessions.date', '>=', scope.today)
     .orderBy('sessions.starts_at')
     .execute();

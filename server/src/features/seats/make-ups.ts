@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   addDays,
   type Day,
@@ -13,6 +11,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { uniq } from 'lodash-es';
 
 import { matching, requireReferences } from '../../db/filters';
+import { newId } from '../../db/ids';
 import { pageOf } from '../../db/paging';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
@@ -99,7 +98,7 @@ export async function giveMakeUps(
     seats
       .filter((seat) => !given.has(seatKey(seat)))
       .map(({ session_id, client_id }) => ({
-        id: randomUUID(),
+        id: newId(),
         session_id,
         client_id,
         reason,

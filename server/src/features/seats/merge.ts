@@ -3,7 +3,7 @@ import { groupBy, sortBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
-import { SEAT_COLUMNS, writeSeats } from './seats';
+import { bookedBy, SEAT_COLUMNS, writeSeats } from './seats';
 
 const BEST_SEAT_FIRST: SeatState[] = ['booked', 'away', 'held'];
 const BEST_MARK_FIRST = [true, false, null];
@@ -34,11 +34,12 @@ async function moveMarks(scope: Scope, fromId: string, toId: string): Promise<st
  * present mark beats any other. Returns a pack's id for each session that it is owed back.
  */
 export async function moveSeats(scope: Scope, fromId: string, toId: string): Promise<string[]> {
-  const seats = await scope.db
-    .selectFrom('seats')
-    .select(SEAT_COLUMNS)
-    .where('client_id', 'in', [fromId, toId])
-    .execute();
+  const both = [fromId, toId];
+  const anySeat = scope.db.selectFrom('seats').select(SEAT_COLUMNS);
+  const seats = [
+    ...(await anySeat.where(bookedBy(both)).execute()),
+    ...(await anySeat.where('booking_id', 'is', null).where('client_id', 'in', both).execute()),
+  ];
   const ranked = sortBy(seats, [
     ({ state }) => BEST_SEAT_FIRST.indexOf(state),
     ({ client_id }) => client_id === fromId,

@@ -1,5 +1,5 @@
 import { covers } from '@studio/core';
-import { groupBy, maxBy, uniq } from 'lodash-es';
+import { groupBy, keyBy, mapValues, maxBy, uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { BookingRow } from '../../db/tables/bookings';
@@ -100,7 +100,7 @@ export async function planSeats(
     clientIds,
   );
 
-  const seatAt = new Map(seats.map((seat) => [seatKey(seat), seat]));
+  const seatAt = mapValues(groupBy(seats, 'session_id'), (own) => keyBy(own, 'client_id'));
   const seated = new Set(seats.map(({ booking_id }) => booking_id));
   const isNewPlace = ({ id, status }: BookingRow): boolean =>
     clientIds !== undefined && status === 'booked' && !seated.has(id);
@@ -111,8 +111,8 @@ export async function planSeats(
   for (const own of Object.values(groupBy(bookings, (row) => row.class_id + row.client_id))) {
     const [{ class_id, client_id }] = own as [BookingRow];
     for (const session of sessionsOf[class_id] ?? []) {
-      const key = { session_id: session.id, client_id };
-      const seat = seatAt.get(seatKey(key));
+      const session_id = session.id;
+      const seat = seatAt[session_id]?.[client_id];
       const seatedBy = seat && own.find(({ id }) => id === seat.booking_id);
       const claims = own.filter((booking) =>
         hasClaim(booking, session, seatedBy, areNew || isNewPlace(booking)),
@@ -123,7 +123,7 @@ export async function planSeats(
       );
       if (claim && claim !== seatedBy) {
         const state = seat?.state === 'away' && claim.type === 'term' ? 'away' : 'booked';
-        save.push({ ...key, state, booking_id: claim.id, request_id: null });
+        save.push({ session_id, client_id, state, booking_id: claim.id, request_id: null });
       } else if (!claim && seat && seat.state !== 'held') {
         unclaimed.push(seat);
       }

@@ -1,10 +1,12 @@
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { chunk, groupBy, uniq, uniqBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
+import type { Tables } from '../../db/tables';
 import type { SeatRow } from '../../db/tables/seats';
 import { storeSeatCounts } from '../schedule/sessions';
 
-const SEATS_PER_STATEMENT = 1000;
+const CLIENTS_PER_STATEMENT = 1000;
 
 export const SEAT_COLUMNS = [
   'seats.session_id',
@@ -18,6 +20,13 @@ type SeatKey = Pick<SeatRow, 'session_id' | 'client_id'>;
 
 export function seatKey({ session_id, client_id }: SeatKey): string {
   return session_id + client_id;
+}
+
+/** The seats, booked or away, of these clients. Only their bookings lead to them by an index. */
+export function bookedBy(clientIds: readonly string[]): Expression<SqlBool> {
+  const eb = expressionBuilder<Tables, 'seats'>();
+  const theirs = eb.selectFrom('bookings as own').where('own.client_id', 'in', clientIds);
+  return eb('seats.booking_id', 'in', theirs.select('own.id'));
 }
 
 export function seatsIn(
@@ -41,20 +50,63 @@ export async function seatOf(
   return (await seatsIn(scope, [sessionId], [clientId]))[0];
 }
 
-/** Clients who leave the same sessions share a statement. */
-async function removeSeats(scope: Scope, seats: readonly SeatKey[]): Promise<void> {
-  const leavers = Object.entries(groupBy(seats, 'client_id')).map(([clientId, own]) => ({
-    clientId,
-    sessionIds: own.map(({ session_id }) => session_id).sort(),
+/** Some clients, who each have a seat in every one of some sessions. */
+interface Block<Seat> {
+  sessionIds: string[];
+  /** One of each client's seats, which stands for the rest. */
+  seats: Seat[];
+}
+
+/** A class's seats for a term are one block, so they take one short statement. */
+function inBlocks<Seat extends SeatKey>(
+  seats: readonly Seat[],
+  kindOf: (seat: Seat) => string,
+): Block<Seat>[] {
+  const rows = Object.values(groupBy(seats, kindOf)).map((alike) => ({
+    sessionIds: alike.map(({ session_id }) => session_id).sort(),
+    first: alike.slice(0, 1),
   }));
-  for (const alike of Object.values(groupBy(leavers, 'sessionIds'))) {
-    const clientIds = alike.map(({ clientId }) => clientId);
-    await scope.db
-      .deleteFrom('seats')
-      .where('session_id', 'in', alike[0]?.sessionIds ?? [])
-      .where('client_id', 'in', clientIds)
-      .execute();
-  }
+  return Object.values(groupBy(rows, 'sessionIds'))
+    .flatMap((alike) => chunk(alike, CLIENTS_PER_STATEMENT))
+    .map((alike) => ({
+      sessionIds: alike[0]?.sessionIds ?? [],
+      seats: alike.flatMap(({ first }) => first),
+    }));
+}
+
+async function removeSeats(scope: Scope, { sessionIds, seats }: Block<SeatKey>): Promise<void> {
+  const clientIds = seats.map(({ client_id }) => client_id);
+  await scope.db
+    .deleteFrom('seats')
+    .where('session_id', 'in', sessionIds)
+    .where('client_id', 'in', clientIds)
+    .execute();
+}
+
+async function saveSeats(scope: Scope, { sessionIds, seats }: Block<SeatRow>): Promise<void> {
+  const holders = seats.map(
+    ({ client_id, state, booking_id, request_id }) =>
+      sql`(${client_id}, ${state}, ${booking_id}, ${request_id})`,
+  );
+  await scope.db
+    .insertInto('seats')
+    .columns(['session_id', 'client_id', 'state', 'booking_id', 'request_id'])
+    .expression((eb) =>
+      eb
+        .selectFrom('sessions')
+        .crossJoin(sql`(values ${sql.join(holders)})`.as('holders'))
+        .select('sessions.id')
+        .selectAll('holders')
+        .where('sessions.id', 'in', sessionIds),
+    )
+    .onConflict((clash) =>
+      clash.columns(['studio_id', 'session_id', 'client_id']).doUpdateSet((eb) => ({
+        state: eb.ref('excluded.state'),
+        booking_id: eb.ref('excluded.booking_id'),
+        request_id: eb.ref('excluded.request_id'),
+      })),
+    )
+    .execute();
 }
 
 async function recount(scope: Scope, sessionIds: string[]): Promise<void> {
@@ -77,20 +129,12 @@ export async function writeSeats(
   scope: Scope,
   { save = [], remove = [] }: { save?: readonly SeatRow[]; remove?: readonly SeatKey[] },
 ): Promise<void> {
-  await removeSeats(scope, remove);
-  for (const batch of chunk(save, SEATS_PER_STATEMENT)) {
-    await scope.db
-      .insertInto('seats')
-      .values(batch)
-      .onConflict((clash) =>
-        clash.columns(['studio_id', 'session_id', 'client_id']).doUpdateSet((eb) => ({
-          state: eb.ref('excluded.state'),
-          booking_id: eb.ref('excluded.booking_id'),
-          request_id: eb.ref('excluded.request_id'),
-        })),
-      )
-      .execute();
-  }
-  const sessionIds = uniq([...save, ...remove].map(({ session_id }) => session_id));
+  const removed = inBlocks(remove, ({ client_id }) => client_id);
+  const saved = inBlocks(save, ({ client_id, state, booking_id, request_id }) =>
+    [client_id, state, booking_id, request_id].join(),
+  );
+  for (const block of removed) await removeSeats(scope, block);
+  for (const block of saved) await saveSeats(scope, block);
+  const sessionIds = uniq([...removed, ...saved].flatMap((block) => block.sessionIds));
   if (sessionIds.length > 0) await recount(scope, sessionIds);
 }

@@ -48,7 +48,7 @@ export async function ownSessions(
     .innerJoin('seats', 'seats.session_id', 'sessions.id')
     .innerJoin('bookings', 'bookings.id', 'seats.booking_id')
     .select(['seats.state', 'bookings.type'])
-    .where('seats.client_id', '=', clientId)
+    .where('bookings.client_id', '=', clientId)
     .execute();
   const lost = await later
     .innerJoin('bookings', 'bookings.session_id', 'sessions.id')
