@@ -16,7 +16,7 @@ const HEADINGS: [ColumnUse, RegExp][] = [
     'phone',
     /^((home|work|business|primary|contact|mobile|cell)?(phone|telephone|tel)|mobile|mob|cell|whatsapp|telefono?|handy|portable|movil)\d?(number|num|no|value)?$|^(contact)(number|no)$/,
   ],
-  ['tags', /^(tags?|labels?|groups?|groupmembership|categor(y|ies))$/],
+  ['tags', /^(tags?|labels?|groups?|groupmembership|class(es)?|categor(y|ies))$/],
   ['notes', /^(notes?|comments?|remarks?|notizen|notas)$/],
 ];
 

@@ -99,6 +99,7 @@ it.each([
   ['Name\nAdams, Amy\nBrook, Ben', {}],
   ['Name,Notes\nAmy Adams,\nBen Brook,Knee, left side', { notes: 'Knee, left side' }],
   ['Name\nAmy Adams\nBen Brook,07700 900124', { phone: '+447700900124' }],
+  ['Name,Class\nAmy Adams,Mat\nBen Brook,Mat, Flow', { tags: ['Mat', 'Flow'] }],
   ['My clients\nName;Phone\nAmy Adams;\nBen Brook;07700 900124', { phone: '+447700900124' }],
   ['Spring, 2027\nName;Paid\nAdams, Amy;8,50\nBrook, Ben;8,50', {}],
 ])('reads all of a narrow file that was typed: %j', async (file, more) => {
