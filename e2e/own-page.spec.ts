@@ -1,6 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { bookingApi, clientPageApi, formApi, READY_MADE_INTAKE, signupApi } from '@studio/core';
+import {
+  bookingApi,
+  clientPageApi,
+  formApi,
+  READY_MADE_INTAKE,
+  signupApi,
+  termApi,
+} from '@studio/core';
 
 import { addClass, addClassToday, addClient, sellPack } from '../testing/arrange';
 import { ownPageOf } from '../testing/own-page';
@@ -133,8 +140,28 @@ for (const colorScheme of ['light', 'dark'] as const) {
     const { status_url } = await fillIn(api, await publishForm(api), { session_id: open });
     await api(signupApi.accept, { id: String((await pendingRequests(api))[0]?.id), body: {} });
 
+    const client_id = String(clients[0]?.id);
+    const solo = await addClass(api, term, { name: 'Reformer', weekday: 6, capacity: 1 });
+    const place = { type: 'drop_in', session_id: String(solo.sessions[3]?.id) } as const;
+    const taken = await api(bookingApi.create, {
+      body: { ...place, client_id: String(clients[1]?.id) },
+    });
+    const request = await api(signupApi.create, {
+      body: { client_id, session_id: place.session_id },
+    });
+    await api(bookingApi.cancel, { id: taken.id, body: {} });
+    await api(signupApi.offer, { id: request.id });
+    const summer = { name: 'Summer', start_date: '2027-05-01', end_date: '2027-07-20' };
+    const invitation = { invite_client_ids: [client_id], reply_by: '2027-04-20' };
+    await api(termApi.copy, { id: term.id, body: { ...summer, ...invitation } });
+
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 320, height: 640 });
+    await page.goto(own.url);
+    await expect(page.locator('.offered h2')).toHaveText([
+      'A place has come free in Reformer',
+      'Keep your place in Pilates next term?',
+    ]);
     for (const address of [
       `${own.url}?about=${away}`,
       ...[session.id, away, open].map((id) => `${own.url}/sessions/${id}`),

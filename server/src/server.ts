@@ -19,7 +19,7 @@ import { compressReplies } from './http/compression';
 import { answerErrors } from './http/errors';
 import { originOf } from './http/public-url';
 import { serveWebApp } from './http/web-app';
-import { answerErrorsWithPages } from './pages/frame/send';
+import { answerErrorsWithPages, answerUnknownAddresses } from './pages/frame/send';
 import { apiRoutes, pageRoutes } from './routes';
 import type { Environment, Services } from './services';
 import { drainOnClose } from './shutdown';
@@ -99,6 +99,7 @@ export async function startServer(
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   acceptEmptyJson(app);
   answerErrors(app, log);
+  answerUnknownAddresses(app);
   extend?.(app, services);
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {

@@ -48,7 +48,4 @@ export function answerErrors(app: FastifyInstance, log: Log): void {
     const { status, headers, detail } = refusal ?? OUR_FAULT;
     return reply.code(status).headers(headers).type('application/json').send({ error: detail });
   });
-  app.setNotFoundHandler(() => {
-    throw notFound('address');
-  });
 }

@@ -69,6 +69,18 @@ describe('a status page', () => {
     expect((await fetch(`${server.url}/status/unknown`)).status).toBe(404);
   });
 
+  it('gives the price of joining on the day of the answer, however long that took', async () => {
+    const { api, form } = await studio();
+    const { template } = await addClassToday(api);
+    const sent = await fillIn(api, form, { class_id: template.id });
+    expect(await textOf(sent)).toContain('£70.00 for the term');
+    await server.travelTo('2027-02-23T09:00:00.000Z');
+    expect(await textOf(sent)).toContain('£56.00 for the term');
+    await api(signupApi.accept, { id: await firstPending(api), body: {} });
+    await server.travelTo('2027-03-02T09:00:00.000Z');
+    expect(await textOf(sent)).toMatch(/Next on 3 Mar.*£56.00 for the term/);
+  });
+
   it('reads the same for a client who is in the full session, who is never told "Sorry"', async () => {
     const { api, form } = await studio();
     const { session, clients } = await addClassToday(api, { capacity: 3 });

@@ -1,8 +1,10 @@
 import { addMs, DAY_MS, type RequestOutcome } from '@studio/core';
 
+import { decimal } from '../../amounts';
 import type { Scope } from '../../db/store';
 import { sha256 } from '../../secrets';
 import { newLinkToken } from '../clients/links';
+import { termPlaces } from '../seats/availability';
 import type { OpenPlace } from './open-places';
 
 /** Longer than a term, for someone who waits for a place in it. */
@@ -37,10 +39,22 @@ export async function answerStatusPages(
   requestId: string,
   status: 'booked' | 'not_booked',
 ): Promise<void> {
-  await scope.db
+  const answered = await scope.db
     .updateTable('status_pages')
     .set({ status })
     .where('request_id', '=', requestId)
     .where('status', 'in', ['pending', 'waiting'])
+    .returning(['token_hash', 'class_id', 'session_id'])
     .execute();
+  if (status !== 'booked') return;
+  // A term place costs less after a wait. This is anyone's price today, so it tells nothing of who asked.
+  for (const { token_hash, class_id } of answered.filter(({ session_id }) => session_id === null)) {
+    const [place] = await termPlaces(scope, [class_id]);
+    if (!place) continue;
+    await scope.db
+      .updateTable('status_pages')
+      .set({ price: decimal(scope, place.price) })
+      .where('token_hash', '=', token_hash)
+      .execute();
+  }
 }

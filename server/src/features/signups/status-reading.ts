@@ -1,5 +1,6 @@
 import { type Day, type RequestOutcome, spacesLeft, type WallTime } from '@studio/core';
 
+import { decimal } from '../../amounts';
 import { rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';
@@ -21,6 +22,8 @@ export interface SubmissionStatus {
     /** Null for a term place. */
     date: Day | null;
     weekday: number;
+    /** The day of a term place's next session. */
+    next: Day | null;
     price: string;
   } | null;
 }
@@ -50,9 +53,10 @@ export async function readStatus(scope: Scope, token: string): Promise<Submissio
   const address = addressOf({ location: venue }, term.template);
   const location = placeLine({ location: venue, address });
   const { weekday, listed, ended } = term.template;
-  const { price } = page;
+  const price = session || page.status === 'booked' ? page.price : decimal(scope, term.price);
+  const next = session ? null : (term.ahead[0]?.date ?? null);
   const place = listed
-    ? { name, location, start_time, weekday, price, date: session?.date ?? null }
+    ? { name, location, start_time, weekday, price, next, date: session?.date ?? null }
     : null;
   const cancelled = session ? session.cancelled_by !== null : ended;
   const status = cancelled ? 'not_booked' : await standing(scope, page);

@@ -222,6 +222,12 @@ form .button {
   margin: 0;
 }
 
+.summary .cost {
+  color: var(--text);
+  font-family: var(--heading);
+  font-weight: 600;
+}
+
 .summary section {
   margin-top: 8px;
   padding-top: 12px;
@@ -231,5 +237,6 @@ form .button {
 
 .summary section p,
 .as-typed {
+  display: block;
   white-space: pre-line;
 }

@@ -47,6 +47,11 @@ a {
   text-underline-offset: 0.2em;
 }
 
+.whole,
+a[href^='tel:'] {
+  display: inline-block;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent-text);
   outline-offset: 2px;

@@ -72,12 +72,18 @@ function askingPage(studio: StudioRow, values: Posted = {}, problems = {}): Rend
   );
 }
 
-function sentPage({ name, accent }: StudioRow): RenderedPage {
+function sentPage(studio: StudioRow): RenderedPage {
+  const { name, accent } = studio;
   return messagePage({
     accent,
     icon: 'check',
     title: 'Check your email',
     text: `If ${name} has that address, and you have agreed to emails, your link is on its way. If nothing comes, ask your instructor for it.`,
+    actions: (
+      <a class="button plain" href={scheduleUrl('', studio)}>
+        See all classes
+      </a>
+    ),
   });
 }
 

@@ -4,6 +4,7 @@ import { cancellationPolicy } from '../../features/listing/wording';
 import { awaitsAnswer, type Overview } from '../../features/signups/own/overview';
 import type { RenderedPage } from '../frame/document';
 import { Icon } from '../frame/icons';
+import { ContactLine } from '../frame/typed-text';
 import { type LastPost, News } from './news';
 import { OfferCard, RequestRow } from './requests';
 import { named, OpenRow, type OpenSession, OwnRow } from './rows';
@@ -125,7 +126,7 @@ function Footer({ view }: { view: View }): JSX.Element {
   const notes = [
     ["If you can't come", `${cancellationPolicy(studio)} To leave a term, ask ${studio.name}.`],
     ['Good to know', studio.good_to_know],
-    ['Contact', studio.contact],
+    ['Contact', studio.contact && <ContactLine text={studio.contact} country={studio.country} />],
   ];
   return (
     <footer>

@@ -346,6 +346,12 @@ footer > p,
   box-shadow: 0 0 0 1px var(--accent-text);
 }
 
+.offered .cost {
+  color: var(--text);
+  font-family: var(--heading);
+  font-weight: 600;
+}
+
 .offered form {
   grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
   gap: 8px;

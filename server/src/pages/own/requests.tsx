@@ -32,17 +32,20 @@ export function OfferCard({ view, request }: Props): JSX.Element {
   const { id, name, offer, reply_by } = request;
   const { formats } = view;
   const deadline = reply_by
-    ? `Answer by ${formats.longDay(reply_by)}.`
-    : offer?.expires_at && `It is held for you until ${formats.instant(offer.expires_at)}.`;
+    ? ['Answer by', formats.longDay(reply_by)]
+    : offer?.expires_at && ['It is held for you until', formats.instant(offer.expires_at)];
   return (
     <section id={`offer-${id}`} class="card choice offered">
       <h2>
         {reply_by ? `Keep your place in ${name} next term?` : `A place has come free in ${name}`}
       </h2>
-      <p>
-        {whenIs(view, request)} · {costOf(view, request)}
-      </p>
-      <p>{deadline}</p>
+      <p>{whenIs(view, request)}</p>
+      <p class="cost">{costOf(view, request)}</p>
+      {deadline && (
+        <p>
+          {deadline[0]} <span class="whole">{deadline[1]}.</span>
+        </p>
+      )}
       <Post view={view} to="answer" fields={answerFields(request)}>
         <button class="button main" name="accept" value="true">
           Yes, book it
@@ -57,7 +60,8 @@ export function OfferCard({ view, request }: Props): JSX.Element {
 
 function standing({ needs_credit, waiting, position }: OwnRequest): string {
   if (needs_credit) return 'Held for you';
-  return waiting && position !== null ? `No. ${position} in line` : 'Asked';
+  if (!waiting) return 'Asked';
+  return position === null ? 'Waiting list' : `No. ${position} in line`;
 }
 
 export function RequestRow({ view, request }: Props): JSX.Element {
@@ -70,11 +74,7 @@ export function RequestRow({ view, request }: Props): JSX.Element {
       id={`request-${id}`}
       name={name}
       when={[session_id === null ? 'From' : day, dated]}
-      detail={[
-        time,
-        session_id === null && 'Term place',
-        waiting ? 'Waiting list' : 'To be confirmed',
-      ]
+      detail={[time, session_id === null && 'Term place', !waiting && 'To be confirmed']
         .filter(Boolean)
         .join(' · ')}
       pill={<span class="pill warning">{standing(request)}</span>}

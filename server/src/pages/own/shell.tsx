@@ -14,6 +14,7 @@ export interface View {
     | 'name'
     | 'accent'
     | 'contact'
+    | 'country'
     | 'good_to_know'
     | 'how_to_pay'
     | 'notice_hours'

@@ -2,6 +2,7 @@ import { minBy, sumBy } from 'lodash-es';
 import type { JSX } from 'preact';
 
 import type { Overview } from '../../features/signups/own/overview';
+import { HowToPay } from '../frame/typed-text';
 import type { View } from './shell';
 
 interface Figure {
@@ -47,7 +48,7 @@ export function WalletCard({
 }): JSX.Element | null {
   const figures = figuresOf(view, overview);
   if (figures.length === 0) return null;
-  const { how_to_pay, name } = view.studio;
+  const { how_to_pay, name, country } = view.studio;
   return (
     <section id="wallet" class="card" aria-label="Your account">
       <dl>
@@ -62,7 +63,8 @@ export function WalletCard({
       </dl>
       {Number(overview.owed) > 0 && (
         <p class="as-typed" dir="auto">
-          <b>How to pay</b> {how_to_pay || `Ask ${name} at your next class.`}
+          <b>How to pay</b>{' '}
+          <HowToPay text={how_to_pay || `Ask ${name} at your next class.`} country={country} />
         </p>
       )}
     </section>

@@ -6,6 +6,7 @@ import { formatsFor } from '../../formats';
 import type { RenderedPage } from '../frame/document';
 import { Icon, type IconName } from '../frame/icons';
 import { messagePage } from '../frame/message-page';
+import { ContactLine, HowToPay } from '../frame/typed-text';
 
 interface Words {
   title: string;
@@ -48,10 +49,15 @@ function Place({
 }: SubmissionStatus & { studio: StudioRow }): JSX.Element | null {
   if (!place) return null;
   const formats = formatsFor(studio);
-  const { name, location, date, weekday, start_time, price } = place;
+  const { name, location, date, weekday, start_time, price, next } = place;
   const day = date === null ? `${formats.weekday(weekday)}s` : formats.day(date);
   const notes = [
-    { heading: 'How to pay', text: Number(price) > 0 ? studio.how_to_pay : '' },
+    {
+      heading: 'How to pay',
+      text: Number(price) > 0 && studio.how_to_pay && (
+        <HowToPay text={studio.how_to_pay} country={studio.country} />
+      ),
+    },
     { heading: 'Good to know', text: studio.good_to_know },
   ];
   return (
@@ -59,13 +65,19 @@ function Place({
       <h2>{name}</h2>
       <p>
         <Icon name="calendar" />
-        {day}, {formats.time(start_time)} · {formats.price(price)}
-        {date === null && Number(price) > 0 && ' for the term'}
+        {day}, {formats.time(start_time)}
+        {status === 'booked' && next && `. Next on ${formats.date(next)}`}
       </p>
       {location && (
         <p>
           <Icon name="place" />
           {location}
+        </p>
+      )}
+      {status !== 'not_booked' && (
+        <p class="cost">
+          {formats.price(price)}
+          {date === null && Number(price) > 0 && ' for the term'}
         </p>
       )}
       {status === 'booked' &&
@@ -100,7 +112,11 @@ export function statusPage(
             See all classes
           </a>
         )}
-        {studio.contact && <p class="muted as-typed">Questions? {studio.contact}</p>}
+        {studio.contact && (
+          <p class="muted as-typed">
+            Questions? <ContactLine text={studio.contact} country={studio.country} />
+          </p>
+        )}
       </>
     ),
   });

@@ -5,21 +5,27 @@ import { rateGuard } from '../../http/limits';
 import { messagePage } from '../frame/message-page';
 import type { PageRoutes } from '../frame/routes';
 import { sendPage } from '../frame/send';
-import { notFound } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { recordConsent } from '../../features/clients/clients';
 import { UNSUBSCRIBE_PATH } from '../../features/messages/delivery';
 
 type Subscription = StudioRow & { client_id: string; address: string | null };
 
+const DEAD_LINK = new Refusal(404, {
+  code: 'not_found',
+  message:
+    'This link no longer works. To stop the emails, use the link in the latest one, or tell your instructor.',
+});
+
 function subscriptionFor(db: Db, token: string): Promise<Subscription> {
-  if (!/^[\w-]+$/.test(token)) throw notFound('link');
+  if (!/^[\w-]+$/.test(token)) throw DEAD_LINK;
   return db
     .selectFrom('message_deliveries')
     .innerJoin('studios', 'studios.id', 'message_deliveries.studio_id')
     .selectAll('studios')
     .select(['client_id', 'address'])
     .where('unsubscribe_token', '=', token)
-    .executeTakeFirstOrThrow(() => notFound('link'));
+    .executeTakeFirstOrThrow(() => DEAD_LINK);
 }
 
 /** Families share a mailbox, and its owner expects every email to it to stop. */

@@ -1,38 +1,9 @@
-import { normalisePhone } from '@studio/core';
 import type { ComponentChildren, JSX } from 'preact';
 
 import { cancellationPolicy } from '../../../features/listing/wording';
 import { Icon, type IconName } from '../../frame/icons';
+import { ContactLine } from '../../frame/typed-text';
 import type { View } from './live-page';
-
-const EMAIL = /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/;
-const WEB = /(?:https?:\/\/|www\.)\S*[\w/]/;
-const PHONE = /[+(]?\d[\d ().-]{5,}\d/;
-const REACHABLE = new RegExp(`(${WEB.source}|${EMAIL.source}|${PHONE.source})`);
-
-function linkTo(found: string, country: string): string | null {
-  if (found.startsWith('www.')) return `https://${found}`;
-  if (/^https?:\/\//.test(found)) return found;
-  if (found.includes('@')) return `mailto:${found}`;
-  // Hours such as 9.00-17.00 would pass for a number.
-  if (found.includes('.') && found.includes('-')) return null;
-  const phone = normalisePhone(found, country);
-  return phone && `tel:${phone}`;
-}
-
-/** Her words as typed, with each number, email and web address ready to tap. */
-export function ContactLine({ text, country }: { text: string; country: string }): JSX.Element {
-  const parts = text.split(REACHABLE).map((part, at) => {
-    const href = at % 2 === 1 && linkTo(part, country);
-    if (!href) return part;
-    return (
-      <a href={href} {...(href.startsWith('http') && { target: '_blank', rel: 'noopener' })}>
-        {part}
-      </a>
-    );
-  });
-  return <>{parts}</>;
-}
 
 interface TopicProps {
   icon: IconName;
