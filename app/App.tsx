@@ -2,7 +2,7 @@ import './src/locales';
 import './src/data/preferences';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { type ComponentType, type ReactElement, useDeferredValue, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, OverlayHost, TapShield } from './src/components/common';
@@ -32,7 +32,6 @@ onCallFailed(reportFailedCall);
 
 /** Whatever runs, or floats over the screens, for as long as someone is signed in. */
 const signedInHosts: Record<string, ComponentType> = {
-  LiveUpdates,
   StudioRefresh,
   QueueSync,
   ShortfallHost,
@@ -41,6 +40,18 @@ const signedInHosts: Record<string, ComponentType> = {
   CreditNotice,
   ReviewPrompt,
 };
+
+/** The first screen is drawn before the hosts start their many reads. */
+function SignedInHosts(): ReactElement {
+  const started = useDeferredValue(true, false);
+  return (
+    <>
+      {/* At once, since it has to hear of the first read. */}
+      <LiveUpdates />
+      {started && Object.entries(signedInHosts).map(([name, Host]) => <Host key={name} />)}
+    </>
+  );
+}
 
 export function App(): ReactElement | null {
   const fontsReady = useBundledFonts();
@@ -68,8 +79,7 @@ export function App(): ReactElement | null {
               <LookProvider accentName={accent}>
                 <CrashBoundary onError={reportCrash}>
                   <RootRoutes />
-                  {signedIn &&
-                    Object.entries(signedInHosts).map(([name, Host]) => <Host key={name} />)}
+                  {signedIn && <SignedInHosts />}
                 </CrashBoundary>
                 <OverlayHost />
               </LookProvider>

@@ -1,19 +1,20 @@
 import { DefaultTheme } from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as paperTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import { useLook } from './look';
 import type { Look } from './look';
 import { typeface } from './tokens';
 
+/** Paper's Babel plugin cannot import its dark theme alone, so every colour in use is set here. */
 export function paperThemeFor({ scheme, palette, ink, wash, outline }: Look): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...paperTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: typeface.body } }),
     colors: {
-      ...base.colors,
+      ...paperTheme.colors,
       primary: ink.accent,
       onPrimary: palette.surface,
       primaryContainer: wash.accent,

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attendanceApi, DAY_MS, MINUTE_MS, type Register } from '@studio/core';
-import type { Query, QueryKey } from '@tanstack/react-query';
-import noop from 'lodash/noop';
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
+import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 import { z } from 'zod';
 
 import { accountKey, keysStartingWith } from '../account-storage';
@@ -14,6 +15,8 @@ import { type Entry, forgetRead, readsSaved, saveRead, takeStock } from './saved
 const KEEP_MS = 30 * DAY_MS;
 /** Data that was read again and had not changed is saved only this often, for its age. */
 const RESAVE_MS = 10 * MINUTE_MS;
+/** Few enough that loading them holds up no frame or tap for long. */
+const REGISTERS_AT_A_TIME = 8;
 
 /** Raise this only when a kept field changes its meaning. An added field reads as blank. */
 const FORMAT = 1;
@@ -54,14 +57,29 @@ function sparenessOf([path, , sent]: QueryKey, data: unknown, updatedAt: number)
   return isFiltered ? 7 + (Date.now() - updatedAt) / DAY_MS : 1;
 }
 
+/** One account's cache, from opening until it is closed. */
+interface OpenCache {
+  prefix: string;
+  /** For data that storage holds, the time that it was saved with. */
+  savedAt: WeakMap<object, number>;
+  stopSaving: () => void;
+}
+
+let current: OpenCache | undefined;
+
 /** One entry per read, so that one which cannot be read does not lose the rest. */
-async function restore(key: string): Promise<Entry[]> {
+async function restore(cache: OpenCache, key: string): Promise<Entry[]> {
   try {
     const text = (await AsyncStorage.getItem(key)) ?? '';
     const { queryKey, updatedAt, ...saved } = savedRead.parse(JSON.parse(text));
     const data = fitted(queryKey, saved.data);
     if (data !== undefined) {
-      queryClient.setQueryData(queryKey, data, { updatedAt });
+      // Meanwhile the server may have answered, or she may have signed out.
+      if (cache === current && queryClient.getQueryData(queryKey) === undefined) {
+        cache.savedAt.set(data as object, updatedAt);
+        queryClient.setQueryData(queryKey, data, { updatedAt });
+        queryClient.getQueryCache().get(hashKey(queryKey))?.invalidate();
+      }
       const spareness = sparenessOf(queryKey, data, updatedAt);
       return [{ key, size: key.length + text.length, spareness }];
     }
@@ -72,41 +90,64 @@ async function restore(key: string): Promise<Entry[]> {
   return [];
 }
 
-let stopSaving: () => void = noop;
+async function restoreAll(cache: OpenCache, keys: string[]): Promise<Entry[]> {
+  return (await Promise.all(keys.map((key) => restore(cache, key)))).flat();
+}
+
+async function restoreGradually(cache: OpenCache, keys: string[]): Promise<Entry[]> {
+  const found: Entry[] = [];
+  for (const some of chunk(keys, REGISTERS_AT_A_TIME)) {
+    await new Promise((resolve) => setTimeout(resolve));
+    found.push(...(await restoreAll(cache, some)));
+  }
+  return found;
+}
+
+function save({ prefix, savedAt }: OpenCache, { queryKey, queryHash, state }: Query): void {
+  const { data, dataUpdatedAt: updatedAt } = state;
+  if (updatedAt - (savedAt.get(data as object) ?? -Infinity) < RESAVE_MS) return;
+  savedAt.set(data as object, updatedAt);
+  const text = JSON.stringify({ format: FORMAT, queryKey, data, updatedAt });
+  saveRead(prefix + queryHash, text, sparenessOf(queryKey, data, updatedAt));
+}
 
 export function closeCache(): void {
-  stopSaving();
+  current?.stopSaving();
+  current = undefined;
   queryClient.clear();
 }
 
 /** Also removes the account's saved reads from the phone. */
 export async function eraseCache(accountId: string): Promise<void> {
   closeCache();
-  await takeStock([]);
+  await takeStock(() => Promise.resolve([]));
   await AsyncStorage.multiRemove(await keysStartingWith(prefixFor(accountId)));
 }
 
-/** Loads what the phone holds for an account, and from then on saves each kept read. */
+/**
+ * Loads what the phone holds for an account, and from then on saves each kept read. The registers
+ * are most of it and the first screen shows none, so they follow just after this resolves.
+ */
 export async function openCache(accountId: string): Promise<void> {
   closeCache();
   await readsSaved();
   const prefix = prefixFor(accountId);
-  const found = await Promise.all((await keysStartingWith(prefix)).map(restore));
-  await takeStock(found.flat());
-  await queryClient.invalidateQueries({ refetchType: 'none' });
+  const cache: OpenCache = {
+    prefix,
+    savedAt: new WeakMap(),
+    stopSaving: queryClient.getQueryCache().subscribe((event) => {
+      const query = event.query as Query;
+      if (!replies.has(query.queryKey[0])) return;
+      if (event.type === 'removed') forgetRead(prefix + query.queryHash);
+      if (event.type === 'updated' && event.action.type === 'success') save(cache, query);
+    }),
+  };
+  current = cache;
 
-  const lastSaved = new WeakMap<Query, Query['state']>();
-  stopSaving = queryClient.getQueryCache().subscribe((event) => {
-    const query = event.query as Query;
-    const { queryKey, queryHash, state } = query;
-    if (!replies.has(queryKey[0])) return;
-    if (event.type === 'removed') forgetRead(prefix + queryHash);
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const { data, dataUpdatedAt: updatedAt } = state;
-    const last = lastSaved.get(query);
-    if (last && last.data === data && updatedAt - last.dataUpdatedAt < RESAVE_MS) return;
-    lastSaved.set(query, state);
-    const text = JSON.stringify({ format: FORMAT, queryKey, data, updatedAt });
-    saveRead(prefix + queryHash, text, sparenessOf(queryKey, data, updatedAt));
-  });
+  const [registers, others] = partition(await keysStartingWith(prefix), (key) =>
+    key.includes(attendanceApi.register.path),
+  );
+  const first = restoreAll(cache, others);
+  void takeStock(async () => [...(await first), ...(await restoreGradually(cache, registers))]);
+  await first;
 }

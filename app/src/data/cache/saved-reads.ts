@@ -48,11 +48,11 @@ async function dropReads(keys: string[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
-/** Starts counting from what storage was found to hold, and trims that to the budget. */
-export function takeStock(found: readonly Entry[]): Promise<unknown> {
-  return inTurn(() => {
+/** Starts counting from what `find` says storage holds, and trims that to the budget. Saves wait. */
+export function takeStock(find: () => Promise<Entry[]>): Promise<unknown> {
+  return inTurn(async () => {
     held.clear();
-    for (const entry of found) held.set(entry.key, entry);
+    for (const entry of await find()) held.set(entry.key, entry);
     return evict(used() - CACHE_BUDGET);
   });
 }
@@ -89,6 +89,8 @@ export async function saveOverCache(key: string, text: string): Promise<void> {
       await AsyncStorage.setItem(key, text);
       return;
     } catch (error) {
+      // Just after the start, they are still being counted.
+      if (held.size === 0) await readsSaved();
       if (held.size === 0) throw error;
       await evict(Math.min(wanted + 1, used()));
     }

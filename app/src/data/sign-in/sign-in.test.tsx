@@ -20,7 +20,7 @@ import { accountKey } from '../account-storage';
 import { call } from '../api';
 import { peekRead, seedRead } from '../cache';
 import { closeCache } from '../cache/persistence';
-import { CACHE_BUDGET } from '../cache/saved-reads';
+import { CACHE_BUDGET, readsSaved, saveOverCache } from '../cache/saved-reads';
 import { useClient, useClients } from '../clients';
 import { checkConnection } from '../connection';
 import { useSessionsBetween } from '../sessions';
@@ -37,12 +37,18 @@ const register = { session: aSession(), term_status: 'active' as const, entries:
 const sent = { id: register.session.id };
 
 /** Loses everything in memory, as when the app is closed, and starts with no server. */
-async function coldStartOffline(): Promise<void> {
+async function beginColdStart(): Promise<void> {
   closeCache();
   useSignInStore.setState(useSignInStore.getInitialState());
   fakeServer().reachable = false;
   await checkConnection();
   await restoreSignIn();
+}
+
+/** Also waits for the registers, which are loaded last. */
+async function coldStartOffline(): Promise<void> {
+  await beginColdStart();
+  await readsSaved();
 }
 
 let clock: jest.SpyInstance<number, []> | undefined;
@@ -137,6 +143,36 @@ test('past its budget the cache keeps the registers nearest today', async () => 
   await coldStartOffline();
   const kept = sessions.map(({ id }) => peekRead(attendanceApi.register, { id }) !== undefined);
   expect(kept).toEqual([false, false, true, true, false, true]);
+});
+
+describe('while the saved registers are still loading', () => {
+  beforeEach(async () => {
+    await signIn();
+    seedRead(attendanceApi.register, sent, register);
+    await beginColdStart();
+    expect(peekRead(attendanceApi.register, sent)).toBeUndefined();
+  });
+
+  test("the server's newer copy is kept, and saved", async () => {
+    const newer = { ...register, term_status: 'closed' as const };
+    seedRead(attendanceApi.register, sent, newer);
+    await readsSaved();
+    expect(peekRead(attendanceApi.register, sent)).toEqual(newer);
+    await coldStartOffline();
+    expect(peekRead(attendanceApi.register, sent)).toEqual(newer);
+  });
+
+  test('signing out leaves none of them', async () => {
+    await signOut();
+    expect(peekRead(attendanceApi.register, sent)).toBeUndefined();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('they give way to the queue on a full phone', async () => {
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
+    await saveOverCache('queue', 'marks');
+    expect([...(await AsyncStorage.getAllKeys())].sort()).toEqual(['queue', 'signed-in-studio']);
+  });
 });
 
 test.each([
