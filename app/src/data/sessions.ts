@@ -1,4 +1,5 @@
 import { addDays, type Day, type Session, sessionApi } from '@studio/core';
+import { useCallback } from 'react';
 
 import { callAll } from './api';
 import { keyFor } from './cache/query-client';
@@ -23,13 +24,18 @@ export function useSessionsBetween(from: Day, to: Day): Read<Session[]> {
   const isNearby = from >= nearby.from && to <= nearby.to;
   const query = isNearby ? { ...nearby, to: addDays(nearby.to, SPARE_DAYS) } : { from, to };
   const queued = useQueue(({ items }) => items.filter((item) => placesTakenBy(item).length > 0));
+  const select = useCallback(
+    (sessions: Session[]) =>
+      layOverSessions(
+        sessions.filter(({ date }) => date >= from && date <= to),
+        queued,
+      ),
+    [from, to, queued],
+  );
   return useCached(
     keyFor(sessionApi.list, 'all', isNearby ? 'nearby' : { query }),
     () => callAll(sessionApi.list, { query }),
-    {
-      select: (sessions) =>
-        layOverSessions(sessions, queued).filter(({ date }) => date >= from && date <= to),
-    },
+    { select },
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Day, Session } from '@studio/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,14 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
 import { dayHeading, dotted } from '../../utils/format';
 
-export function DaySessions({ day, sessions }: { day: Day; sessions: Session[] }): ReactElement {
+interface Props {
+  day: Day;
+  sessions: Session[];
+  /** Draws only this many rows for now. */
+  most?: number;
+}
+
+export const DaySessions = memo(function DaySessions({ day, sessions, most }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = dayHeading(day, useToday());
@@ -41,7 +48,7 @@ export function DaySessions({ day, sessions }: { day: Day; sessions: Session[] }
   return (
     <View role="group" aria-label={title} style={styles.day}>
       <GroupHeading title={title} count={count} />
-      {own.map((session) => (
+      {own.slice(0, most).map((session) => (
         <SessionRow
           key={session.id}
           session={session}
@@ -50,6 +57,6 @@ export function DaySessions({ day, sessions }: { day: Day; sessions: Session[] }
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ day: { gap: space.sm } });

@@ -3,9 +3,9 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, Screen } from '../../components/common';
+import { layout, RowList, Screen } from '../../components/common';
 import { CreditPill } from '../../components/credits/CreditPill';
-import { QueryView } from '../../components/data';
+import { LastUpdated, QueryView } from '../../components/data';
 import { MoneyStrip } from '../../components/revenue/MoneyStrip';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
@@ -21,6 +21,8 @@ import { DaySessions } from './DaySessions';
 import { useToDos } from './useToDos';
 
 const DAYS_AHEAD = 7;
+/** Under the banner, on a tall phone. */
+const ROWS_IN_VIEW = 7;
 
 /** Holds the list's many reads, so that they redraw nothing else. */
 function ThingsToDo(): ReactElement {
@@ -33,9 +35,29 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const hidden = useAmountsHidden();
   const week = useSessionsBetween(today, addDays(today, DAYS_AHEAD));
-  // Drawn after the first frame, since it lies below what she opens the app for.
+  const sessions = week.data;
+  // What lies below the first screenful is drawn after the first frame.
   const started = useDeferredValue(true, false);
-  const comingDays = [...new Set(week.data?.map(({ date }) => date))].filter((day) => day > today);
+  const comingDays = [...new Set(sessions?.map(({ date }) => date))].filter((day) => day > today);
+
+  const header = (
+    <>
+      <View style={[layout.wrap, styles.pills]}>
+        <CreditPill />
+        <SyncIndicator />
+      </View>
+      <UnsavedNotice />
+      {sessions && (
+        <>
+          <LastUpdated read={week} />
+          <DayBanner sessions={sessions} />
+          {!hidden && <MoneyStrip />}
+          <DaySessions day={today} sessions={sessions} most={started ? undefined : ROWS_IN_VIEW} />
+          {started && <ThingsToDo />}
+        </>
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -58,29 +80,27 @@ export function TodayScreen(): ReactElement {
           onPress: () => navigation.navigate('Settings'),
         },
       ]}
-      onRefresh={refreshReads}
+      scroll={false}
     >
-      <View style={[layout.wrap, styles.pills]}>
-        <CreditPill />
-        <SyncIndicator />
-      </View>
-      <UnsavedNotice />
-      <QueryView read={week}>
-        {(sessions) => (
-          <>
-            <DayBanner sessions={sessions} />
-            {!hidden && <MoneyStrip />}
-            <DaySessions day={today} sessions={sessions} />
-            {started && <ThingsToDo />}
-            {started &&
-              comingDays.map((day) => <DaySessions key={day} day={day} sessions={sessions} />)}
-          </>
+      <RowList
+        header={header}
+        items={started ? comingDays : []}
+        keyOf={String}
+        renderRow={(day) => (
+          <View style={styles.day}>
+            <DaySessions day={day} sessions={sessions ?? []} />
+          </View>
         )}
-      </QueryView>
+        empty={sessions ? undefined : <QueryView read={week}>{() => null}</QueryView>}
+        screenful={1}
+        still
+        onRefresh={refreshReads}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   pills: { justifyContent: 'space-between', marginVertical: -space.xs },
+  day: { paddingBottom: space.xs },
 });
