@@ -1,5 +1,4 @@
 import type { Alert, BookingType, Instant, Register, RegisterEntry } from '@studio/core';
-import pick from 'lodash/pick';
 
 import { type Away, isRefused, type Mark, type QueueItem, type Subject } from './items';
 
@@ -23,13 +22,19 @@ export interface Place {
   make_ups_earned: number;
 }
 
-function placeOf({ client, booking, make_up, ...entry }: RegisterEntry, away: boolean): Place {
+/** Runs for every row at every tap, so it names each field: copying with `pick` took milliseconds. */
+function placeOf(entry: RegisterEntry, away: boolean): Place {
+  const { client, booking, make_up, alerts, present, marked_at, pack_id, first_visit } = entry;
   const spent = make_up?.booking_id === null ? 'unspent' : 'spent';
   return {
-    ...entry,
-    client: pick(client, 'id', 'first_name', 'last_name'),
+    client: { id: client.id, first_name: client.first_name, last_name: client.last_name },
     notes: client.notes,
-    booking: pick(booking, 'id', 'type', 'owed', 'make_up'),
+    alerts,
+    booking: { id: booking.id, type: booking.type, owed: booking.owed, make_up: booking.make_up },
+    present,
+    marked_at,
+    pack_id,
+    first_visit,
     away,
     make_up: make_up ? spent : 'none',
     spent_on: make_up?.booking_id,

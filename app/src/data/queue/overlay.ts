@@ -131,7 +131,7 @@ export function layOverRegister(
   const places = layOverPlaces(register, items);
   const packsOf = groupBy(packs, 'client_id');
   const alertsOf = alerts && groupBy(alerts, 'client_id');
-  const itemsOf = groupBy(items, 'client.id');
+  const itemsOf = groupBy(items, ({ client }) => client.id);
 
   const lines = mapValues(Object.fromEntries(places), (unpaid, clientId): RegisterLine => {
     const ownItems = itemsOf[clientId] ?? [];

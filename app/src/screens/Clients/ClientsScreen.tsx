@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactElement, startTransition, useCallback, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SearchField } from '../../components/common';
@@ -7,13 +7,28 @@ import { ClientFilters } from './ClientFilters';
 import { ClientList, useImportAction } from './ClientList';
 import { NO_FILTER } from './useFilteredClients';
 
+interface SearchProps {
+  search: string;
+  onSearch: (search: string) => void;
+}
+
+/** The field alone takes each key at once, and the rest of the screen follows. */
+function ClientSearch({ search, onSearch }: SearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, showTyped] = useOptimistic(search);
+  const type = (text: string): void =>
+    startTransition(() => {
+      showTyped(text);
+      onSearch(text);
+    });
+  return <SearchField label={t('clients.search')} value={typed} onChangeText={type} />;
+}
+
 export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
-  // The field takes each key at once, and the list follows.
-  const sought = useDeferredValue(search);
   const importing = useImportAction();
   const showAll = useCallback(() => {
     setSearch('');
@@ -36,12 +51,12 @@ export function ClientsScreen(): ReactElement {
       add={{ label: t('clients.add'), onPress: () => navigation.navigate('ClientEditor') }}
       pinned={
         <>
-          <SearchField label={t('clients.search')} value={search} onChangeText={setSearch} />
+          <ClientSearch search={search} onSearch={setSearch} />
           <ClientFilters filter={filter} onChange={setFilter} />
         </>
       }
     >
-      <ClientList search={sought} filter={filter} onShowAll={showAll} />
+      <ClientList search={search} filter={filter} onShowAll={showAll} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { IconWeight } from 'phosphor-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLook } from '../../../theme';
 import type { Ink } from '../../../theme';
@@ -23,9 +23,8 @@ export const Glyph = memo(function Glyph({
 }: Props): ReactElement {
   const Icon = glyphs[name];
   const { ink } = useLook();
-  return (
-    <View aria-hidden>
-      <Icon size={size} color={ink[tone]} weight={weight} />
-    </View>
-  );
+  return <Icon aria-hidden size={size} color={ink[tone]} weight={weight} style={styles.icon} />;
 });
+
+// A view's own defaults, which a browser does not give to a drawing.
+const styles = StyleSheet.create({ icon: { flexShrink: 0, position: 'relative' } });

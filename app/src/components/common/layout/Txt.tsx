@@ -1,7 +1,8 @@
+import memoize from 'lodash/memoize';
 import { createContext, memo, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import type { TextProps } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 
 import { CHROME_FONT_SCALE, mostGrowth, textSize, typeScale, useLook } from '../../../theme';
 import type { Ink, TypeVariant } from '../../../theme';
@@ -24,6 +25,16 @@ export function useGrowth(variant: TypeVariant): number {
   return Math.min(useContext(GrowthLimit), mostGrowth(variant));
 }
 
+/** Made once for each look of text. A browser gets a class, which costs less than inline styles. */
+const styleFor = memoize(
+  (variant: TypeVariant, growth: number, color: string): TextStyle =>
+    StyleSheet.create({
+      // The least width lets a long word, such as an email address, wrap in a row in the browser.
+      text: { ...typeScale[variant], ...textSize(variant, growth), color, minWidth: 0 },
+    }).text,
+  (variant, growth, color) => `${variant} ${growth} ${color}`,
+);
+
 export const Txt = memo(function Txt({
   variant = 'body',
   tone = 'text',
@@ -38,18 +49,11 @@ export const Txt = memo(function Txt({
     <Text
       maxFontSizeMultiplier={growth}
       {...text}
-      style={[
-        styles.text,
-        { ...typeScale[variant], ...textSize(variant, growth), color: ink[tone] },
-        centred && styles.centred,
-        style,
-      ]}
+      style={[styleFor(variant, growth, ink[tone]), centred && styles.centred, style]}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  // Lets a long word, such as an email address, wrap inside a row in the browser.
-  text: { minWidth: 0 },
   centred: { textAlign: 'center' },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { corner, space, useLook, useTextRoom } from '../../../theme';
 import type { Ink, Tone } from '../../../theme';
@@ -108,14 +107,18 @@ interface MeterProps {
 
 export function Meter({ label, share, tone = 'accent' }: MeterProps): ReactElement {
   const { ink, palette } = useLook();
+  const percent = Math.round(share * 100);
   return (
-    <View style={styles.meter}>
-      <ProgressBar
-        aria-label={label}
-        animatedValue={share}
-        color={ink[tone]}
-        style={[styles.meter, { backgroundColor: palette.border }]}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.meter, { backgroundColor: palette.border }]}
+    >
+      <View style={[layout.fill, { width: `${percent}%`, backgroundColor: ink[tone] }]} />
     </View>
   );
 }
@@ -136,5 +139,5 @@ const styles = StyleSheet.create({
   },
   small: { flexGrow: 1, minWidth: '30%', gap: 2, paddingHorizontal: space.sm },
   smallAfter: { borderLeftWidth: 1 },
-  meter: { height: 6, borderRadius: 3 },
+  meter: { height: 6, borderRadius: 3, overflow: 'hidden' },
 });

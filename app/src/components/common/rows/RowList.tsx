@@ -1,12 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { MovingView, space, useArrival } from '../../../theme';
 import { listKeyboard, useScrolling } from '../layout/scrolling';
 import type { Refresh } from '../layout/scrolling';
 
-/** Only the first screenful fades in; rows reached by scrolling are simply there. */
-const FIRST_SCREENFUL = 10;
+const ROWS_TO_A_SCREEN = 8;
 /** Two screens of rows either side of the one in view. Each mounted row slows a tap. */
 const MOUNTED_SCREENS = 5;
 
@@ -22,6 +21,8 @@ interface Props<Item> {
   onEndReached?: () => void;
   /** No row fades in, as for results that change at every key. */
   still?: boolean;
+  /** How many items fill a screen. That many are drawn at a time. */
+  screenful?: number;
 }
 
 export function RowList<Item>({
@@ -34,6 +35,7 @@ export function RowList<Item>({
   onRefresh,
   onEndReached,
   still,
+  screenful = ROWS_TO_A_SCREEN,
 }: Props<Item>): ReactElement {
   const scrolling = useScrolling(onRefresh);
   return (
@@ -42,19 +44,35 @@ export function RowList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
-        const Row = index < FIRST_SCREENFUL && !still ? ArrivingRow : StillRow;
-        return <Row>{renderRow(item, index)}</Row>;
+        // Only the first screenful fades in; rows reached by scrolling are simply there.
+        const arrives = index < screenful && !still;
+        return <Row item={item} index={index} renderRow={renderRow} arrives={arrives} />;
       }}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
-      initialNumToRender={FIRST_SCREENFUL}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
       windowSize={MOUNTED_SCREENS}
       {...listKeyboard}
     />
   );
 }
+
+interface RowProps<Item> extends Pick<Props<Item>, 'renderRow'> {
+  item: Item;
+  index: number;
+  arrives: boolean;
+}
+
+function DrawnRow<Item>({ item, index, renderRow, arrives }: RowProps<Item>): ReactElement {
+  const Frame = arrives ? ArrivingRow : StillRow;
+  return <Frame>{renderRow(item, index)}</Frame>;
+}
+
+/** The list asks for every mounted row again whenever scrolling brings in another. */
+const Row = memo(DrawnRow) as typeof DrawnRow;
 
 function ArrivingRow({ children }: { children: ReactNode }): ReactElement {
   const arrival = useArrival(space.sm);
