@@ -57,6 +57,11 @@ test('a roll-over by invitation owes and costs for exactly those who said yes', 
   await pressEach(page, 'Message 3 yet to answer', 'Preview');
   await expect(button(page, 'Send to 3 clients')).toBeVisible();
 
+  await setClock(`${addDays(TODAY, 5)}T09:00:00.000Z`);
+  await page.reload();
+  await press(page, /^3 clients are yet to answer for next term, Held until Wed,? 17 Feb/);
+  await expect(button(page, 'Message 3 yet to answer')).toBeVisible();
+
   await setClock(`${addDays(TODAY, 8)}T09:00:00.000Z`);
   await page.reload();
   await openTerm(page, 'Summer');

@@ -3,7 +3,7 @@ import { useDraftToDos } from '../../components/credits/useDraftToDos';
 import { useLowBalanceToDos } from '../../components/credits/useLowBalanceToDos';
 import { usePublishToDos } from '../../components/publishing/usePublishToDos';
 import { useNextTermToDos } from '../../components/schedule/useNextTermToDos';
-import { useRequestToDos } from '../../components/signups/useRequestToDos';
+import { useInvitationToDos, useRequestToDos } from '../../components/signups/useRequestToDos';
 import type { ToDo } from '../../components/to-do/to-do';
 import { useUnmarkedToDos } from './useUnmarkedToDos';
 import { useUpdateToDos } from './useUpdateToDos';
@@ -14,6 +14,7 @@ export function useToDos(): ToDo[] {
     ...useDraftToDos(),
     ...useLowBalanceToDos(),
     ...useRequestToDos(),
+    ...useInvitationToDos(),
     ...useClientToDos(),
     ...useUnmarkedToDos(),
     ...useNextTermToDos(),
