@@ -49,7 +49,7 @@ a {
 
 .whole,
 a[href^='tel:'] {
-  display: inline-block;
+  white-space: nowrap;
 }
 
 :focus-visible {
