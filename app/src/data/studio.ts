@@ -16,9 +16,9 @@ export function StudioRefresh(): null {
 
 /** Like `useWrite`, and `useStudio()` has the change by the time `run` resolves. */
 export function useUpdateStudio(options?: WriteOptions): Write<typeof accountApi.updateStudio> {
-  const { run, busy } = useWrite(accountApi.updateStudio, options);
+  const { run, ...write } = useWrite(accountApi.updateStudio, options);
   return {
-    busy,
+    ...write,
     run: async (sent) => {
       const studio = await run(sent);
       if (studio !== undefined) {

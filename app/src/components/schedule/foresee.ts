@@ -1,6 +1,5 @@
 import type { TimetableEffects } from '@studio/core';
 import { t } from 'i18next';
-import omit from 'lodash/omit';
 
 import { ApiError } from '../../data/api';
 import type { FormTarget } from '../../data/cache/write-recovery';
@@ -21,11 +20,6 @@ function unlessStopped<Answer>(asking: Promise<Answer>): Promise<Answer | undefi
     }, UNNOTICED_MS);
     void asking.then(resolve, reject).finally(() => clearTimeout(timer));
   });
-}
-
-/** A save sends only the fields that she changed, so a question about it must too. */
-export function editedIn<Values extends object>(form: FormTarget, values: Values): Partial<Values> {
-  return omit(values, form.unchangedFields());
 }
 
 /** Waits for the server to say what a change would do. If it cannot, or refuses, says why. */

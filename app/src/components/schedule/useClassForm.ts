@@ -1,7 +1,8 @@
-import { classFields, type ClassTemplate, field } from '@studio/core';
+import { type classApi, classFields, type ClassTemplate, field } from '@studio/core';
 import { useState } from 'react';
 import type { z } from 'zod';
 
+import type { Write } from '../../data/cache';
 import { useClasses, useCreateClass, useUpdateClass } from '../../data/classes';
 import { newId } from '../../services/ids';
 import type { ClassPlan } from '../../utils/classes';
@@ -12,7 +13,7 @@ const classForm = classFields.extend({ date: field.day.nullable() });
 
 export type ClassValues = z.output<typeof classForm>;
 
-export interface ClassEditing {
+export interface ClassEditing extends Pick<Write<typeof classApi.update>, 'changesIn'> {
   id: string;
   isNew: boolean;
   form: ZodForm<z.input<typeof classForm>, ClassValues>;
@@ -31,6 +32,7 @@ export function useClassForm(first: ClassPlan & { id?: string }): ClassEditing {
     id,
     isNew: first.id === undefined,
     form,
+    changesIn: update.changesIn,
     busy: create.busy || update.busy,
     save: (term_id, body) =>
       first.id !== undefined || isListed

@@ -1,7 +1,8 @@
-import { type Term, termFields } from '@studio/core';
+import { type Term, type termApi, termFields } from '@studio/core';
 import { useState } from 'react';
 import type { z } from 'zod';
 
+import type { Write } from '../../data/cache';
 import { useToday } from '../../data/sign-in';
 import { useCreateTerm, useTerms, useUpdateTerm } from '../../data/terms';
 import { newId } from '../../services/ids';
@@ -11,7 +12,7 @@ import { useZodForm, type ZodForm } from '../editing';
 export type TermValues = z.output<typeof termFields>;
 export type TermForm = ZodForm<z.input<typeof termFields>, TermValues>;
 
-export interface TermEditing {
+export interface TermEditing extends Pick<Write<typeof termApi.update>, 'changesIn'> {
   form: TermForm;
   save: (values: TermValues) => Promise<Term | undefined>;
   busy: boolean;
@@ -28,6 +29,7 @@ export function useTermForm(term: Term | undefined): TermEditing {
   const saved = term ?? terms.find(({ id }) => id === freshId);
   return {
     form,
+    changesIn: update.changesIn,
     busy: create.busy || update.busy,
     save: (body) =>
       saved ? update.run({ id: saved.id, body }) : create.run({ body: { ...body, id: freshId } }),

@@ -6,7 +6,7 @@ import { failure, type FakeServer, fakeServer, onePage } from '../../testing/fak
 import { renderScreen } from '../../testing/render';
 import { useClients } from '../clients';
 import { useCreditShortfall } from '../credit-shortfall';
-import { useWrite } from '.';
+import { useWrite, type Write } from '.';
 
 const done = jest.fn();
 let server: FakeServer;
@@ -73,6 +73,28 @@ test('keeps its key through Retry and through pressing again, until it succeeds'
   await press('Enrol');
   await waitFor(() => expect(done).toHaveBeenCalledTimes(3));
   expect(keys()).toBe(2);
+});
+
+test('a preview has the fields that a save would send, those of a lost reply too', async () => {
+  const body = { first_name: 'Zoe', notes: 'Knee' };
+  let unchanged = ['first_name'];
+  const form = { showProblems: () => [], unchangedFields: () => unchanged, markSaved: jest.fn() };
+  const seen = jest.fn<void, [Write<typeof clientApi.update>]>();
+  function Editor() {
+    seen(useWrite(clientApi.update, { form }));
+    return null;
+  }
+  const writes = server.on(clientApi.update, () => Promise.reject(failure.timeout()));
+  await renderScreen(<Editor />);
+  const write = seen.mock.lastCall?.[0];
+  expect(write?.changesIn(body)).toEqual({ notes: 'Knee' });
+  act(() => void write?.run({ id: 'zoe', body }));
+  await press('Cancel');
+  expect(writes.map((each) => each.body)).toEqual([{ notes: 'Knee' }]);
+
+  // She puts the note back as it was, but the server may have the lost change.
+  unchanged = ['first_name', 'notes'];
+  expect(write?.changesIn({ ...body, notes: '' })).toEqual({ notes: '' });
 });
 
 test('a full class asks to override, and a repeat after a time-out sends the same body', async () => {

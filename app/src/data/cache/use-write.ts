@@ -21,6 +21,8 @@ export interface WriteOptions {
 export interface Write<E extends Endpoint> {
   /** Resolves to the reply, or to undefined once the instructor has been told why not. */
   run: (sent: Sent<E>, multipart?: FormData) => Promise<Reply<E> | undefined>;
+  /** The part of a body that `run` would send now, for asking what it would do. */
+  changesIn: <Body extends object>(body: Body) => Partial<Body>;
   busy: boolean;
 }
 
@@ -33,29 +35,33 @@ interface Attempt<E extends Endpoint> {
   running: boolean;
 }
 
+function bodyOf<E extends Endpoint>(sent: Sent<E>): object | undefined {
+  return (sent as { body?: object }).body;
+}
+
+function withBody<E extends Endpoint>(sent: Sent<E>, body: object): Sent<E> {
+  return { ...(sent as object), body } as Sent<E>;
+}
+
 function requestOf<E extends Endpoint>({ asked, overrideCapacity }: Attempt<E>): Sent<E> {
-  const parts = asked as { body?: object };
-  return overrideCapacity
-    ? ({ ...parts, body: { ...parts.body, override_capacity: true } } as Sent<E>)
-    : asked;
+  return overrideCapacity ? withBody(asked, { ...bodyOf(asked), override_capacity: true }) : asked;
 }
 
 /** Leaves out the fields that she did not change, which may have changed elsewhere meanwhile. */
-function onlyChanges<E extends Endpoint>(
+function onlyChanges<E extends Endpoint, Body extends object>(
   { method, body: contract }: E,
-  sent: Sent<E>,
+  body: Body,
   form: FormTarget,
   unfinished: Iterable<Attempt<E>>,
-): Sent<E> {
-  if (method !== 'PATCH' || !(contract instanceof z.ZodObject)) return sent;
-  const bodyOf = (parts: Sent<E>): object => (parts as { body: object }).body;
+): Partial<Body> {
+  if (method !== 'PATCH' || !(contract instanceof z.ZodObject)) return body;
   // A change whose reply was lost may have landed, so putting it back is a change too.
-  const maybeSaved = [...unfinished].flatMap(({ asked }) => Object.keys(bodyOf(asked)));
+  const maybeSaved = [...unfinished].flatMap(({ asked }) => Object.keys(bodyOf(asked) ?? {}));
   const fields: Partial<Record<string, z.ZodType>> = contract.shape;
   const needless = form
     .unchangedFields()
     .filter((name) => !maybeSaved.includes(name) && fields[name]?.safeParse(undefined).success);
-  return { ...(sent as object), body: omit(bodyOf(sent), needless) } as Sent<E>;
+  return omit(body, needless);
 }
 
 async function sendUntilSettled<E extends Endpoint>(
@@ -83,9 +89,15 @@ export function useWrite<E extends Endpoint>(
   const unfinished = useRef(new Set<Attempt<E>>());
   const [runningCount, setRunningCount] = useState(0);
 
+  const changesIn = useCallback<Write<E>['changesIn']>(
+    (body) => (form && !whole ? onlyChanges(endpoint, body, form, unfinished.current) : body),
+    [endpoint, form, whole],
+  );
+
   const run = useCallback<Write<E>['run']>(
     async (given, multipart) => {
-      const sent = form && !whole ? onlyChanges(endpoint, given, form, unfinished.current) : given;
+      const body = bodyOf(given);
+      const sent = body ? withBody(given, changesIn(body)) : given;
       const attempt = [...unfinished.current].find(
         (earlier) => isEqual(earlier.asked, sent) && earlier.multipart === multipart,
       ) ?? {
@@ -118,10 +130,10 @@ export function useWrite<E extends Endpoint>(
         setRunningCount((count) => count - 1);
       }
     },
-    [endpoint, form, whole],
+    [endpoint, form, changesIn],
   );
 
-  return { run, busy: runningCount > 0 };
+  return { run, changesIn, busy: runningCount > 0 };
 }
 
 /** Declares a write in its entity's data module, as the hook that screens use. */

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { layout, Screen, Txt } from '../../components/common';
 import { OnlineButton } from '../../components/data';
 import { FormDate, FormText, FormTime, useLeaveGuard, useZodForm } from '../../components/editing';
-import { confirmWarnings, editedIn, foresee, warningsOf } from '../../components/schedule/foresee';
+import { confirmWarnings, foresee, warningsOf } from '../../components/schedule/foresee';
 import { ReadScreen } from '../../components/schedule/ReadScreen';
 import { atPlace, offerMessage } from '../../components/schedule/tellBooked';
 import { useSession, useUpdateSession } from '../../data/sessions';
@@ -36,7 +36,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   const was = t('schedule.when', { day: formatLongDay(date), time: formatWallTime(start_time) });
 
   const save = form.submit(async (body) => {
-    const changes = editedIn(form, body);
+    const changes = update.changesIn(body);
     const effects = await foresee(fetchEffects({ session_id: id, changes }), form);
     const title = t('schedule.edit.confirmTitle');
     if (!effects || !(await confirmWarnings(title, warningsOf(effects)))) return;

@@ -2,7 +2,7 @@ import type { ClassTemplate, Term } from '@studio/core';
 import { useTranslation } from 'react-i18next';
 
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
-import { confirmWarnings, editedIn, foresee, warningsOf } from '../../components/schedule/foresee';
+import { confirmWarnings, foresee, warningsOf } from '../../components/schedule/foresee';
 import { atPlace, listDays, offerMessage } from '../../components/schedule/tellBooked';
 import type { ClassEditing, ClassValues } from '../../components/schedule/useClassForm';
 import { fetchEffects } from '../../data/timetable';
@@ -28,7 +28,7 @@ export function useClassChange(
   return async (changes) => {
     const edit = {
       class_id: template.id,
-      changes: editedIn(editing.form, { ...changes, date: changes.date ?? undefined }),
+      changes: editing.changesIn({ ...changes, date: changes.date ?? undefined }),
     };
     const effects = await foresee(fetchEffects(edit), editing.form);
     if (effects === undefined) return;

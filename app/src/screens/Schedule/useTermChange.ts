@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/common';
 import { quoteNote } from '../../components/credits/quoteNote';
 import { confirmRemoval } from '../../components/schedule/confirmRemoval';
-import { editedIn, foresee, warningsOf } from '../../components/schedule/foresee';
+import { foresee, warningsOf } from '../../components/schedule/foresee';
 import { listDays, offerMessage } from '../../components/schedule/tellBooked';
 import type { TermEditing, TermValues } from '../../components/schedule/useTermForm';
 import { planned } from '../../data/credits';
@@ -16,13 +16,14 @@ import { useNavigation } from '../../navigation/use-navigation';
 export function useTermChange({
   form,
   save,
+  changesIn,
 }: TermEditing): (term: Term, changes: TermValues) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
 
   return async ({ id, name, status }, changes) => {
-    const edit = { term_id: id, changes: editedIn(form, changes) };
+    const edit = { term_id: id, changes: changesIn(changes) };
     const effects = await foresee(fetchEffects(edit), form);
     if (effects === undefined) return;
     const { added, removed, bookings_lost, term_status, client_ids } = effects;
