@@ -251,6 +251,24 @@ test('"Mark the rest", and its undo, leave the mark of another phone standing', 
   expect(behind.view(session).lines[amy]?.present).toBe(true);
 });
 
+test.each([
+  ["leaves another phone's like mark", true],
+  ['clears its own, though the server moved its stamp back', false],
+])('undoing "Mark the rest" with no signal %s', async (_, markedElsewhere) => {
+  const { session, amy, phone, markOf } = await hall();
+  const [offline, other] = [await phone(300), await phone()];
+  if (markedElsewhere) other.mark(session, amy, true);
+  await other.queue.send();
+  await server.travelTo(addMs(server.services.clock(), 40_000));
+  const line = offline.view(session).lines[amy];
+  const present = (line && planMark(offline.context(session), line, true)) as Mark;
+  offline.queue.add([{ ...present, bulk: 'fill' }]);
+  offline.queue.add([{ ...present, present: null, bulk: 'undo' }]);
+  await offline.queue.send();
+  expect(await markOf(amy)).toBe(markedElsewhere ? true : undefined);
+  expect(offline.view(session).lines[amy]?.present).toBe(markedElsewhere ? true : null);
+});
+
 test("a phone's later mark wins though its clock is set back, or is behind the mark it saw", async () => {
   const { session, amy, phone, markOf } = await hall();
   const context = await phone();

@@ -1,4 +1,4 @@
-import type { Attendance } from '@studio/core';
+import type { Attendance, Instant } from '@studio/core';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
@@ -88,6 +88,17 @@ export function withoutReplacedMarks(items: QueueItem[]): QueueItem[] {
   return items.filter((item, index) => !isReplaced(item, index));
 }
 
+/** The server moves a stamp back to its own time, which a phone knows to within this. */
+const CLOCK_ERROR_MS = 1000;
+
+type Stamped = Pick<Attendance, 'present'> & { marked_at: Instant | null };
+
+/** Whether the mark that stands is this phone's, and not a like one from another phone. */
+export function isOwnMark(standing: Stamped, own: Stamped): boolean {
+  const movedBack = Date.parse(own.marked_at ?? '') - Date.parse(standing.marked_at ?? '');
+  return standing.present === own.present && movedBack >= 0 && movedBack <= CLOCK_ERROR_MS;
+}
+
 /** Takes in the row that stands on the server after a mark, which may be another phone's. */
 export function withStandingMark(
   items: readonly QueueItem[],
@@ -96,7 +107,8 @@ export function withStandingMark(
 ): QueueItem[] {
   const alreadyBooked = sent.walk_in !== undefined && booking_id !== sent.booking_id;
   const stranded = new Set(alreadyBooked ? heldBehind(items, sent) : []);
-  const gaveWay = sent.bulk === 'fill' && present !== sent.present;
+  const own = { present: sent.present, marked_at: sent.at };
+  const gaveWay = sent.bulk === 'fill' && !isOwnMark({ present, marked_at }, own);
   return items.flatMap((item): QueueItem[] => {
     if (item === sent) {
       const pack = present === sent.present ? sent.pack : undefined;

@@ -7,6 +7,7 @@ import { newId } from '../../services/ids';
 import { currentQueue } from '../queue/account-queue';
 import { askToDiscard, moneyLostWith } from '../queue/discard';
 import { isRefused, type Mark } from '../queue/items';
+import { isOwnMark } from '../queue/order';
 import type { RegisterLine } from '../queue/overlay';
 import {
   type RegisterContext,
@@ -47,11 +48,12 @@ export class RegisterActions {
     const names = unmarked
       .filter((line) => !marked.includes(line))
       .map(({ client }) => fullName(client));
-    const ids = new Set(marked.map(({ client }) => client.id));
+    const made = new Map(marked.map(({ client }) => [client.id, this.line(client.id)]));
     const undo = (): void => {
-      const unchanged = this.lines().filter(
-        (line) => ids.has(line.client.id) && line.present === present,
-      );
+      const unchanged = this.lines().filter((line) => {
+        const own = made.get(line.client.id);
+        return own !== undefined && isOwnMark(line, own);
+      });
       this.markEach(unchanged, null);
     };
     toast({
