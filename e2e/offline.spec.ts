@@ -35,7 +35,7 @@ test('acceptance check 8: three marks made in airplane mode reach the server', a
   await context.setOffline(true);
   await openRegister(page);
   await markAllThree(page);
-  await button(page, 'Offline · 3 waiting').click();
+  await button(page, 'Offline · 3 unsent').click();
   await expect(page.getByRole('heading', { name: 'Register changes' })).toBeVisible();
 
   await context.setOffline(false);

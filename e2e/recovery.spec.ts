@@ -18,7 +18,7 @@ test('what release 0.1.0 saved opens with no signal', async ({ page, api, signIn
   await openRegister(page);
   await loseSignal(page);
   await row(page, 'Amy Adams').click();
-  await expect(button(page, 'Offline · 1 waiting')).toBeVisible();
+  await expect(button(page, 'Offline · 1 unsent')).toBeVisible();
   await page.evaluate(() => {
     const laterRead = /reads\/.*(alerts|make-ups|balances|notices|client-changes)/;
     const laterField =
@@ -60,7 +60,7 @@ test('a Wi-Fi sign-in page is waited out, and a phone that one spoilt recovers',
   await page.reload();
   await openRegister(page);
   await row(page, 'Amy Adams').click();
-  await expect(button(page, 'Offline · 1 waiting')).toBeVisible();
+  await expect(button(page, 'Offline · 1 unsent')).toBeVisible();
   expect(await stored(page)).not.toContain('Village Hall Wi-Fi');
 
   // As release 0.1.0 left it.
@@ -102,7 +102,7 @@ test('a full phone gives its cache up to the queue, and a newer server is unders
   await press(page, 'Mark all present');
   await expect.poll(() => stored(page).then((text) => text.match(/bulk/g)?.length)).toBe(3);
   await page.reload();
-  await expect(button(page, 'Offline · 3 waiting')).toBeVisible();
+  await expect(button(page, 'Offline · 3 changes unsent')).toBeVisible();
 
   await page.route(/\/(studio|attendance|clients)(\?|$)/, async (route) => {
     const response = await route.fetch();
@@ -167,7 +167,7 @@ test('cash taken on a booking cancelled elsewhere pays the drop-in charged inste
     .getByRole('dialog')
     .getByRole('button', { name: /Record/ })
     .click();
-  await expect(button(page, 'Offline · 2 waiting')).toBeVisible();
+  await expect(button(page, 'Offline · 2 unsent')).toBeVisible();
   await api(bookingApi.cancel, { id, body: {} });
   await reconnect();
 

@@ -132,7 +132,7 @@ for (const scale of [1, 2]) {
       await loseSignal(page);
       await row(page, 'Amy').click();
       await visit(page, [], /^Offline · last updated/);
-      await visit(page, ['Offline · 1 waiting'], 'Waiting to be sent');
+      await visit(page, ['Offline · 1 unsent'], 'Waiting to be sent');
     });
   });
 }

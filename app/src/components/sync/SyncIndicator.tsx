@@ -5,6 +5,7 @@ import { useOnline } from '../../data/connection';
 import { useQueue } from '../../data/queue/account-queue';
 import { isRefused } from '../../data/queue/items';
 import { useNavigation } from '../../navigation/use-navigation';
+import { dotted } from '../../utils/format';
 import { Pill } from '../common';
 import type { PillProps } from '../common/rows/Pill';
 
@@ -30,13 +31,12 @@ export function SyncIndicator({ always, brief }: Props): ReactElement | null {
     if (problems > 0) {
       return { label: t('sync.refused', { count: problems }), glyph: 'warning', tone: 'warning' };
     }
-    if (!online) {
-      const label = count > 0 ? t('sync.offlineWaiting', { count }) : t('sync.offline');
-      return { label, glyph: 'offline' };
-    }
+    // Beside a register's count it takes the place of "All sent", and has no room for more.
+    const unsent = t(always ? 'sync.unsent' : 'sync.unsentChanges', { count });
+    if (!online) return { label: dotted(t('sync.offline'), count > 0 && unsent), glyph: 'offline' };
     if (count === 0) return always ? { label: t('sync.saved'), glyph: 'check' } : undefined;
     return failing
-      ? { label: t('sync.waiting', { count }), glyph: 'waiting' }
+      ? { label: unsent, glyph: 'waiting' }
       : { label: t('sync.sending', { count }), glyph: 'upload' };
   }
 

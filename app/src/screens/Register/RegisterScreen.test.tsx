@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+  addMs,
   attendanceApi,
   clientApi,
+  MINUTE_MS,
   packApi,
   type Register,
   type RegisterEntry,
@@ -113,6 +115,24 @@ test('a burst of marks is read back once', async () => {
   expect(screen.getByText('3 of 3 present')).toBeOnTheScreen();
 });
 
+test('undoing "Mark all present" leaves a like mark that another phone made first', async () => {
+  const { server, register } = await openRegister();
+  const amy = register().entries[0]?.client.id;
+  const marks = server.on(attendanceApi.mark, ({ body: { marked_at = '', ...mark } }) => ({
+    ...mark,
+    id: newId(),
+    booking_id: newId(),
+    pack_id: null,
+    marked_at: mark.client_id === amy ? addMs(marked_at, -MINUTE_MS) : marked_at,
+  }));
+  fireEvent.press(screen.getByText('Mark all present'));
+  await waitFor(() => expect(marks).toHaveLength(3));
+  await screen.findByText('All sent');
+  fireEvent.press(screen.getByText('Undo'));
+  expect(screen.getByText('1 of 3 present')).toBeOnTheScreen();
+  expect(row('Amy')).toBeChecked();
+});
+
 test('a refetch undoes no tick, whether the tick is waiting or the answer is late', async () => {
   const { server, register } = await openRegister();
   const before = register();
@@ -132,7 +152,7 @@ test('a refetch undoes no tick, whether the tick is waiting or the answer is lat
     throw failure.timeout();
   });
   fireEvent.press(row('Ben'));
-  await screen.findByText('1 waiting');
+  await screen.findByText('1 unsent');
   expect(row('Amy')).toBeChecked();
   await act(refreshReads);
   expect(row('Ben')).toBeChecked();
