@@ -53,6 +53,7 @@ export const RegisterList = memo(function RegisterList({
     <RowList
       items={order}
       keyOf={String}
+      spareScreens={1}
       renderRow={(clientId) => (
         <>
           {clientId === firstAway && (

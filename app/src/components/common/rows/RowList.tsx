@@ -6,8 +6,6 @@ import { listKeyboard, useScrolling } from '../layout/scrolling';
 import type { Refresh } from '../layout/scrolling';
 
 const ROWS_TO_A_SCREEN = 8;
-/** Two screens of rows either side of the one in view. Each mounted row slows a tap. */
-const MOUNTED_SCREENS = 5;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -23,6 +21,8 @@ interface Props<Item> {
   still?: boolean;
   /** How many items fill a screen. That many are drawn at a time. */
   screenful?: number;
+  /** The screens of rows kept ready either side of the one in view. Each row slows a tap. */
+  spareScreens?: number;
 }
 
 export function RowList<Item>({
@@ -36,6 +36,7 @@ export function RowList<Item>({
   onEndReached,
   still,
   screenful = ROWS_TO_A_SCREEN,
+  spareScreens = 2,
 }: Props<Item>): ReactElement {
   const scrolling = useScrolling(onRefresh);
   return (
@@ -54,7 +55,7 @@ export function RowList<Item>({
       onEndReached={onEndReached}
       initialNumToRender={screenful}
       maxToRenderPerBatch={screenful}
-      windowSize={MOUNTED_SCREENS}
+      windowSize={1 + 2 * spareScreens}
       {...listKeyboard}
     />
   );
