@@ -32,4 +32,6 @@ function projectFor(platform, tests) {
 module.exports = {
   projects: [projectFor('ios', ['**/*']), projectFor('android', ON_BOTH)],
   testTimeout: 120_000,
+  // Most of a first run is compiling React Native, which each further worker would do again.
+  maxWorkers: 1,
 };

@@ -7,7 +7,7 @@ import { startPostgres } from '../testing/postgres';
 const given = process.env.TEST_DATABASE_URL;
 const cluster = given ? undefined : await startPostgres();
 try {
-  const vitest = spawn('vitest', ['run', '--dir', 'server', ...process.argv.slice(2)], {
+  const vitest = spawn('vitest', ['run', '--project', 'server', ...process.argv.slice(2)], {
     env: { ...process.env, NODE_ENV: 'test', TEST_DATABASE_URL: cluster?.url ?? given },
     stdio: 'inherit',
   });
