@@ -1,5 +1,6 @@
+// Not the hook, which every row would pay for three times over as a register opens.
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -38,34 +39,38 @@ function MarkGlyph({ present }: { present: boolean | null }): ReactElement {
 
 interface PartProps {
   controls: RegisterControls;
-  line: RegisterLine;
+  client: RegisterLine['client'];
 }
 
 /** Opens the person's sheet. Its icon says if there is an alert or a note to read there. */
-function PersonButton({ controls, line }: PartProps): ReactElement {
-  const { t } = useTranslation();
-  const readable = line.notes === '' ? 'more' : 'note';
-  const glyph = line.alerts.length > 0 ? 'health' : readable;
+const PersonButton = memo(function PersonButton({
+  controls,
+  client,
+  glyph,
+}: PartProps & { glyph: keyof typeof PERSON_TONES }): ReactElement {
   return (
     <GlyphButton
       glyph={glyph}
       tone={PERSON_TONES[glyph]}
-      label={t(`register.person.${glyph}`, { name: shownName(line.client) })}
-      onPress={() => controls.open({ name: 'person', clientId: line.client.id })}
+      label={t(`register.person.${glyph}`, { name: shownName(client) })}
+      onPress={() => controls.open({ name: 'person', clientId: client.id })}
     />
   );
-}
+});
 
-function DebtButton({ controls, line, owed }: PartProps & { owed: string }): ReactElement {
-  const { t } = useTranslation();
+const DebtButton = memo(function DebtButton({
+  controls,
+  client,
+  owed,
+}: PartProps & { owed: string }): ReactElement {
   const hidden = useAmountsHidden();
   const amount = useMoney()(owed);
-  const name = shownName(line.client);
+  const name = shownName(client);
   return (
     <Touch
       label={t(hidden ? 'register.takeHidden' : 'register.takePayment', { name, amount })}
       style={[layout.centre, layout.shrink, styles.button]}
-      onPress={() => controls.open({ name: 'payment', clientId: line.client.id })}
+      onPress={() => controls.open({ name: 'payment', clientId: client.id })}
     >
       {hidden ? (
         <Glyph name="cash" tone="warning" />
@@ -81,25 +86,27 @@ function DebtButton({ controls, line, owed }: PartProps & { owed: string }): Rea
       )}
     </Touch>
   );
-}
+});
 
 export const RegisterRow = memo(function RegisterRow({
   controls,
   clientId,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const { palette, wash } = useLook();
   const line = useStore(controls.store, ({ lines }) => lines?.[clientId]);
   if (line === undefined) return null;
 
-  const { booking, present, debt, pack_left } = line;
-  const name = shownName(line.client);
+  const { client, booking, present, debt, pack_left } = line;
+  const name = shownName(client);
   const absent = present === false;
   const toggle = (value: boolean): void =>
     controls.whenActive(() => controls.actions.toggle(clientId, value));
   const pills: PillProps[] = line.refused
     ? [{ label: t('register.needsAttention'), glyph: 'warning', tone: 'warning' }]
     : [];
+  const readable = line.notes === '' ? 'more' : 'note';
+  const glyph = line.alerts.length > 0 ? 'health' : readable;
+  const personButton = <PersonButton controls={controls} client={client} glyph={glyph} />;
 
   // A stray tick would take back their make-up, so this row asks first.
   if (line.away) {
@@ -110,7 +117,7 @@ export const RegisterRow = memo(function RegisterRow({
         pills={pills}
         leading={<Glyph name="calendarOff" tone="muted" size={MARK_SIZE} />}
         onPress={() => controls.open({ name: 'person', clientId })}
-        trailing={<PersonButton controls={controls} line={line} />}
+        trailing={personButton}
       />
     );
   }
@@ -130,7 +137,7 @@ export const RegisterRow = memo(function RegisterRow({
       controlsWidth={CONTROLS_WIDTH + (debt ? DEBT_WIDTH : 0)}
       trailing={
         <>
-          {debt && <DebtButton controls={controls} line={line} owed={debt.owed} />}
+          {debt && <DebtButton controls={controls} client={client} owed={debt.owed} />}
           <Touch
             role="switch"
             aria-checked={absent}
@@ -153,7 +160,7 @@ export const RegisterRow = memo(function RegisterRow({
               {t('register.absent')}
             </Txt>
           </Touch>
-          <PersonButton controls={controls} line={line} />
+          {personButton}
         </>
       }
     />
