@@ -34,3 +34,11 @@ export const keptOffline: Endpoint[] = [
   creditApi.actions,
   revenueApi.glance,
 ];
+
+/** These are most of what is saved, and the first screen shows none of them. */
+export const loadedLast: Endpoint[] = [
+  attendanceApi.register,
+  clientApi.list,
+  classApi.list,
+  creditApi.standings,
+];

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { accountKey, keysStartingWith } from '../account-storage';
 import { readReply } from '../api/read-reply';
-import { keptOffline } from './kept-offline';
+import { keptOffline, loadedLast } from './kept-offline';
 import { queryClient } from './query-client';
 import { type Entry, forgetRead, readsSaved, saveRead, takeStock } from './saved-reads';
 
@@ -16,7 +16,7 @@ const KEEP_MS = 30 * DAY_MS;
 /** Data that was read again and had not changed is saved only this often, for its age. */
 const RESAVE_MS = 10 * MINUTE_MS;
 /** Few enough that loading them holds up no frame or tap for long. */
-const REGISTERS_AT_A_TIME = 8;
+const READS_AT_A_TIME = 8;
 
 /** Raise this only when a kept field changes its meaning. An added field reads as blank. */
 const FORMAT = 1;
@@ -96,7 +96,7 @@ async function restoreAll(cache: OpenCache, keys: string[]): Promise<Entry[]> {
 
 async function restoreGradually(cache: OpenCache, keys: string[]): Promise<Entry[]> {
   const found: Entry[] = [];
-  for (const some of chunk(keys, REGISTERS_AT_A_TIME)) {
+  for (const some of chunk(keys, READS_AT_A_TIME)) {
     await new Promise((resolve) => setTimeout(resolve));
     found.push(...(await restoreAll(cache, some)));
   }
@@ -125,8 +125,8 @@ export async function eraseCache(accountId: string): Promise<void> {
 }
 
 /**
- * Loads what the phone holds for an account, and from then on saves each kept read. The registers
- * are most of it and the first screen shows none, so they follow just after this resolves.
+ * Loads what the phone holds for an account, and from then on saves each kept read. Those in
+ * `loadedLast` follow just after this resolves.
  */
 export async function openCache(accountId: string): Promise<void> {
   closeCache();
@@ -144,10 +144,10 @@ export async function openCache(accountId: string): Promise<void> {
   };
   current = cache;
 
-  const [registers, others] = partition(await keysStartingWith(prefix), (key) =>
-    key.includes(attendanceApi.register.path),
+  const [last, others] = partition(await keysStartingWith(prefix), (key) =>
+    loadedLast.some(({ path }) => key.includes(JSON.stringify(path))),
   );
   const first = restoreAll(cache, others);
-  void takeStock(async () => [...(await first), ...(await restoreGradually(cache, registers))]);
+  void takeStock(async () => [...(await first), ...(await restoreGradually(cache, last))]);
   await first;
 }

@@ -93,6 +93,7 @@ export function TodayScreen(): ReactElement {
         )}
         empty={sessions ? undefined : <QueryView read={week}>{() => null}</QueryView>}
         screenful={1}
+        spareScreens={1}
         still
         onRefresh={refreshReads}
       />
