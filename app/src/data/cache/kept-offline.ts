@@ -35,10 +35,5 @@ export const keptOffline: Endpoint[] = [
   revenueApi.glance,
 ];
 
-/** These are most of what is saved, and the first screen shows none of them. */
-export const loadedLast: Endpoint[] = [
-  attendanceApi.register,
-  clientApi.list,
-  classApi.list,
-  creditApi.standings,
-];
+/** Most of what is saved. No first screen shows these, or fills in a form from them. */
+export const loadedLast: Endpoint[] = [attendanceApi.register, clientApi.list, creditApi.standings];
