@@ -15,6 +15,8 @@ export interface Upgrades {
   attachmentsOf: (db: UntypedDb, table: string) => Promise<string[]>;
   /** Throws if a row refers to one that is not there. */
   checkReferences: (db: UntypedDb) => Promise<void>;
+  /** Tells the query planner about the tables as they now are. */
+  declareStatistics: (db: UntypedDb) => Promise<void>;
   /** Runs around the migrations' transaction. An upgrade changes a database that holds data. */
   guard: (isUpgrade: boolean, migrate: () => Promise<void>) => Promise<void>;
 }

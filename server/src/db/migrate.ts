@@ -35,11 +35,13 @@ function toolsFor(db: UntypedDb, { name: engine, upgrades }: Engine): MigrationT
 
 /** Runs the steps that the database has not had, all or none. */
 export async function migrate(db: UntypedDb, engine: Engine, steps = migrations): Promise<void> {
-  const runnable = mapValues(steps, (step) => ({
+  const last = Object.keys(steps).at(-1);
+  const runnable = mapValues(steps, (step, name) => ({
     async up(transaction: UntypedDb): Promise<void> {
       const tools = toolsFor(transaction, engine);
       await (typeof step === 'string' ? tools.run(step) : step(tools));
       await engine.upgrades.checkReferences(transaction);
+      if (name === last) await engine.upgrades.declareStatistics(transaction);
     },
   }));
   const migrator = new Migrator({

@@ -22,4 +22,6 @@ export const postgresUpgrades: Omit<Upgrades, 'guard'> = {
 
   // PostgreSQL checks foreign keys throughout.
   checkReferences: () => Promise.resolve(),
+  // It gathers its own.
+  declareStatistics: () => Promise.resolve(),
 };

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import { backUp } from './backup';
 import type { Upgrades } from './engine';
+import { declareStatistics } from './sqlite-statistics';
 
 function keepCopy(connection: Database.Database): string {
   const copy = resolve(`${connection.name}.before-upgrade-${Date.now()}`);
@@ -17,6 +18,7 @@ export function sqliteUpgrades(connection: Database.Database): Upgrades {
   return {
     inDialect: (statement) => statement,
     dropTable: (table) => `drop table ${table}`,
+    declareStatistics,
 
     async attachmentsOf(db, table) {
       const { rows } = await sql<{ sql: string }>`

@@ -2,6 +2,7 @@ import type { Register, RegisterEntry } from '@studio/core';
 import { groupBy, keyBy, partition } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
+import type { ClientRow } from '../../db/tables/clients';
 import type { SessionRow } from '../../db/tables/schedule';
 import { getBookings } from '../bookings/bookings';
 import { alertsOf } from '../forms/alerts';
@@ -11,25 +12,13 @@ import { earnedIn, makeUpsOf } from '../seats/make-ups';
 import { seatsIn } from '../seats/seats';
 import { broughtInTo } from './regulars';
 
-/** Everyone booked, and anyone else marked there, by name. Those who are away are listed apart. */
-export async function registerOf(scope: Scope, session: SessionRow): Promise<Register> {
-  const term = await getTerm(scope, session.term_id);
-  const seats = await seatsIn(scope, [session.id]);
-  const marks = await scope.db
-    .selectFrom('attendance')
-    .selectAll()
-    .where('session_id', '=', session.id)
-    .execute();
-
-  const bookingIdOf = new Map<string, string>();
-  for (const { client_id, booking_id } of [...seats, ...marks.filter((m) => m.present !== null)]) {
-    if (booking_id !== null) bookingIdOf.set(client_id, booking_id);
-  }
-  const clientIds = [...bookingIdOf.keys()];
-  const bookingOf = keyBy(await getBookings(scope, [...bookingIdOf.values()]), 'client_id');
-  const makeUps = groupBy(await makeUpsOf(scope, clientIds), 'client_id');
-
-  const clients = await scope.db
+/** By name. `earlier_visit` is null for one who came to nothing before the session. */
+function clientsAt(
+  scope: Scope,
+  session: SessionRow,
+  clientIds: readonly string[],
+): Promise<(ClientRow & { earlier_visit: string | null })[]> {
+  return scope.db
     .selectFrom('clients')
     .selectAll()
     .select((eb) =>
@@ -47,9 +36,32 @@ export async function registerOf(scope: Scope, session: SessionRow): Promise<Reg
     .orderBy('sort_name')
     .orderBy('id')
     .execute();
+}
 
-  const alerts = await alertsOf(scope, clientIds);
-  const wasBroughtIn = await broughtInTo(scope, session);
+/** Everyone booked, and anyone else marked there, by name. Those who are away are listed apart. */
+export async function registerOf(scope: Scope, session: SessionRow): Promise<Register> {
+  const [term, seats, marks] = await Promise.all([
+    getTerm(scope, session.term_id),
+    seatsIn(scope, [session.id]),
+    scope.db.selectFrom('attendance').selectAll().where('session_id', '=', session.id).execute(),
+  ]);
+
+  const bookingIdOf = new Map<string, string>();
+  for (const { client_id, booking_id } of [...seats, ...marks.filter((m) => m.present !== null)]) {
+    if (booking_id !== null) bookingIdOf.set(client_id, booking_id);
+  }
+  const clientIds = [...bookingIdOf.keys()];
+  const [clients, bookings, everyMakeUp, alerts] = await Promise.all([
+    clientsAt(scope, session, clientIds),
+    getBookings(scope, [...bookingIdOf.values()]),
+    makeUpsOf(scope, clientIds),
+    alertsOf(scope, clientIds),
+  ]);
+  const anyoneNew = clients.some(({ earlier_visit }) => earlier_visit === null);
+  const wasBroughtIn = anyoneNew ? await broughtInTo(scope, session) : () => false;
+
+  const bookingOf = keyBy(bookings, 'client_id');
+  const makeUps = groupBy(everyMakeUp, 'client_id');
   const markOf = keyBy(marks, 'client_id');
   const listed = clients.flatMap((client): RegisterEntry | [] => {
     const booking = bookingOf[client.id];

@@ -13,10 +13,10 @@ import {
 import { min, pick, sortBy, uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
-import type { ClassRow, SessionRow, TermRow } from '../../db/tables/schedule';
+import type { ClassRow, SessionRow } from '../../db/tables/schedule';
 import { decimal } from '../../amounts';
 import { oldestForm } from '../forms/forms';
-import { type TermPlace, termPlaces } from '../seats/availability';
+import { type TermPlace, termPlacesIn } from '../seats/availability';
 import { addressOf } from './calendar-sessions';
 import { photoId } from './photo';
 import type { Policy } from './wording';
@@ -64,16 +64,14 @@ export interface Listing {
   next_start: Day | null;
 }
 
-type Timetabled = TermPlace & { term: TermRow };
-
 /** The public classes of active terms, by id. */
-async function timetabled(scope: Scope): Promise<Timetabled[]> {
+async function timetabled(scope: Scope): Promise<TermPlace[]> {
   const { db } = scope;
   const terms = await db.selectFrom('terms').selectAll().where('status', '=', 'active').execute();
   if (terms.length === 0) return [];
   const listed = await db
     .selectFrom('classes')
-    .select('id')
+    .selectAll()
     .where(
       'term_id',
       'in',
@@ -81,13 +79,7 @@ async function timetabled(scope: Scope): Promise<Timetabled[]> {
     )
     .where('listed', '=', true)
     .execute();
-  const places = await termPlaces(
-    scope,
-    listed.map(({ id }) => id),
-  );
-  return sortBy(places, 'template.id').flatMap((place) =>
-    terms.filter(({ id }) => id === place.template.term_id).map((term) => ({ ...place, term })),
-  );
+  return sortBy(await termPlacesIn(scope, terms, listed), 'template.id');
 }
 
 function listedSession(scope: Scope, row: SessionRow, template: ClassRow): ListedSession {
@@ -110,7 +102,7 @@ function listedSession(scope: Scope, row: SessionRow, template: ClassRow): Liste
   };
 }
 
-function listedClass(scope: Scope, place: Timetabled): ListedClass {
+function listedClass(scope: Scope, place: TermPlace): ListedClass {
   const { template, term, sessions, ahead, price, room } = place;
   // A one-off is its session, wherever that has been moved.
   const oneOff = template.date === null ? undefined : ahead[0];
@@ -129,7 +121,7 @@ function listedClass(scope: Scope, place: Timetabled): ListedClass {
   };
 }
 
-function breakDays(classes: Timetabled[], from: Day, to: Day): Day[] {
+function breakDays(classes: TermPlace[], from: Day, to: Day): Day[] {
   const weekly = classes.filter(({ template }) => template.date === null && !template.ended);
   const days = weekly.flatMap(({ template, term }) =>
     term.exclusion_dates.filter(

@@ -1,15 +1,16 @@
 import { type JoiningTerms, joiningTerms, spacesLeft, termPlacesLeft } from '@studio/core';
-import { countBy, groupBy, sortBy } from 'lodash-es';
+import { countBy, groupBy, sortBy, uniq } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { ClassRow, SessionRow, TermRow } from '../../db/tables/schedule';
 import { conflict, type Refusal } from '../../refusal';
-import { isYetToStart, sessionLabel, statusOf } from '../schedule/sessions';
+import { isYetToStart, sessionLabel, sessionsOfClasses, statusOf } from '../schedule/sessions';
 import { seatsIn } from './seats';
 
 /** A class as it stands now, and what joining it for the rest of its term would mean. */
 export interface TermPlace extends JoiningTerms {
   template: ClassRow;
+  term: TermRow;
   sessions: SessionRow[];
   /** Its sessions yet to start, by time. */
   ahead: SessionRow[];
@@ -33,6 +34,7 @@ function termPlace(
   const { weekday, term_price: termPrice } = template;
   return {
     template,
+    term,
     sessions,
     ahead,
     ...joiningTerms({ term, weekday, termPrice, sessions: meetings }, scope),
@@ -41,26 +43,27 @@ function termPlace(
 }
 
 /** The one source of the price and room that pages show and that accepting a request goes by. */
-export async function termPlaces(scope: Scope, classIds: readonly string[]): Promise<TermPlace[]> {
-  if (classIds.length === 0) return [];
-  const { db } = scope;
-  const classes = await db.selectFrom('classes').selectAll().where('id', 'in', classIds).execute();
-  const terms = await db
-    .selectFrom('terms')
-    .selectAll()
-    .where('id', 'in', db.selectFrom('classes').select('term_id').where('id', 'in', classIds))
-    .execute();
-  const sessions = await db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('class_id', 'in', classIds)
-    .execute();
-  const byClass = groupBy(sortBy(sessions, 'starts_at'), 'class_id');
+export async function termPlacesIn(
+  scope: Scope,
+  terms: readonly TermRow[],
+  classes: readonly ClassRow[],
+): Promise<TermPlace[]> {
+  const ids = classes.map(({ id }) => id);
+  const byClass = groupBy(sortBy(await sessionsOfClasses(scope, ids), 'starts_at'), 'class_id');
   return terms.flatMap((term) =>
     classes
       .filter(({ term_id }) => term_id === term.id)
       .map((template) => termPlace(scope, template, term, byClass[template.id] ?? [])),
   );
+}
+
+export async function termPlaces(scope: Scope, classIds: readonly string[]): Promise<TermPlace[]> {
+  if (classIds.length === 0) return [];
+  const { db } = scope;
+  const classes = await db.selectFrom('classes').selectAll().where('id', 'in', classIds).execute();
+  const termIds = uniq(classes.map(({ term_id }) => term_id));
+  const terms = await db.selectFrom('terms').selectAll().where('id', 'in', termIds).execute();
+  return termPlacesIn(scope, terms, classes);
 }
 
 export function classFull(what: string, taken: number, capacity: number, joining: number): Refusal {

@@ -7,7 +7,6 @@ import type { Tables } from '../../db/tables';
 import { sessionView } from '../schedule/sessions';
 import { SEAT_COLUMNS } from './seats';
 
-/** To filter by. Given a join, SQLite may start from every seat or mark that the studio has. */
 export function sessionIdsOf(
   scope: Scope,
   classId: string,

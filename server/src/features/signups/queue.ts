@@ -1,5 +1,5 @@
 import { spacesLeft, type TermStatus, termStatusOn } from '@studio/core';
-import { groupBy, keyBy, uniq } from 'lodash-es';
+import { groupBy, keyBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import type { SessionRow } from '../../db/tables/schedule';
@@ -118,11 +118,6 @@ export async function queuesOf(
   const { db } = scope;
   if (classIds.length === 0) return new Map();
   const places = await termPlaces(scope, classIds);
-  const terms = await db
-    .selectFrom('terms')
-    .select(['id', 'status', 'end_date'])
-    .where('id', 'in', uniq(places.map(({ template }) => template.term_id)))
-    .execute();
   const seats = await db
     .selectFrom('seats')
     .select(SEAT_COLUMNS)
@@ -140,14 +135,12 @@ export async function queuesOf(
     .where('status', '=', 'booked')
     .execute();
 
-  const termById = keyBy(terms, 'id');
   const [requestsOf, seatsIn] = [groupBy(pending, 'class_id'), groupBy(seats, 'session_id')];
   const enrolledIn = groupBy(enrolments, 'class_id');
   return new Map(
     places.map((place) => {
-      const { id, term_id } = place.template;
-      const term = termById[term_id];
-      const status = term ? termStatusOn(term, scope.today) : 'closed';
+      const { id } = place.template;
+      const status = termStatusOn(place.term, scope.today);
       const taken = place.sessions.flatMap((session) => seatsIn[session.id] ?? []);
       const enrolled = new Set(enrolledIn[id]?.map(({ client_id }) => client_id));
       return [id, new Queue(place, status, requestsOf[id] ?? [], taken, enrolled)];

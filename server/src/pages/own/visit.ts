@@ -58,14 +58,18 @@ export async function home(visit: Visit, query: Posted): Promise<RenderedPage> {
   const { scope, client } = visit;
   const parts = { mine: partIn(query.mine), open: partIn(query.open) };
   const range = { offset: parts.open * ROWS_SHOWN, limit: ROWS_SHOWN + 1 };
-  const limits = await priceLimits(scope, [{ client_id: client.id }]);
-  const toBook = (await sessionsToBook(scope, client.id, range)).map((session) => {
+  const [overview, open, limits] = await Promise.all([
+    overviewOf(scope, client),
+    sessionsToBook(scope, client.id, range),
+    priceLimits(scope, [{ client_id: client.id }]),
+  ]);
+  const toBook = open.map((session) => {
     const place = { client_id: client.id, class_id: session.class_id, session_id: session.id };
-    return { ...session, price: priceWithin(limits, place, session.drop_in_price) };
+    return { price: priceWithin(limits, place, session.drop_in_price), ...session };
   });
   return homePage({
     view: viewOf(visit),
-    overview: await overviewOf(scope, client),
+    overview,
     toBook,
     parts,
     about: query.about,

@@ -84,13 +84,19 @@ async function ownRequests(scope: Scope, clientId: string): Promise<OwnRequest[]
 }
 
 export async function overviewOf(scope: Scope, { id, first_name }: ClientRow): Promise<Overview> {
-  const { owed = 0, on_account = 0 } = (await balancesOf(scope, [id])).get(id) ?? {};
+  const [sessions, wallet, requests, balances] = await Promise.all([
+    ownSessions(scope, id, scope.now),
+    walletOf(scope, id),
+    ownRequests(scope, id),
+    balancesOf(scope, [id]),
+  ]);
+  const { owed = 0, on_account = 0 } = balances.get(id) ?? {};
   return {
     first_name,
     owed: decimal(scope, owed),
     on_account: decimal(scope, on_account),
-    wallet: await walletOf(scope, id),
-    sessions: await ownSessions(scope, id, scope.now),
-    requests: await ownRequests(scope, id),
+    wallet,
+    sessions,
+    requests,
   };
 }
