@@ -12,6 +12,7 @@ import {
 } from '@studio/core';
 import { min, pick, sortBy, uniq } from 'lodash-es';
 
+import { matching } from '../../db/filters';
 import type { Scope } from '../../db/store';
 import type { ClassRow, SessionRow } from '../../db/tables/schedule';
 import { decimal } from '../../amounts';
@@ -65,13 +66,11 @@ export interface Listing {
 }
 
 /** The public classes of active terms, by id. */
-async function timetabled(scope: Scope): Promise<TermPlace[]> {
+async function timetabled(scope: Scope, classId?: string): Promise<TermPlace[]> {
   const { db } = scope;
   const terms = await db.selectFrom('terms').selectAll().where('status', '=', 'active').execute();
   if (terms.length === 0) return [];
-  const listed = await db
-    .selectFrom('classes')
-    .selectAll()
+  const listed = await matching(db.selectFrom('classes').selectAll(), { id: classId })
     .where(
       'term_id',
       'in',
@@ -136,14 +135,14 @@ function breakDays(classes: TermPlace[], from: Day, to: Day): Day[] {
   return uniq(days).sort();
 }
 
-/** Null while the schedule is switched off. */
-export async function publicListing(scope: Scope): Promise<Listing | null> {
+/** Null while the schedule is switched off. Given a class, it lists no other. */
+export async function publicListing(scope: Scope, classId?: string): Promise<Listing | null> {
   const { studio, today, now } = scope;
   if (!studio.public_enabled) return null;
   const last_day = addDays(today, SCHEDULE_DAYS - 1);
   const form = await oldestForm(scope, 'signup');
   if (!form) return null;
-  const classes = await timetabled(scope);
+  const classes = await timetabled(scope, classId);
   const running = classes.filter(({ ahead }) => ahead.length > 0);
   const sessions = classes.flatMap(({ template, sessions: rows }) =>
     rows

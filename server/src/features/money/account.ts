@@ -1,12 +1,12 @@
 import type { Expression } from 'kysely';
-import { differenceBy, groupBy, uniq } from 'lodash-es';
+import { groupBy, uniq } from 'lodash-es';
 
 import { newId } from '../../db/ids';
 import { insertRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { Entry, EntryDetails, PurchaseRow } from '../../db/tables/money';
 import { notFound } from '../../refusal';
-import { contentOf, purchasesOf, totalsOf } from './derived';
+import { notAmong, purchasesOf, totalsOf } from './derived';
 import { type Account, type AccountItem, workOut } from './work-out';
 
 /** The only code that writes the accounts and what is worked out from them. */
@@ -14,6 +14,7 @@ import { type Account, type AccountItem, workOut } from './work-out';
 export type NewEntry = EntryDetails & { client_id: string; id?: string };
 
 export function entriesOf(scope: Scope, clientIds: readonly string[]): Promise<Entry[]> {
+  if (clientIds.length === 0) return Promise.resolve([]);
   return scope.db
     .selectFrom('account_entries')
     .selectAll()
@@ -29,6 +30,7 @@ export function storedPurchases(
   scope: Scope,
   clientIds: readonly string[],
 ): Promise<PurchaseRow[]> {
+  if (clientIds.length === 0) return Promise.resolve([]);
   return scope.db.selectFrom('purchases').selectAll().where('client_id', 'in', clientIds).execute();
 }
 
@@ -37,21 +39,30 @@ export function accountsFrom(entries: readonly Entry[]): [string, Account][] {
   return Object.entries(groupBy(entries, 'client_id')).map(([id, own]) => [id, workOut(own)]);
 }
 
+/** The whole accounts that these bookings and packs are on. */
+export async function entriesAround(scope: Scope, refIds: readonly string[]): Promise<Entry[]> {
+  if (refIds.length === 0) return [];
+  const owners = await scope.db
+    .selectFrom('account_entries')
+    .select('client_id')
+    .where('ref_id', 'in', uniq(refIds))
+    .execute();
+  return entriesOf(scope, uniq(owners.map(({ client_id }) => client_id)));
+}
+
+/** By the id of the booking or pack. */
+export function itemsFrom(entries: readonly Entry[]): Map<string, AccountItem> {
+  return new Map(accountsFrom(entries).flatMap(([, account]) => [...account.items]));
+}
+
 /** These bookings and packs as their accounts have them. */
 export async function itemsById(
   scope: Scope,
   refIds: readonly string[],
 ): Promise<Map<string, AccountItem>> {
-  if (refIds.length === 0) return new Map();
-  const owners = await scope.db
-    .selectFrom('account_entries')
-    .select('client_id')
-    .where('ref_id', 'in', refIds)
-    .execute();
-  const entries = await entriesOf(scope, uniq(owners.map(({ client_id }) => client_id)));
+  const items = itemsFrom(await entriesAround(scope, refIds));
   const wanted = new Set(refIds);
-  const items = accountsFrom(entries).flatMap(([, account]) => [...account.items]);
-  return new Map(items.filter(([refId]) => wanted.has(refId)));
+  return new Map([...items].filter(([refId]) => wanted.has(refId)));
 }
 
 export async function itemOf(scope: Scope, refId: string): Promise<AccountItem> {
@@ -70,8 +81,8 @@ async function storeDerived(
   const accounts = accountsFrom(entries);
   const storedFor = groupBy(stored, 'client_id');
   const wanted = accounts.flatMap(([id, account]) => purchasesOf(account, storedFor[id] ?? []));
-  const stale = differenceBy(stored, wanted, contentOf);
-  const fresh = differenceBy(wanted, stored, contentOf);
+  const stale = notAmong(wanted, stored);
+  const fresh = notAmong(stored, wanted);
   const staleIds = stale.map(({ id }) => id);
   if (staleIds.length > 0) {
     await scope.db.deleteFrom('purchases').where('id', 'in', staleIds).execute();
@@ -109,8 +120,15 @@ async function whosePastMatters(scope: Scope, entries: readonly Entry[]): Promis
   return uniq(holders.map(({ client_id }) => client_id));
 }
 
-/** Adds the entries as one step, for any number of clients. */
-export async function record(scope: Scope, added: readonly NewEntry[]): Promise<void> {
+/**
+ * Adds the entries as one step, for any number of clients. A caller who has just read their
+ * accounts whole gives those as `known`.
+ */
+export async function record(
+  scope: Scope,
+  added: readonly NewEntry[],
+  known?: readonly Entry[],
+): Promise<void> {
   if (added.length === 0) return;
   const latest = await scope.db
     .selectFrom('account_entries')
@@ -127,8 +145,10 @@ export async function record(scope: Scope, added: readonly NewEntry[]): Promise<
     id: entry.id ?? newId(),
   }));
   const clientIds = await whosePastMatters(scope, entries);
-  const past = clientIds.length > 0 ? await entriesOf(scope, clientIds) : [];
-  const stored = clientIds.length > 0 ? await storedPurchases(scope, clientIds) : [];
+  const matters = new Set(clientIds);
+  const past =
+    known?.filter(({ client_id }) => matters.has(client_id)) ?? (await entriesOf(scope, clientIds));
+  const stored = await storedPurchases(scope, clientIds);
   for (const alike of Object.values(groupBy(entries, 'kind'))) {
     await insertRows(scope, 'account_entries', alike);
   }

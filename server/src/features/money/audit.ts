@@ -1,9 +1,9 @@
-import { chunk, groupBy, isMatch, keyBy, xorBy } from 'lodash-es';
+import { chunk, groupBy, isMatch, keyBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
 import { accountsFrom, entriesOf, storedPurchases } from './account';
 import { balancesOf } from './balances';
-import { contentOf, purchasesOf, totalsOf } from './derived';
+import { notAmong, purchasesOf, totalsOf } from './derived';
 import { dueOn, totalOf, workOut } from './work-out';
 
 const CLIENTS_AT_ONCE = 200;
@@ -23,7 +23,8 @@ async function mismatchesOf(scope: Scope, clientIds: string[]): Promise<string[]
     const found = [...account.items]
       .filter(([refId, item]) => !isMatch(totals[refId] ?? {}, totalsOf(item)))
       .map(([refId]) => `The totals of ${refId} do not follow from client ${id}'s account.`);
-    if (xorBy(purchasesOf(account, stored), stored, contentOf).length > 0) {
+    const wanted = purchasesOf(account, stored);
+    if (notAmong(wanted, stored).length + notAmong(stored, wanted).length > 0) {
       found.push(`Client ${id}'s purchases do not follow from their account.`);
     }
     const { owed = 0, on_account = 0 } = balances.get(id) ?? {};

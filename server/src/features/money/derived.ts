@@ -1,4 +1,4 @@
-import { groupBy, keyBy, sumBy } from 'lodash-es';
+import { groupBy, sumBy } from 'lodash-es';
 
 import { newId } from '../../db/ids';
 import type { Row } from '../../db/tables';
@@ -36,20 +36,31 @@ function debtOf(item: AccountItem): Unnamed {
 
 const keyOf = ({ state, entry_id, ref_id }: Unnamed): string => [state, entry_id, ref_id].join();
 
-/** Everything that a row says, for comparing it with another. */
-export function contentOf(row: DerivedPurchase): string {
-  const { id, client_id, type, term_id, amount, method, paid_at, created_at } = row;
-  return [keyOf(row), id, client_id, type, term_id, amount, method, paid_at, created_at].join();
+const COLUMNS = [
+  ...(['client_id', 'state', 'entry_id', 'type', 'ref_id', 'term_id'] as const),
+  ...(['amount', 'method', 'paid_at', 'created_at'] as const),
+];
+
+/** Those of the rows that have no twin, alike in every column, among the others. */
+export function notAmong<Row extends DerivedPurchase>(
+  others: readonly DerivedPurchase[],
+  rows: readonly Row[],
+): Row[] {
+  const otherWithId = new Map(others.map((other) => [other.id, other]));
+  return rows.filter((row) => {
+    const other = otherWithId.get(row.id);
+    return !other || COLUMNS.some((column) => other[column] !== row[column]);
+  });
 }
 
 /** A row keeps the id it is stored under, and one part of each payment has the payment's. */
 function named(rows: Unnamed[], stored: readonly DerivedPurchase[]): DerivedPurchase[] {
-  const storedAs = keyBy(stored, keyOf);
-  const storedId = (row: Unnamed): string | undefined => storedAs[keyOf(row)]?.id;
-  const headed = new Set(rows.map(storedId));
-  return rows.map((row) => {
+  const idUnder = new Map(stored.map((row) => [keyOf(row), row.id]));
+  const storedIds = rows.map((row) => idUnder.get(keyOf(row)));
+  const headed = new Set(storedIds);
+  return rows.map((row, index) => {
     if (row.entry_id === null || headed.has(row.entry_id)) {
-      return { id: storedId(row) ?? newId(), ...row };
+      return { id: storedIds[index] ?? newId(), ...row };
     }
     headed.add(row.entry_id);
     return { id: row.entry_id, ...row };

@@ -8,7 +8,7 @@ import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';
 import type { Entry, Transfer } from '../../db/tables/money';
 import { conflict, invalid, notFound } from '../../refusal';
-import { entriesOf, itemOf, itemsById, type NewEntry, record } from './account';
+import { entriesAround, entriesOf, itemOf, itemsFrom, type NewEntry, record } from './account';
 import { balancesOf } from './balances';
 import { getTransfers } from './purchases';
 import { priceBefore } from './refund-price';
@@ -79,7 +79,8 @@ export async function recordPayment(scope: Scope, payment: NewPayment): Promise<
 }
 
 export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise<Purchase[]> {
-  const items = await itemsById(scope, batch.ref_ids);
+  const past = await entriesAround(scope, batch.ref_ids);
+  const items = itemsFrom(past);
   const taken = { method: batch.method, paid_at: dated(scope, batch.paid_at) };
   const payments = uniq(batch.ref_ids).flatMap((ref_id) => {
     const item = items.get(ref_id);
@@ -91,7 +92,7 @@ export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise
       ? ({ kind: 'payment', id, client_id, ref_id, amount, ...taken } as const)
       : [];
   });
-  await record(scope, payments);
+  await record(scope, payments, past);
   return getTransfers(
     scope,
     payments.map(({ id }) => id),

@@ -4,7 +4,7 @@ import { hasRows } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import type { PriceChange, Sale } from '../../db/tables/money';
 import { conflict } from '../../refusal';
-import { itemsById, type NewEntry, record } from './account';
+import { entriesAround, itemsFrom, type NewEntry, record } from './account';
 import { type AccountItem, changePrice, priceOfShares } from './work-out';
 
 /** Each function is one step for all its items, after which money on account pays what is due. */
@@ -65,19 +65,20 @@ async function changePrices<Wanted extends { ref_id: string }>(
   wanted: readonly Wanted[],
   changeFor: (item: AccountItem, each: Wanted) => PriceChange | null,
 ): Promise<void> {
-  const items = await itemsById(
+  const past = await entriesAround(
     scope,
     wanted.map(({ ref_id }) => ref_id),
   );
+  const items = itemsFrom(past);
   const entries = wanted.flatMap((each) => {
     const item = items.get(each.ref_id);
     const change = item && changeFor(item, each);
     if (!change) return [];
     // A second change to the same item builds on this one.
     changePrice(item, change);
-    return { ...change, client_id: item.sale.client_id };
+    return { client_id: item.sale.client_id, ...change };
   });
-  await record(scope, entries);
+  await record(scope, entries, past);
 }
 
 export function setPrices(scope: Scope, prices: readonly NewPrice[]): Promise<void> {

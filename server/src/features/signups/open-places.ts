@@ -1,6 +1,7 @@
 import type { Day, WallTime } from '@studio/core';
 import { pick, sortBy } from 'lodash-es';
 
+import { rowById } from '../../db/rows';
 import type { Scope } from '../../db/store';
 import { decimal } from '../../amounts';
 import { conflict, Refusal } from '../../refusal';
@@ -92,7 +93,8 @@ export const NOT_ON_OFFER = 'That class is no longer open for sign-up.';
 
 /** A draft's session and another studio's get the same answer as one that never existed. */
 export async function requireOpenPlace(scope: Scope, wish: Wish): Promise<OpenPlace> {
-  const listing = await publicListing(scope);
+  const session = wish.session_id ? await rowById(scope, 'sessions', wish.session_id) : undefined;
+  const listing = await publicListing(scope, session?.class_id ?? wish.class_id ?? '');
   const place = placeFor(await openPlaces(scope, listing), wish);
   if (place) return place;
   if (listing?.sessions.some(({ id }) => id === wish.session_id)) {
