@@ -79,7 +79,7 @@ test('a preview has the fields that a save would send, those of a lost reply too
   const body = { first_name: 'Zoe', notes: 'Knee' };
   let unchanged = ['first_name'];
   const form = { showProblems: () => [], unchangedFields: () => unchanged, markSaved: jest.fn() };
-  const seen = jest.fn<void, [Write<typeof clientApi.update>]>();
+  const seen = jest.fn<unknown, [Write<typeof clientApi.update>]>();
   function Editor() {
     seen(useWrite(clientApi.update, { form }));
     return null;
