@@ -25,8 +25,8 @@ async function wrongCounts(scope: Scope): Promise<string[]> {
 async function wrongSeats(scope: Scope): Promise<string[]> {
   const found: string[] = [];
   for (const { id } of await scope.db.selectFrom('classes').select('id').execute()) {
-    const { save, remove } = await planSeats(scope, { classIds: [id] });
-    for (const { booking_id, session_id } of save) {
+    const { add, save, remove } = await planSeats(scope, { classIds: [id] });
+    for (const { booking_id, session_id } of [...add, ...save]) {
       found.push(`Booking ${String(booking_id)} lacks its seat in session ${session_id}.`);
     }
     for (const { client_id, session_id } of remove) {

@@ -27,8 +27,8 @@ export async function holdSeats(scope: Scope, holds: readonly Hold[]): Promise<v
     uniq(holds.map(({ client_id }) => client_id)),
   );
   const taken = new Set(existing.map(seatKey));
-  const save = uniqBy(wanted, seatKey).filter((seat) => !taken.has(seatKey(seat)));
-  await writeSeats(scope, { save });
+  const add = uniqBy(wanted, seatKey).filter((seat) => !taken.has(seatKey(seat)));
+  await writeSeats(scope, { add });
 }
 
 /** A held seat that its client then booked is no longer among them. */

@@ -20,6 +20,7 @@ interface Change {
 }
 
 export interface SeatPlan {
+  add: SeatRow[];
   save: SeatRow[];
   remove: SeatRow[];
   /** Of those to remove, the ones that a term place had. */
@@ -85,7 +86,7 @@ export async function planSeats(
   let bookingQuery = db.selectFrom('bookings').selectAll().where('class_id', 'in', classIds);
   if (clientIds) bookingQuery = bookingQuery.where('client_id', 'in', clientIds);
   const bookings = await bookingQuery.execute();
-  if (bookings.length === 0) return { save: [], remove: [], uncovered: [] };
+  if (bookings.length === 0) return { add: [], save: [], remove: [], uncovered: [] };
 
   let sessionQuery = db
     .selectFrom('sessions')
@@ -106,6 +107,7 @@ export async function planSeats(
     clientIds !== undefined && status === 'booked' && !seated.has(id);
   const sessionsOf = groupBy(sessions, 'class_id');
 
+  const add: SeatRow[] = [];
   const save: SeatRow[] = [];
   const unclaimed: SeatRow[] = [];
   for (const own of Object.values(groupBy(bookings, (row) => row.class_id + row.client_id))) {
@@ -123,7 +125,13 @@ export async function planSeats(
       );
       if (claim && claim !== seatedBy) {
         const state = seat?.state === 'away' && claim.type === 'term' ? 'away' : 'booked';
-        save.push({ session_id, client_id, state, booking_id: claim.id, request_id: null });
+        (seat ? save : add).push({
+          session_id,
+          client_id,
+          state,
+          booking_id: claim.id,
+          request_id: null,
+        });
       } else if (!claim && seat && seat.state !== 'held') {
         unclaimed.push(seat);
       }
@@ -133,7 +141,8 @@ export async function planSeats(
   const places = new Set<string | null>(
     bookings.filter(({ type }) => type === 'term').map(({ id }) => id),
   );
-  return { save, remove, uncovered: remove.filter(({ booking_id }) => places.has(booking_id)) };
+  const uncovered = remove.filter(({ booking_id }) => places.has(booking_id));
+  return { add, save, remove, uncovered };
 }
 
 /** Brings seats in line after any change to bookings or sessions. */

@@ -1,4 +1,11 @@
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type InsertQueryBuilder,
+  type InsertResult,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { chunk, groupBy, uniq, uniqBy } from 'lodash-es';
 
 import type { Scope } from '../../db/store';
@@ -7,6 +14,8 @@ import type { SeatRow } from '../../db/tables/seats';
 import { storeSeatCounts } from '../schedule/sessions';
 
 const CLIENTS_PER_STATEMENT = 1000;
+/** For more clients than this, reading each session's seats is quicker than looking for theirs. */
+const MOST_LOOKED_UP = 25;
 
 export const SEAT_COLUMNS = [
   'seats.session_id',
@@ -29,17 +38,21 @@ export function bookedBy(clientIds: readonly string[]): Expression<SqlBool> {
   return eb('seats.booking_id', 'in', theirs.select('own.id'));
 }
 
-export function seatsIn(
+export async function seatsIn(
   scope: Scope,
   sessionIds: readonly string[],
   clientIds?: readonly string[],
 ): Promise<SeatRow[]> {
-  if (sessionIds.length === 0 || clientIds?.length === 0) return Promise.resolve([]);
+  if (sessionIds.length === 0 || clientIds?.length === 0) return [];
   const seats = scope.db
     .selectFrom('seats')
     .select(SEAT_COLUMNS)
     .where('session_id', 'in', sessionIds);
-  return (clientIds ? seats.where('client_id', 'in', clientIds) : seats).execute();
+  if (!clientIds) return seats.execute();
+  if (clientIds.length <= MOST_LOOKED_UP)
+    return seats.where('client_id', 'in', clientIds).execute();
+  const wanted = new Set(clientIds);
+  return (await seats.execute()).filter(({ client_id }) => wanted.has(client_id));
 }
 
 export async function seatOf(
@@ -83,12 +96,15 @@ async function removeSeats(scope: Scope, { sessionIds, seats }: Block<SeatKey>):
     .execute();
 }
 
-async function saveSeats(scope: Scope, { sessionIds, seats }: Block<SeatRow>): Promise<void> {
+function insertOf(
+  scope: Scope,
+  { sessionIds, seats }: Block<SeatRow>,
+): InsertQueryBuilder<Tables, 'seats', InsertResult> {
   const holders = seats.map(
     ({ client_id, state, booking_id, request_id }) =>
       sql`(${client_id}, ${state}, ${booking_id}, ${request_id})`,
   );
-  await scope.db
+  return scope.db
     .insertInto('seats')
     .columns(['session_id', 'client_id', 'state', 'booking_id', 'request_id'])
     .expression((eb) =>
@@ -98,7 +114,11 @@ async function saveSeats(scope: Scope, { sessionIds, seats }: Block<SeatRow>): P
         .select('sessions.id')
         .selectAll('holders')
         .where('sessions.id', 'in', sessionIds),
-    )
+    );
+}
+
+async function saveSeats(scope: Scope, block: Block<SeatRow>): Promise<void> {
+  await insertOf(scope, block)
     .onConflict((clash) =>
       clash.columns(['studio_id', 'session_id', 'client_id']).doUpdateSet((eb) => ({
         state: eb.ref('excluded.state'),
@@ -124,17 +144,26 @@ async function recount(scope: Scope, sessionIds: string[]): Promise<void> {
   await storeSeatCounts(scope, uniqBy([...counts, ...empty], 'id'));
 }
 
+interface SeatChanges {
+  /** Known to be new, which saves looking for each. */
+  add?: readonly SeatRow[];
+  save?: readonly SeatRow[];
+  remove?: readonly SeatKey[];
+}
+
+const holderOf = ({ client_id, state, booking_id, request_id }: SeatRow): string =>
+  [client_id, state, booking_id, request_id].join();
+
 /** The only code that writes seats, and so the only cause of a change to a session's counts. */
 export async function writeSeats(
   scope: Scope,
-  { save = [], remove = [] }: { save?: readonly SeatRow[]; remove?: readonly SeatKey[] },
+  { add = [], save = [], remove = [] }: SeatChanges,
 ): Promise<void> {
   const removed = inBlocks(remove, ({ client_id }) => client_id);
-  const saved = inBlocks(save, ({ client_id, state, booking_id, request_id }) =>
-    [client_id, state, booking_id, request_id].join(),
-  );
+  const [added, saved] = [inBlocks(add, holderOf), inBlocks(save, holderOf)];
   for (const block of removed) await removeSeats(scope, block);
+  for (const block of added) await insertOf(scope, block).execute();
   for (const block of saved) await saveSeats(scope, block);
-  const sessionIds = uniq([...removed, ...saved].flatMap((block) => block.sessionIds));
+  const sessionIds = uniq([...removed, ...added, ...saved].flatMap((block) => block.sessionIds));
   if (sessionIds.length > 0) await recount(scope, sessionIds);
 }
