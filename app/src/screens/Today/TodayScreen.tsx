@@ -3,9 +3,9 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, RowList, Screen } from '../../components/common';
+import { layout, Screen } from '../../components/common';
 import { CreditPill } from '../../components/credits/CreditPill';
-import { LastUpdated, QueryView } from '../../components/data';
+import { QueryView } from '../../components/data';
 import { MoneyStrip } from '../../components/revenue/MoneyStrip';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { UnsavedNotice } from '../../components/sync/UnsavedNotice';
@@ -18,6 +18,7 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { space } from '../../theme';
 import { DayBanner } from './DayBanner';
 import { DaySessions } from './DaySessions';
+import { useComingDays } from './useComingDays';
 import { useToDos } from './useToDos';
 
 const DAYS_AHEAD = 7;
@@ -35,29 +36,9 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const hidden = useAmountsHidden();
   const week = useSessionsBetween(today, addDays(today, DAYS_AHEAD));
-  const sessions = week.data;
   // What lies below the first screenful is drawn after the first frame.
   const started = useDeferredValue(true, false);
-  const comingDays = [...new Set(sessions?.map(({ date }) => date))].filter((day) => day > today);
-
-  const header = (
-    <>
-      <View style={[layout.wrap, styles.pills]}>
-        <CreditPill />
-        <SyncIndicator />
-      </View>
-      <UnsavedNotice />
-      {sessions && (
-        <>
-          <LastUpdated read={week} />
-          <DayBanner sessions={sessions} />
-          {!hidden && <MoneyStrip />}
-          <DaySessions day={today} sessions={sessions} most={started ? undefined : ROWS_IN_VIEW} />
-          {started && <ThingsToDo />}
-        </>
-      )}
-    </>
-  );
+  const { days, showMore } = useComingDays(today, week.data);
 
   return (
     <Screen
@@ -80,28 +61,33 @@ export function TodayScreen(): ReactElement {
           onPress: () => navigation.navigate('Settings'),
         },
       ]}
-      scroll={false}
+      onRefresh={refreshReads}
+      onEndNear={showMore}
     >
-      <RowList
-        header={header}
-        items={started ? comingDays : []}
-        keyOf={String}
-        renderRow={(day) => (
-          <View style={styles.day}>
-            <DaySessions day={day} sessions={sessions ?? []} />
-          </View>
+      <View style={[layout.wrap, styles.pills]}>
+        <CreditPill />
+        <SyncIndicator />
+      </View>
+      <UnsavedNotice />
+      <QueryView read={week}>
+        {(sessions) => (
+          <>
+            <DayBanner sessions={sessions} />
+            {!hidden && <MoneyStrip />}
+            <DaySessions
+              day={today}
+              sessions={sessions}
+              most={started ? undefined : ROWS_IN_VIEW}
+            />
+            {started && <ThingsToDo />}
+            {started && days.map((day) => <DaySessions key={day} day={day} sessions={sessions} />)}
+          </>
         )}
-        empty={sessions ? undefined : <QueryView read={week}>{() => null}</QueryView>}
-        screenful={1}
-        spareScreens={1}
-        still
-        onRefresh={refreshReads}
-      />
+      </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   pills: { justifyContent: 'space-between', marginVertical: -space.xs },
-  day: { paddingBottom: space.xs },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../../../services/keyboard';
@@ -25,11 +25,23 @@ interface Props extends Partial<ScreenHeaderProps> {
   /** `false` when the body is a `RowList`, which scrolls and pads itself. */
   scroll?: boolean;
   onRefresh?: Refresh;
+  /** Called while a scrolling body is scrolled to within a screen of its end. */
+  onEndNear?: () => void;
   children: ReactNode;
 }
 
 export function Screen(props: Props): ReactElement {
-  const { title, pinned, footer, add, scroll = true, onRefresh, children, ...header } = props;
+  const {
+    title,
+    pinned,
+    footer,
+    add,
+    scroll = true,
+    onRefresh,
+    onEndNear,
+    children,
+    ...header
+  } = props;
   const { palette } = useLook();
   const insets = useSafeAreaInsets();
   const edge = useBottomEdge();
@@ -49,6 +61,7 @@ export function Screen(props: Props): ReactElement {
         {scroll ? (
           <ScrollingBody
             onRefresh={onRefresh}
+            onEndNear={onEndNear}
             keyboardGap={(footer ? footerHeight : 0) + size.field}
           >
             {children}
@@ -82,13 +95,25 @@ export function Screen(props: Props): ReactElement {
   );
 }
 
+function watchingEnd(
+  onEndNear: () => void,
+): Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
+  return {
+    scrollEventThrottle: 100,
+    onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      if (contentSize.height - contentOffset.y < 2 * layoutMeasurement.height) onEndNear();
+    },
+  };
+}
+
 function ScrollingBody(
-  props: Pick<Props, 'onRefresh' | 'children'> & { keyboardGap: number },
+  props: Pick<Props, 'onRefresh' | 'onEndNear' | 'children'> & { keyboardGap: number },
 ): ReactElement {
   const { contentContainerStyle, ...scrolling } = useScrolling(props.onRefresh);
   return (
     <KeyboardAwareScrollView
       {...scrolling}
+      {...(props.onEndNear && watchingEnd(props.onEndNear))}
       bottomOffset={props.keyboardGap}
       style={layout.fill}
       contentContainerStyle={[contentContainerStyle, layout.stack]}

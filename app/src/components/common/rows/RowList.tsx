@@ -5,7 +5,8 @@ import { MovingView, space, useArrival } from '../../../theme';
 import { listKeyboard, useScrolling } from '../layout/scrolling';
 import type { Refresh } from '../layout/scrolling';
 
-const ROWS_TO_A_SCREEN = 8;
+/** Only the first screenful fades in; rows reached by scrolling are simply there. */
+const FIRST_SCREENFUL = 8;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -19,8 +20,6 @@ interface Props<Item> {
   onEndReached?: () => void;
   /** No row fades in, as for results that change at every key. */
   still?: boolean;
-  /** How many items fill a screen. That many are drawn at a time. */
-  screenful?: number;
   /** The screens of rows kept ready either side of the one in view. Each row slows a tap. */
   spareScreens?: number;
 }
@@ -35,7 +34,6 @@ export function RowList<Item>({
   onRefresh,
   onEndReached,
   still,
-  screenful = ROWS_TO_A_SCREEN,
   spareScreens = 2,
 }: Props<Item>): ReactElement {
   const scrolling = useScrolling(onRefresh);
@@ -45,16 +43,14 @@ export function RowList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
-        // Only the first screenful fades in; rows reached by scrolling are simply there.
-        const arrives = index < screenful && !still;
+        const arrives = index < FIRST_SCREENFUL && !still;
         return <Row item={item} index={index} renderRow={renderRow} arrives={arrives} />;
       }}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
-      initialNumToRender={screenful}
-      maxToRenderPerBatch={screenful}
+      initialNumToRender={FIRST_SCREENFUL}
       windowSize={1 + 2 * spareScreens}
       {...listKeyboard}
     />
