@@ -53,7 +53,6 @@ export const RegisterList = memo(function RegisterList({
     <RowList
       items={order}
       keyOf={String}
-      spareScreens={1}
       renderRow={(clientId) => (
         <>
           {clientId === firstAway && (

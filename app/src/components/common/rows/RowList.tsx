@@ -7,6 +7,11 @@ import type { Refresh } from '../layout/scrolling';
 
 /** Only the first screenful fades in; rows reached by scrolling are simply there. */
 const FIRST_SCREENFUL = 8;
+/**
+ * Two screens of rows either side of the one in view. Each mounted row slows a tap, but with one
+ * screen a quick scroll in a browser can stop short of the last rows.
+ */
+const MOUNTED_SCREENS = 5;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -20,8 +25,6 @@ interface Props<Item> {
   onEndReached?: () => void;
   /** No row fades in, as for results that change at every key. */
   still?: boolean;
-  /** The screens of rows kept ready either side of the one in view. Each row slows a tap. */
-  spareScreens?: number;
 }
 
 export function RowList<Item>({
@@ -34,7 +37,6 @@ export function RowList<Item>({
   onRefresh,
   onEndReached,
   still,
-  spareScreens = 2,
 }: Props<Item>): ReactElement {
   const scrolling = useScrolling(onRefresh);
   return (
@@ -51,7 +53,7 @@ export function RowList<Item>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       initialNumToRender={FIRST_SCREENFUL}
-      windowSize={1 + 2 * spareScreens}
+      windowSize={MOUNTED_SCREENS}
       {...listKeyboard}
     />
   );
