@@ -5,8 +5,10 @@ import { description, name, version } from '../../package.json';
 import { addBackupCommands } from './commands/backup';
 import { addCreditCommands } from './commands/credits';
 import { addServeCommand } from './commands/serve';
-import { exitWith } from './process';
+import { exitWith, keepTicksQuick } from './process';
 import { SETTING_HELP } from './settings';
+
+keepTicksQuick();
 
 const settings = Object.entries(SETTING_HELP).map(([key, help]) => `  ${key.padEnd(22)}${help}`);
 

@@ -1,3 +1,5 @@
+import { executionAsyncResource } from 'node:async_hooks';
+
 import type { RunningServer } from './server';
 
 /** Says where the server listens, and lets requests in flight finish on a signal. */
@@ -23,4 +25,14 @@ export async function blaming<Result>(
 export function exitWith(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);
+}
+
+const keptTicks: object[] = [];
+
+/**
+ * If a full collection finds none of `nextTick`'s records alive, V8 forgets their shape, and from
+ * then on makes each one the slow way. That costs a cached page a sixth of its speed.
+ */
+export function keepTicksQuick(): void {
+  process.nextTick(() => keptTicks.push(executionAsyncResource()));
 }
