@@ -38,7 +38,9 @@ function publicIds(scope: Scope): SelectQueryBuilder<Tables, 'sessions', { id: s
     .where((eb) => {
       const term = eb.selectFrom('terms').whereRef('terms.id', '=', 'sessions.term_id');
       const template = eb.selectFrom('classes').whereRef('classes.id', '=', 'sessions.class_id');
-      return eb(term.select('status'), '=', 'active').and(template.select('listed'), '=', true);
+      // Compared outside, PostgreSQL would expect one match, and read them all to sort it.
+      const isActive = term.select((row) => row('status', '=', 'active').as('is_active'));
+      return eb.and([isActive.$asScalar(), template.select('listed').$asScalar()]);
     });
 }
 
