@@ -100,9 +100,11 @@ export async function alertsOf(
 
 export async function listAlerts(scope: Scope, query: AlertQuery): Promise<Page<ClientAlert>> {
   await requireReferences(scope, query);
-  const current = scope.db.selectFrom('clients').select('id').where('deleted_at', 'is', null);
-  const alerts = matching(standingAlerts(scope), { client_id: query.client_id });
-  return pageOf(alerts.where('client_id', 'in', current), query, { by: ORDER }, (row) => ({
+  const alerts = matching(standingAlerts(scope), { client_id: query.client_id }).where((eb) => {
+    const client = eb.selectFrom('clients').whereRef('clients.id', '=', 'client_id');
+    return eb(client.select('deleted_at'), 'is', null);
+  });
+  return pageOf(alerts, query, { by: ORDER }, (row) => ({
     ...alertView(row),
     client_id: row.client_id,
   }));
