@@ -18,6 +18,7 @@ import { Api } from './http/api';
 import { compressReplies } from './http/compression';
 import { answerErrors } from './http/errors';
 import { originOf } from './http/public-url';
+import { Shortcuts } from './http/shortcuts';
 import { serveWebApp } from './http/web-app';
 import { answerErrorsWithPages, answerUnknownAddresses } from './pages/frame/send';
 import { apiRoutes, pageRoutes } from './routes';
@@ -88,7 +89,8 @@ export async function startServer(
     requestTimeout: MINUTE_MS,
   });
   let url = '';
-  const services = { ...environment, publicUrl: (): string => settings.PUBLIC_URL ?? url };
+  const publicUrl = (): string => settings.PUBLIC_URL ?? url;
+  const services = { ...environment, publicUrl, shortcuts: new Shortcuts(app) };
   store.finishWrite = advanceQueues;
   store.sending = {
     channels: channels.filter((channel) => environment.gateways.messaging[channel]),

@@ -2,6 +2,7 @@ import type { Instant } from '@studio/core';
 
 import type { Store } from './db/store';
 import type { Gateways } from './gateways/gateways';
+import type { Shortcuts } from './http/shortcuts';
 import type { Log } from './log';
 import type { Settings } from './settings';
 
@@ -20,4 +21,5 @@ export interface Environment {
 export interface Services extends Environment {
   /** The origin that links in pages and messages point to. */
   publicUrl: () => string;
+  shortcuts: Shortcuts;
 }

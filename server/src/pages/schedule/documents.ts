@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { OutgoingHttpHeaders } from 'node:http';
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -26,7 +26,8 @@ const encoders = {
 };
 type Encoding = keyof typeof encoders;
 
-function encodingFor(accepted = ''): Encoding {
+function encodingFor({ headers }: IncomingMessage): Encoding {
+  const accepted = headers['accept-encoding'] ?? '';
   if (/\bbr\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(accepted)) return 'br';
   return /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(accepted) ? 'gzip' : 'identity';
 }
@@ -63,10 +64,9 @@ async function prepare(render: Render, encoding: Encoding): Promise<Prepared> {
 }
 
 /** Straight to the socket: this is the server's busiest path. */
-function write(reply: FastifyReply, { tag, body, headers, unchanged }: Prepared): void {
-  const response = reply.hijack().raw;
-  if (reply.request.raw.headers['if-none-match']?.includes(tag))
-    response.writeHead(304, unchanged).end();
+function write(request: IncomingMessage, response: ServerResponse, document: Prepared): void {
+  const { tag, body, headers, unchanged } = document;
+  if (request.headers['if-none-match']?.includes(tag)) response.writeHead(304, unchanged).end();
   else response.writeHead(200, headers).end(body);
 }
 
@@ -89,8 +89,17 @@ export class Documents {
   }
 
   send(reply: FastifyReply, name: string, render: Render): unknown {
-    const encoding = encodingFor(reply.request.raw.headers['accept-encoding']);
-    return whenReady(this.get(name, encoding, render), (document) => write(reply, document));
+    const { raw: request } = reply.request;
+    return whenReady(this.get(name, encodingFor(request), render), (document) =>
+      write(request, reply.hijack().raw, document),
+    );
+  }
+
+  /** Sends it only if it is kept, and says whether it was. */
+  resend(request: IncomingMessage, response: ServerResponse, name: string): boolean {
+    const document = this.kept.get(encodingFor(request) + name);
+    if (document) write(request, response, document);
+    return document !== undefined;
   }
 }
 

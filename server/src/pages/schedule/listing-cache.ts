@@ -67,8 +67,12 @@ export class ListingCache {
   atSlug(slug: string): CurrentListing | Promise<CurrentListing | null> {
     const studioId = this.studioIds.get(slug);
     if (studioId === undefined) return this.firstAt(slug);
+    return this.atHand(studioId) ?? this.of(studioId);
+  }
+
+  atHand(studioId: string): CurrentListing | undefined {
     const done = this.kept(studioId)?.done;
-    return done && this.stands(done) ? done : this.of(studioId);
+    return done && this.stands(done) ? done : undefined;
   }
 
   async of(studioId: string): Promise<CurrentListing | null> {

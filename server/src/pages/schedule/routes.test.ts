@@ -7,7 +7,7 @@ import {
   sessionApi,
   termApi,
 } from '@studio/core';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import {
   addActiveTerm,
@@ -200,6 +200,36 @@ describe('the JSON feed', () => {
 });
 
 describe('delivery', () => {
+  test('a repeat skips routing and gets the same reply, until the schedule changes', async () => {
+    const { api, url } = await publishStudio(server);
+    const { session } = await addClassToday(api);
+    const routed = vi.spyOn(server.app, 'routing');
+    onTestFinished(() => routed.mockRestore());
+    const answer = async (address: string, init?: RequestInit) => {
+      const response = await fetch(address, { redirect: 'manual', ...init });
+      const headers = [...response.headers].filter(([name]) => name !== 'date');
+      return { status: response.status, headers, body: await response.text() };
+    };
+
+    const paths = ['', '/embed?class=pilates', `/sessions/${session.id}`, '/schedule.json'];
+    for (const [index, address] of paths.map((path) => url + path).entries()) {
+      const first = await answer(address);
+      routed.mockClear();
+      expect(await answer(address)).toEqual(first);
+      expect(routed).not.toHaveBeenCalled();
+      expect((await answer(address, { method: 'POST' })).status).toBe(404);
+
+      await api(accountApi.updateStudio, { body: { name: `Studio ${index}` } });
+      // Another address brings the new listing into the cache first.
+      await answer(`${url}/`);
+      expect((await answer(address)).body).toContain(`Studio ${index}`);
+    }
+    await answer(url);
+    await api(accountApi.updateStudio, { body: { public_slug: 'moved-on' } });
+    await answer(`${server.url}/public/moved-on`);
+    expect((await answer(url)).status).toBe(302);
+  });
+
   test('an unchanged page answers 304, also after a write that shows nowhere on it', async () => {
     const { api, url } = await publishStudio(server);
     const { session } = await addClassToday(api);

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { browserAsset } from '../frame/assets';
 import type { PageRoutes } from '../frame/routes';
 import { sendPage } from '../frame/send';
+import type { Shortcut } from '../../http/shortcuts';
 import { sha256 } from '../../secrets';
 import { calendarSessions } from '../../features/listing/calendar-sessions';
 import { studioAdvice } from '../../features/listing/wording';
@@ -117,17 +118,33 @@ export const publicRoutes: PageRoutes = (app, services) => {
     });
   }
 
-  /** A listing names its studio's slug, so no two studios share a version. */
-  function send(reply: FastifyReply, version: string, name: string, render: Render): unknown {
-    return documents.send(reply, version + name, render);
+  /** Holds no listing or document, so that the caches alone decide what stays in memory. */
+  function shortcutTo(studioId: string, version: string, name: string): Shortcut {
+    return (request, response) =>
+      listingCache.atHand(studioId)?.version === version &&
+      documents.resend(request, response, name);
+  }
+
+  /** For a document that its address and the listing decide alone. */
+  function send(
+    reply: FastifyReply,
+    { scope, version }: CurrentListing,
+    kind: string,
+    render: Render,
+  ): unknown {
+    // A listing names its studio's slug, so no two studios share a version.
+    const name = version + kind;
+    services.shortcuts.add(reply.request.url, shortcutTo(scope.studio.id, version, name));
+    return documents.send(reply, name, render);
   }
 
   const schedule =
     (layout: RowLayout): Answer =>
-    ({ listing, version }, { query }, reply) => {
+    (current, { query }, reply) => {
+      const { listing, version } = current;
       const only = classNamed(listing, query.class);
       const embedded = layout === 'embed';
-      return send(reply, version, only === undefined ? layout : `${layout} ${only}`, () =>
+      return send(reply, current, only === undefined ? layout : `${layout} ${only}`, () =>
         schedulePage({ listing, version, origin: services.publicUrl(), embedded, only, canMail }),
       );
     };
@@ -140,7 +157,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
   ): Promise<unknown> {
     const entries = await calendarSessions(scope, id);
     const kind = id === undefined ? 'feed' : 'file';
-    return send(reply, version, `${kind} ${sha256(JSON.stringify(entries))}`, () =>
+    return documents.send(reply, `${version}${kind} ${sha256(JSON.stringify(entries))}`, () =>
       calendarDocument({
         studioName: listing.studio.name,
         scheduleUrl: services.publicUrl() + schedulePath(listing),
@@ -158,7 +175,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
   serve('/public/:slug/sessions/:id', (current, { params }, reply) => {
     const session = listedSession(current, params.id);
     if (!session) return sendPage(reply, sessionGonePage(current), 404);
-    return send(reply, current.version, `session ${session.id}`, () =>
+    return send(reply, current, `session ${session.id}`, () =>
       sessionPage(current, session, services.publicUrl()),
     );
   });
@@ -190,7 +207,7 @@ export const publicRoutes: PageRoutes = (app, services) => {
   serve(
     path,
     (current, _request, reply) =>
-      send(reply, current.version, 'json', () => ({
+      send(reply, current, 'json', () => ({
         body: Buffer.from(JSON.stringify(publicSchedule(current, services.publicUrl()))),
         headers: { 'content-type': 'application/json; charset=utf-8', ...ANY_ORIGIN },
       })),
