@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import Database from 'better-sqlite3';
 import {
   type DatabaseConnection,
@@ -14,6 +12,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import { othersFirst } from '../steps';
 import type { ChangeFeed } from './change-feed';
 import { asJsonIfNested, type Engine } from './engine';
 import { groupCommits } from './group-commit';
@@ -21,6 +20,9 @@ import { sqliteUpgrades } from './sqlite-upgrades';
 
 const WATCH_EVERY_MS = 500;
 const LONGEST_TURN_MS = 10;
+const CHECKPOINT_AFTER_MS = 100;
+/** About 40 MB. Past it, a commit does the checkpoint itself. */
+const MOST_LOG_PAGES = 10_000;
 const CACHED_SQL_CHARACTERS = 250_000;
 
 class Compiler extends SqliteQueryCompiler {
@@ -36,7 +38,7 @@ class Adapter extends SqliteAdapter {
   }
 }
 
-type Config = SqliteDialectConfig & { inTransaction: () => boolean };
+type Config = SqliteDialectConfig & { inTransaction: () => boolean; onRelease: () => void };
 
 class Driver extends SqliteDriver {
   private turnBegan: number | null = null;
@@ -48,15 +50,18 @@ class Driver extends SqliteDriver {
   /** Queries here never wait, so a long run of them would keep every other request unread. */
   override async acquireConnection(): Promise<DatabaseConnection> {
     if (performance.now() - (this.turnBegan ?? Infinity) > LONGEST_TURN_MS) {
-      // The first wait may end this turn of the loop without any socket having been read.
-      await nextTurn();
-      await nextTurn();
+      await othersFirst();
     }
     if (this.turnBegan === null) {
       this.turnBegan = performance.now();
       setImmediate(() => (this.turnBegan = null));
     }
     return super.acquireConnection();
+  }
+
+  override releaseConnection(): Promise<void> {
+    this.config.onRelease();
+    return super.releaseConnection();
   }
 
   /** A full disk ends the transaction itself, and a failed rollback would hide that cause. */
@@ -94,6 +99,24 @@ function watchOtherProcesses(connection: Database.Database, feed: ChangeFeed): (
   }, WATCH_EVERY_MS).unref();
   return () => {
     clearInterval(timer);
+  };
+}
+
+/** Copies the log into the file after a write's turn, or those who wait for it would wait for both. */
+function checkpointsOf(connection: Database.Database): () => void {
+  connection.pragma(`wal_autocheckpoint = ${MOST_LOG_PAGES}`);
+  let planned: NodeJS.Timeout | undefined;
+  async function checkpoint(): Promise<void> {
+    await othersFirst();
+    planned = undefined;
+    try {
+      connection.pragma('wal_checkpoint(PASSIVE)');
+    } catch {
+      // It is busy, closed or out of room. The log holds everything until the next try.
+    }
+  }
+  return () => {
+    planned ??= setTimeout(() => void checkpoint(), CHECKPOINT_AFTER_MS).unref();
   };
 }
 
@@ -144,7 +167,11 @@ export function sqliteEngine(file: string): Engine {
   return {
     name: 'sqlite',
     upgrades: sqliteUpgrades(connection),
-    dialect: new Dialect({ database, inTransaction: () => connection.inTransaction }),
+    dialect: new Dialect({
+      database,
+      inTransaction: () => connection.inTransaction,
+      onRelease: checkpointsOf(connection),
+    }),
     rowId: sql`rowid`,
     transactions: groupCommits,
     // Other processes notice the commit by themselves.

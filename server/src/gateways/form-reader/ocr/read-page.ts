@@ -1,7 +1,6 @@
-import { setImmediate as breathe } from 'node:timers/promises';
-
 import { sumBy } from 'lodash-es';
 
+import { othersFirst } from '../../../steps';
 import { type Engine, readWords, type Word } from './engine';
 import { liftMarks, type Mark } from './marks';
 import { eraseRules } from './rules';
@@ -26,11 +25,11 @@ export async function readPage(engine: Engine, photo: Buffer): Promise<PageConte
   const lit = await atPageScale(await evenlyLit(photo));
   let best: PageContent = { words: [], marks: [] };
 
-  await breathe();
+  await othersFirst();
   for (const degrees of levellingTurns(lit)) {
     const page = await turned(lit, degrees);
     eraseRules(page);
-    await breathe();
+    await othersFirst();
     const marks = liftMarks(page);
     if (marks === null) break;
     const words = await readWords(engine, page);

@@ -2,6 +2,7 @@ import { SCAN_SIDE } from '@studio/core';
 import { maxBy, range } from 'lodash-es';
 import sharp from 'sharp';
 
+import { othersFirst } from '../../../steps';
 import { type Bitmap, isInk, PAPER, toBitmap, toImage } from './bitmap';
 import { letterSize } from './marks';
 
@@ -33,6 +34,7 @@ export async function evenlyLit(photo: Buffer): Promise<Bitmap> {
 
 /** Shrinks a close-up, whose tall letters would otherwise be rubbed out as lines and boxes. */
 export async function atPageScale(page: Bitmap): Promise<Bitmap> {
+  await othersFirst();
   const size = letterSize(page);
   if (size <= LARGEST_LETTER) return page;
   return toBitmap(toImage(page).resize(Math.ceil((page.width * SAFE_LETTER) / size)));
