@@ -14,7 +14,7 @@ import {
   seatApi,
 } from '@studio/core';
 import fc from 'fast-check';
-import { cloneDeep, get, invert, set } from 'lodash-es';
+import { cloneDeep, get, invert, once, set } from 'lodash-es';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { rehearse } from '../db/rehearse';
@@ -28,7 +28,11 @@ import {
   type TestAccount,
   useTestServer,
 } from '../testing';
-import { acceptableRequests, withEveryRouteOpen } from '../testing/acceptable-requests';
+import {
+  acceptableRequests,
+  needsArranging,
+  withEveryRouteOpen,
+} from '../testing/acceptable-requests';
 import {
   endpoints,
   type Ids,
@@ -125,12 +129,13 @@ async function send(
   return { status: response.status, text: await response.text() };
 }
 
+const db = server.services.store.shared;
+const tables = (await db.introspection.getTables()).filter(({ columns }) =>
+  columns.some(({ name }) => name === 'studio_id'),
+);
+
 /** Everything a studio has stored, in every table that it has. */
 async function stored({ studio }: TestAccount): Promise<string[]> {
-  const db = server.services.store.shared;
-  const tables = (await db.introspection.getTables()).filter(({ columns }) =>
-    columns.some(({ name }) => name === 'studio_id'),
-  );
   const rows = await Promise.all(
     tables.map(({ name }) =>
       db
@@ -275,11 +280,13 @@ describe('bad input never gives a 500 or a partial write', () => {
     { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }) },
   );
   const ending: Endpoint[] = [accountApi.signOut, accountApi.deleteStudio];
+  // Each test ends by showing that it left the studio as it was.
+  const inCommon = once(furnished);
 
   it.each(titled(endpoints.filter((endpoint) => !ending.includes(endpoint))))(
     '%s',
     async (_title, endpoint) => {
-      const account = await furnished();
+      const account = await (needsArranging(endpoint) ? furnished() : inCommon());
       const requests = await acceptableRequests(endpoint, account);
       const before = await storedOnceSent(account);
       const writes = rollBackEveryWrite();

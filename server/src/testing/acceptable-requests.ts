@@ -165,6 +165,10 @@ const NEEDS: Record<string, (studio: Furnished) => Fix | Promise<Fix>> = {
   },
 };
 
+export function needsArranging({ method, path }: Endpoint): boolean {
+  return `${method} ${path}` in NEEDS;
+}
+
 /** Requests that the endpoint accepts, once this has arranged what they need. */
 export async function acceptableRequests(
   endpoint: Endpoint,
