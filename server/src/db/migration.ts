@@ -1,11 +1,13 @@
 import type { Kysely, UnknownRow } from 'kysely';
 
+import type { Engine } from './engine';
+
 /** The tables as they were at that step, which today's types do not describe. */
 export type UntypedDb = Kysely<Record<string, UnknownRow>>;
 
 export interface MigrationTools {
   db: UntypedDb;
-  engine: 'sqlite' | 'postgres';
+  engine: Engine['name'];
   /** Runs statements that both engines take, separated by semicolons. */
   run: (script: string) => Promise<void>;
   /**

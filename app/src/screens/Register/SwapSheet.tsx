@@ -54,7 +54,7 @@ export function SwapSheet({ controls, session, line: { client } }: Props): React
           <FlatList
             role="radiogroup"
             style={layout.fill}
-            windowSize={5}
+            windowSize={2}
             data={sessions}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (

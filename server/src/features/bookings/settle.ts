@@ -6,12 +6,12 @@ import { type Headcount, settleCharges } from '../credits/charging';
 import { getTerm } from '../schedule/terms';
 import { reseat } from '../seats/seating';
 
-/** A client counts in a term while they hold a live booking of any type in it. */
-export async function headcountOf(
+/** The client of each live booking in the term. */
+async function bookedClients(
   scope: Scope,
   termId: string,
   considered?: readonly string[],
-): Promise<Headcount> {
+): Promise<string[]> {
   const rows = await scope.db
     .selectFrom('bookings')
     .select('client_id')
@@ -19,19 +19,28 @@ export async function headcountOf(
     .where('status', '=', 'booked')
     .$if(considered !== undefined, (live) => live.where('client_id', 'in', considered ?? []))
     .execute();
-  return { termId, considered, counting: new Set(rows.map(({ client_id }) => client_id)) };
+  return rows.map(({ client_id }) => client_id);
+}
+
+/** A client counts in a term while they hold a live booking of any type in it. */
+export async function headcountOf(
+  scope: Scope,
+  termId: string,
+  considered?: readonly string[],
+): Promise<Headcount> {
+  return { termId, considered, counting: new Set(await bookedClients(scope, termId, considered)) };
 }
 
 /** The number of live bookings for each pair of term and client. */
 export async function bookingsHeld(scope: Scope, termIds: string[]): Promise<Map<string, number>> {
-  const held = await scope.db
-    .selectFrom('bookings')
-    .select((eb) => ['term_id', 'client_id', eb.fn.countAll<number>().as('count')])
-    .where('term_id', 'in', termIds)
-    .where('status', '=', 'booked')
-    .groupBy(['term_id', 'client_id'])
-    .execute();
-  return new Map(held.map(({ term_id, client_id, count }) => [`${term_id} ${client_id}`, count]));
+  const held = new Map<string, number>();
+  for (const termId of termIds) {
+    for (const clientId of await bookedClients(scope, termId)) {
+      const pair = `${termId} ${clientId}`;
+      held.set(pair, (held.get(pair) ?? 0) + 1);
+    }
+  }
+  return held;
 }
 
 /** Every change to bookings ends here: it updates the seats and the credits charged. */

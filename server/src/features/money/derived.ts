@@ -1,5 +1,3 @@
-import { groupBy, sumBy } from 'lodash-es';
-
 import { newId } from '../../db/ids';
 import type { Row } from '../../db/tables';
 import type { Entry, PurchaseRow, PurchaseState, Sale, Transfer } from '../../db/tables/money';
@@ -34,7 +32,8 @@ function debtOf(item: AccountItem): Unnamed {
   return { amount: owedOn(item), ...subjectOf(item.sale), ...unpaid };
 }
 
-const keyOf = ({ state, entry_id, ref_id }: Unnamed): string => [state, entry_id, ref_id].join();
+const keyOf = ({ state, entry_id, ref_id }: Unnamed): string =>
+  `${state} ${entry_id ?? ''} ${ref_id}`;
 
 const COLUMNS = [
   ...(['client_id', 'state', 'entry_id', 'type', 'ref_id', 'term_id'] as const),
@@ -54,13 +53,12 @@ export function notAmong<Row extends DerivedPurchase>(
 }
 
 /** A row keeps the id it is stored under, and one part of each payment has the payment's. */
-function named(rows: Unnamed[], stored: readonly DerivedPurchase[]): DerivedPurchase[] {
+function named(rows: Map<string, Unnamed>, stored: readonly DerivedPurchase[]): DerivedPurchase[] {
   const idUnder = new Map(stored.map((row) => [keyOf(row), row.id]));
-  const storedIds = rows.map((row) => idUnder.get(keyOf(row)));
-  const headed = new Set(storedIds);
-  return rows.map((row, index) => {
+  const headed = new Set([...rows.keys()].map((key) => idUnder.get(key)));
+  return [...rows].map(([key, row]) => {
     if (row.entry_id === null || headed.has(row.entry_id)) {
-      return { id: storedIds[index] ?? newId(), ...row };
+      return { id: idUnder.get(key) ?? newId(), ...row };
     }
     headed.add(row.entry_id);
     return { id: row.entry_id, ...row };
@@ -81,9 +79,13 @@ export function purchasesOf(
       parts.flatMap((part) => [rowOf('refunded', part), rowOf('refund', part, entry)]),
     ),
   ];
-  const joined = Object.values(groupBy(pieces, keyOf)).flatMap((alike) =>
-    alike.slice(0, 1).map((row) => ({ ...row, amount: sumBy(alike, 'amount') })),
-  );
+  const joined = new Map<string, Unnamed>();
+  for (const piece of pieces) {
+    const key = keyOf(piece);
+    const alike = joined.get(key);
+    if (alike) alike.amount += piece.amount;
+    else joined.set(key, piece);
+  }
   return named(joined, stored);
 }
 

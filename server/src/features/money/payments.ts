@@ -102,7 +102,8 @@ export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise
 export async function recordRefund(scope: Scope, refund: NewRefund): Promise<Purchase> {
   const { id = newId(), client_id, ref_id = null, method } = refund;
   await requireRow(scope, 'clients', client_id, 'client');
-  const account = workOut(await entriesOf(scope, [client_id]));
+  const past = await entriesOf(scope, [client_id]);
+  const account = workOut(past);
   const item = account.items.get(ref_id ?? '');
   if (ref_id !== null && !item) throw notFound('booking or pack');
   const amount = positiveAmount(scope, refund);
@@ -121,7 +122,7 @@ export async function recordRefund(scope: Scope, refund: NewRefund): Promise<Pur
     const tooMuch = `That is more than the ${decimal(scope, available)} on account.`;
     throw invalid({ amount: available === 0 ? 'There is no money on account.' : tooMuch });
   }
-  await record(scope, entries);
+  await record(scope, entries, past);
   return getTransfer(scope, id);
 }
 
@@ -150,12 +151,13 @@ export async function undoEntry(scope: Scope, id: string): Promise<void> {
   const amount = entry && priceBefore(entries, entry);
   const step: NewEntry[] = [{ kind: 'undo', client_id, ref_id, undoes: undone.id }];
   if (ref_id && amount !== undefined) step.unshift({ kind: 'priced', client_id, ref_id, amount });
-  await record(scope, step);
+  await record(scope, step, entries);
 }
 
 export async function waiveDebt(scope: Scope, refId: string): Promise<void> {
-  const item = await itemOf(scope, refId);
-  const amount = owedOn(item);
-  if (amount === 0) return;
-  await record(scope, [{ kind: 'waived', client_id: item.sale.client_id, ref_id: refId, amount }]);
+  const past = await entriesAround(scope, [refId]);
+  const item = itemsFrom(past).get(refId);
+  if (!item) throw notFound('booking or pack');
+  const [{ client_id }, amount] = [item.sale, owedOn(item)];
+  if (amount > 0) await record(scope, [{ kind: 'waived', client_id, ref_id: refId, amount }], past);
 }
