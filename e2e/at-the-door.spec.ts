@@ -1,7 +1,9 @@
 import {
   attendanceApi,
+  bookingApi,
   clientApi,
   formApi,
+  paymentApi,
   READY_MADE_INTAKE,
   registerApi,
   seatApi,
@@ -58,6 +60,35 @@ test('can’t come, a swap and a make-up all work with no signal', async ({ page
     .toEqual({ 'Amy Adams': null, 'Ben Brook': true });
   expect(await marksOn(api, session)).toEqual({ 'Cara Clark': true });
   expect((await api(seatApi.makeUps, { query: { usable: 'true' } })).items).toEqual([]);
+});
+
+test('a walk-in who had cancelled is asked for only the rest of the price', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const { session } = await addClassToday(api, { enrolled: 0 });
+  const { id: client_id } = await addClient(api, { first_name: 'Dee', last_name: 'Dunn' });
+  const { id } = await api(bookingApi.create, {
+    body: { type: 'drop_in', client_id, session_id: session.id },
+  });
+  await api(paymentApi.record, { body: { ref_id: id, amount: 5, method: 'cash' } });
+  await api(bookingApi.cancel, { id, body: { keep: 5 } });
+  await signIn();
+  await openRegister(page);
+  await pressEach(page, 'Add drop-in', /^Dee Dunn/);
+  await expect(page.getByRole('radio', { name: /^Drop-in.*£3\.50/ })).toBeChecked();
+  await page.getByRole('radio', { name: 'Cash' }).click();
+  await press(page, /^Add and mark present/);
+
+  const paid = async () =>
+    (await api(paymentApi.listPurchases, { query: { client_id } })).items.map(
+      ({ amount, on_account, paid_at }) => [amount, on_account, paid_at !== null],
+    );
+  await expect.poll(paid).toEqual([
+    ['3.50', false, true],
+    ['5.00', false, true],
+  ]);
 });
 
 test('a row shows alerts and the whole balance with no signal, a walk-in’s too', async ({

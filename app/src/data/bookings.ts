@@ -2,6 +2,9 @@ import {
   type Booking,
   bookingApi,
   fromDecimal,
+  priceWithin,
+  type Session,
+  toDecimal,
   type Leaving,
   type PriceLimit,
   type Sent,
@@ -30,6 +33,14 @@ export function usePriceLimits(classId: string): Read<PriceLimit[]> {
     at_most: fromDecimal(each.at_most, studio),
   }));
   return { ...read, data };
+}
+
+/** The session's price, until the phone has read that this client booked it before and kept some. */
+export function useDropInPrice(session: Session, client_id: string): string {
+  const studio = useStudio();
+  const limits = usePriceLimits(session.class_id).data ?? [];
+  const place = { client_id, class_id: session.class_id, session_id: session.id };
+  return toDecimal(priceWithin(limits, place, fromDecimal(session.drop_in_price, studio)), studio);
 }
 
 export const useCreateBooking = writeHook(bookingApi.create);

@@ -1,26 +1,21 @@
 import {
   type Client,
-  fromDecimal,
   makeUpToUse,
   packsStretchTo,
   placeOptions,
-  type PriceLimit,
-  priceWithin,
   type Session,
-  toDecimal,
   usableSessions,
 } from '@studio/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateBooking, usePriceLimits } from '../../data/bookings';
+import { useCreateBooking, useDropInPrice } from '../../data/bookings';
 import { usePacks } from '../../data/packs';
 import { useMakeUps, usePackPlaces } from '../../data/seats';
-import { useStudio } from '../../data/sign-in';
 import { formatDay } from '../../utils/format';
 import { Segments, toast, Txt } from '../common';
 import { useCreditCost } from '../credits/useCreditCost';
-import { OnlineButton, QueryView } from '../data';
+import { OnlineButton } from '../data';
 import { FormMoney, useZodForm } from '../editing';
 import { MoreSessions } from './MoreSessions';
 import { HeldSeatNotice } from '../signups/HeldSeatNotice';
@@ -34,25 +29,9 @@ interface Props {
 }
 
 /** Offers a make-up first, then a pack, then the drop-in price. */
-export function SessionBookingForm(props: Props): ReactElement {
-  return (
-    <QueryView read={usePriceLimits(props.session.class_id)} quiet>
-      {(limits) => <PricedForm {...props} limits={limits} />}
-    </QueryView>
-  );
-}
-
-function PricedForm({
-  client,
-  session,
-  limits,
-  onBooked,
-}: Props & { limits: PriceLimit[] }): ReactElement {
+export function SessionBookingForm({ client, session, onBooked }: Props): ReactElement {
   const { t } = useTranslation();
-  const studio = useStudio();
-  const place = { client_id: client.id, class_id: session.class_id, session_id: session.id };
-  const usualPrice = fromDecimal(session.drop_in_price, studio);
-  const ownPrice = priceWithin(limits, place, usualPrice);
+  const ownPrice = useDropInPrice(session, client.id);
   const packs = usePacks(client.id).data ?? [];
   const inPacks = usableSessions(packs, session.date);
   const makeUp = makeUpToUse(useMakeUps(client.id).data ?? [], session.date);
@@ -62,7 +41,10 @@ function PricedForm({
   const kind = kinds.find((each) => each === (picked ?? 'makeUp')) ?? usual;
   const [more, setMore] = useState<string[]>([]);
   const count = kind === 'pack' ? 1 + more.length : 1;
-  const form = useZodForm(placeOptions, { amount: toDecimal(ownPrice, studio) });
+  const form = useZodForm(placeOptions, { amount: ownPrice });
+  useEffect(() => {
+    if (form.unchangedFields().includes('amount')) form.reset({ amount: ownPrice });
+  }, [form, ownPrice]);
   const dropIn = useCreateBooking({ form });
   const packPlaces = usePackPlaces();
   const cost = useCreditCost(session.term_id, [client.id]);
@@ -92,7 +74,7 @@ function PricedForm({
         onChange={setPicked}
       />
       {kind === 'drop_in' && <FormMoney form={form} name="amount" label={t('enrolment.price')} />}
-      {kind === 'drop_in' && ownPrice < usualPrice && (
+      {kind === 'drop_in' && ownPrice !== session.drop_in_price && (
         <Txt variant="detail" tone="secondary">
           {t('enrolment.again')}
         </Txt>

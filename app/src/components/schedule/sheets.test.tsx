@@ -102,7 +102,24 @@ test('someone who had the place before is shown the rest of its price', async ()
   await renderScreen(<BookSessionSheet client={client} onClose={jest.fn()} />);
   await press('button', /^Mat Pilates/);
   await press('radio', 'Drop-in');
-  expect(screen.getByDisplayValue('2.50')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('2.50')).toBeOnTheScreen();
+});
+
+test('a session can be priced before the server has answered, and the typed price stays', async () => {
+  const place = { client_id: client.id, class_id: template.id, session_id: session.id };
+  let answer = (): void => undefined;
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  aServer().on(bookingApi.priceLimits, async () => {
+    await answered;
+    return { items: [{ ...place, at_most: '2.50' }] };
+  });
+  await renderScreen(<BookSessionSheet client={client} onClose={jest.fn()} />);
+  await press('button', /^Mat Pilates/);
+  await press('radio', 'Drop-in');
+  fireEvent.changeText(screen.getByDisplayValue(session.drop_in_price), '5');
+  answer();
+  expect(await screen.findByText(/only the rest of its price/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
 });
 
 test('a make-up is offered first, and a pack place needs a pack', async () => {

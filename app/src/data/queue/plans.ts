@@ -36,6 +36,8 @@ export interface WalkIn {
   /** Given for someone who is not a client yet. */
   contact?: { phone: string | null };
   way: 'drop_in' | 'pack' | 'make_up' | 'free';
+  /** Of a drop-in, where that is not the session's. */
+  price?: string;
   /** For a make-up, the session that it was earned for. */
   missedSessionId?: string;
   paidBy?: PaymentMethod;
@@ -106,7 +108,7 @@ export function planPayment(
 
 export function planWalkIn(
   context: RegisterContext,
-  { client, contact, way, missedSessionId, paidBy, overrideCapacity = false }: WalkIn,
+  { client, contact, way, price, missedSessionId, paidBy, overrideCapacity = false }: WalkIn,
 ): Change[] | 'pack_unavailable' | 'class_full' {
   const { session } = context;
   const pack = way === 'pack' ? sessionTaken(context, client.id) : undefined;
@@ -115,7 +117,8 @@ export function planWalkIn(
 
   const subject = subjectOf(context, client);
   const booking_id = context.newId();
-  const amount = way === 'drop_in' ? session.drop_in_price : toDecimal(0, context.currency);
+  const amount =
+    way === 'drop_in' ? (price ?? session.drop_in_price) : toDecimal(0, context.currency);
   const walk_in: Mark['walk_in'] = {
     type: way === 'pack' ? 'pack' : 'drop_in',
     amount,

@@ -19,6 +19,7 @@ import {
   useQuickClientForm,
 } from '../../components/sync/QuickClientFields';
 import { HeldSeatNotice } from '../../components/signups/HeldSeatNotice';
+import { useDropInPrice } from '../../data/bookings';
 import { isOnline } from '../../data/connection';
 import { askToBuyCredits } from '../../data/credit-shortfall';
 import { useQueue } from '../../data/queue/account-queue';
@@ -60,13 +61,14 @@ export function DropInSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
+  const price = useDropInPrice(session, arrival.id);
   const form = useQuickClientForm(arrival);
   const ways: (Option<WalkIn['way']> | false)[] = [
     missedSessionId !== undefined && { value: 'make_up', label: t('register.way.make_up') },
     packLeft > 0 && { value: 'pack', label: t('register.walkIn.pack', { count: packLeft }) },
     {
       value: 'drop_in',
-      label: t('register.walkIn.dropIn', { amount: money(session.drop_in_price) }),
+      label: t('register.walkIn.dropIn', { amount: money(price) }),
     },
     { value: 'free', label: t('register.walkIn.free') },
   ];
@@ -91,6 +93,7 @@ export function DropInSheet({
       client: { id: arrival.id, ...name },
       contact: arrival.isNew ? { phone } : undefined,
       way,
+      price,
       missedSessionId,
       paidBy: paidBy === 'later' ? undefined : paidBy,
     });
@@ -126,7 +129,7 @@ export function DropInSheet({
           options={options}
         />
       </FieldFrame>
-      {way === 'drop_in' && Number(session.drop_in_price) > 0 && (
+      {way === 'drop_in' && Number(price) > 0 && (
         <FieldFrame label={t('register.walkIn.paid')}>
           <Segments
             label={t('register.walkIn.paid')}
