@@ -21,7 +21,7 @@ export async function queueBatch(
   scope: Scope,
   batch: NewBatchRow,
   recipients: readonly { client_id: string; body: string }[],
-  id: string = newId(),
+  id = newId(),
 ): Promise<string> {
   const { channel, route } = batch;
   const byServer = route === 'server';
