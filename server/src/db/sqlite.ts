@@ -102,22 +102,24 @@ function watchOtherProcesses(connection: Database.Database, feed: ChangeFeed): (
   };
 }
 
-/** Copies the log into the file after a write's turn, or those who wait for it would wait for both. */
+/** Returns how to have the log copied into the file soon. That is half the cost of a large commit. */
 function checkpointsOf(connection: Database.Database): () => void {
   connection.pragma(`wal_autocheckpoint = ${MOST_LOG_PAGES}`);
   let planned: NodeJS.Timeout | undefined;
-  async function checkpoint(): Promise<void> {
-    await othersFirst();
+  function plan(): void {
+    planned ??= setTimeout(checkpoint, CHECKPOINT_AFTER_MS, performance.now()).unref();
+  }
+  function checkpoint(plannedAt: number): void {
     planned = undefined;
     try {
-      connection.pragma('wal_checkpoint(PASSIVE)');
+      // If it comes late, something long has just run, and those who waited go first.
+      if (performance.now() - plannedAt > CHECKPOINT_AFTER_MS * 1.5) plan();
+      else connection.pragma('wal_checkpoint(PASSIVE)');
     } catch {
       // It is busy, closed or out of room. The log holds everything until the next try.
     }
   }
-  return () => {
-    planned ??= setTimeout(() => void checkpoint(), CHECKPOINT_AFTER_MS).unref();
-  };
+  return plan;
 }
 
 /** Building rows here takes about half the time that the native driver needs for them. */

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import type { IncomingMessage, OutgoingHttpHeader, ServerResponse } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -36,9 +36,10 @@ function encodingFor({ headers }: IncomingMessage): Encoding {
 interface Prepared {
   tag: string;
   body: Buffer;
-  headers: OutgoingHttpHeaders;
+  /** Names and values in turn, which Node reads faster than an object. */
+  headers: OutgoingHttpHeader[];
   /** The headers of a 304. */
-  unchanged: OutgoingHttpHeaders;
+  unchanged: Record<string, string>;
 }
 
 export type Render = () => RenderedPage | Promise<RenderedPage>;
@@ -60,7 +61,7 @@ async function prepare(render: Render, encoding: Encoding): Promise<Prepared> {
     ...(encoding !== 'identity' && { 'content-encoding': encoding }),
     'content-length': body.length,
   };
-  return { tag, body, headers, unchanged };
+  return { tag, body, headers: Object.entries(headers).flat(), unchanged };
 }
 
 /** Straight to the socket: this is the server's busiest path. */
