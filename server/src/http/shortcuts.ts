@@ -3,12 +3,14 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
-const MAX_BYTES = 2_000_000;
-/** Roughly what a shortcut takes in memory, beside its address. */
-const ENTRY_BYTES = 300;
+const MAX_BYTES = 8_000_000;
 
-/** Answers from memory and says so, or leaves the request to its route. */
-export type Shortcut = (request: IncomingMessage, response: ServerResponse) => boolean;
+export interface Shortcut {
+  /** Answers from memory and says so, or leaves the request to its route. */
+  answer: (request: IncomingMessage, response: ServerResponse) => boolean;
+  /** Roughly what it keeps in memory. */
+  bytes: number;
+}
 
 /**
  * Lets a route answer a repeat of a GET ahead of routing, which is an eighth of what a cached page
@@ -19,14 +21,14 @@ export class Shortcuts {
   open = true;
   private readonly byAddress = new LRUCache<string, Shortcut>({
     maxSize: MAX_BYTES,
-    sizeCalculation: (_shortcut, address) => address.length + ENTRY_BYTES,
+    sizeCalculation: ({ bytes }, address) => bytes + address.length,
   });
 
   constructor(app: FastifyInstance) {
     app.server.removeAllListeners('request').on('request', (request, response) => {
       const { method, url = '' } = request;
       const shortcut = this.open && method === 'GET' ? this.byAddress.get(url) : undefined;
-      if (!shortcut?.(request, response)) app.routing(request, response);
+      if (!shortcut?.answer(request, response)) app.routing(request, response);
     });
     app.addHook('preClose', (done) => {
       this.open = false;

@@ -7,6 +7,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
+import type { Shortcut, Shortcuts } from '../../http/shortcuts';
 import type { RenderedPage } from '../frame/document';
 
 const MAX_DOCUMENT_BYTES = 16_000_000;
@@ -71,15 +72,32 @@ function write(request: IncomingMessage, response: ServerResponse, document: Pre
   else response.writeHead(200, headers).end(body);
 }
 
+function sizeOf({ body }: Prepared): number {
+  return body.length + HEADER_BYTES;
+}
+
+function shortcutTo(document: Prepared, encoding: Encoding, stands: () => boolean): Shortcut {
+  return {
+    bytes: sizeOf(document),
+    answer(request, response) {
+      const fits = stands() && encodingFor(request) === encoding;
+      if (fits) write(request, response, document);
+      return fits;
+    },
+  };
+}
+
 /** Keeps documents under keys that hold their version, so a write that shows nowhere costs no render. */
 export class Documents {
   private readonly kept = new LRUCache<string, Prepared, () => Promise<Prepared>>({
     maxSize: MAX_DOCUMENT_BYTES,
-    sizeCalculation: ({ body }) => body.length + HEADER_BYTES,
+    sizeCalculation: sizeOf,
     fetchMethod: (_key, _stale, { context: make }) => make(),
     // One that is dropped while it is being made still reaches those who are waiting.
     ignoreFetchAbort: true,
   });
+
+  constructor(private readonly shortcuts: Shortcuts) {}
 
   /** At once if it is kept. Everyone who asks while it is being made shares that one render. */
   get(name: string, encoding: Encoding, render: Render): Prepared | Promise<Prepared> {
@@ -89,18 +107,14 @@ export class Documents {
     );
   }
 
-  send(reply: FastifyReply, name: string, render: Render): unknown {
-    const { raw: request } = reply.request;
-    return whenReady(this.get(name, encodingFor(request), render), (document) =>
-      write(request, reply.hijack().raw, document),
-    );
-  }
-
-  /** Sends it only if it is kept, and says whether it was. */
-  resend(request: IncomingMessage, response: ServerResponse, name: string): boolean {
-    const document = this.kept.get(encodingFor(request) + name);
-    if (document) write(request, response, document);
-    return document !== undefined;
+  /** For as long as `stands` says so, a repeat of the address gets the same document unrouted. */
+  send(reply: FastifyReply, name: string, render: Render, stands?: () => boolean): unknown {
+    const { raw: request, url } = reply.request;
+    const encoding = encodingFor(request);
+    return whenReady(this.get(name, encoding, render), (document) => {
+      if (stands) this.shortcuts.add(url, shortcutTo(document, encoding, stands));
+      write(request, reply.hijack().raw, document);
+    });
   }
 }
 

@@ -1,4 +1,4 @@
-import { addMs, type Instant } from '@studio/core';
+import { addMs, DAY_MS, type Instant } from '@studio/core';
 import { range } from 'lodash-es';
 import { afterEach, expect, test, vi } from 'vitest';
 
@@ -10,6 +10,8 @@ import { publishStudio } from './testing/visitor';
 
 const server = await useTestServer();
 const { store, clock } = server.services;
+// Each test's cache listens.
+store.changes.setMaxListeners(Infinity);
 
 afterEach(() => {
   vi.restoreAllMocks();
@@ -50,6 +52,25 @@ test('a read that a write overtakes is not kept', async () => {
   });
   expect((await listingCache.of(id))?.listing.studio.name).toBe('Riverside Pilates');
   expect((await listingCache.of(id))?.listing.studio.name).toBe('Renamed');
+});
+
+test('a watched listing stands until a write, a lost feed or its time', async () => {
+  let now = START;
+  const { listingCache, id } = await arrange(() => now);
+  const endings = [
+    () => rename(id, 'Renamed'),
+    () => (now = addMs(START, DAY_MS)),
+    () => store.changes.setLive(false),
+  ];
+  for (const end of endings) {
+    now = clock();
+    const current = await listingCache.of(id);
+    now = clock();
+    const stands = current && listingCache.watch(current);
+    expect(stands?.()).toBe(true);
+    await end();
+    expect(stands?.()).toBe(false);
+  }
 });
 
 test('a read that fails is not kept', async () => {
@@ -93,7 +114,7 @@ test('nothing is kept while the change feed is lost, or from before it came back
 });
 
 test('a document is rendered once per key, and the oldest make way for the newest', async () => {
-  const documents = new Documents();
+  const documents = new Documents(server.services.shortcuts);
   const render = vi.fn(() => ({ body: Buffer.alloc(1_000_000), headers: {} }));
   const get = async (key: string) => documents.get(key, 'identity', render);
   await Promise.all(['first', 'first', 'second', 'second'].map(get));
@@ -108,7 +129,7 @@ test('a document is rendered once per key, and the oldest make way for the newes
 });
 
 test('a render that fails is tried again by the next visitor', async () => {
-  const documents = new Documents();
+  const documents = new Documents(server.services.shortcuts);
   const failing = documents.get('page', 'identity', () => Promise.reject(new Error('No memory')));
   await expect(failing).rejects.toThrow('No memory');
   const page = { body: Buffer.from('page'), headers: {} };

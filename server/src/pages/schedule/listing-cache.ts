@@ -33,6 +33,7 @@ export interface CurrentListing {
 interface Read {
   result: Promise<CurrentListing | null>;
   done?: CurrentListing | null;
+  life: { isOver: boolean };
 }
 
 /** Reads each studio's listing once per change, however many people ask for it. */
@@ -43,6 +44,7 @@ export class ListingCache {
   private readonly reads = new LRUCache<string, Read>({
     max: MAX_STUDIOS,
     maxSize: MAX_LISTING_CHARACTERS,
+    dispose: ({ life }) => (life.isOver = true),
   });
   private changesHeard = 0;
 
@@ -67,19 +69,23 @@ export class ListingCache {
   atSlug(slug: string): CurrentListing | Promise<CurrentListing | null> {
     const studioId = this.studioIds.get(slug);
     if (studioId === undefined) return this.firstAt(slug);
-    return this.atHand(studioId) ?? this.of(studioId);
+    const done = this.kept(studioId)?.done;
+    return done && this.isWithin(done.scope.now, done.until) ? done : this.of(studioId);
   }
 
-  atHand(studioId: string): CurrentListing | undefined {
-    const done = this.kept(studioId)?.done;
-    return done && this.stands(done) ? done : undefined;
+  /** Gives a test of whether it still stands, which needs no lookup and holds none of the listing. */
+  watch(current: CurrentListing): () => boolean {
+    const { until, scope } = current;
+    const read = this.kept(scope.studio.id);
+    const [since, life] = [scope.now, read?.done === current ? read.life : { isOver: true }];
+    return () => !life.isOver && this.isWithin(since, until);
   }
 
   async of(studioId: string): Promise<CurrentListing | null> {
     const kept = this.kept(studioId);
     if (!kept) return this.read(studioId);
     const current = await kept.result;
-    if (!current || this.stands(current)) return current;
+    if (!current || this.isWithin(current.scope.now, current.until)) return current;
     if (this.reads.peek(studioId) === kept) this.reads.delete(studioId);
     return this.of(studioId);
   }
@@ -88,9 +94,9 @@ export class ListingCache {
     return this.store.changes.live ? this.reads.get(studioId) : undefined;
   }
 
-  private stands({ scope, until }: CurrentListing): boolean {
+  private isWithin(since: Instant, until: Instant): boolean {
     const now = this.clock();
-    return scope.now <= now && now < until;
+    return since <= now && now < until;
   }
 
   /** A slug's first visit finds the studio and reads its row in one query. */
@@ -107,7 +113,8 @@ export class ListingCache {
     const isKept = (): boolean => this.reads.peek(studioId)?.result === result;
     const result: Promise<CurrentListing | null> = this.load(studioId, known).then(
       ({ current, size }) => {
-        if (isKept()) this.reads.set(studioId, { result, done: current }, { size });
+        if (isKept())
+          this.reads.set(studioId, { result, done: current, life: { isOver: false } }, { size });
         return current;
       },
       (error: unknown) => {
@@ -115,7 +122,7 @@ export class ListingCache {
         throw error;
       },
     );
-    this.reads.set(studioId, { result }, { size: 1 });
+    this.reads.set(studioId, { result, life: { isOver: false } }, { size: 1 });
     return result;
   }
 

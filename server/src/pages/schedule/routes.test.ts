@@ -217,6 +217,8 @@ describe('delivery', () => {
       routed.mockClear();
       expect(await answer(address)).toEqual(first);
       expect(routed).not.toHaveBeenCalled();
+      const plain = await answer(address, { headers: { 'accept-encoding': 'identity' } });
+      expect(plain.headers.flat()).not.toContain('content-encoding');
       expect((await answer(address, { method: 'POST' })).status).toBe(404);
 
       await api(accountApi.updateStudio, { body: { name: `Studio ${index}` } });

@@ -11,7 +11,6 @@ import { z } from 'zod';
 import { browserAsset } from '../frame/assets';
 import type { PageRoutes } from '../frame/routes';
 import { sendPage } from '../frame/send';
-import type { Shortcut } from '../../http/shortcuts';
 import { sha256 } from '../../secrets';
 import { calendarSessions } from '../../features/listing/calendar-sessions';
 import { studioAdvice } from '../../features/listing/wording';
@@ -90,7 +89,7 @@ function serveAssets(app: FastifyInstance, documents: Documents): void {
 export const publicRoutes: PageRoutes = (app, services) => {
   const listingCache = new ListingCache(services.store, services.clock);
   const canMail = services.gateways.messaging.email !== undefined;
-  const documents = new Documents();
+  const documents = new Documents(services.shortcuts);
   const viewers = new Viewers({ of: (id) => listingCache.of(id), rowsEvent }, services);
   app.addHook('preClose', (done) => {
     viewers.close();
@@ -118,24 +117,15 @@ export const publicRoutes: PageRoutes = (app, services) => {
     });
   }
 
-  /** Holds no listing or document, so that the caches alone decide what stays in memory. */
-  function shortcutTo(studioId: string, version: string, name: string): Shortcut {
-    return (request, response) =>
-      listingCache.atHand(studioId)?.version === version &&
-      documents.resend(request, response, name);
-  }
-
   /** For a document that its address and the listing decide alone. */
   function send(
     reply: FastifyReply,
-    { scope, version }: CurrentListing,
+    current: CurrentListing,
     kind: string,
     render: Render,
   ): unknown {
     // A listing names its studio's slug, so no two studios share a version.
-    const name = version + kind;
-    services.shortcuts.add(reply.request.url, shortcutTo(scope.studio.id, version, name));
-    return documents.send(reply, name, render);
+    return documents.send(reply, current.version + kind, render, listingCache.watch(current));
   }
 
   const schedule =
