@@ -57,7 +57,7 @@ test('a read that a write overtakes is not kept', async () => {
 test('a watched listing stands until a write, a lost feed or its time', async () => {
   let now = START;
   const { listingCache, id } = await arrange(() => now);
-  const endings = [
+  const endings: (() => unknown)[] = [
     () => rename(id, 'Renamed'),
     () => (now = addMs(START, DAY_MS)),
     () => store.changes.setLive(false),
