@@ -65,10 +65,14 @@ export async function itemsById(
   return new Map([...items].filter(([refId]) => wanted.has(refId)));
 }
 
-export async function itemOf(scope: Scope, refId: string): Promise<AccountItem> {
-  const item = (await itemsById(scope, [refId])).get(refId);
+export function requireItem(items: ReadonlyMap<string, AccountItem>, refId: string): AccountItem {
+  const item = items.get(refId);
   if (!item) throw notFound('booking or pack');
   return item;
+}
+
+export async function itemOf(scope: Scope, refId: string): Promise<AccountItem> {
+  return requireItem(await itemsById(scope, [refId]), refId);
 }
 
 /** Writes the purchases that differ, and the totals of their items and of those `touched`. */

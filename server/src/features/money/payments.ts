@@ -8,7 +8,7 @@ import type { Scope } from '../../db/store';
 import type { Row } from '../../db/tables';
 import type { Entry, Transfer } from '../../db/tables/money';
 import { conflict, invalid, notFound } from '../../refusal';
-import { entriesAround, entriesOf, itemOf, itemsFrom, type NewEntry, record } from './account';
+import { entriesAround, entriesOf, itemsFrom, type NewEntry, record, requireItem } from './account';
 import { balancesOf } from './balances';
 import { getTransfers } from './purchases';
 import { priceBefore } from './refund-price';
@@ -45,16 +45,19 @@ interface Target {
   client_id: string;
   ref_id: string | null;
   owed: number;
+  /** The account, if finding the target read it. */
+  past?: Entry[];
 }
 
 async function targetOf(scope: Scope, { ref_id, client_id }: NewPayment): Promise<Target> {
   if (client_id) await requireRow(scope, 'clients', client_id, 'client');
   if (ref_id) {
-    const item = await itemOf(scope, ref_id);
+    const past = await entriesAround(scope, [ref_id]);
+    const item = requireItem(itemsFrom(past), ref_id);
     if (client_id && client_id !== item.sale.client_id) {
       throw invalid({ ref_id: "That booking or pack is another client's." });
     }
-    return { client_id: item.sale.client_id, ref_id, owed: owedOn(item) };
+    return { client_id: item.sale.client_id, ref_id, owed: owedOn(item), past };
   }
   if (!client_id) throw invalid({ ref_id: 'Name a booking or pack, or a client.' });
   const owed = (await balancesOf(scope, [client_id])).get(client_id)?.owed ?? 0;
@@ -63,7 +66,7 @@ async function targetOf(scope: Scope, { ref_id, client_id }: NewPayment): Promis
 
 export async function recordPayment(scope: Scope, payment: NewPayment): Promise<Purchase> {
   const { id = newId(), method, keep_excess } = payment;
-  const { client_id, ref_id, owed } = await targetOf(scope, payment);
+  const { client_id, ref_id, owed, past } = await targetOf(scope, payment);
   const amount = positiveAmount(scope, payment);
   const entry = { kind: 'payment', id, client_id, amount, method } as const;
   // Kept money is the same money wherever it ended up.
@@ -74,7 +77,7 @@ export async function recordPayment(scope: Scope, payment: NewPayment): Promise<
     const tooMuch = `That is more than the ${decimal(scope, owed)} owed.`;
     throw invalid({ amount: owed === 0 ? 'Nothing is owed on this.' : tooMuch });
   }
-  await record(scope, [{ ...entry, ref_id, paid_at: dated(scope, payment.paid_at) }]);
+  await record(scope, [{ ...entry, ref_id, paid_at: dated(scope, payment.paid_at) }], past);
   return getTransfer(scope, id);
 }
 
@@ -83,8 +86,7 @@ export async function recordPayments(scope: Scope, batch: PaymentBatch): Promise
   const items = itemsFrom(past);
   const taken = { method: batch.method, paid_at: dated(scope, batch.paid_at) };
   const payments = uniq(batch.ref_ids).flatMap((ref_id) => {
-    const item = items.get(ref_id);
-    if (!item) throw notFound('booking or pack');
+    const item = requireItem(items, ref_id);
     const { client_id } = item.sale;
     const amount = owedOn(item);
     const id = newId();
@@ -104,8 +106,7 @@ export async function recordRefund(scope: Scope, refund: NewRefund): Promise<Pur
   await requireRow(scope, 'clients', client_id, 'client');
   const past = await entriesOf(scope, [client_id]);
   const account = workOut(past);
-  const item = account.items.get(ref_id ?? '');
-  if (ref_id !== null && !item) throw notFound('booking or pack');
+  const item = ref_id === null ? undefined : requireItem(account.items, ref_id);
   const amount = positiveAmount(scope, refund);
   const entry = { kind: 'refund', id, client_id, ref_id, amount, method } as const;
   if (await isStored(scope, refund.id, entry)) return getTransfer(scope, id);
@@ -156,8 +157,7 @@ export async function undoEntry(scope: Scope, id: string): Promise<void> {
 
 export async function waiveDebt(scope: Scope, refId: string): Promise<void> {
   const past = await entriesAround(scope, [refId]);
-  const item = itemsFrom(past).get(refId);
-  if (!item) throw notFound('booking or pack');
+  const item = requireItem(itemsFrom(past), refId);
   const [{ client_id }, amount] = [item.sale, owedOn(item)];
   if (amount > 0) await record(scope, [{ kind: 'waived', client_id, ref_id: refId, amount }], past);
 }
