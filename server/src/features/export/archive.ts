@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { fullName } from '@studio/core';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
@@ -8,6 +6,7 @@ import type { Scope } from '../../db/store';
 import { clientSheets } from './client-sheets';
 import type { Cell, Lookups } from './sheet';
 import { studioSheets } from './studio-sheets';
+import { othersFirst } from '../../steps';
 
 async function lookupsFor(scope: Scope): Promise<Lookups> {
   const clients = await scope.db
@@ -49,7 +48,7 @@ export async function* studioArchive(scope: Scope): AsyncIterable<Uint8Array> {
       const text = rows.map((row) => row.map(written));
       if (text.length > 0) file.push(strToU8(spreadsheetCsv(text, { continued: true })));
       yield* packed.splice(0);
-      await setImmediate();
+      await othersFirst();
     }
     file.push(new Uint8Array(), true);
   }

@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import ical, { escape, foldLines, type ICalEventData, ICalEventStatus } from 'ical-generator';
 import { chunk } from 'lodash-es';
 
@@ -7,6 +5,7 @@ import type { CalendarSession } from '../../features/listing/calendar-sessions';
 import { placeLine } from '../../features/listing/wording';
 import { endOf } from '../../features/schedule/sessions';
 import type { RenderedPage } from '../frame/document';
+import { othersFirst } from '../../steps';
 
 const REFRESH_SECONDS = 3600;
 const EVENTS_PER_TURN = 25;
@@ -54,7 +53,7 @@ export async function calendarDocument(calendar: Calendar): Promise<RenderedPage
   for (const some of chunk(entries, EVENTS_PER_TURN)) {
     const events = some.map((entry) => writer.createEvent(eventOf(entry, calendar)).toString());
     parts.push(Buffer.from(foldLines(events.join(''))));
-    await nextTurn();
+    await othersFirst();
   }
   return {
     body: Buffer.concat([...parts, Buffer.from(`${CLOSING}\r\n`)]),

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import type { IncomingMessage, OutgoingHttpHeader, ServerResponse } from 'node:http';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
@@ -8,6 +7,7 @@ import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 import type { Shortcut, Shortcuts } from '../../http/shortcuts';
+import { othersFirst } from '../../steps';
 import type { RenderedPage } from '../frame/document';
 
 const MAX_DOCUMENT_BYTES = 16_000_000;
@@ -47,7 +47,7 @@ export type Render = () => RenderedPage | Promise<RenderedPage>;
 
 async function prepare(render: Render, encoding: Encoding): Promise<Prepared> {
   // Reading a large studio's listing has just taken this turn, so others go first.
-  await nextTurn();
+  await othersFirst();
   const page = await render();
   const tag = `"${createHash('sha256').update(page.body).digest('base64url').slice(0, 20)}"`;
   const unchanged = {
